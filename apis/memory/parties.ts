@@ -1,0 +1,69 @@
+import { balanceDelta } from '@/src/rules/balance';
+import { groupBy, sumOf } from '@/src/rules/collections';
+import { inRange } from '@/src/rules/days';
+import { partySearchKey, sortKey } from '@/src/rules/text';
+import type { DayRange, Party } from '@/src/types/records';
+import type { PartyTables } from '@/src/types/storage';
+import { falling, holds, patch, pick, rising, slice, sorted, type MemoryShop, type Order } from './shop';
+
+export function partyTables(shop: MemoryShop): PartyTables {
+  const recordsOf = (partyId: string) => [...shop.records.values()].filter((record) => record.partyId === partyId);
+  const owedFrom = (party: Party, range: DayRange) =>
+    sumOf(shop.openDebts.get(party.id) ?? [], (debt) => (inRange(debt.day, range) ? debt.amount : 0));
+
+  return {
+    getParties: async (ids) => pick(shop.parties, ids),
+    async findParties(query) {
+      const { type, archived, owingFrom } = query;
+      const found = [...shop.parties.values()].filter(
+        (party) =>
+          (!type || party.type === type) &&
+          (archived === undefined || party.archived === archived) &&
+          (!owingFrom || owedFrom(party, owingFrom) > 0) &&
+          holds(partySearchKey(party), query.words),
+      );
+      const orders: Record<typeof query.sort, Order<Party>[]> = {
+        amount: [falling((party) => party.balance)],
+        oldest: [rising((party) => party.owedSince ?? 'never')],
+        recent: [falling((party) => party.lastDay ?? ''), falling((party) => party.lastAt ?? '')],
+        name: [rising((party) => sortKey(party.name, query.language))],
+        entry: [],
+      };
+      return slice(sorted(found, ...orders[query.sort]), query);
+    },
+    putParties: async (parties) => parties.forEach((party) => shop.parties.set(party.id, party)),
+    putStandings: async (parties) =>
+      parties.forEach(({ id, archived, balance, owedSince, lastDay, lastAt }) =>
+        patch(shop.parties, id, () => ({ archived, balance, owedSince, lastDay, lastAt })),
+      ),
+    putOpenDebts: async (debts) => debts.forEach((open, id) => shop.openDebts.set(id, open)),
+    async deleteParty(id) {
+      shop.parties.delete(id);
+      shop.openDebts.delete(id);
+    },
+    async chargesByDay(partyId, before, limit) {
+      const charges = recordsOf(partyId).filter(
+        (record) => balanceDelta(record) > 0 && (before === null || record.day < before),
+      );
+      const days = [...groupBy(charges, (record) => record.day)].map(([day, records]) => ({
+        day,
+        amount: sumOf(records, balanceDelta),
+      }));
+      return sorted(
+        days,
+        falling((debt) => debt.day),
+      ).slice(0, limit);
+    },
+    balanceChangeAfter: async (partyId, day) =>
+      sumOf(recordsOf(partyId), (record) => (record.day > day ? balanceDelta(record) : 0)),
+    async ledgerSide(type, bands) {
+      const parties = [...shop.parties.values()].filter((party) => party.type === type);
+      return {
+        owed: sumOf(parties, (party) => Math.max(party.balance, 0)),
+        inCredit: sumOf(parties, (party) => Math.max(-party.balance, 0)),
+        archived: parties.filter((party) => party.archived).length,
+        bands: bands.map((band) => sumOf(parties, (party) => owedFrom(party, band))),
+      };
+    },
+  };
+}

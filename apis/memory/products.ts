@@ -1,0 +1,52 @@
+import { groupBy, sumOf } from '@/src/rules/collections';
+import { isLow, stockValue } from '@/src/rules/stock';
+import { codeKey, productSearchKey, sortKey } from '@/src/rules/text';
+import type { Product } from '@/src/types/records';
+import type { ProductTables } from '@/src/types/storage';
+import { falling, holds, patch, pick, rising, slice, sorted, type MemoryShop } from './shop';
+
+export const activeProducts = (shop: MemoryShop): Product[] =>
+  [...shop.products.values()].filter((product) => !product.archived);
+
+export const productTables = (shop: MemoryShop): ProductTables => ({
+  getProducts: async (ids) => pick(shop.products, ids),
+  async findProducts(query) {
+    const { archived, category, lowAt, onlyIds, exceptIds } = query;
+    const found = [...shop.products.values()].filter(
+      (product) =>
+        (archived === undefined || product.archived === archived) &&
+        (category === undefined || product.category === category) &&
+        (!query.trackedOnly || product.tracked) &&
+        (lowAt === undefined || isLow(product, lowAt)) &&
+        (!onlyIds || onlyIds.includes(product.id)) &&
+        !exceptIds?.includes(product.id) &&
+        holds(productSearchKey(product), query.words),
+    );
+    const byName = rising<Product>((product) => sortKey(product.name, query.language));
+    const orders = {
+      name: [byName],
+      quantity: [falling<Product>((p) => Number(p.tracked)), rising<Product>((p) => p.quantity), byName],
+      entry: [],
+    };
+    return slice(sorted(found, ...orders[query.sort]), query);
+  },
+  productsByCode: async (code) =>
+    activeProducts(shop).filter((product) => product.code !== null && codeKey(product.code) === codeKey(code)),
+  putProducts: async (products) => products.forEach((product) => shop.products.set(product.id, product)),
+  putStock: async (stock) =>
+    stock.forEach(({ id, quantity, costPrice }) => patch(shop.products, id, () => ({ quantity, costPrice }))),
+  deleteProduct: async (id) => void shop.products.delete(id),
+  async stockSummary(defaultLowStock) {
+    const active = activeProducts(shop);
+    return {
+      count: active.length,
+      low: active.filter((product) => isLow(product, defaultLowStock)).length,
+      archived: shop.products.size - active.length,
+      value: sumOf(active, (product) => (product.tracked ? stockValue(product) : 0)),
+    };
+  },
+  categories: async () =>
+    [...groupBy(activeProducts(shop), (product) => product.category)].flatMap(([name, products]) =>
+      name === null ? [] : [{ name, count: products.length }],
+    ),
+});

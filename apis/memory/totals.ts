@@ -1,0 +1,108 @@
+import { groupBy, sumOf } from '@/src/rules/collections';
+import { inRange } from '@/src/rules/days';
+import { figuresOf, lineCost, sumFigures } from '@/src/rules/figures';
+import { standing } from '@/src/rules/records';
+import { isLow, stockValue } from '@/src/rules/stock';
+import { PRODUCT_SUMS } from '@/src/rules/tally';
+import type { DayRange, Line, ShopRecord } from '@/src/types/records';
+import type { ProductFigures } from '@/src/types/reports';
+import type { TotalTables } from '@/src/types/storage';
+import { activeProducts } from './products';
+import { falling, rising, slice, sorted, type MemoryShop } from './shop';
+
+const LABEL = {
+  hour: (record: ShopRecord) => String(record.hour).padStart(2, '0'),
+  day: (record: ShopRecord) => record.day,
+  month: (record: ShopRecord) => record.day.slice(0, 7),
+};
+
+const RANK_BY = {
+  qty: (row: ProductFigures) => row.qty,
+  revenue: (row: ProductFigures) => row.revenue,
+  sales: (row: ProductFigures) => row.sales,
+  profit: (row: ProductFigures) => row.revenue - row.cost,
+  margin: (row: ProductFigures) => (row.revenue > 0 ? (row.revenue - row.cost) / row.revenue : -Infinity),
+};
+
+export function totalTables(shop: MemoryShop): TotalTables {
+  const within = (range: DayRange) => [...shop.records.values()].filter((record) => inRange(record.day, range));
+
+  function productRows(range: DayRange): ProductFigures[] {
+    const sales = standing(within(range), 'sale');
+    const returns = standing(within(range), 'return');
+    return [null, ...shop.products.values()].map((product) => {
+      const productId = product?.id ?? null;
+      const own = (record: ShopRecord) => record.lines.filter((line) => line.productId === productId);
+      const kept = (value: (line: Line) => number) =>
+        sumOf(sales.flatMap(own), value) - sumOf(returns.flatMap(own), value);
+      return {
+        productId,
+        name: product?.name ?? '',
+        unit: product?.unit ?? 'piece',
+        qty: kept((line) => line.qty),
+        revenue: kept((line) => line.net),
+        cost: kept(lineCost),
+        sales: sales.filter((sale) => own(sale).length > 0).length,
+      };
+    });
+  }
+
+  const productRowsById = (range: DayRange) => new Map(productRows(range).map((row) => [row.productId, row]));
+
+  return {
+    // Nothing is kept: the answers below are added up from the records each time.
+    addTally: async () => undefined,
+    buckets: async (range, grain) =>
+      sorted(
+        [...groupBy(within(range), LABEL[grain])].map(([label, records]) => ({
+          label,
+          ...sumFigures(records.map(figuresOf)),
+        })),
+        rising((bucket) => bucket.label),
+      ),
+    async productFigures(range, sort, part) {
+      const rows = productRows(range).filter((row) => PRODUCT_SUMS.some((field) => row[field] !== 0));
+      return slice(sorted(rows, falling(RANK_BY[sort])), part);
+    },
+    async highlights(range, limit) {
+      const top = (rank: (row: ProductFigures) => number) =>
+        sorted(productRows(range), falling(rank))
+          .filter((row) => row.productId !== null && rank(row) > 0)
+          .slice(0, limit);
+      return { topByQuantity: top(RANK_BY.qty), topByRevenue: top(RANK_BY.revenue) };
+    },
+    async unsoldProducts(range, part) {
+      const rows = productRowsById(range);
+      const unsold = activeProducts(shop).filter(
+        (product) => product.tracked && product.quantity > 0 && rows.get(product.id)?.sales === 0,
+      );
+      return slice(sorted(unsold, falling(stockValue)), part);
+    },
+    async runningOut(range, [part, whole], defaultLowStock) {
+      const rows = productRowsById(range);
+      return activeProducts(shop)
+        .filter((product) => product.tracked && product.warnLow)
+        .map((product) => ({ product, sold: rows.get(product.id)?.qty ?? 0 }))
+        .filter(
+          ({ product, sold }) =>
+            isLow(product, defaultLowStock) || (sold > 0 && product.quantity * whole <= sold * part),
+        );
+    },
+    async volumes(range, type, part) {
+      const trade = standing(within(range), type === 'customer' ? 'sale' : 'purchase');
+      const all = [...shop.parties.values()].flatMap(({ id, name }) => {
+        const own = trade.filter((record) => record.partyId === id);
+        const amount = sumOf(own, (record) => record.total);
+        return own.length > 0 ? [{ partyId: id, name, amount, count: own.length }] : [];
+      });
+      const rows = slice(
+        sorted(
+          all,
+          falling((row) => row.amount),
+        ),
+        part,
+      );
+      return { rows, named: rows.length > 0 ? sumOf(all, (row) => row.amount) : 0 };
+    },
+  };
+}

@@ -1,0 +1,36 @@
+/** The fields that are stored as they are. Parties, parents and products are stored as integer keys. */
+export const RECORD_FIELDS = [
+  'seq',
+  'id',
+  'kind',
+  'createdAt',
+  'day',
+  'hour',
+  'number',
+  'side',
+  'method',
+  'reason',
+  'total',
+  'discount',
+  'cardPart',
+  'tendered',
+  'balanceBefore',
+  'note',
+  'voidedAt',
+] as const;
+
+export const LINE_FIELDS = [
+  'position',
+  'name',
+  'unit',
+  'qty',
+  'unitPrice',
+  'total',
+  'net',
+  'unitCost',
+  'tracked',
+  'source',
+  'returnedBefore',
+  'stockBefore',
+  'costBefore',
+] as const;

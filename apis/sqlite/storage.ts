@@ -1,0 +1,81 @@
+import { createQueue } from '@/src/rules/queue';
+import { Refusal, ensure } from '@/src/rules/refusal';
+import type { SqlDriver } from '@/src/types/platform';
+import type { Job, Storage, Tables } from '@/src/types/storage';
+import { MIGRATIONS } from './migrations';
+import { partyTables } from './parties';
+import { productTables } from './products';
+import { recordReader } from './recordReader';
+import { recordWriter } from './recordWriter';
+import { firstRow } from './sql';
+import { stateTables } from './state';
+import { totalTables } from './totals';
+
+/** Neither driver sets any of these. With them, a commit that has returned survives a power cut. */
+export const DURABLE_SETTINGS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA fullfsync = ON;
+  PRAGMA foreign_keys = ON;
+  PRAGMA journal_size_limit = 8388608;`;
+
+/** SQLite's words for SQLITE_CORRUPT and SQLITE_NOTADB. The drivers pass on no codes. */
+const DAMAGE = /malformed|not a database/i;
+
+function rethrow(error: unknown): never {
+  throw DAMAGE.test(String(error)) && !(error instanceof Refusal) ? new Refusal('damagedDatabase') : error;
+}
+
+async function transaction<Result>(db: SqlDriver, end: 'COMMIT' | 'ROLLBACK', job: () => Promise<Result>) {
+  await db.run('BEGIN IMMEDIATE', []);
+  try {
+    const result = await job();
+    await db.run(end, []);
+    return result;
+  } catch (error) {
+    // After a full disk or an I/O error SQLite has rolled back by itself, and then refuses to do it again.
+    await db.run('ROLLBACK', []).catch(() => undefined);
+    throw error;
+  }
+}
+
+async function prepare(db: SqlDriver) {
+  const { user_version: version } = await firstRow<{ user_version: number }>(db, 'PRAGMA user_version');
+  ensure(version <= MIGRATIONS.length, 'newerDatabase');
+  await db.exec(DURABLE_SETTINGS);
+  if (version === MIGRATIONS.length) return;
+  const script = `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length};`;
+  await transaction(db, 'COMMIT', () => db.exec(script));
+}
+
+/** Takes the connection over, and closes it if the file cannot be used. */
+export async function openSqliteStorage(db: SqlDriver): Promise<Storage> {
+  await prepare(db).catch(async (error: unknown) => {
+    await db.close();
+    rethrow(error);
+  });
+
+  const tables: Tables = {
+    ...stateTables(db),
+    ...productTables(db),
+    ...partyTables(db),
+    ...recordReader(db),
+    ...recordWriter(db),
+    ...totalTables(db),
+  };
+  // Reads queue too: on one connection they would otherwise see half of a write.
+  const enqueue = createQueue();
+  const inTurn = <Result>(job: () => Promise<Result>) => enqueue(job).catch(rethrow);
+  const ending =
+    (end: 'COMMIT' | 'ROLLBACK') =>
+    <Result>(job: Job<Result>) =>
+      inTurn(() => transaction(db, end, () => job(tables)));
+
+  return {
+    read: (job) => inTurn(() => job(tables)),
+    write: ending('COMMIT'),
+    rehearse: ending('ROLLBACK'),
+    compact: () => inTurn(() => db.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);')),
+    close: () => enqueue(() => db.close()),
+  };
+}

@@ -1,0 +1,66 @@
+// Days are calendar labels. Their arithmetic runs in UTC, where no clock change can shift one.
+import moment from 'moment';
+import type { Day, DayRange, Stamp } from '../types/records';
+
+const FORMAT = 'YYYY-MM-DD';
+const calendar = (day: Day) => moment.utc(day, FORMAT, true);
+
+export const ALL_TIME: DayRange = { from: '1900-01-01', to: '2199-12-31' };
+
+export const isDay = (text: string): boolean => calendar(text).isValid() && inRange(text, ALL_TIME);
+export const inRange = (day: Day, { from, to }: DayRange): boolean => from <= day && day <= to;
+
+export const dayOf = (time: Date | string): Day => moment(time).format(FORMAT);
+
+export const stampOf = (time: Date): Stamp => ({
+  createdAt: time.toISOString(),
+  day: dayOf(time),
+  hour: time.getHours(),
+});
+
+export const addDays = (day: Day, days: number): Day => calendar(day).add(days, 'day').format(FORMAT);
+export const daysBetween = (from: Day, to: Day): number => calendar(to).diff(calendar(from), 'day');
+export const lengthOf = ({ from, to }: DayRange): number => daysBetween(from, to) + 1;
+
+export const oneDay = (day: Day): DayRange => ({ from: day, to: day });
+export const inOrder = (a: Day, b: Day): DayRange => (a <= b ? { from: a, to: b } : { from: b, to: a });
+export const lastDays = (today: Day, days: number): DayRange => ({ from: addDays(today, 1 - days), to: today });
+
+/** The week (from Monday, whatever the language), month or year that holds a day. */
+export const spanOf = (day: Day, span: 'isoWeek' | 'month' | 'year'): DayRange => ({
+  from: calendar(day).startOf(span).format(FORMAT),
+  to: calendar(day).endOf(span).format(FORMAT),
+});
+
+export const sameRange = (a: DayRange, b: DayRange): boolean => a.from === b.from && a.to === b.to;
+
+export const PRESETS = ['today', 'yesterday', 'week', 'month'] as const;
+export type Preset = (typeof PRESETS)[number];
+
+export function presetRange(preset: Preset, today: Day): DayRange {
+  if (preset === 'today') return oneDay(today);
+  if (preset === 'yesterday') return oneDay(addDays(today, -1));
+  return spanOf(today, preset === 'week' ? 'isoWeek' : 'month');
+}
+
+/** The range just before or after: a month for a month, otherwise as many days. */
+export function steppedRange(range: DayRange, direction: 1 | -1): DayRange {
+  if (sameRange(range, spanOf(range.from, 'month'))) {
+    return spanOf(addDays(direction === 1 ? range.to : range.from, direction), 'month');
+  }
+  const days = direction * lengthOf(range);
+  return { from: addDays(range.from, days), to: addDays(range.to, days) };
+}
+
+/** A day is compared with the same weekday before; a running span, with as many days of the span before. */
+export function comparisonRange(range: DayRange, today: Day): DayRange {
+  if (range.from === range.to) return oneDay(addDays(range.from, -7));
+  const before = steppedRange(range, -1);
+  if (today >= range.to || today < range.from) return before;
+  const sameDay = addDays(before.from, daysBetween(range.from, today));
+  return { from: before.from, to: sameDay < before.to ? sameDay : before.to };
+}
+
+export function untilMidnight(now: Date): number {
+  return moment(now).endOf('day').diff(now) + 1;
+}

@@ -1,0 +1,18 @@
+const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  price: 99_999_999_99,
+  total: 9_999_999_999_99,
+  quantity: 999_999_999,
+  lines: 2000,
+  name: 80,
+  note: 500,
+  currency: 5,
+  statementRows: 5000,
+  csvRows: 50_000,
+  csvBytes: 20 * MEGABYTE,
+  backupBytes: 4096 * MEGABYTE,
+  /** One product, party or record of a backup, however it is indented. */
+  backupItemBytes: 4 * MEGABYTE,
+  backupDepth: 8,
+} as const;

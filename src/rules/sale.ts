@@ -1,0 +1,100 @@
+// The cart's live total and the saved sale both come from here.
+import type { Discount, SaleDraft, SaleLineDraft } from '../types/drafts';
+import type { Line, Money, Quantity, ShopRecord } from '../types/records';
+import { sumOf } from './collections';
+import { LIMITS } from './limits';
+import { HUNDRED_PERCENT, ONE, fitsUnit, isWeighed, share, spread, worth } from './money';
+import { lineAfter, standing } from './records';
+import { checked, ensure } from './refusal';
+import * as schemas from './schemas';
+
+export const lineTotal = (line: SaleLineDraft): Money => line.amount ?? worth(line.qty, line.unitPrice);
+
+/** The line with its quantity settled, or a refusal. */
+export function checkedLine<Draft extends SaleLineDraft>(line: Draft): Draft {
+  if (line.productId === null) {
+    ensure(line.amount !== null, 'aboveZero');
+    return { ...line, unit: 'piece', qty: ONE, unitPrice: 0 };
+  }
+  let { qty } = line;
+  if (line.amount !== null) {
+    ensure(isWeighed(line.unit), 'badCount', line.name);
+    ensure(line.unitPrice > 0, 'amountNeedsPrice', line.name);
+    qty = share(line.amount, ONE, line.unitPrice);
+    ensure(qty > 0, 'amountTooSmall', line.name);
+  }
+  checked(schemas.someQuantity, qty, line.name);
+  ensure(fitsUnit(qty, line.unit), 'badCount', line.name);
+  ensure(lineTotal(line) <= LIMITS.total, 'totalTooBig', line.name);
+  return { ...line, qty };
+}
+
+export function saleTotals(lines: SaleLineDraft[], offer: Discount | null) {
+  const subtotal = sumOf(lines, lineTotal);
+  const discount = offer?.kind === 'percent' ? share(subtotal, offer.value, HUNDRED_PERCENT) : (offer?.value ?? 0);
+  return { subtotal, discount, total: Math.max(subtotal - discount, 0) };
+}
+
+export const cashDue = (total: Money, cardPart: Money | null): Money => total - (cardPart ?? 0);
+
+/** Checks the sale as a whole and gives each line its share of the discount. */
+export function pricedSale(draft: SaleDraft) {
+  const lines = draft.lines.map(checkedLine);
+  const { subtotal, discount, total } = saleTotals(lines, draft.discount);
+  const { method, cardPart, tendered, paidNow } = draft;
+  ensure(subtotal <= LIMITS.total, 'totalTooBig');
+  ensure(discount <= subtotal, 'discountTooBig');
+  ensure(method !== 'credit' || draft.partyId !== null, 'needsCustomer');
+  ensure(cardPart === null || (method === 'cash' && cardPart > 0 && cardPart < total), 'badCardPart');
+  ensure(tendered === null || (method === 'cash' && tendered >= cashDue(total, cardPart)), 'tenderedTooLittle');
+  ensure(paidNow === null || (method === 'credit' && paidNow.amount <= total), 'paidNowTooBig');
+
+  const shares = spread(discount, lines.map(lineTotal));
+  return {
+    discount,
+    total,
+    lines: lines.map((line, index) => {
+      const full = lineTotal(line);
+      return { ...line, total: full, net: full - (shares[index] ?? 0) };
+    }),
+  };
+}
+
+const BANKNOTES = [5, 10, 20, 50, 100, 200, 500, 1000].map((note) => note * 100);
+
+/** The round sums that a customer is likely to hand over. */
+export function likelyNotes(due: Money): Money[] {
+  const sums = new Set(BANKNOTES.map((note) => (Math.floor(due / note) + 1) * note));
+  return [...sums].sort((a, b) => a - b).slice(0, 5);
+}
+
+/** How much of each of a sale's lines has come back, by position. */
+export function returnedQuantities(children: ShopRecord[]): Map<number | null, Quantity> {
+  const returned = new Map<number | null, Quantity>();
+  for (const { source, qty } of standing(children, 'return').flatMap((record) => record.lines)) {
+    returned.set(source, (returned.get(source) ?? 0) + qty);
+  }
+  return returned;
+}
+
+/** Part refunds are differences of rounded running sums, so that they add up to the line. */
+export const refundFor = (sold: Line, before: Quantity, qty: Quantity): Money =>
+  share(sold.net, before + qty, sold.qty) - share(sold.net, before, sold.qty);
+
+export function returnLines(
+  sale: ShopRecord,
+  children: ShopRecord[],
+  wanted: { position: number; qty: Quantity }[],
+): Line[] {
+  const returned = returnedQuantities(children);
+  return wanted.map(({ position, qty }, index) => {
+    const sold = sale.lines[position];
+    ensure(sold, 'notFound');
+    const before = returned.get(position) ?? 0;
+    ensure(fitsUnit(qty, sold.unit), 'badCount', sold.name);
+    ensure(before + qty <= sold.qty, 'returnTooMuch', sold.name);
+    returned.set(position, before + qty);
+    const net = refundFor(sold, before, qty);
+    return lineAfter(sold, index, { qty, unitPrice: sold.unitPrice, total: net, net, returnedBefore: before });
+  });
+}

@@ -1,0 +1,86 @@
+import type { Day, Money, Product, Quantity, Unit } from './records';
+
+/** The sums kept for every hour. Each report figure is one of these or follows from them. */
+export const FIGURES = [
+  'sales',
+  'saleCount',
+  'cash',
+  'card',
+  'credit',
+  'cost',
+  'uncosted',
+  'returns',
+  'returnedCost',
+  'collected',
+  'supplierPaid',
+  'purchases',
+  'expenses',
+  'losses',
+  'writeOffs',
+  'cashPaymentsIn',
+  'cashPaymentsOut',
+  'cashRefunds',
+  'cashPurchases',
+  'cashExpenses',
+] as const;
+
+export type Figure = (typeof FIGURES)[number];
+export type Figures = Record<Figure, number>;
+
+export type Grain = 'hour' | 'day' | 'month';
+
+export interface Bucket extends Figures {
+  /** The hour as two digits, the day, or the month as YYYY-MM. */
+  label: string;
+}
+
+export interface ProductSums {
+  qty: Quantity;
+  revenue: Money;
+  cost: Money;
+  /** How many sales held the product. */
+  sales: number;
+}
+
+/** After discounts and returns. Open-amount lines share the row without a product. */
+export interface ProductFigures extends ProductSums {
+  productId: string | null;
+  name: string;
+  unit: Unit;
+}
+
+export const PERFORMANCE_SORTS = ['revenue', 'profit', 'qty', 'margin'] as const;
+export type PerformanceSort = (typeof PERFORMANCE_SORTS)[number];
+
+export interface Volume {
+  partyId: string | null;
+  name: string;
+  amount: Money;
+  count: number;
+}
+
+export interface SlowMover extends Product {
+  lastSold: Day | null;
+}
+
+export interface Highlights {
+  topByQuantity: ProductFigures[];
+  topByRevenue: ProductFigures[];
+}
+
+export interface StockSummary {
+  count: number;
+  low: number;
+  archived: number;
+  value: Money;
+}
+
+export interface LedgerSide {
+  owed: Money;
+  inCredit: Money;
+  archived: number;
+  /** What is owed in each age band. */
+  bands: Money[];
+}
+
+export type Progress = (done: number, total: number) => void;

@@ -1,0 +1,192 @@
+import type {
+  Closing,
+  Day,
+  DayRange,
+  Debt,
+  Language,
+  Money,
+  Party,
+  PartyType,
+  Product,
+  Quantity,
+  RecordKind,
+  ShopRecord,
+  Stock,
+} from './records';
+import type {
+  Bucket,
+  Figures,
+  Grain,
+  Highlights,
+  LedgerSide,
+  PerformanceSort,
+  ProductFigures,
+  ProductSums,
+  StockSummary,
+  Volume,
+} from './reports';
+
+export interface Slice {
+  offset: number;
+  limit: number;
+}
+
+interface ListQuery extends Slice {
+  /** Folded words, all of which must occur. */
+  words?: string[];
+  /** Left out, both active and archived rows match. */
+  archived?: boolean;
+  language: Language;
+}
+
+export interface ProductQuery extends ListQuery {
+  sort: 'name' | 'quantity' | 'entry';
+  category?: string;
+  trackedOnly?: boolean;
+  /** Only low products, given this default threshold. */
+  lowAt?: Quantity;
+  onlyIds?: string[];
+  exceptIds?: string[];
+}
+
+export const PARTY_SORTS = ['amount', 'oldest', 'recent', 'name'] as const;
+
+export interface PartyQuery extends ListQuery {
+  sort: (typeof PARTY_SORTS)[number] | 'entry';
+  type?: PartyType;
+  /** Only parties with an unsettled debt from these days. */
+  owingFrom?: DayRange;
+}
+
+/** Newest first, by day and then entry order. */
+export interface RecordQuery {
+  kinds?: readonly RecordKind[];
+  range?: DayRange;
+  partyId?: string;
+  before?: Pick<ShopRecord, 'day' | 'seq'>;
+  limit: number;
+}
+
+/** In entry order: oldest first with `after`, otherwise newest first. */
+export interface HistoryQuery {
+  kinds?: readonly RecordKind[];
+  before?: number;
+  after?: number;
+  limit: number;
+}
+
+export interface SaleSearch {
+  words: string[];
+  number: number | null;
+  before?: number;
+  limit: number;
+}
+
+/** Changes to the report totals. An empty product id stands for open-amount lines. */
+export interface Tally {
+  hours: { day: Day; hour: number; figures: Partial<Figures> }[];
+  products: ({ day: Day; productId: string } & ProductSums)[];
+  parties: { day: Day; partyId: string; amount: Money; count: number }[];
+}
+
+export interface StateTables {
+  getState(key: string): Promise<string | null>;
+  putState(key: string, value: string): Promise<void>;
+  /** Newest first, from `upTo` back. */
+  findClosings(upTo: Day, limit: number): Promise<Closing[]>;
+  putClosings(closings: Closing[]): Promise<void>;
+  /** Empties everything but the undo copies. */
+  clearShop(): Promise<void>;
+  putUndoPiece(copy: number, position: number, text: string): Promise<void>;
+  getUndoPiece(copy: number, position: number): Promise<string | null>;
+  /** Removes every undo copy but this one. */
+  keepUndoCopy(copy: number | null): Promise<void>;
+  newestUndoCopy(): Promise<number | null>;
+}
+
+export interface ProductTables {
+  getProducts(ids: string[]): Promise<Product[]>;
+  findProducts(query: ProductQuery): Promise<Product[]>;
+  /** Active products whose code is this one but for leading zeros, in entry order. */
+  productsByCode(code: string): Promise<Product[]>;
+  putProducts(products: Product[]): Promise<void>;
+  putStock(stock: (Stock & { id: string })[]): Promise<void>;
+  deleteProduct(id: string): Promise<void>;
+  stockSummary(defaultLowStock: Quantity): Promise<StockSummary>;
+  categories(): Promise<{ name: string; count: number }[]>;
+}
+
+export interface PartyTables {
+  getParties(ids: string[]): Promise<Party[]>;
+  findParties(query: PartyQuery): Promise<Party[]>;
+  putParties(parties: Party[]): Promise<void>;
+  /** Writes the standing and the archived flag alone. */
+  putStandings(parties: Party[]): Promise<void>;
+  /** Replaces each party's unsettled debts. */
+  putOpenDebts(debts: Map<string, Debt[]>): Promise<void>;
+  deleteParty(id: string): Promise<void>;
+  /** All that was ever charged to the party, by day, newest first. */
+  chargesByDay(partyId: string, before: Day | null, limit: number): Promise<Debt[]>;
+  balanceChangeAfter(partyId: string, day: Day): Promise<Money>;
+  ledgerSide(type: PartyType, bands: DayRange[]): Promise<LedgerSide>;
+}
+
+export interface RecordReads {
+  lastNumbers(): Promise<{ seq: number; saleNumber: number }>;
+  getRecords(ids: string[]): Promise<ShopRecord[]>;
+  hasRecord(id: string): Promise<boolean>;
+  /** In entry order. */
+  childRecords(parentId: string): Promise<ShopRecord[]>;
+  recordsAfter(seq: number, limit: number): Promise<ShopRecord[]>;
+  findRecords(query: RecordQuery): Promise<ShopRecord[]>;
+  /** Sales with this number, or whose customer or one of whose products holds the words; latest entered first. */
+  searchSales(search: SaleSearch): Promise<ShopRecord[]>;
+  /** The records that name a product, each with that product's lines alone. */
+  productHistory(productId: string, query: HistoryQuery): Promise<ShopRecord[]>;
+  /** The supplier of each product's latest standing purchase, where it had one. */
+  lastSuppliers(productIds: string[]): Promise<{ productId: string; partyId: string }[]>;
+  lastSoldDays(productIds: string[]): Promise<{ productId: string; day: Day }[]>;
+}
+
+export interface RecordWrites {
+  insertRecords(records: ShopRecord[]): Promise<void>;
+  markVoided(ids: string[], at: string): Promise<void>;
+  /** Writes the costs and stock checkpoints of the lines given. */
+  putLineCosts(records: ShopRecord[]): Promise<void>;
+  deleteRecords(ids: string[]): Promise<void>;
+}
+
+export interface TotalTables {
+  addTally(tally: Tally): Promise<void>;
+  /** In order. Buckets without records may be left out. */
+  buckets(range: DayRange, grain: Grain): Promise<Bucket[]>;
+  /** Highest first, ties in entry order. Rows of nothing but zeros are left out. */
+  productFigures(range: DayRange, sort: PerformanceSort | 'sales', slice: Slice): Promise<ProductFigures[]>;
+  highlights(range: DayRange, limit: number): Promise<Highlights>;
+  /** In stock and unsold in the range, by money tied up. */
+  unsoldProducts(range: DayRange, slice: Slice): Promise<Product[]>;
+  /** Products with the warning on that are low, or whose stock is no more than `share` of what the range sold. */
+  runningOut(
+    range: DayRange,
+    share: [number, number],
+    defaultLowStock: Quantity,
+  ): Promise<{ product: Product; sold: Quantity }[]>;
+  /** Named parties, highest first, and, unless the slice is empty, what all of them add up to. */
+  volumes(range: DayRange, type: PartyType, slice: Slice): Promise<{ rows: Volume[]; named: Money }>;
+}
+
+export type Tables = StateTables & ProductTables & PartyTables & RecordReads & RecordWrites & TotalTables;
+
+export type Job<Result> = (tables: Tables) => Promise<Result>;
+
+/** Jobs run one at a time, in the order given. */
+export interface Storage {
+  read<Result>(job: Job<Result>): Promise<Result>;
+  /** One transaction: all of the job's changes are kept, or none. */
+  write<Result>(job: Job<Result>): Promise<Result>;
+  /** Runs a write and then takes it back. */
+  rehearse<Result>(job: Job<Result>): Promise<Result>;
+  /** Gives the room of deleted rows back, leaving no trace of them in the file. */
+  compact(): Promise<void>;
+  close(): Promise<void>;
+}
