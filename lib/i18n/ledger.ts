@@ -1,0 +1,5 @@
+const en = {};
+
+const tr: typeof en = {};
+
+export const ledger = { en, tr };

@@ -1,0 +1,3 @@
+import type { Screens } from '@/src/types/routes';
+
+export const backupScreens = {} satisfies Screens;

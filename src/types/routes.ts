@@ -1,0 +1,39 @@
+import type { ComponentType } from 'react';
+import type { DayRange, PartyType, Quantity } from './records';
+import type { Figure } from './reports';
+
+export type TabRoutes = {
+  Sell: undefined;
+  Stock: { lowOnly?: boolean } | undefined;
+  Ledger: undefined;
+  Reports: undefined;
+  More: undefined;
+};
+
+/** Routes carry ids, never saved records. */
+export type StackRoutes = {
+  Tabs: { [Tab in keyof TabRoutes]: { screen: Tab; params?: TabRoutes[Tab] } }[keyof TabRoutes] | undefined;
+  SalesHistory: undefined;
+  Record: { id: string };
+  SaleReturn: { saleId: string };
+  ProductEditor: { id?: string; copyOf?: string; code?: string; intoCart?: boolean } | undefined;
+  ProductPage: { id: string };
+  StockCount: undefined;
+  PriceChange: undefined;
+  Reorder: undefined;
+  PurchaseEditor: { partyId?: string; lines?: { productId: string; qty: Quantity }[] } | undefined;
+  Purchases: undefined;
+  PartyEditor: { id?: string; type: PartyType };
+  PartyPage: { id: string };
+  FigureRecords: { figure: Figure; range: DayRange };
+  Performance: { range: DayRange };
+  EndOfDay: { day: string };
+  Expenses: undefined;
+  Import: { kind: 'products' } | { kind: 'parties'; type: PartyType };
+  Backup: undefined;
+  Settings: undefined;
+};
+
+export type Routes = TabRoutes & StackRoutes;
+
+export type Screens = { [Name in keyof Routes]?: ComponentType };
