@@ -1,0 +1,67 @@
+// Finding products.
+import { ascending, byId, distinct } from '../rules/collections';
+import { lastDays } from '../rules/days';
+import { searchWords, sortKey } from '../rules/text';
+import type { Product } from '../types/records';
+import { pageAt, type Context, type Page } from './context';
+import { preferences, readState, writeState } from './settings';
+
+export interface ProductFilter {
+  text?: string;
+  category?: string | null;
+  lowOnly?: boolean;
+  archived?: boolean;
+  trackedOnly?: boolean;
+  sort?: 'name' | 'quantity' | 'bestSellers';
+}
+
+const BEST_SELLERS = { key: 'bestSellers', days: 14, count: 60 };
+
+export async function listProducts(
+  context: Context,
+  filter: ProductFilter,
+  cursor?: number,
+): Promise<Page<Product, number>> {
+  const { tables } = context;
+  const { language, defaultLowStock } = await preferences(context);
+  const query = {
+    language,
+    words: searchWords(filter.text ?? ''),
+    category: filter.category ?? undefined,
+    archived: filter.archived ?? false,
+    trackedOnly: filter.trackedOnly,
+    lowAt: filter.lowOnly ? defaultLowStock : undefined,
+    sort: filter.sort === 'quantity' ? ('quantity' as const) : ('name' as const),
+  };
+  const best = filter.sort === 'bestSellers' ? await readState<string[]>(tables, BEST_SELLERS.key) : null;
+  const page = await pageAt(cursor ?? 0, (slice) =>
+    tables.findProducts({ ...query, ...slice, exceptIds: best ?? undefined }),
+  );
+  if (!best || cursor) return page;
+  const found = byId(await tables.findProducts({ ...query, onlyIds: best, offset: 0, limit: best.length }));
+  return { ...page, items: [...best.flatMap((id) => found.get(id) ?? []), ...page.items] };
+}
+
+/** The order is stored, and changes only here, so that tiles never move while the owner is selling. */
+export async function rankBestSellers({ tables, stamp }: Context) {
+  const { key, days, count } = BEST_SELLERS;
+  const rows = await tables.productFigures(lastDays(stamp.day, days), 'sales', { offset: 0, limit: count });
+  await writeState(tables, key, distinct(rows.map((row) => (row.sales > 0 ? row.productId : null))));
+}
+
+export const getProducts = ({ tables }: Context, ids: string[]) => tables.getProducts(ids);
+
+export async function scan({ tables }: Context, text: string): Promise<Product | null> {
+  const code = text.trim();
+  const near = code === '' ? [] : await tables.productsByCode(code);
+  return near.find((product) => product.code === code) ?? near[0] ?? null;
+}
+
+export const stockSummary = async (context: Context) =>
+  context.tables.stockSummary((await preferences(context)).defaultLowStock);
+
+export async function categories(context: Context) {
+  const { language } = await preferences(context);
+  const all = await context.tables.categories();
+  return all.sort((a, b) => ascending(sortKey(a.name, language), sortKey(b.name, language)));
+}

@@ -1,0 +1,87 @@
+import { byId, distinct, groupBy, inChunks } from '../rules/collections';
+import { lastDays } from '../rules/days';
+import { LIMITS } from '../rules/limits';
+import { fitsUnit } from '../rules/money';
+import { lineFor, standing } from '../rules/records';
+import { checked, ensure } from '../rules/refusal';
+import { PACE_DAYS, WARNING_DAYS, daysLeft, suggestedOrder } from '../rules/reorder';
+import * as schemas from '../rules/schemas';
+import { stockDelta } from '../rules/stock';
+import type { AdjustmentDraft } from '../types/drafts';
+import type { Quantity } from '../types/records';
+import { PAGE_SIZE, activeProduct, newRecord, productsById, withPartyNames, type Context } from './context';
+import { post } from './posting';
+import { preferences } from './settings';
+
+export async function adjustStock(context: Context, draft: AdjustmentDraft): Promise<void> {
+  const { tables } = context;
+  const { id, reason, lines } = checked(schemas.adjustmentDraft, draft);
+  if (await tables.hasRecord(id)) return;
+  const counted = new Map(lines.map((line) => [line.productId, line.quantity]));
+  const products = await productsById(tables, [...counted.keys()]);
+  const changes = [...counted].flatMap(([productId, quantity]) => {
+    const product = activeProduct(products, productId);
+    const qty = quantity - product.quantity;
+    ensure(product.tracked, 'productUntracked', product.name);
+    ensure(fitsUnit(quantity, product.unit), 'badCount', product.name);
+    ensure(reason === 'count' || qty < 0, 'lossRaisesStock', product.name);
+    return qty === 0 ? [] : [{ product, qty }];
+  });
+  const records = inChunks(changes, LIMITS.lines).map((chunk, index) =>
+    newRecord(context, 'adjust', {
+      id: index === 0 ? id : undefined,
+      reason,
+      lines: chunk.map(({ product, qty }, position) => lineFor(product, position, { qty })),
+    }),
+  );
+  await post(tables, records, { products });
+}
+
+/** Newest first. The quantity after each movement is walked back from today's. */
+export async function listMovements({ tables }: Context, id: string, cursor?: { seq: number; quantity: Quantity }) {
+  let quantity = cursor?.quantity ?? (await tables.getProducts([id]))[0]?.quantity ?? 0;
+  const records = await tables.productHistory(id, { before: cursor?.seq, limit: PAGE_SIZE });
+  const items = (await withPartyNames(tables, records)).map((record) => {
+    const movement = { record, delta: stockDelta(record, record.lines), after: quantity };
+    quantity -= movement.delta;
+    return movement;
+  });
+  const last = records[PAGE_SIZE - 1];
+  return { items, next: last ? { seq: last.seq, quantity } : null };
+}
+
+/** Each supplier's latest cost, among the product's recent purchases. */
+export async function productSuppliers({ tables }: Context, id: string) {
+  const purchases = standing(await tables.productHistory(id, { kinds: ['purchase'], limit: 100 }), 'purchase');
+  const bySupplier = groupBy(await withPartyNames(tables, purchases), (record) => record.partyId);
+  return [...bySupplier.values()]
+    .flatMap((records) => records.slice(0, 1))
+    .map(({ id: recordId, partyId, partyName, day, lines }) => ({
+      recordId,
+      partyId,
+      partyName,
+      day,
+      unitCost: lines[0]?.unitCost ?? 0,
+    }));
+}
+
+/** What is low or about to run out, soonest first, grouped by last supplier. */
+export async function reorderList(context: Context) {
+  const { tables, stamp } = context;
+  const { defaultLowStock } = await preferences(context);
+  const rows = await tables.runningOut(lastDays(stamp.day, PACE_DAYS), [WARNING_DAYS, PACE_DAYS], defaultLowStock);
+  const last = await tables.lastSuppliers(rows.map((row) => row.product.id));
+  const suppliers = byId(await tables.getParties(distinct(last.map((row) => row.partyId))));
+  const supplierOf = new Map(last.map((row) => [row.productId, suppliers.get(row.partyId)]));
+  const items = rows
+    .map(({ product, sold }) => ({
+      product,
+      daysLeft: daysLeft(product.quantity, sold),
+      suggested: suggestedOrder(product, sold, defaultLowStock),
+    }))
+    .sort((a, b) => (a.daysLeft ?? Number.MAX_SAFE_INTEGER) - (b.daysLeft ?? Number.MAX_SAFE_INTEGER));
+  return [...groupBy(items, (item) => supplierOf.get(item.product.id) ?? null)].map(([supplier, own]) => ({
+    supplier,
+    items: own,
+  }));
+}

@@ -1,0 +1,50 @@
+// A party's history. Running balances are walked back from the cached balance, so a page costs the same at any age.
+import { balanceDelta } from '../rules/balance';
+import { groupBy, sumOf } from '../rules/collections';
+import { LIMITS } from '../rules/limits';
+import { ensure } from '../rules/refusal';
+import type { Day, DayRange, Money, ShopRecord } from '../types/records';
+import { PAGE_SIZE, one, placeAfter, type Context } from './context';
+
+function walkBack(newestFirst: ShopRecord[], closing: Money) {
+  let balance = closing;
+  const rows = newestFirst.map((record) => {
+    const row = { record, delta: balanceDelta(record), balance };
+    balance -= row.delta;
+    return row;
+  });
+  return { rows, before: balance };
+}
+
+export async function timeline({ tables }: Context, id: string, cursor?: { day: Day; seq: number; balance: Money }) {
+  const closing = cursor?.balance ?? (await tables.getParties([id]))[0]?.balance ?? 0;
+  const records = await tables.findRecords({ partyId: id, before: cursor, limit: PAGE_SIZE });
+  const { rows, before } = walkBack(records, closing);
+  const place = placeAfter(records);
+  return { items: rows, next: place && { ...place, balance: before } };
+}
+
+/** Oldest first. */
+export async function statement({ tables }: Context, id: string, range: DayRange) {
+  const party = await one(tables.getParties([id]));
+  const records = await tables.findRecords({ partyId: id, range, limit: LIMITS.statementRows + 1 });
+  ensure(records.length <= LIMITS.statementRows, 'statementTooLong');
+  const closing = party.balance - (await tables.balanceChangeAfter(id, range.to));
+  const { rows, before } = walkBack(records, closing);
+  return { party, range, broughtForward: before, rows: rows.reverse(), closing };
+}
+
+/** What the party's recent sales or purchases held most often, at the last price. */
+export async function usualProducts({ tables }: Context, id: string) {
+  const records = await tables.findRecords({ partyId: id, kinds: ['sale', 'purchase'], limit: 100 });
+  const lines = records.flatMap((record) => (record.voidedAt === null ? record.lines : []));
+  return [...groupBy(lines, (line) => line.productId)]
+    .flatMap(([productId, own]) => {
+      const [last] = own;
+      if (productId === null || !last) return [];
+      const qty = sumOf(own, (line) => line.qty);
+      return [{ productId, name: last.name, unit: last.unit, lastPrice: last.unitPrice, qty, times: own.length }];
+    })
+    .sort((a, b) => b.times - a.times || b.qty - a.qty)
+    .slice(0, 5);
+}
