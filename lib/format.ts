@@ -1,0 +1,34 @@
+import { formatMoney, plainQuantity } from '@/src/rules/numbers';
+import type { Day, Language, Money, Quantity, Unit } from '@/src/types/records';
+import { common } from './i18n/common';
+import { units } from './i18n/terms';
+
+/** Values as the owner reads them, in one language and currency. */
+export interface Format {
+  language: Language;
+  currency: string;
+  money(amount: Money): string;
+  /** "2.5 kg", or the bare number without a unit. */
+  qty(quantity: Quantity, unit?: Unit): string;
+  /** "6 Jan 2027". */
+  day(day: Day): string;
+  /** "14:05". A record's stored hour wins over the phone's present time zone. */
+  time(record: { createdAt: string; hour?: number }): string;
+}
+
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+export function createFormat(language: Language, currency: string): Format {
+  const months = common[language].months.split(' ');
+  return {
+    language,
+    currency,
+    money: (amount) => formatMoney(amount, currency, language),
+    qty: (quantity, unit) => plainQuantity(quantity, language) + (unit ? ` ${units[language][unit]}` : ''),
+    day: (day) => `${Number(day.slice(8))} ${months[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`,
+    time: ({ createdAt, hour }) => {
+      const made = new Date(createdAt);
+      return `${twoDigits(hour ?? made.getHours())}:${twoDigits(made.getMinutes())}`;
+    },
+  };
+}

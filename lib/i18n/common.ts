@@ -1,0 +1,29 @@
+const en = {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  retry: 'Try again',
+  search: 'Search',
+  clear: 'Clear',
+  today: 'Today',
+  saved: 'Saved',
+  saveFailed: 'Could not save, nothing was changed',
+  months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
+};
+
+const tr: typeof en = {
+  back: 'Geri',
+  close: 'Kapat',
+  cancel: 'Vazgeç',
+  save: 'Kaydet',
+  retry: 'Tekrar dene',
+  search: 'Ara',
+  clear: 'Temizle',
+  today: 'Bugün',
+  saved: 'Kaydedildi',
+  saveFailed: 'Kaydedilemedi, hiçbir şey değişmedi',
+  months: 'Oca Şub Mar Nis May Haz Tem Ağu Eyl Eki Kas Ara',
+};
+
+export const common = { en, tr };

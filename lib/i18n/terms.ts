@@ -1,0 +1,109 @@
+import type { Language, Method, Reason, RecordKind, Unit } from '@/src/types/records';
+
+export type Words<Key extends string> = Record<Language, Record<Key, string>>;
+
+export const units: Words<Unit> = {
+  en: {
+    piece: 'piece',
+    kg: 'kg',
+    litre: 'litre',
+    metre: 'metre',
+    box: 'box',
+  },
+  tr: {
+    piece: 'adet',
+    kg: 'kg',
+    litre: 'litre',
+    metre: 'metre',
+    box: 'koli',
+  },
+};
+
+export const methods: Words<Method> = {
+  en: {
+    cash: 'Cash',
+    card: 'Card',
+    transfer: 'Transfer',
+    credit: 'On credit',
+  },
+  tr: {
+    cash: 'Nakit',
+    card: 'Kart',
+    transfer: 'Havale',
+    credit: 'Veresiye',
+  },
+};
+
+export const kinds: Words<RecordKind> = {
+  en: {
+    sale: 'Sale',
+    return: 'Return',
+    purchase: 'Purchase',
+    payment: 'Payment',
+    entry: 'Ledger entry',
+    expense: 'Expense',
+    opening: 'Opening balance',
+    start: 'Starting quantity',
+    adjust: 'Stock adjustment',
+    cost: 'Cost change',
+    void: 'Void',
+  },
+  tr: {
+    sale: 'Satış',
+    return: 'İade',
+    purchase: 'Alış',
+    payment: 'Ödeme',
+    entry: 'Defter kaydı',
+    expense: 'Gider',
+    opening: 'Devir bakiyesi',
+    start: 'Başlangıç stoku',
+    adjust: 'Stok düzeltme',
+    cost: 'Maliyet değişikliği',
+    void: 'İptal',
+  },
+};
+
+export const reasons: Words<Reason> = {
+  en: {
+    rent: 'Rent',
+    wages: 'Wages',
+    utilities: 'Utilities',
+    transport: 'Transport',
+    other: 'Other',
+    count: 'Count',
+    loss: 'Loss',
+    damage: 'Damage',
+    charge: 'Charge',
+    writeOff: 'Write-off',
+    correction: 'Correction',
+    settlement: 'Payment',
+    refund: 'Refund',
+    sale: 'Sale',
+    return: 'Return',
+    purchase: 'Purchase',
+    payment: 'Payment',
+    entry: 'Ledger entry',
+    expense: 'Expense',
+  },
+  tr: {
+    rent: 'Kira',
+    wages: 'Maaş',
+    utilities: 'Faturalar',
+    transport: 'Nakliye',
+    other: 'Diğer',
+    count: 'Sayım',
+    loss: 'Fire',
+    damage: 'Hasar',
+    charge: 'Borç ekleme',
+    writeOff: 'Borç silme',
+    correction: 'Düzeltme',
+    settlement: 'Ödeme',
+    refund: 'Para iadesi',
+    sale: 'Satış',
+    return: 'İade',
+    purchase: 'Alış',
+    payment: 'Ödeme',
+    entry: 'Defter kaydı',
+    expense: 'Gider',
+  },
+};
