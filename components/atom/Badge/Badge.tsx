@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/ui/Text/Text';
+import { family, radius, space, tones, type Tone } from '@/lib/theme';
+
+export interface BadgeProps {
+  label: string;
+  tone?: Tone;
+}
+
+export function Badge({ label, tone = 'stone' }: BadgeProps) {
+  return (
+    <View style={styles.frame}>
+      <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
+        <Text variant="caption" tone={tone} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexDirection: 'row' },
+  pill: { flexShrink: 1, paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.pill },
+  label: { fontFamily: family.medium },
+});

@@ -1,0 +1,46 @@
+import { Platform, StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon/Icon';
+import { Tap } from '@/components/ui/Tap/Tap';
+import { Text } from '@/components/ui/Text/Text';
+import { colors, layout, radius, size, space } from '@/lib/theme';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  count?: number;
+  icon?: IconName;
+}
+
+export function Chip({ label, onPress, selected, count, icon }: Props) {
+  const tone = selected ? 'onAccent' : 'muted';
+  // ARIA has no selected state for a button, and the phones have no pressed state.
+  const state = Platform.OS === 'web' ? { 'aria-pressed': selected } : { 'aria-selected': selected };
+  return (
+    <Tap {...state} onPress={() => onPress()} style={styles.target}>
+      <View style={[styles.pill, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={18} tone={tone} />}
+        <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+          {count === undefined ? label : `${label} · ${count}`}
+        </Text>
+      </View>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.touch, minWidth: size.touch, maxWidth: 280, justifyContent: 'center' },
+  pill: {
+    ...layout.row,
+    gap: space.xs,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
+  },
+  selected: { backgroundColor: colors.accent, borderColor: colors.accent },
+  label: { flexShrink: 1 },
+});

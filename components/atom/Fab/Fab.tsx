@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { FAB } from 'react-native-paper';
+import type { IconName } from '@/components/ui/Icon/Icon';
+import { colors, space } from '@/lib/theme';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+}
+
+export function Fab({ label, onPress, icon = 'plus' }: Props) {
+  return (
+    <FAB
+      icon={icon}
+      mode="flat"
+      accessibilityLabel={label}
+      color={colors.onAccent}
+      onPress={() => onPress()}
+      style={styles.fab}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fab: { position: 'absolute', right: space.lg, bottom: space.lg, backgroundColor: colors.accent },
+});

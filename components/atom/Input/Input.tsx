@@ -1,0 +1,72 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { colors, family, radius, size, space, tones, typography } from '@/lib/theme';
+
+export interface InputProps extends TextInputProps {
+  label: string;
+  invalid?: boolean;
+  before?: ReactNode;
+  after?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function Input({ label, invalid, before, after, onFocus, onBlur, style, ...rest }: InputProps) {
+  const [focused, setFocused] = useState(false);
+  return (
+    <View
+      style={[
+        styles.box,
+        focused && styles.focused,
+        invalid && styles.invalid,
+        rest.editable === false && styles.locked,
+      ]}
+    >
+      {before}
+      <TextInput
+        aria-label={label}
+        aria-invalid={invalid}
+        autoComplete="off"
+        autoCorrect={false}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.faint}
+        {...rest}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, rest.multiline && styles.multiline, style]}
+      />
+      {after}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderColor: colors.inputLine,
+    borderRadius: radius.control,
+    backgroundColor: colors.panel,
+  },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
+  invalid: { borderColor: tones.red.text },
+  locked: { backgroundColor: colors.page, borderColor: colors.line },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    paddingHorizontal: space.md,
+    color: colors.text,
+    fontFamily: family.regular,
+    fontSize: typography.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: size.row, paddingVertical: space.md, textAlignVertical: 'top' },
+});

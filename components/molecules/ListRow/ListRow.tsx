@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge, type BadgeProps } from '@/components/atom/Badge/Badge';
+import { Icon, type IconName } from '@/components/ui/Icon/Icon';
+import { Tap } from '@/components/ui/Tap/Tap';
+import { Text } from '@/components/ui/Text/Text';
+import { colors, layout, size, space, type TextTone } from '@/lib/theme';
+
+interface Props {
+  title: string;
+  subtitle?: string | null;
+  value?: string | null;
+  valueTone?: TextTone;
+  /** A small line under the value. */
+  caption?: string | null;
+  badge?: BadgeProps | null;
+  icon?: IconName;
+  chevron?: boolean;
+  /** A control of its own, beside the part that is pressed. */
+  trailing?: ReactNode;
+  struck?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow(props: Props) {
+  const { title, subtitle, value, valueTone, caption, badge, icon, chevron, trailing, struck, onPress } =
+    props;
+  const content = (
+    <>
+      {icon && <Icon name={icon} tone="accent" />}
+      <View style={styles.words}>
+        <Text variant="name" numberOfLines={2} struck={struck}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="second" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.figures}>
+        {value ? (
+          <Text variant="money" align="right" tone={struck ? undefined : valueTone} struck={struck}>
+            {value}
+          </Text>
+        ) : null}
+        {caption ? (
+          <Text variant="caption" align="right">
+            {caption}
+          </Text>
+        ) : null}
+        {badge && <Badge {...badge} />}
+      </View>
+      {chevron && <Icon name="chevron-right" />}
+    </>
+  );
+  return (
+    <View style={[styles.row, trailing ? styles.withControl : null]}>
+      {onPress ? (
+        <Tap onPress={() => onPress()} style={styles.main}>
+          {content}
+        </Tap>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: colors.rowLine },
+  withControl: { paddingRight: space.sm },
+  main: {
+    ...layout.row,
+    flex: 1,
+    gap: space.md,
+    minHeight: size.row,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  words: { flex: 1, gap: 2 },
+  figures: { alignItems: 'flex-end', gap: 2, maxWidth: '55%' },
+});

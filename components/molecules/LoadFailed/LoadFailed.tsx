@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { Empty } from '@/components/molecules/Empty/Empty';
+
+export function LoadFailed({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Empty
+      icon="alert-circle-outline"
+      title={t('kit.loadFailed')}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}

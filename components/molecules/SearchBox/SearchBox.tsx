@@ -1,0 +1,71 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { IconButton } from '@/components/atom/IconButton/IconButton';
+import { Input } from '@/components/atom/Input/Input';
+import { Icon } from '@/components/ui/Icon/Icon';
+import { space } from '@/lib/theme';
+
+interface Props {
+  /** The last text reported. Setting it to '' empties the box. */
+  value: string;
+  onChangeText: (text: string) => void;
+  label?: string;
+  /** Enter or a scan. The box empties itself, keeps focus and hands over what it held. */
+  onSubmit?: (text: string) => void;
+  autoFocus?: boolean;
+}
+
+/** Uncontrolled, because a keyboard scanner types faster than a controlled input renders. */
+export function SearchBox({ value, onChangeText, label, onSubmit, autoFocus }: Props) {
+  const { t } = useTranslation();
+  const input = useRef<TextInput>(null);
+  const typed = useRef(value);
+  const name = label ?? t('common.search');
+
+  useEffect(() => {
+    if (value === '' && typed.current !== '') {
+      typed.current = '';
+      input.current?.clear();
+    }
+  }, [value]);
+
+  function report(text: string) {
+    typed.current = text;
+    onChangeText(text);
+  }
+
+  function empty() {
+    input.current?.clear();
+    report('');
+  }
+
+  return (
+    <Input
+      ref={input}
+      label={name}
+      placeholder={name}
+      autoFocus={autoFocus}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      blurOnSubmit={!onSubmit}
+      onChangeText={report}
+      onSubmitEditing={({ nativeEvent }) => {
+        const text = nativeEvent.text.trim();
+        if (!onSubmit || text === '') return;
+        empty();
+        onSubmit(text);
+      }}
+      before={
+        <View style={styles.icon}>
+          <Icon name="magnify" />
+        </View>
+      }
+      after={
+        value !== '' && <IconButton icon="close" tone="muted" label={t('common.clear')} onPress={empty} />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ icon: { paddingLeft: space.md } });

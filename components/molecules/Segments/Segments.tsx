@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { Tap } from '@/components/ui/Tap/Tap';
+import { Text } from '@/components/ui/Text/Text';
+import { colors, radius, size, space } from '@/lib/theme';
+
+interface Props<Value> {
+  label?: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One of two to four choices. Labels wrap, which Turkish needs on a small phone. */
+export function Segments<Value>({ label, options, value, onChange }: Props<Value>) {
+  return (
+    <View style={styles.field}>
+      {label ? (
+        <Text variant="label" tone="muted">
+          {label}
+        </Text>
+      ) : null}
+      <View role="radiogroup" aria-label={label} style={styles.group}>
+        {options.map((option, index) => {
+          const chosen = option.value === value;
+          return (
+            <Tap
+              key={option.label}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(option.value)}
+              style={[styles.segment, index > 0 && styles.divided, chosen && styles.chosen]}
+            >
+              <Text variant="label" align="center" tone={chosen ? 'onAccent' : 'muted'}>
+                {option.label}
+              </Text>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: space.xs },
+  group: {
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.control,
+    backgroundColor: colors.panel,
+  },
+  segment: { flex: 1, minHeight: size.touch, justifyContent: 'center', padding: space.xs },
+  divided: { borderLeftWidth: 1, borderColor: colors.line },
+  chosen: { backgroundColor: colors.accent },
+});

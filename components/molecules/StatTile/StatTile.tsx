@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { Tap } from '@/components/ui/Tap/Tap';
+import { Text } from '@/components/ui/Text/Text';
+import { colors, radius, space, type TextTone } from '@/lib/theme';
+
+/** More characters than this do not fit half a small phone at the larger size. */
+const LONG_VALUE = 10;
+
+interface Props {
+  label: string;
+  value: string;
+  caption?: string | null;
+  tone?: TextTone;
+  onPress?: () => void;
+}
+
+/** Shares a row equally with its neighbours. */
+export function StatTile({ label, value, caption, tone, onPress }: Props) {
+  const content = (
+    <>
+      <Text variant="caption">{label}</Text>
+      <Text variant={value.length > LONG_VALUE ? 'money' : 'figure'} tone={tone}>
+        {value}
+      </Text>
+      {caption ? <Text variant="caption">{caption}</Text> : null}
+    </>
+  );
+  if (!onPress) return <View style={styles.tile}>{content}</View>;
+  return (
+    <Tap onPress={() => onPress()} style={styles.tile}>
+      {content}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    gap: 2,
+    padding: space.md,
+    borderRadius: radius.tile,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.tileLine,
+    backgroundColor: colors.panel,
+  },
+});

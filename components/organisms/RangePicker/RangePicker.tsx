@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/atom/Button/Button';
+import { MonthGrid } from '@/components/molecules/MonthGrid/MonthGrid';
+import { Sheet } from '@/components/organisms/Sheet/Sheet';
+import { Text } from '@/components/ui/Text/Text';
+import { inOrder, oneDay } from '@/src/rules/days';
+import type { Day, DayRange } from '@/src/types/records';
+
+interface Props {
+  visible: boolean;
+  value: DayRange;
+  /** No later day can be chosen. */
+  today: Day;
+  onPick: (range: DayRange) => void;
+  onClose: () => void;
+}
+
+export function RangePicker({ visible, onClose, ...rest }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Sheet visible={visible} title={t('kit.pickRange')} onClose={onClose}>
+      <RangeCalendar {...rest} />
+    </Sheet>
+  );
+}
+
+function RangeCalendar({ value, today, onPick }: Omit<Props, 'visible' | 'onClose'>) {
+  const { t } = useTranslation();
+  const [range, setRange] = useState(value);
+  const [started, setStarted] = useState(false);
+  return (
+    <>
+      <Text variant="second">{t(started ? 'kit.pickEnd' : 'kit.pickStart')}</Text>
+      <MonthGrid
+        marked={range}
+        max={today}
+        onPick={(day) => {
+          setRange(started ? inOrder(range.from, day) : oneDay(day));
+          setStarted(!started);
+        }}
+      />
+      <Button label={t('kit.apply')} onPress={() => onPick(range)} />
+    </>
+  );
+}

@@ -1,0 +1,122 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/atom/IconButton/IconButton';
+import { Overlay } from '@/components/organisms/Overlay/Overlay';
+import { KeyboardSpace } from '@/components/ui/KeyboardSpace/KeyboardSpace';
+import { Text } from '@/components/ui/Text/Text';
+import { colors, layout, radius, size, space } from '@/lib/theme';
+
+const CLOSING_DRAG = 96;
+const ENTRY_OFFSET = 48;
+const onPhone = Platform.OS !== 'web';
+
+interface Props {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Stays in view under the content. */
+  footer?: ReactNode;
+  /** False gives a tall, unpadded sheet for a list that scrolls itself. */
+  scroll?: boolean;
+}
+
+/** Its content is mounted only while it is open, so each opening starts afresh. */
+export function Sheet({ visible, ...rest }: Props) {
+  return visible ? (
+    <Overlay>
+      <OpenSheet {...rest} />
+    </Overlay>
+  ) : null;
+}
+
+function OpenSheet({ title, onClose, children, footer, scroll = true }: Omit<Props, 'visible'>) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
+  const [settle] = useState(
+    () => () => Animated.timing(offset, { toValue: 0, duration: 140, useNativeDriver: onPhone }).start(),
+  );
+  const drag = usePanGesture({
+    runOnJS: true,
+    activeOffsetY: space.sm,
+    onUpdate: ({ translationY }) => offset.setValue(Math.max(translationY, 0)),
+    onDeactivate: ({ translationY }) => {
+      settle();
+      if (translationY > CLOSING_DRAG) onClose();
+    },
+  });
+
+  useEffect(settle, [settle]);
+  useEffect(() => {
+    if (!onPhone) return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => back.remove();
+  }, [onClose]);
+
+  return (
+    <KeyboardSpace style={[styles.stage, { paddingTop: insets.top + space.lg }]}>
+      <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.sheet,
+          !scroll && layout.fill,
+          { paddingBottom: insets.bottom, transform: [{ translateY: offset }] },
+        ]}
+      >
+        <GestureDetector gesture={drag}>
+          <View collapsable={false} style={styles.top}>
+            <View style={styles.grip} />
+            <View style={layout.row}>
+              <Text role="heading" aria-level={2} variant="figure" numberOfLines={2} style={layout.fill}>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+          </View>
+        </GestureDetector>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={layout.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </KeyboardSpace>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { justifyContent: 'flex-end', alignItems: 'center', overflow: 'hidden' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.sheet,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.panel,
+  },
+  top: { paddingTop: space.sm, paddingLeft: space.lg, paddingRight: space.xs },
+  grip: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2, backgroundColor: colors.line },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.rowLine,
+  },
+});

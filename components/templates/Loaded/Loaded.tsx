@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Spinner } from '@/components/atom/Spinner/Spinner';
+import { Empty } from '@/components/molecules/Empty/Empty';
+import { LoadFailed } from '@/components/molecules/LoadFailed/LoadFailed';
+
+interface Props<Data> {
+  query: { data: Data | undefined; error: unknown; refetch: () => unknown };
+  children: (data: NonNullable<Data>) => ReactNode;
+}
+
+export function Loaded<Data>({ query: { data, error, refetch }, children }: Props<Data>) {
+  const { t } = useTranslation();
+  if (data === null) return <Empty title={t('kit.notFound')} />;
+  if (data !== undefined) return children(data);
+  return error ? <LoadFailed onRetry={refetch} /> : <Spinner />;
+}

@@ -1,0 +1,70 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '@/components/atom/IconButton/IconButton';
+import { KeyboardSpace } from '@/components/ui/KeyboardSpace/KeyboardSpace';
+import { Text } from '@/components/ui/Text/Text';
+import { colors, layout, size, space } from '@/lib/theme';
+
+interface Props {
+  title: string;
+  onBack?: () => void;
+  /** Icon buttons after the title. */
+  actions?: ReactNode;
+  /** Stays in view under the content, above the keyboard. */
+  footer?: ReactNode;
+  /** False leaves the content unpadded and unscrolled, for a PagedList. */
+  scroll?: boolean;
+  /** Uses a tablet's whole width. */
+  wide?: boolean;
+  children?: ReactNode;
+}
+
+export function Page({ title, onBack, actions, footer, scroll = true, wide, children }: Props) {
+  const { t } = useTranslation();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const column = !wide && layout.column;
+  return (
+    <KeyboardSpace style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <View style={[styles.header, column, !onBack && styles.indented]}>
+        {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={onBack ? 'figure' : 'title'}
+          numberOfLines={2}
+          style={layout.fill}
+        >
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={layout.fill}
+          contentContainerStyle={[styles.content, column]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[layout.fill, column]}>{children}</View>
+      )}
+      <View style={[footer ? styles.bar : null, { paddingBottom: aboveTabs ? 0 : bottom }]}>
+        {footer ? <View style={[styles.footer, column]}>{footer}</View> : null}
+      </View>
+    </KeyboardSpace>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { backgroundColor: colors.page },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: size.pay, paddingHorizontal: space.xs },
+  indented: { paddingLeft: space.lg },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  bar: { backgroundColor: colors.panel, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
+});

@@ -1,0 +1,67 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Spinner } from '@/components/atom/Spinner/Spinner';
+import { LoadFailed } from '@/components/molecules/LoadFailed/LoadFailed';
+import { colors, radius, size, space } from '@/lib/theme';
+
+interface Props<Item> {
+  list: {
+    items: readonly Item[];
+    loadMore?: () => void;
+    isPending?: boolean;
+    error?: unknown;
+    retry?: () => void;
+  };
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  /** Left out, rows are keyed by their `id`, or failing that their place. */
+  keyOf?: (item: Item) => string;
+  header?: ReactNode;
+  empty?: ReactNode;
+}
+
+const idOf = (item: unknown, index: number) => String((item as { id?: string }).id ?? index);
+
+/** Rows in one white panel, under a header that scrolls with them. The end stays clear of a Fab. */
+export function PagedList<Item>({ list, renderItem, keyOf, header, empty }: Props<Item>) {
+  const { items, loadMore, isPending, error, retry } = list;
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf ?? idOf}
+      renderItem={({ item, index }) => (
+        <View style={[styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
+          {renderItem(item, index)}
+        </View>
+      )}
+      ListHeaderComponent={<View style={header ? styles.header : null}>{header}</View>}
+      ListEmptyComponent={<View>{isPending ? <Spinner /> : !error && empty}</View>}
+      ListFooterComponent={<View>{error ? <LoadFailed onRetry={() => retry?.()} /> : null}</View>}
+      onEndReached={() => loadMore?.()}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const edge = StyleSheet.hairlineWidth;
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: size.fabClearance },
+  header: { gap: space.sm, paddingBottom: space.md },
+  row: {
+    overflow: 'hidden',
+    backgroundColor: colors.panel,
+    borderColor: colors.line,
+    borderLeftWidth: edge,
+    borderRightWidth: edge,
+  },
+  first: { borderTopWidth: edge, borderTopLeftRadius: radius.panel, borderTopRightRadius: radius.panel },
+  last: {
+    borderBottomWidth: edge,
+    borderBottomLeftRadius: radius.panel,
+    borderBottomRightRadius: radius.panel,
+  },
+});

@@ -1,0 +1,27 @@
+const en = {
+  loading: 'Loading',
+  loadFailed: 'Could not load this',
+  notFound: 'This is no longer here',
+  pickStart: 'Tap the first day.',
+  pickEnd: 'Tap the last day.',
+  pickRange: 'Choose dates',
+  apply: 'Show these days',
+  months: 'January February March April May June July August September October November December',
+  weekdays: 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday',
+  weekdaysShort: 'Sun Mon Tue Wed Thu Fri Sat',
+};
+
+const tr: typeof en = {
+  loading: 'Yükleniyor',
+  loadFailed: 'Yüklenemedi',
+  notFound: 'Bu kayıt artık yok',
+  pickStart: 'İlk güne dokunun.',
+  pickEnd: 'Son güne dokunun.',
+  pickRange: 'Tarih seçin',
+  apply: 'Bu günleri göster',
+  months: 'Ocak Şubat Mart Nisan Mayıs Haziran Temmuz Ağustos Eylül Ekim Kasım Aralık',
+  weekdays: 'Pazar Pazartesi Salı Çarşamba Perşembe Cuma Cumartesi',
+  weekdaysShort: 'Paz Pzt Sal Çar Per Cum Cmt',
+};
+
+export const kit = { en, tr };
