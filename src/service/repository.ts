@@ -1,6 +1,10 @@
 // The app's one door to its data. Each action runs in its turn, and each write in one transaction.
 import { stampOf } from '../rules/days';
 import type { Storage } from '../types/storage';
+import { audit } from './audit';
+import { checkBackup, eraseAll, restoreBackup, undoRestore } from './backup/restore';
+import { backupStatus, markBackedUp } from './backup/status';
+import { writeBackup } from './backup/write';
 import * as catalogue from './catalogue';
 import type { Context } from './context';
 import { salesRecostedBy } from './costRepair';
@@ -73,6 +77,19 @@ export function createRepository({ storage, now, newId }: Dependencies) {
     timeline: read(history.timeline),
     statement: read(history.statement),
     usualProducts: read(history.usualProducts),
+
+    exportBackup: read(writeBackup),
+    backupStatus: read(backupStatus),
+    markBackedUp: write(markBackedUp),
+    checkBackup: through('rehearse')(checkBackup),
+    restoreBackup: write(restoreBackup),
+    undoRestore: write(undoRestore),
+    async eraseAll() {
+      await storage.write(eraseAll);
+      // The shop is gone by now, so a disk too full to compact must not read as "nothing was changed".
+      await storage.compact().catch(() => undefined);
+    },
+    audit: () => storage.read(audit),
   };
 }
 

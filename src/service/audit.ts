@@ -1,0 +1,80 @@
+import { sumOf } from '../rules/collections';
+import { ALL_TIME } from '../rules/days';
+import { PARTY_SUMS, PRODUCT_SUMS } from '../rules/tally';
+import { PARTY_TYPES } from '../types/records';
+import { FIGURES } from '../types/reports';
+import type { Tables } from '../types/storage';
+import { Recount, type Sums } from './recount';
+import { EVERY_ROW, everyParty, everyProduct, walkRecords } from './walk';
+
+function differences<Field extends string, Row extends Record<Field, number>>(
+  subject: string,
+  counted: Sums,
+  rows: Row[],
+  keyOf: (row: Row) => string | null,
+  fields: readonly Field[],
+): string[] {
+  const stored = new Map(rows.map((row) => [keyOf(row) ?? '', row]));
+  return [...new Set([...counted.keys(), ...stored.keys()])].flatMap((key) =>
+    fields
+      .filter((field) => (counted.get(key)?.[field] ?? 0) !== (stored.get(key)?.[field] ?? 0))
+      .map((field) => `${subject} ${key}: wrong total of ${field}`),
+  );
+}
+
+async function totalFaults(tables: Tables, { sums }: Recount): Promise<string[]> {
+  const days = await tables.buckets(ALL_TIME, 'day');
+  const hours = await tables.buckets(ALL_TIME, 'hour');
+  const sold = await tables.productFigures(ALL_TIME, 'revenue', EVERY_ROW);
+  const customers = await tables.volumes(ALL_TIME, 'customer', EVERY_ROW);
+  const suppliers = await tables.volumes(ALL_TIME, 'supplier', EVERY_ROW);
+  return [
+    ...differences('day', sums.day, days, (row) => row.label, FIGURES),
+    ...differences('hour', sums.hour, hours, (row) => row.label, FIGURES),
+    ...differences('product', sums.product, sold, (row) => row.productId, PRODUCT_SUMS),
+    ...differences(
+      'party',
+      sums.party,
+      [...customers.rows, ...suppliers.rows],
+      (row) => row.partyId,
+      PARTY_SUMS,
+    ),
+  ];
+}
+
+async function ledgerFaults(tables: Tables, recount: Recount): Promise<string[]> {
+  const faults: string[] = [];
+  const parties = await everyParty(tables);
+  for (const { id, balance, owedSince } of parties) {
+    if (balance !== recount.parties.get(id)?.balance) faults.push(`party ${id}: wrong balance`);
+    if (balance > 0 !== (owedSince !== null)) faults.push(`party ${id}: wrong age of debt`);
+  }
+  for (const type of PARTY_TYPES) {
+    const { bands } = await tables.ledgerSide(type, [ALL_TIME]);
+    const owed = sumOf(parties, (party) => (party.type === type ? Math.max(party.balance, 0) : 0));
+    if (bands[0] !== owed) faults.push(`${type}s: unsettled debts do not add up`);
+  }
+  return faults;
+}
+
+/** Holds what is stored against a finished recount. */
+export async function faultsAgainst(tables: Tables, recount: Recount): Promise<string[]> {
+  if (recount.faults.length > 0) return recount.faults;
+  return [
+    ...[...recount.unreversed].map((id) => `record ${id}: voided, but its goods did not move back`),
+    ...(await everyProduct(tables))
+      .filter(({ id, quantity }) => quantity !== recount.products.get(id)?.quantity)
+      .map(({ id }) => `product ${id}: wrong quantity`),
+    ...(await ledgerFaults(tables, recount)),
+    ...(await totalFaults(tables, recount)),
+  ];
+}
+
+/** Everything in the shop that breaks a rule that must always hold. A sound shop gives an empty list. */
+export async function audit(tables: Tables): Promise<string[]> {
+  const recount = new Recount();
+  recount.addProducts(await everyProduct(tables));
+  recount.addParties(await everyParty(tables));
+  await walkRecords(tables, async (batch) => void (await recount.addRecords(tables, batch)));
+  return faultsAgainst(tables, recount);
+}

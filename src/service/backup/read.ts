@@ -1,0 +1,78 @@
+// Turns a backup's bytes into runs of unchecked items, within the limits on size and nesting.
+import { JSONParser, TokenType } from '@streamparser/json';
+import { obtain } from '../../rules/collections';
+import { LIMITS } from '../../rules/limits';
+import { Refusal, ensure } from '../../rules/refusal';
+import type { ByteSource } from '../../types/platform';
+import type { Progress } from '../../types/reports';
+import { FORMAT, LISTS, SECTIONS, VERSION, type Section } from './format';
+
+const FIRST_CHUNK_BYTES = 4096;
+const CHUNK_BYTES = 256 * 1024;
+
+/** Hands a backup over piece by piece. */
+export type Feed = (take: (piece: Uint8Array | string) => Promise<void>) => Promise<void>;
+
+export const fileFeed =
+  (source: ByteSource, progress?: Progress): Feed =>
+  async (take) => {
+    for (let offset = 0; offset < source.size;) {
+      const length = Math.min(offset === 0 ? FIRST_CHUNK_BYTES : CHUNK_BYTES, source.size - offset);
+      const bytes = await source.read(offset, length);
+      ensure(bytes.length > 0, 'invalidBackup', 'cut off');
+      await take(bytes);
+      // After the first bytes, so that a huge video is called what it is: not a backup.
+      ensure(source.size <= LIMITS.backupBytes, 'backupTooBig');
+      offset += bytes.length;
+      progress?.(offset, source.size);
+    }
+  };
+
+function parsing(step: () => void) {
+  try {
+    step();
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal('invalidBackup', 'not JSON');
+  }
+}
+
+const isList = (section: Section) => LISTS.some((list) => list === section);
+
+export async function readBackup(feed: Feed, visit: (section: Section, items: unknown[]) => Promise<void>) {
+  const parser = new JSONParser({
+    paths: SECTIONS.map((section) => (isList(section) ? `$.${section}.*` : `$.${section}`)),
+    keepStack: false,
+  });
+  const runs = new Map<Section, unknown[]>();
+  let depth = 0;
+  let place = -1;
+  let keyIsNext = false;
+  let bytesSinceItem = 0;
+
+  parser.onToken = ({ token, value }) => {
+    ensure(depth > 0 || token === TokenType.LEFT_BRACE, 'invalidBackup', 'not an object');
+    if (keyIsNext) ensure(value === SECTIONS[++place], 'invalidBackup', 'unexpected key');
+    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) depth += 1;
+    if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) depth -= 1;
+    ensure(depth <= LIMITS.backupDepth, 'invalidBackup', 'nested too deeply');
+    keyIsNext = depth === 1 && (token === TokenType.LEFT_BRACE || token === TokenType.COMMA);
+  };
+  parser.onValue = ({ value }) => {
+    const section = SECTIONS[place] ?? 'format';
+    if (section === 'format') ensure(value === FORMAT, 'invalidBackup', 'another format');
+    if (section === 'version' && value !== VERSION) {
+      throw new Refusal(typeof value === 'number' && value > VERSION ? 'newerBackup' : 'invalidBackup');
+    }
+    obtain(runs, section, () => []).push(value);
+    bytesSinceItem = 0;
+  };
+
+  await feed(async (piece) => {
+    bytesSinceItem += piece.length;
+    parsing(() => parser.write(piece));
+    ensure(bytesSinceItem <= LIMITS.backupItemBytes, 'invalidBackup', 'item too large');
+    for (const [section, items] of runs) await visit(section, items);
+    runs.clear();
+  });
+  ensure(parser.isEnded && place === SECTIONS.length - 1, 'invalidBackup', 'cut off');
+}

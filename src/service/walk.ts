@@ -1,0 +1,25 @@
+// Going through whole tables a batch at a time, in entry order.
+import type { Party, Product, ShopRecord } from '../types/records';
+import type { Tables } from '../types/storage';
+
+const BATCH = 500;
+export const EVERY_ROW = { offset: 0, limit: 2 ** 31 - 1 };
+
+const IN_ENTRY_ORDER = { sort: 'entry', language: 'en', ...EVERY_ROW } as const;
+
+export const everyProduct = (tables: Tables): Promise<Product[]> => tables.findProducts(IN_ENTRY_ORDER);
+export const everyParty = (tables: Tables): Promise<Party[]> => tables.findParties(IN_ENTRY_ORDER);
+
+export async function walkRecords(
+  tables: Tables,
+  visit: (batch: ShopRecord[], lastSeq: number) => Promise<void>,
+) {
+  let seq = 0;
+  for (;;) {
+    const batch = await tables.recordsAfter(seq, BATCH);
+    const last = batch.at(-1);
+    if (!last) return;
+    seq = last.seq;
+    await visit(batch, seq);
+  }
+}
