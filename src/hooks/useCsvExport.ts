@@ -1,0 +1,28 @@
+import { shareFile } from '@/apis/platform/files';
+import { useTranslation } from '@/lib/i18n';
+import { toast } from '@/src/store/toast';
+import type { TextWriter } from '@/src/types/platform';
+import type { DayRange } from '@/src/types/records';
+import { useRepository } from './data';
+import { useToday } from './useToday';
+
+/** Each export opens the share sheet, or says that it could not. */
+export function useCsvExport() {
+  const repository = useRepository();
+  const { t } = useTranslation();
+  const today = useToday();
+
+  const share = (name: string, write: TextWriter) =>
+    shareFile({ name: `${name}.csv`, mimeType: 'text/csv', write }).catch(() =>
+      toast(t('transfer.exportFailed')),
+    );
+
+  return {
+    products: () => share(`${t('transfer.files.products')} ${today}`, repository.exportProducts),
+    ledger: () => share(`${t('transfer.files.ledger')} ${today}`, repository.exportLedger),
+    sales: (range: DayRange) =>
+      share(`${t('transfer.files.sales')} ${range.from} ${range.to}`, (append) =>
+        repository.exportSales(range, append),
+      ),
+  };
+}
