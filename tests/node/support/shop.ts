@@ -69,6 +69,12 @@ export const purchaseDraft = (id, lines, fields = {}) => ({
   partyId: null,
   method: 'cash',
   paidNow: null,
-  lines: lines.map(([productId, qty, cost]) => ({ productId, qty, cost, costIs: 'unit', newSalePrice: null })),
+  lines: lines.map(([productId, qty, cost]) => ({
+    productId,
+    qty,
+    cost,
+    costIs: 'unit',
+    newSalePrice: null,
+  })),
   ...fields,
 });

@@ -1,0 +1,62 @@
+import { peek, requiredNumber } from '@/src/rules/fields';
+import type { NumberKind } from '@/src/rules/numbers';
+import * as schemas from '@/src/rules/schemas';
+import { isLow } from '@/src/rules/stock';
+import { one } from '@/src/service/context';
+import type { Repository } from '@/src/service/repository';
+import { DEFAULT_SETTINGS } from '@/src/service/settings';
+import type { Language } from '@/src/types/records';
+import { importPreview } from './importPreview';
+
+export type Question =
+  | { show: 'product' | 'sale' | 'party'; id: string }
+  | { show: 'ledger' }
+  | { show: 'report'; from: string; to: string }
+  | { show: 'typed'; text: string; language: Language; as: NumberKind }
+  | { show: 'search' | 'scan'; text: string }
+  | ({ show: 'import' } & Parameters<typeof importPreview>[0]);
+
+async function namesFound(shop: Repository, text: string, cursor?: number): Promise<string[]> {
+  const { items, next } = await shop.listProducts({ text }, cursor);
+  return [
+    ...items.map((product) => product.name),
+    ...(next === null ? [] : await namesFound(shop, text, next)),
+  ];
+}
+
+export async function answer(shop: Repository, step: Question): Promise<unknown> {
+  switch (step.show) {
+    case 'product': {
+      const product = await one(shop.getProducts([step.id]));
+      const { defaultLowStock } = (await shop.getSettings()) ?? DEFAULT_SETTINGS;
+      const low = isLow(product, defaultLowStock);
+      return { qty: product.tracked ? product.quantity : null, cost: product.costPrice, low };
+    }
+    case 'sale': {
+      const { record } = await shop.getRecord(step.id);
+      return { total: record.total, lineNets: record.lines.map((line) => line.net) };
+    }
+    case 'party': {
+      const { balance, owedSince } = await one(shop.getParties([step.id]));
+      return { balance, owedSince };
+    }
+    case 'ledger': {
+      const { customer, supplier } = await shop.ledgerSummary();
+      return { receivable: customer.owed, payable: supplier.owed };
+    }
+    case 'report': {
+      const { figures, topByRevenue } = await shop.report({ from: step.from, to: step.to });
+      return { ...figures, count: figures.saleCount, topRevenue: topByRevenue.map((row) => row.revenue) };
+    }
+    case 'typed': {
+      const rule = step.as === 'money' ? schemas.total : schemas.quantity;
+      return { value: peek(requiredNumber(step.as, rule, step.language), step.text) };
+    }
+    case 'search':
+      return { names: await namesFound(shop, step.text) };
+    case 'scan':
+      return { name: (await shop.scan(step.text))?.name ?? null };
+    case 'import':
+      return importPreview(step);
+  }
+}
