@@ -4,6 +4,7 @@ import { Refusal, asProblem } from '@/src/rules/refusal';
 import { LANGUAGES, type Language } from '@/src/types/records';
 import { backup } from './backup';
 import { common } from './common';
+import { history } from './history';
 import { kit } from './kit';
 import { ledger } from './ledger';
 import { more } from './more';
@@ -26,6 +27,7 @@ const areas = {
   shell,
   kit,
   backup,
+  history,
   ledger,
   more,
   purchase,

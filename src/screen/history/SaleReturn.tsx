@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { Button } from '@/components/atom/Button/Button';
+import { Chip } from '@/components/atom/Chip/Chip';
+import { Panel } from '@/components/atom/Panel/Panel';
+import { Field } from '@/components/molecules/Field/Field';
+import { Notice } from '@/components/molecules/Notice/Notice';
+import { Segments } from '@/components/molecules/Segments/Segments';
+import { Loaded } from '@/components/templates/Loaded/Loaded';
+import { Page } from '@/components/templates/Page/Page';
+import { Text } from '@/components/ui/Text/Text';
+import { problemText, useTranslation } from '@/lib/i18n';
+import { lineName } from '@/src/documents/receipt';
+import { useRead, useWrite } from '@/src/hooks/data';
+import { useNav, useParams } from '@/src/hooks/navigation';
+import { useDevice } from '@/src/hooks/useDevice';
+import { useFormat } from '@/src/hooks/useFormat';
+import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
+import { sumOf } from '@/src/rules/collections';
+import { kindOfUnit, optionalNumber } from '@/src/rules/fields';
+import { refundFor, returnedQuantities } from '@/src/rules/sale';
+import * as schemas from '@/src/rules/schemas';
+import { SALE_METHODS, type SaleMethod, type ShopRecord } from '@/src/types/records';
+
+function ReturnForm({ sale, earlier }: { sale: ShopRecord; earlier: ShopRecord[] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nav = useNav();
+  const { newId } = useDevice();
+  const [id] = useState(newId);
+  const [typed, setTyped] = useState<Record<number, string>>({});
+  const methods = SALE_METHODS.filter((method) => method !== 'credit' || sale.partyId !== null);
+  const [method, setMethod] = useState<SaleMethod>(
+    methods.find((option) => option === sale.method) ?? 'cash',
+  );
+  const save = useWrite('saveReturn');
+  const release = useLeaveGuard(Object.values(typed).some(Boolean));
+
+  const returned = returnedQuantities(earlier);
+  const rows = sale.lines.flatMap((line) => {
+    const before = returned.get(line.position) ?? 0;
+    const left = line.qty - before;
+    const rule = schemas.quantity.max(left, schemas.says('returnTooMuch'));
+    const read = optionalNumber(kindOfUnit(line.unit), rule, format.language).safeParse(
+      typed[line.position] ?? '',
+    );
+    const qty = read.data ?? 0;
+    const problem = read.error?.issues[0]?.message;
+    return left > 0 ? [{ line, left, qty, problem, refund: refundFor(line, before, qty) }] : [];
+  });
+  const lines = rows.flatMap(({ line, qty }) => (qty > 0 ? [{ position: line.position, qty }] : []));
+  const type = (position: number, text: string) => setTyped((all) => ({ ...all, [position]: text }));
+
+  async function submit() {
+    if (!(await save.run({ id, saleId: sale.id, method, lines }))) return;
+    release();
+    nav.goBack();
+  }
+
+  return (
+    <>
+      <Panel>
+        <Text variant="second">{t(rows.length > 0 ? 'history.returnHint' : 'history.allReturned')}</Text>
+        {rows.map(({ line, left, problem }) => (
+          <Field
+            key={line.position}
+            numeric
+            label={lineName(line, t)}
+            hint={t('history.returnable', { qty: format.qty(left, line.unit) })}
+            value={typed[line.position] ?? ''}
+            onChangeText={(text) => type(line.position, text)}
+            error={problem && problemText(problem)}
+            after={
+              <Chip label={t('history.returnAll')} onPress={() => type(line.position, format.qty(left))} />
+            }
+          />
+        ))}
+        <Segments
+          label={t('history.refundBy')}
+          value={method}
+          onChange={setMethod}
+          options={methods.map((value) => ({
+            value,
+            label: value === 'credit' ? t('history.onAccount') : t(`methods.${value}`),
+          }))}
+        />
+      </Panel>
+      <Notice text={save.error} />
+      <Button
+        large
+        label={t('history.refund', { amount: format.money(sumOf(rows, (row) => row.refund)) })}
+        disabled={lines.length === 0 || rows.some((row) => row.problem)}
+        busy={save.pending}
+        onPress={submit}
+      />
+    </>
+  );
+}
+
+export function SaleReturn() {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const query = useRead('getRecord', useParams('SaleReturn').saleId);
+  return (
+    <Page title={t('history.return')} onBack={() => nav.goBack()}>
+      <Loaded query={query}>
+        {({ record, children }) => <ReturnForm sale={record} earlier={children} />}
+      </Loaded>
+    </Page>
+  );
+}
