@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { Chip } from '@/components/atom/Chip/Chip';
+import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
+import { useRead } from '@/src/hooks/data';
+
+interface Props {
+  value: string | null;
+  onChange: (category: string | null) => void;
+  /** Chips that come before the categories. */
+  children?: ReactNode;
+}
+
+/** A second tap on the chosen category clears it. */
+export function CategoryChips({ value, onChange, children }: Props) {
+  const categories = useRead('categories').data ?? [];
+  if (!children && categories.length === 0) return null;
+  return (
+    <ChipRow>
+      {children}
+      {categories.map(({ name, count }) => (
+        <Chip
+          key={name}
+          label={name}
+          count={count}
+          selected={name === value}
+          onPress={() => onChange(name === value ? null : name)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

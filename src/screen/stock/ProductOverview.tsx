@@ -1,0 +1,135 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Badge } from '@/components/atom/Badge/Badge';
+import { Button } from '@/components/atom/Button/Button';
+import { Heading } from '@/components/atom/Heading/Heading';
+import { Panel } from '@/components/atom/Panel/Panel';
+import { ListRow } from '@/components/molecules/ListRow/ListRow';
+import { Notice } from '@/components/molecules/Notice/Notice';
+import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
+import { Sheet } from '@/components/organisms/Sheet/Sheet';
+import { Text } from '@/components/ui/Text/Text';
+import { useTranslation } from '@/lib/i18n';
+import { layout } from '@/lib/theme';
+import { useRead, useWrite } from '@/src/hooks/data';
+import { useNav } from '@/src/hooks/navigation';
+import { useFormat } from '@/src/hooks/useFormat';
+import { useSettings } from '@/src/hooks/useSettings';
+import { ONE, percentOf } from '@/src/rules/money';
+import { stockValue } from '@/src/rules/stock';
+import { toast } from '@/src/store/toast';
+import type { Product } from '@/src/types/records';
+import { StockAdjuster } from './form/StockAdjuster';
+import { useStockWords } from './useStockWords';
+
+interface Props {
+  product: Product;
+}
+
+export function ProductOverview({ product }: Props) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Shelf product={product} />
+      <Particulars product={product} />
+      <BoughtFrom product={product} />
+      <Heading>{t('stock.page.movements')}</Heading>
+    </>
+  );
+}
+
+function Shelf({ product }: Props) {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const { qty } = useFormat();
+  const badge = useStockWords().badge(product);
+  const archiving = useWrite('setProductArchived');
+  const [adjusting, setAdjusting] = useState(false);
+  const { id, name, tracked, archived } = product;
+
+  async function restore() {
+    if (await archiving.run(id, false)) toast(t('stock.removal.restored', { name }));
+  }
+
+  return (
+    <Panel>
+      <View style={layout.row}>
+        {tracked && (
+          <View style={layout.fill}>
+            <Text variant="caption">{t('stock.page.inStock')}</Text>
+            <Text variant="amount" tone={badge?.tone}>
+              {qty(product.quantity, product.unit)}
+            </Text>
+          </View>
+        )}
+        {badge && <Badge {...badge} />}
+      </View>
+      <Notice text={archiving.error} />
+      {archived && <Button label={t('stock.removal.restore')} busy={archiving.pending} onPress={restore} />}
+      {tracked && !archived && (
+        <View style={layout.columns}>
+          <Button grow label={t('stock.adjust.title')} onPress={() => setAdjusting(true)} />
+          <Button
+            grow
+            kind="secondary"
+            label={t('stock.page.buy')}
+            onPress={() => nav.navigate('PurchaseEditor', { lines: [{ productId: id, qty: ONE }] })}
+          />
+        </View>
+      )}
+      <Sheet visible={adjusting} title={t('stock.adjust.title')} onClose={() => setAdjusting(false)}>
+        <StockAdjuster product={product} onSaved={() => setAdjusting(false)} />
+      </Sheet>
+    </Panel>
+  );
+}
+
+function Particulars({ product }: Props) {
+  const { t } = useTranslation();
+  const { money, qty } = useFormat();
+  const { defaultLowStock } = useSettings();
+  const { salePrice, costPrice, lowStock, unit, tracked } = product;
+  const percent = costPrice === null ? null : percentOf(salePrice - costPrice, salePrice);
+  const threshold =
+    lowStock === null ? t('stock.page.shopDefault', { qty: qty(defaultLowStock) }) : qty(lowStock, unit);
+  const rows = [
+    ['editor.salePrice', money(salePrice)],
+    ['editor.costPrice', costPrice === null ? t('stock.editor.unknown') : money(costPrice)],
+    ['page.margin', percent !== null && t('stock.page.percent', { percent })],
+    ['value', tracked && costPrice !== null && money(stockValue(product))],
+    ['editor.lowStock', tracked && (product.warnLow ? threshold : t('stock.page.warningOff'))],
+    ['editor.code', product.code],
+    ['editor.category', product.category],
+  ] as const;
+  return (
+    <Panel>
+      {rows.map(([label, value]) =>
+        value ? <ValueRow key={label} label={t(`stock.${label}`)} value={value} /> : null,
+      )}
+    </Panel>
+  );
+}
+
+function BoughtFrom({ product }: Props) {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const format = useFormat();
+  const suppliers = useRead('productSuppliers', product.id).data ?? [];
+  if (suppliers.length === 0) return null;
+  return (
+    <>
+      <Heading>{t('stock.page.suppliers')}</Heading>
+      <Panel flush>
+        {suppliers.map(({ recordId, partyName, day, unitCost }) => (
+          <ListRow
+            key={recordId}
+            title={partyName ?? t('stock.page.noSupplier')}
+            subtitle={format.day(day)}
+            value={format.money(unitCost)}
+            onPress={() => nav.push('Record', { id: recordId })}
+          />
+        ))}
+      </Panel>
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { IconButton } from '@/components/atom/IconButton/IconButton';
+import { Empty } from '@/components/molecules/Empty/Empty';
+import { ListRow } from '@/components/molecules/ListRow/ListRow';
+import { Loaded } from '@/components/templates/Loaded/Loaded';
+import { Page } from '@/components/templates/Page/Page';
+import { PagedList } from '@/components/templates/PagedList/PagedList';
+import { useTranslation } from '@/lib/i18n';
+import { useList, useRead } from '@/src/hooks/data';
+import { useNav, useParams } from '@/src/hooks/navigation';
+import { useFormat } from '@/src/hooks/useFormat';
+import { VOIDABLE_KINDS, type Quantity, type ShopRecord, type Unit } from '@/src/types/records';
+import { ProductOverview } from './ProductOverview';
+import { useStockWords } from './useStockWords';
+
+export function ProductPage() {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const { id } = useParams('ProductPage');
+  const facts = useRead('productFacts', id);
+  const movements = useList('listMovements', id);
+
+  const actions = facts.data && (
+    <>
+      <IconButton
+        icon="content-copy"
+        label={t('stock.page.duplicate')}
+        onPress={() => nav.navigate('ProductEditor', { copyOf: id })}
+      />
+      <IconButton
+        icon="pencil-outline"
+        label={t('stock.page.edit')}
+        onPress={() => nav.navigate('ProductEditor', { id })}
+      />
+    </>
+  );
+
+  return (
+    <Page
+      title={facts.data?.product.name ?? t('stock.page.title')}
+      onBack={nav.goBack}
+      actions={actions}
+      scroll={false}
+    >
+      <Loaded query={facts}>
+        {({ product }) => (
+          <PagedList
+            list={movements}
+            keyOf={({ record }) => record.id}
+            header={<ProductOverview product={product} />}
+            empty={<Empty title={t('stock.page.noMovements')} hint={t('stock.page.noMovementsHint')} />}
+            renderItem={(movement) => <MovementRow {...movement} unit={product.unit} />}
+          />
+        )}
+      </Loaded>
+    </Page>
+  );
+}
+
+interface MovementProps {
+  record: ShopRecord & { partyName: string | null };
+  delta: Quantity;
+  after: Quantity;
+  unit: Unit;
+}
+
+function MovementRow({ record, delta, after, unit }: MovementProps) {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const format = useFormat();
+  const change = useStockWords().change(delta, unit);
+  const { kind, number, reason, partyName, voidedAt, lines } = record;
+  const title = [t(`kinds.${kind}`) + (number ? ` #${number}` : ''), reason && t(`reasons.${reason}`)];
+  const opens = kind === 'void' ? record.parentId : VOIDABLE_KINDS.some((one) => one === kind) && record.id;
+
+  const cost = lines[0]?.unitCost ?? null;
+  const figures =
+    kind === 'cost'
+      ? { value: cost === null ? t('stock.editor.unknown') : format.money(cost) }
+      : delta === 0
+        ? { value: format.qty(lines[0]?.qty ?? 0, unit) }
+        : {
+            value: change.label,
+            valueTone: change.tone,
+            caption: t('stock.page.after', { qty: format.qty(after) }),
+          };
+
+  return (
+    <ListRow
+      {...figures}
+      title={title.filter(Boolean).join(' · ')}
+      subtitle={[`${format.day(record.day)} ${format.time(record)}`, partyName].filter(Boolean).join(' · ')}
+      struck={voidedAt !== null}
+      badge={voidedAt === null ? null : { label: t('stock.page.voided') }}
+      onPress={opens ? () => nav.push('Record', { id: opens }) : undefined}
+    />
+  );
+}
