@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, family, radius, size, space, tones, typography } from '@/lib/theme';
 
@@ -7,7 +7,7 @@ export interface InputProps extends TextInputProps {
   invalid?: boolean;
   before?: ReactNode;
   after?: ReactNode;
-  ref?: Ref<TextInput>;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
 export function Input({ label, invalid, before, after, onFocus, onBlur, style, ...rest }: InputProps) {

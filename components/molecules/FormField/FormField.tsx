@@ -1,6 +1,6 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Field, type FieldProps } from '@/components/molecules/Field/Field';
+import { problemText } from '@/lib/i18n';
 
 interface Props<Values extends FieldValues, Output> extends Omit<FieldProps, 'value' | 'ref'> {
   control: Control<Values, unknown, Output>;
@@ -15,7 +15,6 @@ export function FormField<Values extends FieldValues, Output>({
   onChangeText,
   ...rest
 }: Props<Values, Output>) {
-  const { t } = useTranslation();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -31,7 +30,7 @@ export function FormField<Values extends FieldValues, Output>({
         onChange(text);
         onChangeText?.(text);
       }}
-      error={problem ? t(`problems.${problem}`, { defaultValue: problem }) : error}
+      error={problem ? problemText(problem) : error}
     />
   );
 }

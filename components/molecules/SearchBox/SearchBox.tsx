@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
@@ -19,15 +19,14 @@ interface Props {
 /** Uncontrolled, because a keyboard scanner types faster than a controlled input renders. */
 export function SearchBox({ value, onChangeText, label, onSubmit, autoFocus }: Props) {
   const { t } = useTranslation();
-  const input = useRef<TextInput>(null);
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
   const typed = useRef(value);
   const name = label ?? t('common.search');
 
   useEffect(() => {
-    if (value === '' && typed.current !== '') {
-      typed.current = '';
-      input.current?.clear();
-    }
+    if (value !== '' || typed.current === '') return;
+    typed.current = '';
+    input.current?.clear();
   }, [value]);
 
   function report(text: string) {
