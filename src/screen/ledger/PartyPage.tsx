@@ -1,0 +1,121 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/atom/Button/Button';
+import { Heading } from '@/components/atom/Heading/Heading';
+import { IconButton } from '@/components/atom/IconButton/IconButton';
+import { Empty } from '@/components/molecules/Empty/Empty';
+import { Notice } from '@/components/molecules/Notice/Notice';
+import { Loaded } from '@/components/templates/Loaded/Loaded';
+import { Page } from '@/components/templates/Page/Page';
+import { PagedList } from '@/components/templates/PagedList/PagedList';
+import { useTranslation } from '@/lib/i18n';
+import { layout } from '@/lib/theme';
+import { useList, useRead, useWrite } from '@/src/hooks/data';
+import { useNav, useParams } from '@/src/hooks/navigation';
+import { useCartActions } from '@/src/hooks/useCartActions';
+import type { Party } from '@/src/types/records';
+import { EntrySheet } from './form/EntrySheet';
+import { PaymentSheet } from './form/PaymentSheet';
+import { PartyStanding } from './PartyStanding';
+import { ReminderSheet } from './ReminderSheet';
+import { StatementSheet } from './StatementSheet';
+import { TimelineRow } from './TimelineRow';
+import { UsualProducts } from './UsualProducts';
+
+type SheetName = 'payment' | 'refund' | 'entry' | 'statement' | 'reminder';
+
+export function PartyPage() {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const query = useRead('partyFacts', useParams('PartyPage').id);
+  if (query.data) return <PartyAccount key={query.data.party.id} party={query.data.party} />;
+  return (
+    <Page title={t('ledger.title')} onBack={() => nav.goBack()}>
+      <Loaded query={query}>{() => null}</Loaded>
+    </Page>
+  );
+}
+
+function PartyAccount({ party }: { party: Party }) {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const cart = useCartActions();
+  const { id, type, balance, archived } = party;
+  const timeline = useList('timeline', id);
+  const restore = useWrite('setPartyArchived');
+  const [sheet, setSheet] = useState<SheetName | null>(null);
+  const close = () => setSheet(null);
+
+  function trade() {
+    if (type === 'supplier') return nav.navigate('PurchaseEditor', { partyId: id });
+    cart.setCustomer(id);
+    nav.popTo('Tabs', { screen: 'Sell' });
+  }
+
+  const action = (label: string, opens: SheetName) => (
+    <Button grow kind="secondary" label={label} onPress={() => setSheet(opens)} />
+  );
+
+  const header = (
+    <>
+      <PartyStanding party={party} />
+      <View style={layout.columns}>
+        {!archived && <Button grow kind="secondary" label={t(`ledger.${type}.trade`)} onPress={trade} />}
+        {action(t('ledger.page.statement'), 'statement')}
+      </View>
+      {!archived && (
+        <View style={layout.columns}>
+          {action(t('ledger.page.adjust'), 'entry')}
+          {balance < 0 && action(t(`ledger.${type}.refund`), 'refund')}
+          {balance > 0 && type === 'customer' && action(t('ledger.page.remind'), 'reminder')}
+        </View>
+      )}
+      <UsualProducts party={party} />
+      <Heading>{t('ledger.page.timeline')}</Heading>
+    </>
+  );
+
+  const footer = archived ? (
+    <>
+      <Notice text={restore.error} />
+      <Button
+        large
+        label={t('ledger.page.restore')}
+        busy={restore.pending}
+        onPress={() => restore.run(id, false)}
+      />
+    </>
+  ) : (
+    <Button large icon="cash" label={t(`ledger.${type}.pay`)} onPress={() => setSheet('payment')} />
+  );
+
+  return (
+    <Page
+      title={party.name}
+      scroll={false}
+      onBack={() => nav.goBack()}
+      actions={
+        <IconButton
+          icon="pencil-outline"
+          label={t(`ledger.${type}.edit`)}
+          onPress={() => nav.navigate('PartyEditor', { id, type })}
+        />
+      }
+      footer={footer}
+    >
+      <PagedList
+        list={timeline}
+        header={header}
+        keyOf={(row) => row.record.id}
+        renderItem={(row) => <TimelineRow row={row} type={type} />}
+        empty={<Empty title={t('ledger.noMovement')} hint={t(`ledger.${type}.noHistory`)} />}
+      />
+      {(sheet === 'payment' || sheet === 'refund') && (
+        <PaymentSheet party={party} refund={sheet === 'refund'} onClose={close} />
+      )}
+      {sheet === 'entry' && <EntrySheet party={party} onClose={close} />}
+      {sheet === 'statement' && <StatementSheet party={party} onClose={close} />}
+      {sheet === 'reminder' && <ReminderSheet party={party} onClose={close} />}
+    </Page>
+  );
+}

@@ -1,0 +1,27 @@
+import { ListRow } from '@/components/molecules/ListRow/ListRow';
+import { useTranslation } from '@/lib/i18n';
+import { useFormat } from '@/src/hooks/useFormat';
+import { passesLimit } from '@/src/rules/balance';
+import type { Party } from '@/src/types/records';
+import { useBalanceWords } from './useBalanceWords';
+
+export function PartyRow({ party, onPress }: { party: Party; onPress: () => void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const describe = useBalanceWords();
+  const { amount, words, tone } = describe(party.type, party.balance);
+  const last = party.lastDay
+    ? t('ledger.lastMovement', { day: format.day(party.lastDay) })
+    : t('ledger.noMovement');
+  return (
+    <ListRow
+      title={party.name}
+      subtitle={party.phone ? `${party.phone}\n${last}` : last}
+      value={amount}
+      valueTone={tone}
+      caption={words}
+      badge={passesLimit(party, party.balance) ? { label: t('ledger.overLimit'), tone: 'amber' } : null}
+      onPress={onPress}
+    />
+  );
+}

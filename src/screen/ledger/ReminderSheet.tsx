@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { Button } from '@/components/atom/Button/Button';
+import { Field } from '@/components/molecules/Field/Field';
+import { Notice } from '@/components/molecules/Notice/Notice';
+import { Sheet } from '@/components/organisms/Sheet/Sheet';
+import { useTranslation } from '@/lib/i18n';
+import { useDevice } from '@/src/hooks/useDevice';
+import { useFormat } from '@/src/hooks/useFormat';
+import { useSettings } from '@/src/hooks/useSettings';
+import { useToday } from '@/src/hooks/useToday';
+import { toast } from '@/src/store/toast';
+import type { Party } from '@/src/types/records';
+import { useSharing } from './useSharing';
+
+export function ReminderSheet({ party, onClose }: { party: Party; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { money, day } = useFormat();
+  const { shopName } = useSettings();
+  const { shareText } = useDevice();
+  const today = useToday();
+  const sharing = useSharing(onClose);
+  const [text, setText] = useState<string>(
+    t('ledger.reminder.text', {
+      name: party.name,
+      shop: shopName,
+      day: day(today),
+      amount: money(party.balance),
+    }),
+  );
+
+  async function share() {
+    if ((await shareText(text)) === 'copied') toast(t('ledger.reminder.copied'));
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('ledger.page.remind')}
+      onClose={onClose}
+      footer={
+        <Button
+          icon="share-variant-outline"
+          label={t('ledger.reminder.share')}
+          disabled={text.trim() === ''}
+          busy={sharing.busy}
+          onPress={() => sharing.run(share)}
+        />
+      }
+    >
+      <Field
+        multiline
+        numberOfLines={7}
+        label={t('ledger.reminder.label')}
+        hint={t('ledger.reminder.hint')}
+        defaultValue={text}
+        onChangeText={setText}
+      />
+      <Notice text={sharing.error} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,111 @@
+import { useState } from 'react';
+import { Button } from '@/components/atom/Button/Button';
+import { Chip } from '@/components/atom/Chip/Chip';
+import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
+import { Notice } from '@/components/molecules/Notice/Notice';
+import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
+import { RangePicker } from '@/components/organisms/RangePicker/RangePicker';
+import { Sheet } from '@/components/organisms/Sheet/Sheet';
+import { problemText, useTranslation } from '@/lib/i18n';
+import { statementHtml } from '@/src/documents/statement';
+import { useRead } from '@/src/hooks/data';
+import { useDevice } from '@/src/hooks/useDevice';
+import { useFormat } from '@/src/hooks/useFormat';
+import { useSettings } from '@/src/hooks/useSettings';
+import { useToday } from '@/src/hooks/useToday';
+import { ALL_TIME, sameRange, spanOf, steppedRange } from '@/src/rules/days';
+import { Refusal } from '@/src/rules/refusal';
+import type { Party } from '@/src/types/records';
+import { useBalanceWords } from './useBalanceWords';
+import { useSharing } from './useSharing';
+
+const PERIODS = ['all', 'month', 'lastMonth'] as const;
+
+export function StatementSheet({ party, onClose }: { party: Party; onClose: () => void }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const describe = useBalanceWords();
+  const { shopName } = useSettings();
+  const { sharePdf } = useDevice();
+  const today = useToday();
+  const month = spanOf(today, 'month');
+  const ranges = {
+    all: { from: ALL_TIME.from, to: today },
+    month: { from: month.from, to: today },
+    lastMonth: steppedRange(month, -1),
+  };
+  const [range, setRange] = useState(ranges.all);
+  const [picking, setPicking] = useState(false);
+  const period = PERIODS.find((each) => sameRange(ranges[each], range));
+  const { data: statement, error } = useRead('statement', party.id, range);
+  const sharing = useSharing(onClose);
+  const unread = error && (error instanceof Refusal ? problemText(error) : t('kit.loadFailed'));
+
+  async function share() {
+    if (!statement) return;
+    await sharePdf(
+      `${t('ledger.statement.title')} ${party.name} ${range.to}`,
+      statementHtml(statement, shopName, format),
+    );
+  }
+
+  return (
+    <>
+      <Sheet
+        visible
+        title={t('ledger.statement.title')}
+        onClose={onClose}
+        footer={
+          <Button
+            icon="file-pdf-box"
+            label={t('ledger.statement.share')}
+            disabled={!statement}
+            busy={sharing.busy}
+            onPress={() => sharing.run(share)}
+          />
+        }
+      >
+        <ChipRow wrap label={t('ledger.statement.period')}>
+          {PERIODS.map((each) => (
+            <Chip
+              key={each}
+              label={t(`ledger.statement.periods.${each}`)}
+              selected={each === period}
+              onPress={() => setRange(ranges[each])}
+            />
+          ))}
+          <Chip
+            icon="calendar-blank-outline"
+            label={
+              period
+                ? t('ledger.statement.periods.custom')
+                : `${format.day(range.from)} – ${format.day(range.to)}`
+            }
+            selected={!period}
+            onPress={() => setPicking(true)}
+          />
+        </ChipRow>
+        <ValueRow
+          label={t('ledger.statement.broughtForward')}
+          value={statement ? describe(party.type, statement.broughtForward).text : '…'}
+        />
+        <ValueRow label={t('ledger.statement.rows')} value={String(statement?.rows.length ?? '…')} />
+        <ValueRow
+          label={t('ledger.statement.closing')}
+          value={statement ? describe(party.type, statement.closing).text : '…'}
+        />
+        <Notice text={unread ?? sharing.error} />
+      </Sheet>
+      <RangePicker
+        visible={picking}
+        value={period === 'all' ? ranges.month : range}
+        today={today}
+        onPick={(picked) => {
+          setRange(picked);
+          setPicking(false);
+        }}
+        onClose={() => setPicking(false)}
+      />
+    </>
+  );
+}

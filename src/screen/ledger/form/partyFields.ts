@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { optionalNumber, pastDay } from '@/src/rules/fields';
+import { plainMoney } from '@/src/rules/numbers';
+import * as schemas from '@/src/rules/schemas';
+import type { PartyDraft } from '@/src/types/drafts';
+import type { Day, Debt, Language, Party, PartyType } from '@/src/types/records';
+
+export interface PartyFacts {
+  party: Party;
+  locked: boolean;
+  opening: Debt | null;
+}
+
+export const partyFields = (language: Language, today: Day) =>
+  schemas.partyDetails.omit({ id: true }).extend({
+    creditLimit: optionalNumber('money', schemas.total, language),
+    opening: optionalNumber('money', schemas.total, language),
+    inCredit: z.boolean(),
+    openingDay: pastDay(today),
+  });
+
+type Fields = ReturnType<typeof partyFields>;
+
+export function firstValues(
+  facts: PartyFacts | null,
+  type: PartyType,
+  language: Language,
+  today: Day,
+): z.input<Fields> {
+  const party = facts?.party;
+  const opening = facts?.opening;
+  return {
+    type: party?.type ?? type,
+    name: party?.name ?? '',
+    phone: party?.phone ?? '',
+    note: party?.note ?? '',
+    creditLimit: party && party.creditLimit !== null ? plainMoney(party.creditLimit, language) : '',
+    opening: opening ? plainMoney(Math.abs(opening.amount), language) : '',
+    inCredit: (opening?.amount ?? 0) < 0,
+    openingDay: opening && !facts.locked ? opening.day : today,
+  };
+}
+
+export function partyDraftOf(id: string, values: z.output<Fields>, locked: boolean): PartyDraft {
+  const { opening, inCredit, openingDay, creditLimit, ...details } = values;
+  const amount = opening ?? 0;
+  return {
+    ...details,
+    id,
+    creditLimit: details.type === 'customer' ? creditLimit : null,
+    opening: locked ? undefined : { amount: inCredit ? 0 - amount : amount, day: openingDay },
+  };
+}
