@@ -10,6 +10,7 @@ import type { Context } from './context';
 import { salesRecostedBy } from './costRepair';
 import * as parties from './parties';
 import * as payments from './payments';
+import { priceList } from './priceList';
 import * as products from './products';
 import { savePurchase } from './purchases';
 import * as records from './records';
@@ -17,6 +18,7 @@ import * as sales from './sales';
 import { getSettings, saveSettings } from './settings';
 import * as stock from './stock';
 import * as history from './timeline';
+import * as transfer from './transfer';
 
 interface Dependencies {
   storage: Storage;
@@ -42,6 +44,7 @@ export function createRepository({ storage, now, newId }: Dependencies) {
     setProductArchived: write(products.setProductArchived),
     deleteProduct: write(products.deleteProduct),
     changePrices: write(products.changePrices),
+    priceList: read(priceList),
     listProducts: read(catalogue.listProducts),
     getProducts: read(catalogue.getProducts),
     scan: read(catalogue.scan),
@@ -77,6 +80,12 @@ export function createRepository({ storage, now, newId }: Dependencies) {
     timeline: read(history.timeline),
     statement: read(history.statement),
     usualProducts: read(history.usualProducts),
+
+    planImport: read(transfer.planImport),
+    runImport: write(transfer.runImport),
+    exportProducts: read(transfer.exportProducts),
+    exportLedger: read(transfer.exportLedger),
+    exportSales: read(transfer.exportSales),
 
     exportBackup: read(writeBackup),
     backupStatus: read(backupStatus),

@@ -6,16 +6,19 @@ import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
 import { useNav } from '@/src/hooks/navigation';
+import { useCsvExport } from '@/src/hooks/useCsvExport';
 
 export function StockTools() {
   const { t } = useTranslation();
   const nav = useNav();
+  const csv = useCsvExport();
   const [open, setOpen] = useState(false);
   const tools = [
     ['truck-outline', 'reorder', 'reorderHint', () => nav.navigate('Reorder')],
     ['clipboard-check-outline', 'count.title', 'countHint', () => nav.navigate('StockCount')],
     ['percent-outline', 'prices.title', 'pricesHint', () => nav.navigate('PriceChange')],
     ['tray-arrow-down', 'import', 'importHint', () => nav.navigate('Import', { kind: 'products' })],
+    ['tray-arrow-up', 'export', 'exportHint', csv.products],
   ] as const;
 
   return (
