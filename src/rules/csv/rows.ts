@@ -94,7 +94,7 @@ export function productRow(cell: Cells, mark: Mark): ProductRow {
     startingQuantity: values.tracked === false ? 0 : quantity,
     ...stated,
   });
-  ensure(fitsUnit(fresh.startingQuantity ?? 0, fresh.unit), 'unitNeedsWhole', cell('quantity'));
+  ensure(fitsUnit(fresh.startingQuantity ?? 0, fresh.unit), 'badCount', cell('quantity'));
   return { fresh, stated };
 }
 

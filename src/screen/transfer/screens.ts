@@ -1,3 +1,4 @@
 import type { Screens } from '@/src/types/routes';
+import { ImportScreen } from './ImportScreen';
 
-export const transferScreens = {} satisfies Screens;
+export const transferScreens = { Import: ImportScreen } satisfies Screens;

@@ -1,0 +1,182 @@
+import { describe, expect, test } from '@jest/globals';
+import { previewParties, previewProducts, type Choices, type Preview } from '@/src/rules/csv/preview';
+import { csvBytes, readSheet, type ImportKind } from '@/src/rules/csv/sheet';
+import { ALL_TIME } from '@/src/rules/days';
+import { LIMITS } from '@/src/rules/limits';
+import type { Repository } from '@/src/service/repository';
+import type { TextWriter } from '@/src/types/platform';
+import { STORAGES, openShop, partyDraft, productDraft, saleDraft } from './support/shop';
+
+function sheetOf(text: string, kind: ImportKind = 'products') {
+  const sheet = readSheet(Buffer.from(text), kind);
+  if (!sheet) throw new Error('Not UTF-8');
+  return sheet;
+}
+
+function answered<Row>(preview: Preview<Row>) {
+  if (preview.ask !== null) throw new Error(`Asks for ${preview.ask}`);
+  return preview;
+}
+
+const products = (text: string, choices?: Choices) =>
+  ({ kind: 'products', ...answered(previewProducts(sheetOf(text), choices)) }) as const;
+const parties = (text: string) =>
+  ({ kind: 'parties', ...answered(previewParties(sheetOf(text, 'parties'), 'customer')) }) as const;
+const fresh = (text: string, choices?: Choices) => products(text, choices).rows.map((row) => row.fresh);
+const listed = async (shop: Repository) => (await shop.listProducts({})).items;
+
+async function textOf(write: TextWriter) {
+  let text = '';
+  await write(async (piece) => void (text += piece));
+  return text;
+}
+
+describe('reading a file', () => {
+  test.each([
+    ['commas', 'Name,Price,Qty\nZeytin,"1,340.50",2.5\n'],
+    [
+      'a title, CRLF and currency',
+      '\ufeffListe, Mart\r\n\r\nÜRÜN ADI;FİYAT (TL);MİKTAR\r\n Zeytin ;1.340,50 TL;2,5\r\n;;',
+    ],
+    ['tabs and spaced thousands', 'Stock\tItem\tPrice\r2,5\tZeytin\t₺1\u00a0340,50'],
+    ['a delimiter hint', 'sep=;\nName;Price;Qty\nZeytin;1340.5;2.500'],
+  ])('%s', (_, text) => {
+    expect(fresh(text)).toMatchObject([
+      { name: 'Zeytin', salePrice: 134050, startingQuantity: 2500, unit: 'kg' },
+    ]);
+  });
+
+  test('asks for the letters when the text is not UTF-8', () => {
+    const turkish = Buffer.from('Ad;Fiyat\n\xdeeker;5', 'latin1');
+    const wide = Buffer.from('Ad\tFiyat\nŞeker\t5', 'utf16le');
+    expect([readSheet(turkish, 'products'), readSheet(wide, 'products')]).toEqual([null, null]);
+    expect(readSheet(turkish, 'products', 'windows-1254')?.rows[0]?.cells[0]).toBe('Şeker');
+    expect(readSheet(wide, 'products', 'utf-16le')?.rows[0]?.cells[0]).toBe('Şeker');
+  });
+
+  test('asks for the decimal mark only when the cells cannot tell', () => {
+    const text = 'Name;Price\nRug;4.750';
+    expect(previewProducts(sheetOf(text))).toEqual({ ask: 'mark', doubt: '4.750' });
+    expect(fresh(text, { mark: '.' })[0]?.salePrice).toBe(475);
+    expect(fresh(`${text}\nMat;9,90`)[0]?.salePrice).toBe(475000);
+    expect(previewProducts(sheetOf(`${text}\nMat;9,90\nPin;0.50`)).ask).toBe('mark');
+  });
+
+  test('asks for the columns of a file without a header, and keeps its first row', () => {
+    const text = 'Rug;40\nMat;9';
+    expect(previewProducts(sheetOf(text))).toEqual({ ask: 'columns', missing: ['name', 'price'] });
+    expect(fresh(text, { columns: { name: 0, price: 1 } })).toHaveLength(2);
+  });
+
+  test('lists each problem with its line in the file', () => {
+    const { rows, problems } = products(
+      [
+        'Name,SKU,Barcode,Unit,Price,Qty',
+        '"Two\nlines",A1,501,,1.50,1',
+        'Same SKU,A1,502,,1,1',
+        'Same barcode,A2,501,,1,1',
+        'Ruined,,8.69E+12,,1,1',
+        'Free,,,,,1',
+        'Half,,,piece,1,0.5',
+        'Sack,,,sack,1,1',
+        'Nuts, salted,,,,1,1',
+        'Refund,,,,-1,1',
+        'TOTAL,,,,9,9',
+      ].join('\n'),
+    );
+    expect(rows).toMatchObject([{ line: 2, fresh: { name: 'Two lines', code: '501' } }]);
+    expect(problems.map(({ line, problem }) => `${line} ${problem}`).join(', ')).toBe(
+      '4 repeatedCode, 5 repeatedCode, 6 ruinedCode, 7 noPrice, 8 badCount, 9 badUnit, 10 extraCells, 11 notNegative, 12 totalRow',
+    );
+  });
+
+  test('refuses workbooks, empty files, stray quotes and files past the limits', async () => {
+    const source = (size: number) => ({ name: 'a.csv', size, read: async () => Buffer.from('PK\x03\x04') });
+    await expect(csvBytes(source(4))).rejects.toThrow('fileIsWorkbook');
+    await expect(csvBytes(source(LIMITS.csvBytes + 1))).rejects.toThrow('fileTooBig');
+    expect(() => sheetOf('Name,Price\n')).toThrow('fileEmpty');
+    expect(() => sheetOf('Name,Price\nRug,4\n"Mat,9\nPin,1')).toThrow('brokenQuote: 3');
+    expect(() => sheetOf(`Name,Price\n${'Rug,4\n'.repeat(LIMITS.csvRows + 1)}`)).toThrow('fileTooBig');
+  });
+});
+
+describe.each(Object.entries(STORAGES))('on %s', (_, storage) => {
+  test('importing again updates details and prices, and leaves stock alone', async () => {
+    const { shop } = await openShop(storage);
+    const first = 'Name,Barcode,Price,Cost,Qty\nAyran,0042,10,7,5\nSimit,,12,,3\nSimit,,15,,4';
+    expect(await shop.runImport(products(first))).toMatchObject({ added: 3, updated: 0 });
+    expect(await shop.runImport(products(first))).toMatchObject({ added: 0, updated: 3 });
+    await shop.runImport(products('Name,Barcode,Price,Qty\nAyran 200 ml,42,11,99'));
+    expect(await listed(shop)).toMatchObject([
+      { name: 'Ayran 200 ml', code: '0042', salePrice: 1100, costPrice: 700, quantity: 5000 },
+      { salePrice: 1200, quantity: 3000 },
+      { salePrice: 1500, quantity: 4000 },
+    ]);
+  });
+
+  test('a row that would change a locked unit is left out', async () => {
+    const { shop } = await openShop(storage);
+    await shop.saveProduct(productDraft('Tea', { unit: 'kg' }));
+    await shop.saveSale(saleDraft('sale', [['Tea', 1000]]));
+    expect(await shop.runImport(products('Name,Unit,Price\nTea,box,5\nJam,box,6'))).toMatchObject({
+      added: 1,
+      problems: [{ line: 2, problem: 'unitLocked' }],
+    });
+  });
+
+  test('a failure part-way saves nothing', async () => {
+    const { shop } = await openShop(storage);
+    const rows = products(`Name,Price\n${Array.from({ length: 600 }, (_, n) => `Item ${n},1`).join('\n')}`);
+    const failing = shop.runImport(rows, (done, total) => {
+      if (done === total) throw new Error('disk full');
+    });
+    await expect(failing).rejects.toThrow('disk full');
+    expect(await listed(shop)).toEqual([]);
+  });
+
+  test.each(['en', 'tr'] as const)('products exported in %s import back unchanged', async (language) => {
+    const [{ shop }, { shop: other }] = [await openShop(storage), await openShop(storage)];
+    await shop.saveSettings({ language });
+    await shop.saveProduct(
+      productDraft('=1+1', { code: '0012345678901', unit: 'kg', startingQuantity: 1125 }),
+    );
+    await shop.saveProduct(
+      productDraft('Vida 3"; uzun, ince', { costPrice: null, lowStock: 0, category: '@ev' }),
+    );
+    await shop.saveProduct(productDraft("'=x", { tracked: false, warnLow: false, code: "'12", unit: 'box' }));
+    await shop.saveProduct(productDraft('Total', { startingQuantity: -2000 }));
+    const text = await textOf(shop.exportProducts);
+    expect(text).toContain("\r\n'=1+1");
+    expect(text).toContain('"=""0012345678901"""');
+    await other.runImport(products(text));
+    const withoutIds = async (from: Repository) => (await listed(from)).map((item) => ({ ...item, id: '' }));
+    expect(await withoutIds(other)).toEqual(expect.arrayContaining(await withoutIds(shop)));
+  });
+
+  test('an exported ledger opens the same balances, once', async () => {
+    const [{ shop }, { shop: other }] = [await openShop(storage), await openShop(storage)];
+    await shop.saveParty(partyDraft('Ayşe', 'customer', { phone: '+90 555 000', opening: { amount: -250 } }));
+    await shop.saveParty(
+      partyDraft('Mill', 'supplier', { note: 'Mondays\nonly', opening: { amount: 123456 } }),
+    );
+    const rows = parties(await textOf(shop.exportLedger));
+    await other.runImport(rows);
+    await other.runImport(rows);
+    expect(await textOf(other.exportLedger)).toBe(await textOf(shop.exportLedger));
+  });
+
+  test('exported sales show returns as negative and voids as zero', async () => {
+    const { shop } = await openShop(storage);
+    await shop.saveProduct(productDraft('Tea', { unit: 'kg' }));
+    await shop.saveSale(saleDraft('kept', [['Tea', 2000]], { cardPart: 4000 }));
+    await shop.saveReturn({ id: 'back', saleId: 'kept', method: 'cash', lines: [{ position: 0, qty: 500 }] });
+    await shop.saveSale(saleDraft('mistake', [['Tea', 1000]]));
+    await shop.voidRecord('mistake');
+    const text = await textOf((append) => shop.exportSales(ALL_TIME, append));
+    expect(text.trim().split('\r\n').slice(1)).toEqual([
+      '2026-03-02,09:00,Voided,2,,0.00,0.00,0.00,0.00,0.00,0.00',
+      '2026-03-02,09:00,Return,1,,0.00,-60.00,-60.00,0.00,0.00,-45.00',
+      '2026-03-02,09:00,Sale,1,,0.00,240.00,200.00,40.00,0.00,180.00',
+    ]);
+  });
+});
