@@ -1,15 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { ONE } from '@/src/rules/money';
+import { DEFAULT_SETTINGS } from '@/src/service/settings';
 import type { Settings } from '@/src/types/records';
 import { useRepository } from './data';
 
-const BEFORE_FIRST_RUN: Settings = {
-  shopName: '',
-  currency: '₺',
-  defaultLowStock: 5 * ONE,
-  language: 'en',
-  createdAt: '',
-};
+const BEFORE_FIRST_RUN: Settings = { ...DEFAULT_SETTINGS, shopName: '', createdAt: '' };
 
 /** Its data is null until the shop is set up. */
 export function useSavedSettings() {

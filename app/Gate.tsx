@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useTranslation } from '@/lib/i18n';
+import { useSavedSettings } from '@/src/hooks/useSettings';
+import { FirstRun } from '@/src/screen/setup/FirstRun';
+import { LockCover } from './LockCover';
+import { Navigator } from './Navigator';
+import { ToastHost } from './ToastHost';
+
+/** First run until there is a shop; then the shop, behind its PIN. */
+export function Gate() {
+  const { i18n } = useTranslation();
+  const { data: settings, error } = useSavedSettings();
+  const language = settings?.language;
+
+  useEffect(() => {
+    if (!language) return;
+    if (language !== i18n.language) void i18n.changeLanguage(language);
+    if (Platform.OS === 'web') document.documentElement.setAttribute('lang', language);
+  }, [i18n, language]);
+
+  if (settings === undefined) {
+    if (error) throw error;
+    return null;
+  }
+  return (
+    <LockCover>
+      {settings ? (
+        <Navigator />
+      ) : (
+        <Portal.Host>
+          <FirstRun />
+        </Portal.Host>
+      )}
+      <ToastHost />
+    </LockCover>
+  );
+}

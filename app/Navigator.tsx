@@ -1,0 +1,43 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Platform, StyleSheet } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { colors } from '@/lib/theme';
+import type { StackRoutes } from '@/src/types/routes';
+import { LeaveDialog } from './LeaveDialog';
+import { Scene } from './Scene';
+import { stackScreens } from './screens';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.accent, background: colors.page, border: colors.line },
+};
+
+export function Navigator() {
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Portal.Host>
+        <Stack.Navigator
+          screenLayout={({ children }) => <Scene>{children}</Scene>}
+          screenOptions={{
+            headerShown: false,
+            // A browser would take a covered list's height away, and FlashList would then mount every row.
+            presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
+            contentStyle: styles.scene,
+          }}
+        >
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {stackScreens.map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+        <LeaveDialog />
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ scene: { backgroundColor: colors.page } });

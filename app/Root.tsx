@@ -1,0 +1,39 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { clearSharedFiles } from '@/apis/platform/files';
+import { phoneLanguage } from '@/apis/platform/locale';
+import { i18n } from '@/lib/i18n';
+import { createQueryClient } from '@/lib/queryClient';
+import { colors, fonts, materialTheme } from '@/lib/theme';
+import { Launch } from './Launch';
+
+const queryClient = createQueryClient();
+
+void preventAutoHideAsync();
+void i18n.changeLanguage(phoneLanguage());
+// Leftover files must never keep the shop from opening.
+clearSharedFiles().catch(() => undefined);
+
+export function Root() {
+  const [fontsLoaded, fontError] = useFonts(fonts);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <PaperProvider theme={materialTheme}>
+            <StatusBar style="dark" />
+            {(fontsLoaded || fontError) && <Launch />}
+          </PaperProvider>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.page } });

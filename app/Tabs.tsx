@@ -1,0 +1,71 @@
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconName } from '@/components/ui/Icon/Icon';
+import { useTranslation } from '@/lib/i18n';
+import { colors, family, size, tones, typography } from '@/lib/theme';
+import { useRead } from '@/src/hooks/data';
+import type { TabRoutes } from '@/src/types/routes';
+import { LowStockBanner } from './LowStockBanner';
+import { Scene } from './Scene';
+import { tabScreens } from './screens';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const ICONS: Record<keyof TabRoutes, [idle: IconName, chosen: IconName]> = {
+  Sell: ['basket-outline', 'basket'],
+  Stock: ['archive-outline', 'archive'],
+  Ledger: ['notebook-outline', 'notebook'],
+  Reports: ['chart-box-outline', 'chart-box'],
+  More: ['dots-horizontal-circle-outline', 'dots-horizontal-circle'],
+};
+
+export function Tabs() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const low = useRead('stockSummary').data?.low;
+  return (
+    <Tab.Navigator
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      tabBar={(props) => (
+        <>
+          {low !== undefined && <LowStockBanner low={low} />}
+          <BottomTabBar {...props} />
+        </>
+      )}
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarInactiveTintColor: colors.faint,
+        tabBarStyle: { height: size.pay + bottom },
+        tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: styles.badge,
+      }}
+    >
+      {tabScreens.map(([name, component]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`shell.${name}`),
+            tabBarButtonTestID: `tab-${name}`,
+            tabBarBadge: name === 'Stock' && low ? low : undefined,
+            tabBarAccessibilityLabel:
+              name === 'Stock' && low
+                ? `${t('shell.Stock')}. ${t('shell.lowStock', { total: low })}`
+                : t(`shell.${name}`),
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={ICONS[name][focused ? 1 : 0]} size={24} color={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { ...typography.caption, fontFamily: family.medium, fontWeight: 'normal' },
+  badge: { backgroundColor: tones.red.text, color: colors.onAccent, fontFamily: family.bold },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, radius } from '@/lib/theme';
+import { dismissToast, useToast } from '@/src/store/toast';
+
+const PLAIN_MS = 2500;
+const WITH_ACTION_MS = 6000;
+
+/** At the top, where it hides neither the total nor a Save button. Without an action, taps pass through it. */
+export function ToastHost() {
+  const shown = useToast((state) => state.shown);
+  const { top } = useSafeAreaInsets();
+  if (!shown) return null;
+  return (
+    <Snackbar
+      key={shown.key}
+      visible
+      action={shown.action}
+      duration={shown.action ? WITH_ACTION_MS : PLAIN_MS}
+      onDismiss={dismissToast}
+      wrapperStyle={[styles.place, { top }]}
+      style={[styles.bar, !shown.action && styles.passive]}
+    >
+      {shown.text}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { ...layout.column, bottom: 'auto', paddingBottom: 0 },
+  bar: { borderRadius: radius.control },
+  passive: { pointerEvents: 'none' },
+});

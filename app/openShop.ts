@@ -1,0 +1,34 @@
+import { newId } from '@/apis/platform/crypto';
+import { isOpenElsewhere, openDriver, setDatabaseAside } from '@/apis/platform/database';
+import { openSqliteStorage } from '@/apis/sqlite/storage';
+import { i18n } from '@/lib/i18n';
+import { lockAtLaunch } from '@/src/hooks/pin';
+import { Refusal } from '@/src/rules/refusal';
+import type { Trouble } from '@/src/screen/setup/CannotOpen';
+import { createRepository, type Repository } from '@/src/service/repository';
+
+export type Opening = { repository: Repository } | { trouble: Trouble };
+
+function troubleOf(error: unknown): Trouble {
+  if (error instanceof Refusal) return error.problem === 'newerDatabase' ? 'newer' : 'damaged';
+  return isOpenElsewhere(error) ? 'elsewhere' : 'failed';
+}
+
+async function open(afresh: boolean): Promise<Opening> {
+  if (afresh) await setDatabaseAside();
+  const storage = await openSqliteStorage(await openDriver());
+  try {
+    const repository = createRepository({ storage, now: () => new Date(), newId });
+    const settings = await repository.getSettings();
+    if (settings) await i18n.changeLanguage(settings.language);
+    await lockAtLaunch(settings !== null);
+    return { repository };
+  } catch (error) {
+    await storage.close();
+    throw error;
+  }
+}
+
+/** `afresh` puts a damaged database aside first. Only the owner may ask for that. */
+export const openShop = (afresh: boolean): Promise<Opening> =>
+  open(afresh).catch((error: unknown) => ({ trouble: troubleOf(error) }));

@@ -1,0 +1,22 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { deleteDatabasesSetAside } from '@/apis/platform/database';
+import { clearSharedFiles } from '@/apis/platform/files';
+import { useCartStore } from '@/src/store/cart';
+import { useRepository } from './data';
+import { savePin } from './pin';
+
+/** Empties the phone of the shop. The PIN goes after the data, so an interruption never leaves data unlocked. */
+export function useErase() {
+  const repository = useRepository();
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: async () => {
+      await repository.eraseAll();
+      await Promise.allSettled([deleteDatabasesSetAside(), clearSharedFiles()]);
+      useCartStore.setState(useCartStore.getInitialState(), true);
+      client.setQueryData(['getSettings'], null);
+      client.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'getSettings' });
+      await savePin(null);
+    },
+  });
+}

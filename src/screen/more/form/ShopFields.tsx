@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { FormField } from '@/components/molecules/FormField/FormField';
+import { Segments } from '@/components/molecules/Segments/Segments';
+import { useTranslation } from '@/lib/i18n';
+import { useFormat } from '@/src/hooks/useFormat';
+import { useSettings } from '@/src/hooks/useSettings';
+import { requiredNumber } from '@/src/rules/fields';
+import * as schemas from '@/src/rules/schemas';
+import type { Language } from '@/src/types/records';
+
+/** Each language under its own name, so that it can be found from the other. */
+const LANGUAGE_OPTIONS = [
+  { value: 'en', label: 'English' },
+  { value: 'tr', label: 'Türkçe' },
+] as const;
+
+export function useShopForm() {
+  const { shopName, currency, defaultLowStock } = useSettings();
+  const format = useFormat();
+  const schema = schemas.settings
+    .omit({ language: true })
+    .extend({ defaultLowStock: requiredNumber('weight', schemas.quantity, format.language) });
+  return useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { shopName, currency, defaultLowStock: format.qty(defaultLowStock) },
+  });
+}
+
+interface Props {
+  control: ReturnType<typeof useShopForm>['control'];
+  onLanguage: (language: Language) => void;
+  currencyHint?: string;
+}
+
+export function ShopFields({ control, onLanguage, currencyHint }: Props) {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  return (
+    <>
+      <Segments
+        label={t('more.language')}
+        options={LANGUAGE_OPTIONS}
+        value={language}
+        onChange={onLanguage}
+      />
+      <FormField
+        control={control}
+        name="shopName"
+        label={t('more.shopName')}
+        placeholder={t('more.shopNameExample')}
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="currency"
+        label={t('more.currency')}
+        hint={currencyHint}
+        autoCorrect={false}
+      />
+      <FormField
+        numeric
+        control={control}
+        name="defaultLowStock"
+        label={t('more.threshold')}
+        hint={t('more.thresholdHint')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { KeyboardSpace } from '@/components/ui/KeyboardSpace/KeyboardSpace';
+import { Icon, type IconName } from '@/components/ui/Icon/Icon';
+import { Text } from '@/components/ui/Text/Text';
+import { colors, layout, space } from '@/lib/theme';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  body?: string;
+  children: ReactNode;
+}
+
+/** A whole screen that stands between the owner and the shop. */
+export function Interruption({ icon, title, body, children }: Props) {
+  return (
+    <KeyboardSpace style={styles.page}>
+      <SafeAreaView style={layout.fill}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Icon name={icon} size={44} tone="accent" />
+          <Text role="heading" aria-level={1} variant="title">
+            {title}
+          </Text>
+          {body ? <Text tone="muted">{body}</Text> : null}
+          {children}
+        </ScrollView>
+      </SafeAreaView>
+    </KeyboardSpace>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { backgroundColor: colors.page },
+  content: {
+    ...layout.column,
+    maxWidth: 440,
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.lg,
+  },
+});

@@ -1,0 +1,3 @@
+import { create } from 'zustand';
+
+export const useLock = create(() => ({ hasPin: false, locked: false }));
