@@ -1,3 +1,4 @@
 import type { Screens } from '@/src/types/routes';
+import { SellScreen } from './SellScreen';
 
-export const sellScreens = {} satisfies Screens;
+export const sellScreens = { Sell: SellScreen } satisfies Screens;

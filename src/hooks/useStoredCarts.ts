@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+import { newId } from '@/apis/platform/crypto';
+import { i18n } from '@/lib/i18n';
+import { emptyCart } from '@/src/rules/cart';
+import type { Repository } from '@/src/service/repository';
+import { restoreCarts, useCartStore } from '@/src/store/cart';
+import { toast } from '@/src/store/toast';
+import { useRepository } from './data';
+import { useSettings } from './useSettings';
+
+/** One write at a time; changes made meanwhile go out together in the next. */
+function storeOnChange(repository: Repository) {
+  let writing = false;
+  let outdated = false;
+
+  async function write() {
+    writing = true;
+    while (outdated) {
+      outdated = false;
+      const { open, parked } = useCartStore.getState();
+      await repository.saveCarts({ open, parked }).catch(() => toast(i18n.t('sell.notKept')));
+    }
+    writing = false;
+  }
+
+  return useCartStore.subscribe((now, before) => {
+    if (now.open === before.open && now.parked === before.parked) return;
+    outdated = true;
+    if (!writing) void write();
+  });
+}
+
+/** Keeps the open and parked carts in the database. True once the stored ones are back. */
+export function useStoredCarts(): boolean {
+  const repository = useRepository();
+  const shopCreatedAt = useSettings().createdAt;
+
+  useEffect(() => {
+    let mounted = true;
+    let stop: (() => void) | undefined;
+    void repository
+      .loadCarts()
+      .catch(() => ({ open: null, parked: [] }))
+      .then(({ open, parked }) => {
+        if (!mounted) return;
+        restoreCarts({ open: open ?? emptyCart(newId()), parked });
+        stop = storeOnChange(repository);
+      });
+    return () => {
+      mounted = false;
+      stop?.();
+    };
+  }, [repository, shopCreatedAt]);
+
+  return useCartStore((state) => state.restored);
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import { Button } from '@/components/atom/Button/Button';
+import { Spinner } from '@/components/atom/Spinner/Spinner';
+import { Page } from '@/components/templates/Page/Page';
+import { useTranslation } from '@/lib/i18n';
+import { layout, size } from '@/lib/theme';
+import { useStoredCarts } from '@/src/hooks/useStoredCarts';
+import { LineSheet, OPEN_LINE, type EditedLine } from './LineSheet';
+import { ParkedCarts } from './ParkedCarts';
+import { Shelf } from './Shelf';
+import { Till } from './Till';
+
+export function SellScreen() {
+  const { t } = useTranslation();
+  const restored = useStoredCarts();
+  const wide = useWindowDimensions().width >= size.wide;
+  const [edited, setEdited] = useState<EditedLine | null>(null);
+
+  const actions = (
+    <>
+      <ParkedCarts />
+      <Button kind="text" label={t('sell.openAmount')} onPress={() => setEdited(OPEN_LINE)} />
+    </>
+  );
+
+  return (
+    <Page title={t('sell.title')} actions={restored && actions} scroll={false} wide>
+      {restored ? (
+        <View style={[layout.fill, { flexDirection: wide ? 'row' : 'column' }]}>
+          <Shelf onEdit={setEdited} />
+          <Till wide={wide} onEdit={setEdited} />
+        </View>
+      ) : (
+        <Spinner />
+      )}
+      {edited && <LineSheet line={edited} onClose={() => setEdited(null)} />}
+    </Page>
+  );
+}
