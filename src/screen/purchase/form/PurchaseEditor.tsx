@@ -25,6 +25,11 @@ import { SupplierChoice } from './SupplierChoice';
 import { readTerms, type PaymentTerms } from './terms';
 import { TermsPanel } from './TermsPanel';
 
+interface Start {
+  firstSupplier: Party | null;
+  firstLines: GoodsLine[];
+}
+
 export function PurchaseEditor() {
   const { t } = useTranslation();
   const nav = useNav();
@@ -34,28 +39,25 @@ export function PurchaseEditor() {
     'getProducts',
     lines.map((line) => line.productId),
   );
-  if (!parties.data || !products.data) {
-    return (
-      <Page title={t('purchase.new')} onBack={nav.goBack}>
-        <Loaded<unknown> query={parties.data ? products : parties}>{() => null}</Loaded>
-      </Page>
-    );
+  // Held in state: a covered screen's reads can be dropped from the cache, and the entry must outlive that.
+  const [start, setStart] = useState<Start | null>(null);
+  if (start) return <PurchaseEntry {...start} />;
+  if (parties.data && products.data) {
+    const known = byId(products.data);
+    const firstLines = lines.flatMap(({ productId, qty }) => {
+      const product = known.get(productId);
+      return product ? [goodsLine(productId, product, qty)] : [];
+    });
+    setStart({ firstSupplier: parties.data[0] ?? null, firstLines });
   }
-  const known = byId(products.data);
-  const firstLines = lines.flatMap(({ productId, qty }) => {
-    const product = known.get(productId);
-    return product ? [goodsLine(productId, product, qty)] : [];
-  });
-  return <PurchaseEntry firstSupplier={parties.data[0] ?? null} firstLines={firstLines} />;
+  return (
+    <Page title={t('purchase.new')} onBack={nav.goBack}>
+      <Loaded<unknown> query={parties.data ? products : parties}>{() => null}</Loaded>
+    </Page>
+  );
 }
 
-function PurchaseEntry({
-  firstSupplier,
-  firstLines,
-}: {
-  firstSupplier: Party | null;
-  firstLines: GoodsLine[];
-}) {
+function PurchaseEntry({ firstSupplier, firstLines }: Start) {
   const { t } = useTranslation();
   const nav = useNav();
   const { money, language } = useFormat();
