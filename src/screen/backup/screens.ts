@@ -1,3 +1,4 @@
 import type { Screens } from '@/src/types/routes';
+import { BackupScreen } from './BackupScreen';
 
-export const backupScreens = {} satisfies Screens;
+export const backupScreens = { Backup: BackupScreen } satisfies Screens;

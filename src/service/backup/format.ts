@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../../rules/limits';
 import { BLANK_LINE, BLANK_RECORD } from '../../rules/records';
+import { Refusal } from '../../rules/refusal';
 import * as schemas from '../../rules/schemas';
 import {
   ADJUST_REASONS,
@@ -27,6 +28,13 @@ export type List = (typeof LISTS)[number];
 /** The file's keys, in the order in which they must come. */
 export const SECTIONS = ['format', 'version', 'shop', ...LISTS, 'counts'] as const;
 export type Section = (typeof SECTIONS)[number];
+
+/** The cause is for developers: the owner is told only that the file is not a valid backup. */
+export const invalidBackup = (cause: unknown) => Object.assign(new Refusal('invalidBackup'), { cause });
+
+export function ensureValid(condition: unknown, cause: unknown): asserts condition {
+  if (!condition) throw invalidBackup(cause);
+}
 
 const time = z.iso.datetime();
 const whole = z.int().min(0);

@@ -1,6 +1,5 @@
 import type { z } from 'zod';
 import { byId, fromKeys } from '../../rules/collections';
-import { ensure } from '../../rules/refusal';
 import type { BackupSummary } from '../../types/backup';
 import type { ShopRecord } from '../../types/records';
 import type { Tables } from '../../types/storage';
@@ -12,6 +11,7 @@ import {
   LISTS,
   closingSchema,
   countsSchema,
+  ensureValid,
   partySchema,
   productSchema,
   recordSchema,
@@ -22,16 +22,16 @@ import { readBackup, type Feed } from './read';
 
 function shaped<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {
   const result = schema.safeParse(value);
-  ensure(result.success, 'invalidBackup', result.error?.issues[0]?.path.join('.'));
+  ensureValid(result.success, result.error?.issues[0]?.path.join('.'));
   return result.data;
 }
 
-const ensureNone = (faults: string[]) => ensure(faults.length === 0, 'invalidBackup', faults[0]);
+const ensureNone = (faults: string[]) => ensureValid(faults.length === 0, faults[0]);
 
 async function loadRecords(tables: Tables, recount: Recount, records: ShopRecord[]) {
   const ids = [...byId(records).keys()];
   const repeated = ids.length < records.length || (await tables.getRecords(ids)).length > 0;
-  ensure(!repeated, 'invalidBackup', 'repeated id');
+  ensureValid(!repeated, 'repeated id');
   const tally = await recount.addRecords(tables, records);
   ensureNone(recount.faults);
   await tables.insertRecords(records);
@@ -84,7 +84,7 @@ export async function loadBackup(tables: Tables, feed: Feed, beforeClearing?: ()
   const { settings, savedAt, nextSaleNumber } = shaped(shopSchema, singles.get('shop'));
   const promised = shaped(countsSchema, singles.get('counts'));
   const complete = LISTS.every((list) => counts[list] === promised[list]);
-  ensure(complete && nextSaleNumber === recount.lastSaleNumber + 1, 'invalidBackup', 'items are missing');
+  ensureValid(complete && nextSaleNumber === recount.lastSaleNumber + 1, 'items are missing');
 
   await tables.putStock([...recount.products.values()]);
   await settleDebts(tables, [...recount.parties.values()]);

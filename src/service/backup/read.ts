@@ -5,7 +5,7 @@ import { LIMITS } from '../../rules/limits';
 import { Refusal, ensure } from '../../rules/refusal';
 import type { ByteSource } from '../../types/platform';
 import type { Progress } from '../../types/reports';
-import { FORMAT, LISTS, SECTIONS, VERSION, type Section } from './format';
+import { FORMAT, LISTS, SECTIONS, VERSION, ensureValid, invalidBackup, type Section } from './format';
 
 const FIRST_CHUNK_BYTES = 4096;
 const CHUNK_BYTES = 256 * 1024;
@@ -19,7 +19,7 @@ export const fileFeed =
     for (let offset = 0; offset < source.size;) {
       const length = Math.min(offset === 0 ? FIRST_CHUNK_BYTES : CHUNK_BYTES, source.size - offset);
       const bytes = await source.read(offset, length);
-      ensure(bytes.length > 0, 'invalidBackup', 'cut off');
+      ensureValid(bytes.length > 0, 'cut off');
       await take(bytes);
       // After the first bytes, so that a huge video is called what it is: not a backup.
       ensure(source.size <= LIMITS.backupBytes, 'backupTooBig');
@@ -32,7 +32,7 @@ function parsing(step: () => void) {
   try {
     step();
   } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal('invalidBackup', 'not JSON');
+    throw error instanceof Refusal ? error : invalidBackup(error);
   }
 }
 
@@ -50,16 +50,16 @@ export async function readBackup(feed: Feed, visit: (section: Section, items: un
   let bytesSinceItem = 0;
 
   parser.onToken = ({ token, value }) => {
-    ensure(depth > 0 || token === TokenType.LEFT_BRACE, 'invalidBackup', 'not an object');
-    if (keyIsNext) ensure(value === SECTIONS[++place], 'invalidBackup', 'unexpected key');
+    ensureValid(depth > 0 || token === TokenType.LEFT_BRACE, 'not an object');
+    if (keyIsNext) ensureValid(value === SECTIONS[++place], 'unexpected key');
     if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) depth += 1;
     if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) depth -= 1;
-    ensure(depth <= LIMITS.backupDepth, 'invalidBackup', 'nested too deeply');
+    ensureValid(depth <= LIMITS.backupDepth, 'nested too deeply');
     keyIsNext = depth === 1 && (token === TokenType.LEFT_BRACE || token === TokenType.COMMA);
   };
   parser.onValue = ({ value }) => {
     const section = SECTIONS[place] ?? 'format';
-    if (section === 'format') ensure(value === FORMAT, 'invalidBackup', 'another format');
+    if (section === 'format') ensureValid(value === FORMAT, 'another format');
     if (section === 'version' && value !== VERSION) {
       throw new Refusal(typeof value === 'number' && value > VERSION ? 'newerBackup' : 'invalidBackup');
     }
@@ -70,9 +70,9 @@ export async function readBackup(feed: Feed, visit: (section: Section, items: un
   await feed(async (piece) => {
     bytesSinceItem += piece.length;
     parsing(() => parser.write(piece));
-    ensure(bytesSinceItem <= LIMITS.backupItemBytes, 'invalidBackup', 'item too large');
+    ensureValid(bytesSinceItem <= LIMITS.backupItemBytes, 'item too large');
     for (const [section, items] of runs) await visit(section, items);
     runs.clear();
   });
-  ensure(parser.isEnded && place === SECTIONS.length - 1, 'invalidBackup', 'cut off');
+  ensureValid(parser.isEnded && place === SECTIONS.length - 1, 'cut off');
 }

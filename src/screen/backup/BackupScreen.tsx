@@ -1,0 +1,52 @@
+import { Heading } from '@/components/atom/Heading/Heading';
+import { Panel } from '@/components/atom/Panel/Panel';
+import { Notice } from '@/components/molecules/Notice/Notice';
+import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
+import { Loaded } from '@/components/templates/Loaded/Loaded';
+import { Page } from '@/components/templates/Page/Page';
+import { Text } from '@/components/ui/Text/Text';
+import { useTranslation } from '@/lib/i18n';
+import { useRead } from '@/src/hooks/data';
+import { useNav } from '@/src/hooks/navigation';
+import { useFormat } from '@/src/hooks/useFormat';
+import { dayOf } from '@/src/rules/days';
+import { ExportFlow } from './ExportFlow';
+import { momentText } from './momentText';
+import { RestoreFlow } from './RestoreFlow';
+import { UndoRestore } from './UndoRestore';
+
+export function BackupScreen() {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const format = useFormat();
+  const status = useRead('backupStatus');
+  return (
+    <Page title={t('backup.title')} onBack={nav.goBack}>
+      <Heading>{t('backup.backUp')}</Heading>
+      <Panel>
+        <Text tone="muted">{t('backup.why')}</Text>
+        <Loaded query={status}>
+          {({ savedAt, unsavedSince, remind }) => (
+            <>
+              <ValueRow
+                label={t('backup.last')}
+                value={savedAt ? momentText(format, savedAt) : t('backup.never')}
+              />
+              <Notice
+                tone={remind ? 'amber' : 'blue'}
+                text={unsavedSince && t('backup.unsavedSince', { day: format.day(dayOf(unsavedSince)) })}
+              />
+            </>
+          )}
+        </Loaded>
+        <ExportFlow />
+      </Panel>
+      <Heading>{t('backup.restoreHeading')}</Heading>
+      <Panel>
+        <Text tone="muted">{t('backup.restoreHint')}</Text>
+        <RestoreFlow />
+        {status.data?.canUndo && <UndoRestore />}
+      </Panel>
+    </Page>
+  );
+}
