@@ -17,7 +17,7 @@ import { ChangeDue } from './ChangeDue';
 export function SaleReceipt({ sale }: { sale: FinishedSale }) {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const share = useReceipt();
+  const { share } = useReceipt();
   const [expanded, setExpanded] = useState(false);
   const buttons = (
     <View style={layout.columns}>
