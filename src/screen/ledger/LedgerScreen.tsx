@@ -15,6 +15,7 @@ import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
 import { useList, useRead } from '@/src/hooks/data';
 import { useNav } from '@/src/hooks/navigation';
+import { useCsvExport } from '@/src/hooks/useCsvExport';
 import { useFormat } from '@/src/hooks/useFormat';
 import { PARTY_TYPES, type PartyType } from '@/src/types/records';
 import { PARTY_SORTS } from '@/src/types/storage';
@@ -33,6 +34,7 @@ export function LedgerScreen() {
   const { t } = useTranslation();
   const { money } = useFormat();
   const nav = useNav();
+  const csv = useCsvExport();
   const [type, setType] = useState<PartyType>('customer');
   const [sort, setSort] = useState<(typeof PARTY_SORTS)[number]>('amount');
   const [filter, setFilter] = useState(EVERYONE);
@@ -107,6 +109,7 @@ export function LedgerScreen() {
             label={t('ledger.importCsv')}
             onPress={() => nav.navigate('Import', { kind: 'parties', type })}
           />
+          <IconButton icon="tray-arrow-up" label={t('ledger.exportCsv')} onPress={csv.ledger} />
         </>
       }
     >

@@ -1,3 +1,6 @@
 import type { Screens } from '@/src/types/routes';
+import { PartyEditor } from './form/PartyEditor';
+import { LedgerScreen } from './LedgerScreen';
+import { PartyPage } from './PartyPage';
 
-export const ledgerScreens = {} satisfies Screens;
+export const ledgerScreens = { Ledger: LedgerScreen, PartyEditor, PartyPage } satisfies Screens;
