@@ -63,7 +63,7 @@ const en = {
   andMore: 'and {{n}} more',
   sellAnyway: 'Sell anyway',
   saved: 'Sale saved',
-  receipt: 'Receipt',
+  receipt: 'Receipt #{{number}}',
   share: 'Print/Share PDF',
   newSale: 'New sale',
 };
@@ -133,7 +133,7 @@ const tr: typeof en = {
   andMore: 've {{n}} ürün daha',
   sellAnyway: 'Yine de sat',
   saved: 'Satış kaydedildi',
-  receipt: 'Fiş',
+  receipt: 'Fiş #{{number}}',
   share: 'Yazdır/PDF paylaş',
   newSale: 'Yeni satış',
 };

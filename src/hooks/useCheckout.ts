@@ -26,9 +26,10 @@ export function useCheckout() {
       const found = shortages(cart, products);
       if (found.length > 0) return setShort(found);
     }
-    if (!(await write.run(cart))) return;
+    const saved = await write.run(cart);
+    if (!saved) return;
     const change = cart.tendered === null ? null : cart.tendered - cashDue(total, cart.cardPart);
-    finishSale({ id: cart.id, total, change }, newId());
+    finishSale({ id: cart.id, number: saved.value.number, total, change }, newId());
   }
 
   const confirm = () =>

@@ -6,6 +6,7 @@ import type { Money } from '@/src/types/records';
 
 export interface FinishedSale {
   id: string;
+  number: number | null;
   total: Money;
   change: Money | null;
 }

@@ -34,6 +34,8 @@ export function CartContents({ onEdit, onPart, onCustomer, onGone }: Props) {
   );
   const totals = saleTotals(lines, discount);
   const due = cashDue(totals.total, cardPart);
+  const notes = likelyNotes(due);
+  const typedCash = tendered !== null && !notes.includes(tendered);
   if (lines.length === 0)
     return <Empty icon="cart-outline" title={t('sell.emptyCart')} hint={t('sell.emptyCartHint')} />;
 
@@ -90,15 +92,18 @@ export function CartContents({ onEdit, onPart, onCustomer, onGone }: Props) {
         <ChipRow label={t('sell.tendered')}>
           <Chip
             icon="pencil-outline"
-            label={tendered === null ? t('sell.otherAmount') : money(tendered)}
-            selected={tendered !== null}
+            label={typedCash ? money(tendered) : t('sell.otherAmount')}
+            selected={typedCash}
             onPress={() => onPart('tendered')}
           />
-          {likelyNotes(due)
-            .filter((note) => note !== tendered)
-            .map((note) => (
-              <Chip key={note} label={money(note)} onPress={() => update({ tendered: note })} />
-            ))}
+          {notes.map((note) => (
+            <Chip
+              key={note}
+              label={money(note)}
+              selected={note === tendered}
+              onPress={() => update({ tendered: note === tendered ? null : note })}
+            />
+          ))}
         </ChipRow>
       )}
       <View style={layout.columns}>

@@ -19,6 +19,7 @@ export function SaleReceipt({ sale }: { sale: FinishedSale }) {
   const { money } = useFormat();
   const { share } = useReceipt();
   const [expanded, setExpanded] = useState(false);
+  const title = t('sell.receipt', { number: sale.number });
   const buttons = (
     <View style={layout.columns}>
       <Button grow kind="secondary" label={t('sell.share')} onPress={() => void share(sale.id)} />
@@ -39,13 +40,13 @@ export function SaleReceipt({ sale }: { sale: FinishedSale }) {
           </Text>
         </View>
         <Text variant="label" tone="green">
-          {t('sell.receipt')}
+          {title}
         </Text>
         <Icon name="chevron-up" tone="green" />
       </Tap>
       {sale.change !== null && <ChangeDue amount={sale.change} />}
       {!expanded && buttons}
-      <Sheet visible={expanded} title={t('sell.receipt')} onClose={() => setExpanded(false)} footer={buttons}>
+      <Sheet visible={expanded} title={title} onClose={() => setExpanded(false)} footer={buttons}>
         <RecordDetails id={sale.id} />
       </Sheet>
     </View>
