@@ -1,0 +1,148 @@
+// A4 pages for expo-print. iOS does not repeat table headers, so pages are broken here, by estimated height.
+// Scripts and remote addresses in the HTML would run on iOS, so all text is escaped.
+import { colors } from '@/lib/theme/tokens';
+import { sumOf } from '@/src/rules/collections';
+import type { Language } from '@/src/types/records';
+
+/** In CSS pixels, with room to spare on A4 at either platform's scale. */
+export const PAGE_WIDTH = 520;
+const PAGE_HEIGHT = 720;
+const LINE_HEIGHT = 13;
+const CELL_PADDING = 7;
+const HEADING_HEIGHT = 32;
+/** Wider than most letters, so that an estimate errs towards an early break. */
+const LETTER_WIDTH = 6;
+
+interface Column {
+  label: string;
+  /** The column's part of the width, against the other columns'. */
+  share: number;
+  numeric?: boolean;
+}
+
+export interface PrintRow {
+  cells: string[];
+  look?: 'strong' | 'struck';
+}
+
+/** Every string is plain text, but for a drawing's `svg`, whose maker escapes it. */
+export type Section =
+  | { heading?: string; columns: Column[]; rows: PrintRow[] }
+  | { heading?: string; svg: string; height: number }
+  | { note: string };
+
+interface Printout {
+  title: string;
+  /** Lines under the title, on every page. */
+  subtitles: string[];
+  language: Language;
+  sections: Section[];
+}
+
+/** What cannot be split. Its `lead` goes before it where it starts its section or a page. */
+interface Piece {
+  html: string;
+  height: number;
+  lead?: Piece;
+}
+
+export const escapeHtml = (text: string): string =>
+  text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+
+/** A table of labels and values, without a header row. */
+export const valueTable = (rows: PrintRow[], heading?: string): Section => ({
+  heading,
+  columns: [
+    { label: '', share: 2 },
+    { label: '', share: 1, numeric: true },
+  ],
+  rows,
+});
+
+const STYLE = `
+@page { size: A4; margin: 12mm; }
+* { box-sizing: border-box; }
+body { margin: 0; color: ${colors.text}; font: 10px/${LINE_HEIGHT}px -apple-system, Roboto, Arial, sans-serif;
+  font-variant-numeric: tabular-nums; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
+section + section { break-before: page; page-break-before: always; }
+header { display: flex; gap: 12px; justify-content: space-between; padding-bottom: 6px;
+  border-bottom: 2px solid ${colors.accent}; }
+header > span, .numeric { text-align: right; }
+header > span { white-space: nowrap; }
+h1 { margin: 0; font-size: 17px; line-height: 22px; color: ${colors.accent}; }
+h2 { margin: 0; padding: 14px 0 2px; font-size: 12px; line-height: 16px; }
+p { margin: 0; padding-top: ${CELL_PADDING}px; }
+svg { display: block; width: 100%; }
+.row { display: flex; gap: 8px; padding: 3px 0; border-bottom: 1px solid ${colors.line}; break-inside: avoid; }
+.row > div { min-width: 0; }
+.strong { font-weight: 700; }
+.struck { text-decoration: line-through; }`;
+
+const textHeight = (text: string, width: number) =>
+  LINE_HEIGHT * Math.max(1, Math.ceil((text.length * LETTER_WIDTH) / width));
+
+function rowPiece(columns: Column[], { cells, look }: PrintRow): Piece {
+  const whole = sumOf(columns, (column) => column.share);
+  const drawn = columns.map(({ share, numeric }, index) => {
+    const text = cells[index] ?? '';
+    return {
+      html: `<div style="flex:${share}"${numeric ? ' class="numeric"' : ''}>${escapeHtml(text)}</div>`,
+      height: textHeight(text, (PAGE_WIDTH * share) / whole),
+    };
+  });
+  return {
+    html: `<div class="row ${look ?? ''}">${drawn.map((cell) => cell.html).join('')}</div>`,
+    height: Math.max(...drawn.map((cell) => cell.height)) + CELL_PADDING,
+  };
+}
+
+function piecesOf(section: Section): Piece[] {
+  if ('note' in section) {
+    const height = textHeight(section.note, PAGE_WIDTH) + CELL_PADDING;
+    return [{ html: `<p>${escapeHtml(section.note)}</p>`, height }];
+  }
+  const lead = section.heading
+    ? { html: `<h2>${escapeHtml(section.heading)}</h2>`, height: HEADING_HEIGHT }
+    : { html: '<p></p>', height: CELL_PADDING };
+  if ('svg' in section) return [{ html: section.svg, height: section.height, lead }];
+
+  const { columns, rows } = section;
+  if (columns.some((column) => column.label !== '')) {
+    const labels = rowPiece(columns, { cells: columns.map((column) => column.label), look: 'strong' });
+    lead.html += labels.html;
+    lead.height += labels.height;
+  }
+  return rows.map((row) => ({ ...rowPiece(columns, row), lead }));
+}
+
+function paginate(pieces: Piece[], room: number): string[] {
+  const pages: string[] = [];
+  let page = { html: '', height: 0 };
+  let shownLead: Piece | undefined;
+  for (const piece of pieces) {
+    let lead = piece.lead === shownLead ? undefined : piece.lead;
+    if (page.height > 0 && page.height + (lead?.height ?? 0) + piece.height > room) {
+      pages.push(page.html);
+      page = { html: '', height: 0 };
+      lead = piece.lead;
+    }
+    page.html += (lead?.html ?? '') + piece.html;
+    page.height += (lead?.height ?? 0) + piece.height;
+    shownLead = piece.lead;
+  }
+  return [...pages, page.html];
+}
+
+/** A table without rows is left out, with its heading. */
+export function a4Document({ title, subtitles, language, sections }: Printout): string {
+  const headerHeight = 2 * HEADING_HEIGHT + sumOf(subtitles, (line) => textHeight(line, PAGE_WIDTH));
+  const pages = paginate(sections.flatMap(piecesOf), PAGE_HEIGHT - headerHeight);
+  const titles = `<div><h1>${escapeHtml(title)}</h1>${subtitles.map(escapeHtml).join('<br>')}</div>`;
+  const body = pages.map(
+    (page, index) =>
+      `<section><header>${titles}<span>${index + 1} / ${pages.length}</span></header>${page}</section>`,
+  );
+  return `<!DOCTYPE html><html lang="${language}"><head><meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>${escapeHtml(title)}</title><style>${STYLE}</style></head><body>${body.join('')}</body></html>`;
+}

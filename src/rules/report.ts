@@ -1,0 +1,73 @@
+// The shape of a report and of a day's drawer, which the screens and the PDFs share.
+import type { Closing, Day, DayRange, Money } from '../types/records';
+import type { Figure, Grain, Highlights, SlowMover, Volume } from '../types/reports';
+import { CASH_TERMS, EXPENSE_TERMS, GROSS_TERMS, LOSS_TERMS, type Results, type Terms } from './figures';
+
+export interface Bar {
+  label: string;
+  sales: Money;
+  saleCount: number;
+}
+
+/** The three parts add up to the range's sales or purchases. */
+export interface Volumes {
+  rows: Volume[];
+  others: Money;
+  unnamed: Money;
+}
+
+export interface Report extends Highlights {
+  range: DayRange;
+  figures: Results;
+  /** With `soFar`, only up to the present hour. */
+  before: Results & { range: DayRange; soFar: boolean };
+  grain: Grain;
+  bars: Bar[];
+  slowMovers: SlowMover[];
+  customers: Volumes;
+  suppliers: Volumes;
+}
+
+export interface Drawer {
+  day: Day;
+  figures: Results;
+  closing: Closing | null;
+  /** What the last count before this day left in the drawer. */
+  proposedFloat: Money;
+}
+
+/** A line of a sum: a figure with its sign, or, without `figure`, the result so far. */
+export interface SumLine {
+  name: keyof Results;
+  amount: Money;
+  figure?: Figure;
+}
+
+const ALWAYS_SHOWN: Figure[] = ['sales', 'cost', 'expenses', 'cash'];
+
+const linesOf = (figures: Results, terms: Terms): SumLine[] =>
+  terms
+    .filter(([figure]) => figures[figure] !== 0 || ALWAYS_SHOWN.includes(figure))
+    .map(([figure, sign]) => ({ name: figure, figure, amount: sign * figures[figure] }));
+
+export function earningsSum(figures: Results): SumLine[] {
+  const result = (name: keyof Results) => ({ name, amount: figures[name] });
+  const losses = linesOf(figures, LOSS_TERMS);
+  return [
+    ...linesOf(figures, GROSS_TERMS),
+    result('gross'),
+    ...linesOf(figures, EXPENSE_TERMS),
+    result('net'),
+    ...(losses.length > 0 ? [...losses, result('afterLosses')] : []),
+  ];
+}
+
+export const cashSum = (figures: Results): SumLine[] => [
+  ...linesOf(figures, CASH_TERMS),
+  { name: 'cashChange', amount: figures.cashChange },
+];
+
+export const occasionalFigures = (figures: Results): Figure[] =>
+  (['returns', 'supplierPaid', 'losses', 'writeOffs', 'uncosted'] as const).filter(
+    (figure) => figures[figure] !== 0,
+  );
