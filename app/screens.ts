@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { backupScreens } from '@/src/screen/backup/screens';
+import { historyScreens } from '@/src/screen/history/screens';
 import { ledgerScreens } from '@/src/screen/ledger/screens';
 import { moreScreens } from '@/src/screen/more/screens';
 import { purchaseScreens } from '@/src/screen/purchase/screens';
@@ -11,6 +12,7 @@ import type { Routes, Screens, StackRoutes, TabRoutes } from '@/src/types/routes
 
 const screens: Screens = {
   ...sellScreens,
+  ...historyScreens,
   ...stockScreens,
   ...ledgerScreens,
   ...reportsScreens,

@@ -1,7 +1,8 @@
+import { ONE } from '@/src/rules/money';
 import { formatMoney, plainQuantity } from '@/src/rules/numbers';
 import type { Day, Language, Money, Quantity, Unit } from '@/src/types/records';
 import { common } from './i18n/common';
-import { units } from './i18n/terms';
+import { pluralUnits, units } from './i18n/terms';
 
 /** Values as the owner reads them, in one language and currency. */
 export interface Format {
@@ -24,7 +25,10 @@ export function createFormat(language: Language, currency: string): Format {
     language,
     currency,
     money: (amount) => formatMoney(amount, currency, language),
-    qty: (quantity, unit) => plainQuantity(quantity, language) + (unit ? ` ${units[language][unit]}` : ''),
+    qty: (quantity, unit) => {
+      const words = Math.abs(quantity) === ONE ? units : pluralUnits;
+      return plainQuantity(quantity, language) + (unit ? ` ${words[language][unit]}` : '');
+    },
     day: (day) => `${Number(day.slice(8))} ${months[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`,
     time: ({ createdAt, hour }) => {
       const made = new Date(createdAt);

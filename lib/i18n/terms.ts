@@ -19,6 +19,12 @@ export const units: Words<Unit> = {
   },
 };
 
+/** Turkish keeps the singular after a number. */
+export const pluralUnits: Words<Unit> = {
+  en: { piece: 'pieces', kg: 'kg', litre: 'litres', metre: 'metres', box: 'boxes' },
+  tr: units.tr,
+};
+
 export const methods: Words<Method> = {
   en: {
     cash: 'Cash',

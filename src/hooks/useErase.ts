@@ -13,7 +13,7 @@ export function useErase() {
     mutationFn: async () => {
       await repository.eraseAll();
       await Promise.allSettled([deleteDatabasesSetAside(), clearSharedFiles()]);
-      useCartStore.setState(useCartStore.getInitialState(), true);
+      useCartStore.setState({ restored: false, finished: null });
       client.setQueryData(['getSettings'], null);
       client.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'getSettings' });
       await savePin(null);

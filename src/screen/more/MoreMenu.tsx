@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { useNav } from '@/src/hooks/navigation';
 import { useSettings } from '@/src/hooks/useSettings';
+import { BackupReminder } from '@/src/screen/backup/BackupReminder';
 
 export function MoreMenu() {
   const { t } = useTranslation();
@@ -13,6 +14,7 @@ export function MoreMenu() {
   const { shopName } = useSettings();
   return (
     <Page title={t('shell.More')}>
+      <BackupReminder />
       <Heading>{t('more.records')}</Heading>
       <Panel flush>
         <ListRow

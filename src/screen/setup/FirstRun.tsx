@@ -1,9 +1,11 @@
 import { Button } from '@/components/atom/Button/Button';
 import { Panel } from '@/components/atom/Panel/Panel';
 import { Notice } from '@/components/molecules/Notice/Notice';
+import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { useWrite } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
+import { RestoreFlow } from '@/src/screen/backup/RestoreFlow';
 import { ShopFields, useShopForm } from '@/src/screen/more/form/ShopFields';
 import { Interruption } from './Interruption';
 
@@ -24,6 +26,10 @@ export function FirstRun() {
         busy={save.pending}
         onPress={handleSubmit((shop) => save.run({ ...shop, language }))}
       />
+      <Text variant="second" tone="muted" align="center">
+        {t('shell.haveBackup')}
+      </Text>
+      <RestoreFlow />
     </Interruption>
   );
 }
