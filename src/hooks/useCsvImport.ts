@@ -67,7 +67,9 @@ export function useCsvImport(target: Target) {
 
   async function save(rows: ImportRows) {
     setProgress(0);
-    return (await write.run(rows, (done, total) => setProgress(done / total)))?.value;
+    const saved = await write.run(rows, (done, total) => setProgress(done / total));
+    if (saved) setFile(null);
+    return saved?.value;
   }
 
   return {

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { Heading } from '@/components/atom/Heading/Heading';
 import { Panel } from '@/components/atom/Panel/Panel';
@@ -52,18 +53,20 @@ export function ColumnMatcher({ kind, sheet, columns, missing, onChange }: Props
         <Notice tone="amber" text={t('transfer.askColumns', { fields: missing.map(labelOf).join(', ') })} />
       )}
       <Panel>
-        {shown.map((field) => (
-          <ValueRow
-            key={field}
-            label={labelOf(field)}
-            value={titleOf(columns[field])}
-            tone={columns[field] === undefined ? 'muted' : undefined}
-            onPress={() => setPicking(field)}
-          />
-        ))}
-        {shown.length < fields.length && (
-          <Button label={t('transfer.otherColumns')} kind="text" onPress={() => setShowAll(true)} />
-        )}
+        <View>
+          {shown.map((field) => (
+            <ValueRow
+              key={field}
+              label={labelOf(field)}
+              value={titleOf(columns[field])}
+              tone={columns[field] === undefined ? 'muted' : undefined}
+              onPress={() => setPicking(field)}
+            />
+          ))}
+          {shown.length < fields.length && (
+            <Button label={t('transfer.otherColumns')} kind="text" onPress={() => setShowAll(true)} />
+          )}
+        </View>
       </Panel>
       <BottomSheet
         visible={picking !== null}

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { Button } from '@/components/atom/Button/Button';
 import { Panel } from '@/components/atom/Panel/Panel';
@@ -40,7 +41,12 @@ export function ImportScreen() {
   const footer = ready ? (
     <>
       <Notice text={flow.saveError} />
-      {saving && <ProgressBar progress={flow.progress} aria-label={t('transfer.saving')} />}
+      {/* On the web the bar takes the whole height of its parent. */}
+      {saving && (
+        <View>
+          <ProgressBar progress={flow.progress} aria-label={t('transfer.saving')} />
+        </View>
+      )}
       <Button
         label={saving ? t('transfer.saving') : t('transfer.save', { rows: rowCount })}
         onPress={() => void save(ready)}
