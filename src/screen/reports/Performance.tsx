@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/atom/Chip/Chip';
+import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
+import { Empty } from '@/components/molecules/Empty/Empty';
+import { ListRow } from '@/components/molecules/ListRow/ListRow';
+import { Page } from '@/components/templates/Page/Page';
+import { PagedList } from '@/components/templates/PagedList/PagedList';
+import { Text } from '@/components/ui/Text/Text';
+import { useTranslation } from '@/lib/i18n';
+import { space } from '@/lib/theme';
+import { rangeText, slowMoverRow } from '@/src/documents/reportWords';
+import { useList } from '@/src/hooks/data';
+import { useNav, useParams } from '@/src/hooks/navigation';
+import { useFormat } from '@/src/hooks/useFormat';
+import { percentOf } from '@/src/rules/money';
+import type { DayRange } from '@/src/types/records';
+import { PERFORMANCE_SORTS, type PerformanceSort } from '@/src/types/reports';
+
+const VIEWS = [...PERFORMANCE_SORTS, 'unsold'] as const;
+
+export function Performance() {
+  const { range } = useParams('Performance');
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nav = useNav();
+  const [view, setView] = useState<(typeof VIEWS)[number]>('revenue');
+
+  return (
+    <Page title={t('reports.performance')} onBack={nav.goBack} scroll={false}>
+      <View style={styles.choices}>
+        <Text variant="second">{rangeText(range, format)}</Text>
+        <ChipRow wrap>
+          {VIEWS.map((name) => (
+            <Chip
+              key={name}
+              label={t(`reports.sorts.${name}`)}
+              selected={name === view}
+              onPress={() => setView(name)}
+            />
+          ))}
+        </ChipRow>
+      </View>
+      {view === 'unsold' ? <Unsold range={range} /> : <Sold key={view} range={range} sort={view} />}
+    </Page>
+  );
+}
+
+function Sold({ range, sort }: { range: DayRange; sort: PerformanceSort }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nav = useNav();
+  return (
+    <PagedList
+      list={useList('productPerformance', range, sort)}
+      empty={<Empty title={t('reports.nothing')} hint={t('reports.nothingHint')} />}
+      renderItem={({ productId, name, unit, qty, revenue, cost }) => {
+        const percent = percentOf(revenue - cost, revenue);
+        const profit = t('reports.profitOf', { amount: format.money(revenue - cost) });
+        return (
+          <ListRow
+            title={productId ? name : t('reports.openLines')}
+            subtitle={productId ? `${format.qty(qty, unit)} · ${profit}` : profit}
+            value={format.money(revenue)}
+            caption={percent === null ? null : t('reports.marginOf', { percent })}
+            onPress={productId ? () => nav.push('ProductPage', { id: productId }) : undefined}
+          />
+        );
+      }}
+    />
+  );
+}
+
+function Unsold({ range }: { range: DayRange }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nav = useNav();
+  return (
+    <PagedList
+      list={useList('slowMovers', range)}
+      empty={<Empty title={t('reports.nothing')} hint={t('reports.nothingHint')} />}
+      renderItem={(product) => (
+        <ListRow
+          {...slowMoverRow(product, { t, format })}
+          onPress={() => nav.push('ProductPage', { id: product.id })}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ choices: { paddingHorizontal: space.lg } });

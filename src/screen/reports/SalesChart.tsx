@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Svg, { G, Path, Rect, Text as SvgText } from 'react-native-svg';
+import { Heading } from '@/components/atom/Heading/Heading';
+import { Panel } from '@/components/atom/Panel/Panel';
+import { Text } from '@/components/ui/Text/Text';
+import { useTranslation } from '@/lib/i18n';
+import { colors, family, layout } from '@/lib/theme';
+import { CHART, barName, highestBar, placeBars } from '@/src/documents/chart';
+import { useFormat } from '@/src/hooks/useFormat';
+import type { Bar, Report } from '@/src/rules/report';
+
+const RESTING_OPACITY = 0.55;
+
+/** The highest bar is read out until another is tapped. */
+export function SalesChart({ report }: { report: Report }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [width, setWidth] = useState(0);
+  const [tapped, setTapped] = useState<string | null>(null);
+  const { bars, grain } = report;
+  const shown = bars.find((bar) => bar.label === tapped) ?? highestBar(bars);
+  const nameOf = (bar: Bar) =>
+    `${barName(bar, grain, format)} · ${t('reports.salesOf', { number: bar.saleCount })}`;
+
+  return (
+    <>
+      <Heading>{t(`reports.chart.${grain}`)}</Heading>
+      <Panel>
+        {shown && (
+          <View aria-live="polite">
+            <Text variant="caption">{nameOf(shown)}</Text>
+            <Text variant="figure">{format.money(shown.sales)}</Text>
+          </View>
+        )}
+        <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+          {width > 0 && (
+            <Svg aria-hidden width={width} height={CHART.height}>
+              <Path d={`M0 ${CHART.baseline}H${width}`} stroke={colors.line} />
+              {placeBars(report, width, format).map(({ bar, box, middle, axisLabel }) => (
+                <G key={bar.label}>
+                  <Rect {...box} rx={2} fill={colors.accent} opacity={bar === shown ? 1 : RESTING_OPACITY} />
+                  {axisLabel && (
+                    <SvgText
+                      x={middle}
+                      y={CHART.labelLine}
+                      textAnchor="middle"
+                      fontSize={CHART.labelSize}
+                      fontFamily={family.regular}
+                      fill={colors.muted}
+                    >
+                      {axisLabel}
+                    </SvgText>
+                  )}
+                </G>
+              ))}
+            </Svg>
+          )}
+          <View style={[StyleSheet.absoluteFill, styles.targets]}>
+            {bars.map((bar) => (
+              <Pressable
+                key={bar.label}
+                role="button"
+                aria-label={`${nameOf(bar)} · ${format.money(bar.sales)}`}
+                style={layout.fill}
+                onPress={() => setTapped(bar.label)}
+              />
+            ))}
+          </View>
+        </View>
+      </Panel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ plot: { height: CHART.height }, targets: { flexDirection: 'row' } });

@@ -1,0 +1,24 @@
+import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
+import { useTranslation } from '@/lib/i18n';
+import { useFormat } from '@/src/hooks/useFormat';
+import type { SumLine } from '@/src/rules/report';
+import type { Figure } from '@/src/types/reports';
+
+interface Props {
+  lines: SumLine[];
+  onOpen: (figure: Figure) => void;
+}
+
+export function SumRows({ lines, onOpen }: Props) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return lines.map(({ name, amount, figure }) => (
+    <ValueRow
+      key={name}
+      label={t(`reports.figures.${name}`)}
+      value={format.money(amount)}
+      strong={!figure}
+      onPress={figure && (() => onOpen(figure))}
+    />
+  ));
+}
