@@ -31,7 +31,8 @@ export function checkedLine<Draft extends SaleLineDraft>(line: Draft): Draft {
 
 export function saleTotals(lines: SaleLineDraft[], offer: Discount | null) {
   const subtotal = sumOf(lines, lineTotal);
-  const discount = offer?.kind === 'percent' ? share(subtotal, offer.value, HUNDRED_PERCENT) : (offer?.value ?? 0);
+  const discount =
+    offer?.kind === 'percent' ? share(subtotal, offer.value, HUNDRED_PERCENT) : (offer?.value ?? 0);
   return { subtotal, discount, total: Math.max(subtotal - discount, 0) };
 }
 
@@ -46,8 +47,11 @@ export function pricedSale(draft: SaleDraft) {
   ensure(discount <= subtotal, 'discountTooBig');
   ensure(method !== 'credit' || draft.partyId !== null, 'needsCustomer');
   ensure(cardPart === null || (method === 'cash' && cardPart > 0 && cardPart < total), 'badCardPart');
-  ensure(tendered === null || (method === 'cash' && tendered >= cashDue(total, cardPart)), 'tenderedTooLittle');
-  ensure(paidNow === null || (method === 'credit' && paidNow.amount <= total), 'paidNowTooBig');
+  ensure(
+    tendered === null || (method === 'cash' && tendered >= cashDue(total, cardPart)),
+    'tenderedTooLittle',
+  );
+  ensure(paidNow === null || method === 'credit', 'invalid');
 
   const shares = spread(discount, lines.map(lineTotal));
   return {
@@ -95,6 +99,12 @@ export function returnLines(
     ensure(before + qty <= sold.qty, 'returnTooMuch', sold.name);
     returned.set(position, before + qty);
     const net = refundFor(sold, before, qty);
-    return lineAfter(sold, index, { qty, unitPrice: sold.unitPrice, total: net, net, returnedBefore: before });
+    return lineAfter(sold, index, {
+      qty,
+      unitPrice: sold.unitPrice,
+      total: net,
+      net,
+      returnedBefore: before,
+    });
   });
 }

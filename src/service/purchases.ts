@@ -33,11 +33,13 @@ export async function savePurchase(context: Context, input: PurchaseDraft): Prom
     schemas.total,
     sumOf(lines, (line) => line.total),
   );
-  ensure(paidNow === null || (method === 'credit' && paidNow.amount <= total), 'paidNowTooBig');
+  ensure(paidNow === null || method === 'credit', 'invalid');
 
   await changePrices(
     context,
-    drafts.flatMap((line) => (line.newSalePrice === null ? [] : [{ id: line.productId, salePrice: line.newSalePrice }])),
+    drafts.flatMap((line) =>
+      line.newSalePrice === null ? [] : [{ id: line.productId, salePrice: line.newSalePrice }],
+    ),
   );
   const purchase = newRecord(context, 'purchase', { id, method, partyId, total, lines });
   return one(post(tables, [purchase, ...partPaid(context, purchase, paidNow)], { products }));
