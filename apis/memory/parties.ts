@@ -7,7 +7,8 @@ import type { PartyTables } from '@/src/types/storage';
 import { falling, holds, patch, pick, rising, slice, sorted, type MemoryShop, type Order } from './shop';
 
 export function partyTables(shop: MemoryShop): PartyTables {
-  const recordsOf = (partyId: string) => [...shop.records.values()].filter((record) => record.partyId === partyId);
+  const recordsOf = (partyId: string) =>
+    [...shop.records.values()].filter((record) => record.partyId === partyId);
   const owedFrom = (party: Party, range: DayRange) =>
     sumOf(shop.openDebts.get(party.id) ?? [], (debt) => (inRange(debt.day, range) ? debt.amount : 0));
 

@@ -31,7 +31,9 @@ export const productTables = (shop: MemoryShop): ProductTables => ({
     return slice(sorted(found, ...orders[query.sort]), query);
   },
   productsByCode: async (code) =>
-    activeProducts(shop).filter((product) => product.code !== null && codeKey(product.code) === codeKey(code)),
+    activeProducts(shop).filter(
+      (product) => product.code !== null && codeKey(product.code) === codeKey(code),
+    ),
   putProducts: async (products) => products.forEach((product) => shop.products.set(product.id, product)),
   putStock: async (stock) =>
     stock.forEach(({ id, quantity, costPrice }) => patch(shop.products, id, () => ({ quantity, costPrice }))),

@@ -31,9 +31,11 @@ export function patch<Value>(map: Map<string, Value>, id: string, change: (value
   if (value) map.set(id, { ...value, ...change(value) });
 }
 
-export const slice = <Item>(items: Item[], { offset, limit }: Slice): Item[] => items.slice(offset, offset + limit);
+export const slice = <Item>(items: Item[], { offset, limit }: Slice): Item[] =>
+  items.slice(offset, offset + limit);
 
-export const holds = (text: string, words: string[] = []): boolean => words.every((word) => text.includes(word));
+export const holds = (text: string, words: string[] = []): boolean =>
+  words.every((word) => text.includes(word));
 
 type Key<Item> = (item: Item) => string | number;
 export type Order<Item> = (a: Item, b: Item) => number;

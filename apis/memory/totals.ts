@@ -25,7 +25,8 @@ const RANK_BY = {
 };
 
 export function totalTables(shop: MemoryShop): TotalTables {
-  const within = (range: DayRange) => [...shop.records.values()].filter((record) => inRange(record.day, range));
+  const within = (range: DayRange) =>
+    [...shop.records.values()].filter((record) => inRange(record.day, range));
 
   function productRows(range: DayRange): ProductFigures[] {
     const sales = standing(within(range), 'sale');

@@ -65,7 +65,9 @@ export function partyTables(db: SqlDriver): PartyTables {
   }
 
   const dropDebts = (ids: string[]) =>
-    db.run(`DELETE FROM open_debts WHERE party IN (SELECT key FROM parties WHERE id IN ${LIST})`, [list(ids)]);
+    db.run(`DELETE FROM open_debts WHERE party IN (SELECT key FROM parties WHERE id IN ${LIST})`, [
+      list(ids),
+    ]);
 
   return {
     getParties: (ids) => select(`WHERE id IN ${LIST}`, [list(ids)]),
@@ -115,7 +117,9 @@ export function partyTables(db: SqlDriver): PartyTables {
         FROM parties WHERE +type = ?`,
         [type],
       );
-      const columns = bands.map((_, index) => `total(amount) FILTER (WHERE day BETWEEN ? AND ?) AS band${index}`);
+      const columns = bands.map(
+        (_, index) => `total(amount) FILTER (WHERE day BETWEEN ? AND ?) AS band${index}`,
+      );
       const owed = await firstRow<Record<string, number>>(
         db,
         `SELECT ${columns.join()} FROM parties CROSS JOIN open_debts ON party = key WHERE type = ? AND balance > 0`,

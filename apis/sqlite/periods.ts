@@ -18,7 +18,7 @@ export function periodsCovering(range: DayRange, trading: DayRange): number[] {
   });
   const { from, to } = clip(range);
   const periods: number[] = [];
-  for (let day = from; day <= to; ) {
+  for (let day = from; day <= to;) {
     const [dayPeriod, month, year] = periodsOf(day);
     const mayStartMonth = day === trading.from || day.endsWith('-01');
     const wholes = mayStartMonth

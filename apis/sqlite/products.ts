@@ -81,7 +81,11 @@ function findProducts(db: SqlDriver, query: ProductQuery) {
     ...holdsWords(query.words),
   );
   const page = `SELECT key FROM products WHERE ${where.sql} ORDER BY ${order} LIMIT ? OFFSET ?`;
-  return selectProducts(db, `WHERE key IN (${page}) ORDER BY ${order}`, [...where.params, query.limit, query.offset]);
+  return selectProducts(db, `WHERE key IN (${page}) ORDER BY ${order}`, [
+    ...where.params,
+    query.limit,
+    query.offset,
+  ]);
 }
 
 export const productTables = (db: SqlDriver): ProductTables => ({

@@ -47,7 +47,9 @@ export function recordWriter(db: SqlDriver): RecordWrites {
     );
     await writeLines(
       db,
-      records.flatMap(({ seq, lines }) => lines.map((line) => [seq, line.productId, ...valuesOf(line, LINE_FIELDS)])),
+      records.flatMap(({ seq, lines }) =>
+        lines.map((line) => [seq, line.productId, ...valuesOf(line, LINE_FIELDS)]),
+      ),
     );
   }
 

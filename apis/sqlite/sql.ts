@@ -48,7 +48,8 @@ export function rowWriter(before: string, row: string, after = '') {
   const texts: string[] = [];
   return async (db: SqlDriver, rows: SqlValue[][]): Promise<void> => {
     for (const chunk of inChunks(rows, ROWS_PER_STATEMENT)) {
-      const text = (texts[chunk.length] ??= `${before} VALUES ${chunk.map(() => `(${row})`).join(', ')} ${after}`);
+      const text = (texts[chunk.length] ??=
+        `${before} VALUES ${chunk.map(() => `(${row})`).join(', ')} ${after}`);
       await db.run(text, ([] as SqlValue[]).concat(...chunk));
     }
   };

@@ -37,7 +37,11 @@ function periodRows<Field extends string, Row extends { day: Day } & Record<Fiel
       addInto(obtain(merged, `${period} ${id}`, () => ({ period, id, sums: {} })).sums, row, fields);
     }
   }
-  return [...merged.values()].map(({ period, id, sums }) => [period, id, ...fields.map((field) => sums[field] ?? 0)]);
+  return [...merged.values()].map(({ period, id, sums }) => [
+    period,
+    id,
+    ...fields.map((field) => sums[field] ?? 0),
+  ]);
 }
 
 const sums = (fields: readonly string[]) => fields.map((field) => `sum(${field}) AS ${field}`).join();
@@ -128,7 +132,11 @@ export function totalTables(db: SqlDriver): TotalTables {
       const page = `SELECT key FROM products WHERE +archived = 0 AND tracked AND quantity > 0
         AND key NOT IN (SELECT product FROM product_totals WHERE period IN ${LIST} AND sales > 0)
         ${order} LIMIT ? OFFSET ?`;
-      return selectProducts(db, `WHERE key IN (${page}) ${order}`, [list(await periods(range)), limit, offset]);
+      return selectProducts(db, `WHERE key IN (${page}) ${order}`, [
+        list(await periods(range)),
+        limit,
+        offset,
+      ]);
     },
 
     async runningOut(range, [part, whole], defaultLowStock) {

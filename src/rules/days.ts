@@ -24,7 +24,10 @@ export const lengthOf = ({ from, to }: DayRange): number => daysBetween(from, to
 
 export const oneDay = (day: Day): DayRange => ({ from: day, to: day });
 export const inOrder = (a: Day, b: Day): DayRange => (a <= b ? { from: a, to: b } : { from: b, to: a });
-export const lastDays = (today: Day, days: number): DayRange => ({ from: addDays(today, 1 - days), to: today });
+export const lastDays = (today: Day, days: number): DayRange => ({
+  from: addDays(today, 1 - days),
+  to: today,
+});
 
 /** The week (from Monday, whatever the language), month or year that holds a day. */
 export const spanOf = (day: Day, span: 'isoWeek' | 'month' | 'year'): DayRange => ({

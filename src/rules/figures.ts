@@ -8,7 +8,8 @@ import { worth } from './money';
 export const lineCost = ({ qty, returnedBefore, unitCost }: Line): Money =>
   worth(returnedBefore + Math.abs(qty), unitCost) - worth(returnedBefore, unitCost);
 
-export const paysIn = ({ side, reason }: ShopRecord): boolean => (side === 'customer') !== (reason === 'refund');
+export const paysIn = ({ side, reason }: ShopRecord): boolean =>
+  (side === 'customer') !== (reason === 'refund');
 
 export function figuresOf(record: ShopRecord): Partial<Figures> {
   if (record.voidedAt !== null) return {};

@@ -35,7 +35,8 @@ export function parseTyped(typed: string, kind: NumberKind, language: Language):
   const own = DECIMAL_MARK[language];
   const [home, foreign] = [own, otherMark(own)].map((mark) => digitsOf(typed.trim(), mark));
   // Only the likes of "1.250" read both ways. A weight takes it as a fraction; otherwise the language decides.
-  const digits = home && foreign && kind === 'weight' && home.fraction === undefined ? foreign : (home ?? foreign);
+  const digits =
+    home && foreign && kind === 'weight' && home.fraction === undefined ? foreign : (home ?? foreign);
   if (!digits) return null;
   if (kind === 'count') return digits.fraction === undefined ? scaled(digits, 3) : null;
   const places = kind === 'money' ? 2 : 3;

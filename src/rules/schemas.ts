@@ -61,7 +61,11 @@ const lines = <Item extends z.ZodType>(item: Item) =>
 
 export const settings = z.object({
   shopName: name,
-  currency: z.string().overwrite(oneLine).min(1, says('required')).max(LIMITS.currency, says('currencyTooLong')),
+  currency: z
+    .string()
+    .overwrite(oneLine)
+    .min(1, says('required'))
+    .max(LIMITS.currency, says('currencyTooLong')),
   defaultLowStock: quantity,
   language: z.enum(LANGUAGES),
 });
@@ -145,7 +149,10 @@ const dated = z.object({ id, amount, day: day.optional(), note });
 
 export const paymentDraft = dated.extend({ partyId: id, method: z.enum(PAY_METHODS), refund: z.boolean() });
 export const entryDraft = dated.extend({ partyId: id, reason: z.enum(ENTRY_REASONS) });
-export const expenseDraft = dated.extend({ category: z.enum(EXPENSE_CATEGORIES), method: z.enum(PAY_METHODS) });
+export const expenseDraft = dated.extend({
+  category: z.enum(EXPENSE_CATEGORIES),
+  method: z.enum(PAY_METHODS),
+});
 
 export const adjustmentDraft = z.object({
   id,
@@ -153,6 +160,12 @@ export const adjustmentDraft = z.object({
   lines: z.array(z.object({ productId: id, quantity })).min(1, says('noLines')),
 });
 
-export const drawerCount = z.object({ day, openingFloat: total, putIn: total, takenOut: total, counted: total });
+export const drawerCount = z.object({
+  day,
+  openingFloat: total,
+  putIn: total,
+  takenOut: total,
+  counted: total,
+});
 
 export const pin = z.string().regex(/^\d{4,6}$/, says('badPin'));

@@ -37,7 +37,15 @@ export const newRecord = (
   { stamp, newId }: Context,
   kind: RecordKind,
   fields: Partial<ShopRecord>,
-): ShopRecord => ({ ...BLANK_RECORD, ...stamp, seq: 0, kind, lines: [], ...fields, id: fields.id ?? newId() });
+): ShopRecord => ({
+  ...BLANK_RECORD,
+  ...stamp,
+  seq: 0,
+  kind,
+  lines: [],
+  ...fields,
+  id: fields.id ?? newId(),
+});
 
 export function chosenDay({ stamp }: Context, day: Day = stamp.day): Day {
   ensure(day <= stamp.day, 'futureDay');

@@ -21,7 +21,7 @@ async function replay(tables: Tables, productId: string, from: number, start: St
   // Returns and voids take their cost from the line that they follow.
   const newCosts = new Map<string, Money | null>();
   let stock = start;
-  for (let after: number | undefined = from; after !== undefined; ) {
+  for (let after: number | undefined = from; after !== undefined;) {
     const records: ShopRecord[] = await tables.productHistory(productId, { after, limit: BATCH });
     const before: ShopRecord[] = [];
     const repaired: ShopRecord[] = [];
@@ -60,7 +60,9 @@ export async function repairCosts(tables: Tables, purchase: ShopRecord): Promise
     await tables.addTally(tallyOf(after, before));
   });
   const products = await tables.getProducts([...stocks.keys()]);
-  await tables.putStock(products.map((product) => ({ ...product, costPrice: stocks.get(product.id)?.costPrice ?? null })));
+  await tables.putStock(
+    products.map((product) => ({ ...product, costPrice: stocks.get(product.id)?.costPrice ?? null })),
+  );
 }
 
 /** How many standing sales would get a new cost if this purchase were voided. */

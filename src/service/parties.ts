@@ -92,7 +92,15 @@ export async function listParties(context: Context, filter: PartyFilter, cursor?
   const { language } = await preferences(context);
   const owingFrom = typeof band === 'number' ? bandRanges(context.stamp.day)[band] : undefined;
   return pageAt(cursor ?? 0, (slice) =>
-    context.tables.findParties({ type, sort, archived, language, owingFrom, words: searchWords(text), ...slice }),
+    context.tables.findParties({
+      type,
+      sort,
+      archived,
+      language,
+      owingFrom,
+      words: searchWords(text),
+      ...slice,
+    }),
   );
 }
 

@@ -21,7 +21,11 @@ export function partPaid(context: Context, parent: ShopRecord, paidNow: PaidNow 
   ];
 }
 
-async function postDated(context: Context, kind: RecordKind, fields: Partial<ShopRecord> & { id: string; day?: Day }) {
+async function postDated(
+  context: Context,
+  kind: RecordKind,
+  fields: Partial<ShopRecord> & { id: string; day?: Day },
+) {
   const { tables } = context;
   if (await tables.hasRecord(fields.id)) return;
   const side = fields.partyId ? (await activeParty(tables, fields.partyId)).type : null;

@@ -42,7 +42,8 @@ async function postToParties(tables: Tables, added: ShopRecord[], voided: ShopRe
     if (party) parties.set(party.id, next(party));
   };
   for (const record of added) change(record, (party) => withRecord(party, record));
-  for (const record of voided) change(record, (party) => ({ ...party, balance: party.balance - balanceDelta(record) }));
+  for (const record of voided)
+    change(record, (party) => ({ ...party, balance: party.balance - balanceDelta(record) }));
   if (records.some((record) => balanceDelta(record) !== 0)) await settleDebts(tables, [...parties.values()]);
   else await tables.putStandings([...parties.values()]);
 }
@@ -55,7 +56,11 @@ interface Posting {
 }
 
 /** Numbers, costs and saves new records. Returns them as saved. */
-export async function post(tables: Tables, drafts: ShopRecord[], posting: Posting = {}): Promise<ShopRecord[]> {
+export async function post(
+  tables: Tables,
+  drafts: ShopRecord[],
+  posting: Posting = {},
+): Promise<ShopRecord[]> {
   const { voided = [] } = posting;
   const products =
     posting.products ??

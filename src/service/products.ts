@@ -37,7 +37,12 @@ export async function storeProducts(context: Context, drafts: ProductDraft[]): P
   for (const draft of drafts) {
     const { costPrice, startingQuantity = 0, ...details } = checked(schemas.productDraft, draft, draft.name);
     const old = products.get(details.id);
-    const base = old ?? { quantity: 0, costPrice: costPrice ?? null, archived: false, createdAt: stamp.createdAt };
+    const base = old ?? {
+      quantity: 0,
+      costPrice: costPrice ?? null,
+      archived: false,
+      createdAt: stamp.createdAt,
+    };
     const product: Product = { ...base, ...details, updatedAt: stamp.createdAt };
     if (old && old.unit !== product.unit) {
       ensure(!(await isUnitLocked(tables, old.id)), 'unitLocked', old.name);
@@ -84,7 +89,11 @@ export async function changePrices({ tables, stamp }: Context, prices: { id: str
   await tables.putProducts(
     prices.map(({ id, salePrice }) => {
       const product = activeProduct(products, id);
-      return { ...product, salePrice: checked(schemas.price, salePrice, product.name), updatedAt: stamp.createdAt };
+      return {
+        ...product,
+        salePrice: checked(schemas.price, salePrice, product.name),
+        updatedAt: stamp.createdAt,
+      };
     }),
   );
 }

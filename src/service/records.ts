@@ -38,7 +38,10 @@ export async function voidRecord(context: Context, id: string): Promise<void> {
   const children = await tables.childRecords(id);
   ensure(standing(children, 'return').length === 0, 'returnsFirst');
   if (kind === 'return' && record.parentId !== null) {
-    ensure(standing(await tables.childRecords(record.parentId), 'return').at(-1)?.id === id, 'newerReturnFirst');
+    ensure(
+      standing(await tables.childRecords(record.parentId), 'return').at(-1)?.id === id,
+      'newerReturnFirst',
+    );
   }
 
   if (kind === 'purchase') await repairCosts(tables, record);

@@ -8,7 +8,6 @@ import { writeBackup } from './backup/write';
 import * as catalogue from './catalogue';
 import type { Context } from './context';
 import { salesRecostedBy } from './costRepair';
-import { drawer, saveDrawerCount } from './drawer';
 import { drawer, saveClosing } from './drawer';
 import * as parties from './parties';
 import * as payments from './payments';
@@ -16,7 +15,6 @@ import { priceList } from './priceList';
 import * as products from './products';
 import { savePurchase } from './purchases';
 import * as records from './records';
-import * as reports from './reports';
 import * as reports from './reports';
 import * as sales from './sales';
 import { getSettings, saveSettings } from './settings';
@@ -84,12 +82,6 @@ export function createRepository({ storage, now, newId }: Dependencies) {
     timeline: read(history.timeline),
     statement: read(history.statement),
     usualProducts: read(history.usualProducts),
-
-    report: read(reports.report),
-    productPerformance: read(reports.productPerformance),
-    recordsBehind: read(reports.recordsBehind),
-    drawer: read(drawer),
-    saveDrawerCount: write(saveDrawerCount),
 
     report: read(reports.report),
     productPerformance: read(reports.productPerformance),

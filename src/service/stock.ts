@@ -38,7 +38,11 @@ export async function adjustStock(context: Context, draft: AdjustmentDraft): Pro
 }
 
 /** Newest first. The quantity after each movement is walked back from today's. */
-export async function listMovements({ tables }: Context, id: string, cursor?: { seq: number; quantity: Quantity }) {
+export async function listMovements(
+  { tables }: Context,
+  id: string,
+  cursor?: { seq: number; quantity: Quantity },
+) {
   let quantity = cursor?.quantity ?? (await tables.getProducts([id]))[0]?.quantity ?? 0;
   const records = await tables.productHistory(id, { before: cursor?.seq, limit: PAGE_SIZE });
   const items = (await withPartyNames(tables, records)).map((record) => {
@@ -52,7 +56,10 @@ export async function listMovements({ tables }: Context, id: string, cursor?: { 
 
 /** Each supplier's latest cost, among the product's recent purchases. */
 export async function productSuppliers({ tables }: Context, id: string) {
-  const purchases = standing(await tables.productHistory(id, { kinds: ['purchase'], limit: 100 }), 'purchase');
+  const purchases = standing(
+    await tables.productHistory(id, { kinds: ['purchase'], limit: 100 }),
+    'purchase',
+  );
   const bySupplier = groupBy(await withPartyNames(tables, purchases), (record) => record.partyId);
   return [...bySupplier.values()]
     .flatMap((records) => records.slice(0, 1))
@@ -69,7 +76,11 @@ export async function productSuppliers({ tables }: Context, id: string) {
 export async function reorderList(context: Context) {
   const { tables, stamp } = context;
   const { defaultLowStock } = await preferences(context);
-  const rows = await tables.runningOut(lastDays(stamp.day, PACE_DAYS), [WARNING_DAYS, PACE_DAYS], defaultLowStock);
+  const rows = await tables.runningOut(
+    lastDays(stamp.day, PACE_DAYS),
+    [WARNING_DAYS, PACE_DAYS],
+    defaultLowStock,
+  );
   const last = await tables.lastSuppliers(rows.map((row) => row.product.id));
   const suppliers = byId(await tables.getParties(distinct(last.map((row) => row.partyId))));
   const supplierOf = new Map(last.map((row) => [row.productId, suppliers.get(row.partyId)]));

@@ -16,7 +16,11 @@ function walkBack(newestFirst: ShopRecord[], closing: Money) {
   return { rows, before: balance };
 }
 
-export async function timeline({ tables }: Context, id: string, cursor?: { day: Day; seq: number; balance: Money }) {
+export async function timeline(
+  { tables }: Context,
+  id: string,
+  cursor?: { day: Day; seq: number; balance: Money },
+) {
   const closing = cursor?.balance ?? (await tables.getParties([id]))[0]?.balance ?? 0;
   const records = await tables.findRecords({ partyId: id, before: cursor, limit: PAGE_SIZE });
   const { rows, before } = walkBack(records, closing);
@@ -43,7 +47,9 @@ export async function usualProducts({ tables }: Context, id: string) {
       const [last] = own;
       if (productId === null || !last) return [];
       const qty = sumOf(own, (line) => line.qty);
-      return [{ productId, name: last.name, unit: last.unit, lastPrice: last.unitPrice, qty, times: own.length }];
+      return [
+        { productId, name: last.name, unit: last.unit, lastPrice: last.unitPrice, qty, times: own.length },
+      ];
     })
     .sort((a, b) => b.times - a.times || b.qty - a.qty)
     .slice(0, 5);
