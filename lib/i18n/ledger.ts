@@ -115,8 +115,6 @@ const en = {
     savePayment: 'Save payment',
     saveRefund: 'Save refund',
     saveEntry: 'Save entry',
-    saved: '{{amount}} saved for {{name}}',
-    view: 'View',
     hints: {
       charge: 'Adds to the debt without goods, such as cash lent or a delivery fee.',
       writeOff: 'Takes off a debt that will not be paid.',
@@ -266,8 +264,6 @@ const tr: typeof en = {
     savePayment: 'Ödemeyi kaydet',
     saveRefund: 'İadeyi kaydet',
     saveEntry: 'Deftere yaz',
-    saved: '{{name}} için {{amount}} kaydedildi',
-    view: 'Gör',
     hints: {
       charge: 'Mal vermeden borcu artırır: elden verilen para ya da nakliye gibi.',
       writeOff: 'Ödenmeyecek bir borcu hesaptan düşer.',

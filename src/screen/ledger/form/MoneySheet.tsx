@@ -9,7 +9,6 @@ import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
 import { DayField } from '@/components/organisms/DayField/DayField';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
-import { useNav } from '@/src/hooks/navigation';
 import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useToday } from '@/src/hooks/useToday';
@@ -17,7 +16,6 @@ import { pastDay, peek, requiredNumber } from '@/src/rules/fields';
 import { plainMoney } from '@/src/rules/numbers';
 import * as schemas from '@/src/rules/schemas';
 import { useLeaving } from '@/src/store/leaving';
-import { toast } from '@/src/store/toast';
 import type { EntryDraft } from '@/src/types/drafts';
 import type { Party } from '@/src/types/records';
 import { useBalanceWords } from '../useBalanceWords';
@@ -52,7 +50,6 @@ export function MoneySheet({
   const { t } = useTranslation();
   const format = useFormat();
   const describe = useBalanceWords();
-  const nav = useNav();
   const today = useToday();
   const { newId, tick } = useDevice();
   const [id] = useState(() => newId());
@@ -73,10 +70,6 @@ export function MoneySheet({
   const submit = handleSubmit(async (values) => {
     if (!(await onSave({ ...values, id, partyId: party.id }))) return;
     tick();
-    toast(t('ledger.money.saved', { amount: format.money(values.amount), name: party.name }), {
-      label: t('ledger.money.view'),
-      onPress: () => nav.navigate('Record', { id }),
-    });
     onClose();
   });
 
