@@ -26,7 +26,7 @@ export function Shelf({ onEdit }: { onEdit: (line: EditedLine) => void }) {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const finder = useProductFinder();
-  const { list, categories, category, unknownCode } = finder;
+  const { list, categories, category, unknownCode, enteredName } = finder;
   const columns = Math.max(fontScale > 1.5 ? 1 : 2, Math.floor(width / (TILE_WIDTH * fontScale)));
 
   function create(code?: string) {
@@ -68,7 +68,12 @@ export function Shelf({ onEdit }: { onEdit: (line: EditedLine) => void }) {
             onClose={finder.forgetCode}
           />
         )}
-        {categories.length > 0 && (
+        {enteredName !== null && (
+          <ChipRow>
+            <Chip selected icon="close" label={enteredName} onPress={() => finder.setText('')} />
+          </ChipRow>
+        )}
+        {enteredName === null && categories.length > 0 && (
           <ChipRow>
             <Chip
               label={t('sell.all')}
