@@ -7,6 +7,7 @@ import { Panel } from '@/components/atom/Panel/Panel';
 import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { FormField } from '@/components/molecules/FormField/FormField';
 import { Notice } from '@/components/molecules/Notice/Notice';
+import { Segments } from '@/components/molecules/Segments/Segments';
 import { SwitchRow } from '@/components/molecules/SwitchRow/SwitchRow';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
@@ -59,16 +60,12 @@ export function ProductInputs({
         />
       </View>
       <LiveMargin control={control} />
-      <ChipRow wrap label={t('stock.editor.unit')}>
-        {(unitLocked ? [unit.value] : UNITS).map((value) => (
-          <Chip
-            key={value}
-            label={t(`units.${value}`)}
-            selected={value === unit.value}
-            onPress={() => unit.onChange(value)}
-          />
-        ))}
-      </ChipRow>
+      <Segments
+        label={t('stock.editor.unit')}
+        options={(unitLocked ? [unit.value] : UNITS).map((value) => ({ value, label: t(`units.${value}`) }))}
+        value={unit.value}
+        onChange={unit.onChange}
+      />
       {unitLocked && <Text variant="caption">{t('stock.editor.unitLocked')}</Text>}
       {tracked.value && (
         <View style={layout.columns}>
