@@ -1,5 +1,5 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, family, radius, size, space, tones, typography } from '@/lib/theme';
 
 export interface InputProps extends TextInputProps {
@@ -10,7 +10,19 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
-export function Input({ label, invalid, before, after, onFocus, onBlur, style, ...rest }: InputProps) {
+const onWeb = Platform.OS === 'web';
+
+export function Input({
+  label,
+  invalid,
+  before,
+  after,
+  onFocus,
+  onBlur,
+  selectTextOnFocus,
+  style,
+  ...rest
+}: InputProps) {
   const [focused, setFocused] = useState(false);
   return (
     <View
@@ -29,9 +41,12 @@ export function Input({ label, invalid, before, after, onFocus, onBlur, style, .
         autoCorrect={false}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.faint}
+        selectTextOnFocus={selectTextOnFocus && !onWeb}
         {...rest}
         onFocus={(event) => {
           setFocused(true);
+          // react-native-web selects on a timer, which swallows the first keys of a fast typist.
+          if (selectTextOnFocus && onWeb) (event.target as unknown as HTMLInputElement).select();
           onFocus?.(event);
         }}
         onBlur={(event) => {
