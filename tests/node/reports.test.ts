@@ -1,0 +1,84 @@
+import { describe, expect, test } from '@jest/globals';
+import { a4Document } from '@/src/documents/html';
+import { STORAGES, openShop, partyDraft, productDraft, saleDraft } from './support/shop';
+
+const day = (text) => ({ from: text, to: text });
+const oneTea = (id, fields = {}) => saleDraft(id, [['tea', 1000]], fields);
+
+describe.each(Object.entries(STORAGES))('reports on %s', (_name, open) => {
+  async function teaShop() {
+    const opened = await openShop(open);
+    await opened.shop.saveProduct(productDraft('tea', { startingQuantity: 900_000 }));
+    return opened;
+  }
+
+  test('today is compared with the same weekday before, up to the same hour', async () => {
+    const { shop, clock } = await teaShop();
+    await shop.saveSale(oneTea('morning'));
+    clock.now = new Date(2026, 2, 2, 18);
+    await shop.saveSale(oneTea('evening'));
+    clock.now = new Date(2026, 2, 9, 12);
+    const report = await shop.report(day('2026-03-09'));
+    expect(report.before).toMatchObject({ sales: 12000, soFar: true });
+    expect(report.slowMovers).toMatchObject([{ id: 'tea', lastSold: '2026-03-02' }]);
+    clock.now = new Date(2026, 2, 10, 12);
+    expect((await shop.report(day('2026-03-09'))).before).toMatchObject({ sales: 24000, soFar: false });
+  });
+
+  test('bars are hours, days, and months past 92 days', async () => {
+    const { shop } = await teaShop();
+    await shop.saveSale(oneTea('s'));
+    const bars = async (to) => (await shop.report({ from: '2026-03-02', to })).bars;
+    expect((await bars('2026-03-02'))[9]).toEqual({ label: '09', sales: 12000, saleCount: 1 });
+    expect(await bars('2026-06-01')).toHaveLength(92);
+    expect((await bars('2026-06-02')).map((bar) => bar.sales)).toEqual([12000, 0, 0, 0]);
+  });
+
+  test('customer volume adds up to sales beyond the top ten', async () => {
+    const { shop } = await teaShop();
+    for (let n = 0; n < 12; n++) {
+      await shop.saveParty(partyDraft(`c${n}`));
+      await shop.saveSale(oneTea(`s${n}`, { partyId: `c${n}` }));
+    }
+    await shop.saveSale(oneTea('nobody'));
+    const { customers } = await shop.report(day('2026-03-02'));
+    expect(customers).toMatchObject({ rows: { length: 10 }, others: 24000, unnamed: 12000 });
+  });
+
+  test('a figure’s records are found behind pages of others', async () => {
+    const { shop } = await teaShop();
+    await shop.saveSale(oneTea('card', { method: 'card' }));
+    for (let n = 0; n < 90; n++) await shop.saveSale(oneTea(`cash${n}`));
+    expect(await shop.recordsBehind('card', day('2026-03-02'))).toMatchObject({
+      items: [{ id: 'card' }],
+      next: null,
+    });
+  });
+
+  test('a count keeps its cash change through a later void, and proposes the next float', async () => {
+    const { shop } = await teaShop();
+    await shop.saveSale(oneTea('s'));
+    const count = { day: '2026-03-02', openingFloat: 500, putIn: 0, takenOut: 0, counted: 12500 };
+    await shop.saveClosing(count);
+    await shop.voidRecord('s');
+    expect(await shop.drawer('2026-03-02')).toMatchObject({
+      figures: { cashChange: 0 },
+      closing: { cashChange: 12000 },
+    });
+    expect(await shop.drawer('2026-03-03')).toMatchObject({ closing: null, proposedFloat: 12500 });
+    await expect(shop.saveClosing({ ...count, day: '2026-03-03' })).rejects.toMatchObject({
+      problem: 'futureDay',
+    });
+  });
+});
+
+test('a long table repeats its header on every page, with all text escaped', () => {
+  const rows = Array.from({ length: 200 }, () => ({ cells: ['<script>'] }));
+  const sections = [{ columns: [{ label: 'Product', share: 1 }], rows }];
+  const html = a4Document({ title: '<script>', subtitles: ['<script>'], language: 'en', sections });
+  const pages = html.split('<section>').slice(1);
+  expect(pages.length).toBeGreaterThan(1);
+  expect(pages.every((page) => page.includes('Product'))).toBe(true);
+  expect(html.match(/class="row "/g)).toHaveLength(200);
+  expect(html).not.toContain('<script>');
+});
