@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
-import type { IconName } from '@/components/ui/Icon/Icon';
+import { Icon, type IconName } from '@/components/ui/Icon/Icon';
 import { colors, space } from '@/lib/theme';
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
 export function Fab({ label, onPress, icon = 'plus' }: Props) {
   return (
     <FAB
-      icon={icon}
+      icon={({ size, color }) => <Icon name={icon} size={size} color={color} />}
       mode="flat"
       accessibilityLabel={label}
       color={colors.onAccent}

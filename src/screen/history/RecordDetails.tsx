@@ -5,10 +5,14 @@ import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
 import { Loaded } from '@/components/templates/Loaded/Loaded';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
+import { space } from '@/lib/theme';
 import { lineDetail, lineName, recordMoment, sumRows, voidNote } from '@/src/documents/receipt';
 import { useRead } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
 import type { Line, RecordKind } from '@/src/types/records';
+
+/** List rows bring their own margin. */
+const flush = { marginHorizontal: -space.lg };
 
 const WITHOUT_MONEY: RecordKind[] = ['start', 'adjust', 'cost', 'void'];
 
@@ -36,18 +40,18 @@ export function RecordDetails({ id }: { id: string }) {
             <Text variant="second">
               {[recordMoment(record, format), record.partyName].filter(Boolean).join(' · ')}
             </Text>
-            {record.lines.map((line) => (
+            <View style={flush}>{record.lines.map((line) => (
               <ListRow
                 key={line.position}
                 title={lineName(line, t)}
                 struck={struck}
                 {...(hasMoney ? tradeLine(line) : stockLine(line, kind))}
               />
-            ))}
+            ))}</View>
             {hasMoney &&
               sumRows(record, children, { t, format }).map((row) => (
                 <ValueRow key={row.label} {...row} struck={struck} />
-              ))}
+              ))}</View>
             {record.note !== null && <Text>{record.note}</Text>}
           </View>
         );

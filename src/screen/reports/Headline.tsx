@@ -12,6 +12,7 @@ import { useNav } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
 import { cashSum, earningsSum, type Report } from '@/src/rules/report';
 import type { Figure } from '@/src/types/reports';
+import { DrawerTile } from './DrawerTile';
 import { SumRows } from './SumRows';
 
 /** What the owner asks at night: what was sold, what was earned, and what became of the cash. */
@@ -48,7 +49,7 @@ export function Headline({ report }: { report: Report }) {
       </View>
       <View style={layout.columns}>
         {tile('net', () => setSum('earnings'))}
-        {tile('cashChange', () => setSum('cash'))}
+        {range.from === range.to ? <DrawerTile day={range.from} /> : tile('cashChange', () => setSum('cash'))}
       </View>
       {compared && <Text variant="caption">{comparisonText(report, wording)}</Text>}
       {figures.uncosted > 0 && (
