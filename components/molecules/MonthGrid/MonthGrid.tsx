@@ -1,20 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Calendar, LocaleConfig, type CalendarProps } from 'react-native-calendars';
-import { Icon } from '@/components/ui/Icon/Icon';
 import { kit } from '@/lib/i18n/kit';
 import { colors, family } from '@/lib/theme';
 import { addDays, lengthOf } from '@/src/rules/days';
 import type { Day, DayRange } from '@/src/types/records';
+import { MonthHeader } from './MonthHeader';
 
 const theme: CalendarProps['theme'] = {
   textDayFontFamily: family.regular,
-  textMonthFontFamily: family.bold,
-  textDayHeaderFontFamily: family.medium,
   textDayFontWeight: 'normal',
-  textMonthFontWeight: 'normal',
   dayTextColor: colors.text,
-  monthTextColor: colors.text,
-  textSectionTitleColor: colors.muted,
   todayTextColor: colors.accent,
 };
 
@@ -66,7 +61,7 @@ export function MonthGrid({ marked, max, onPick }: Props) {
       markingType="period"
       markedDates={marksFor(marked)}
       theme={theme}
-      renderArrow={(side: 'left' | 'right') => <Icon name={`chevron-${side}`} size={28} tone="accent" />}
+      customHeader={MonthHeader}
       onDayPress={({ dateString }) => onPick(dateString)}
     />
   );
