@@ -40,18 +40,20 @@ export function RecordDetails({ id }: { id: string }) {
             <Text variant="second">
               {[recordMoment(record, format), record.partyName].filter(Boolean).join(' · ')}
             </Text>
-            <View style={flush}>{record.lines.map((line) => (
-              <ListRow
-                key={line.position}
-                title={lineName(line, t)}
-                struck={struck}
-                {...(hasMoney ? tradeLine(line) : stockLine(line, kind))}
-              />
-            ))}</View>
+            <View style={flush}>
+              {record.lines.map((line) => (
+                <ListRow
+                  key={line.position}
+                  title={lineName(line, t)}
+                  struck={struck}
+                  {...(hasMoney ? tradeLine(line) : stockLine(line, kind))}
+                />
+              ))}
+            </View>
             {hasMoney &&
               sumRows(record, children, { t, format }).map((row) => (
                 <ValueRow key={row.label} {...row} struck={struck} />
-              ))}</View>
+              ))}
             {record.note !== null && <Text>{record.note}</Text>}
           </View>
         );
