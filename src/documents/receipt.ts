@@ -53,9 +53,11 @@ export function sumRows(record: ShopRecord, children: ShopRecord[], { t, format 
   const paid = children.filter((child) => child.kind === 'payment' && child.voidedAt === record.voidedAt);
   for (const part of paid)
     add(t('history.paidNow', { method: t(`methods.${part.method ?? 'cash'}`) }), part.total);
+  const left = total - sumOf(paid, (part) => part.total);
+  if (paid.length > 0) add(t('history.leftOnAccount'), left);
   if (balanceBefore !== null) {
     add(t('history.balanceBefore'), balanceBefore);
-    add(t('history.balanceAfter'), balanceBefore + total - sumOf(paid, (part) => part.total), true);
+    add(t('history.balanceAfter'), balanceBefore + left, true);
   }
   return rows;
 }
