@@ -64,6 +64,8 @@ const STYLE = `
 * { box-sizing: border-box; }
 body { margin: 0; color: ${colors.text}; font: 10px/${LINE_HEIGHT}px -apple-system, Roboto, Arial, sans-serif;
   font-variant-numeric: tabular-nums; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
+/* Chromium and Android fit 96 pixels in an inch. iOS, the only one with this property, prints them larger. */
+@supports not (-webkit-touch-callout: none) { body { zoom: 1.3; } }
 section + section { break-before: page; page-break-before: always; }
 header { display: flex; gap: 12px; justify-content: space-between; padding-bottom: 6px;
   border-bottom: 2px solid ${colors.accent}; }
