@@ -50,7 +50,7 @@ export function Tabs() {
           options={{
             title: t(`shell.${name}`),
             tabBarButtonTestID: `tab-${name}`,
-            tabBarBadge: name === 'Stock' && low ? low : undefined,
+            tabBarBadge: name === 'Stock' && low ? (low > 99 ? '99+' : low) : undefined,
             tabBarAccessibilityLabel:
               name === 'Stock' && low
                 ? `${t('shell.Stock')}. ${t('shell.lowStock', { total: low })}`
@@ -67,5 +67,10 @@ export function Tabs() {
 
 const styles = StyleSheet.create({
   label: { ...typography.caption, fontFamily: family.medium, fontWeight: 'normal' },
-  badge: { backgroundColor: tones.red.text, color: colors.onAccent, fontFamily: family.bold },
+  badge: {
+    paddingHorizontal: 2,
+    backgroundColor: tones.red.text,
+    color: colors.onAccent,
+    fontFamily: family.bold,
+  },
 });

@@ -87,3 +87,22 @@ test('a statement and the age bands add up to the balance', () =>
     }),
     RUNS,
   ));
+
+test('the chart and the lists add up to the cards', () =>
+  fc.assert(
+    fc.asyncProperty(histories, ranges, async (steps, range) => {
+      const opened = await stocked();
+      await play(opened, steps);
+      const { shop } = opened;
+      const { figures, bars, customers } = await shop.report(range);
+      const products = (await shop.productPerformance(range, 'revenue')).items;
+      const sales = (await shop.recordsBehind('sales', range)).items;
+      expect(sumOf(bars, (bar) => bar.sales)).toBe(figures.sales);
+      expect(figures.cash + figures.card + figures.credit).toBe(figures.sales);
+      expect(sumOf(products, (row) => row.revenue)).toBe(figures.sales - figures.returns);
+      expect(sumOf(products, (row) => row.revenue - row.cost)).toBe(figures.gross);
+      expect(sumOf(sales, (sale) => sale.total)).toBe(figures.sales);
+      expect(customers.unnamed).toBe(sumOf(sales, (sale) => (sale.partyId === null ? sale.total : 0)));
+    }),
+    RUNS,
+  ));
