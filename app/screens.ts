@@ -10,7 +10,7 @@ import { stockScreens } from '@/src/screen/stock/screens';
 import { transferScreens } from '@/src/screen/transfer/screens';
 import type { Routes, Screens, StackRoutes, TabRoutes } from '@/src/types/routes';
 
-const screens: Required<Screens> = {
+const screens: Required<Omit<Screens, 'Tabs'>> = {
   ...sellScreens,
   ...historyScreens,
   ...stockScreens,
