@@ -60,6 +60,7 @@ export function createMemoryStorage(): MemoryStorage {
         shop = copy;
         return result;
       }),
+    replace: (job) => storage.write(job),
     rehearse: (job) => enqueue(async () => (await onCopy(job)).result),
     compact: () => enqueue(async () => undefined),
     close: () => enqueue(async () => undefined),

@@ -15,6 +15,7 @@ CREATE TABLE products (
   warnLow INTEGER NOT NULL,
   quantity INTEGER NOT NULL,
   stockValue INTEGER NOT NULL,
+  valueBand INTEGER NOT NULL DEFAULT 0,
   lowStock INTEGER,
   costPrice INTEGER CHECK (costPrice >= 0),
   salePrice INTEGER NOT NULL CHECK (salePrice >= 0),
@@ -34,6 +35,14 @@ CREATE UNIQUE INDEX products_code ON products (codeKey, code) WHERE archived = 0
 CREATE INDEX products_en ON products (archived, sort_en, key, search, category, tracked);
 CREATE INDEX products_tr ON products (archived, sort_tr, key, search, category, tracked);
 CREATE INDEX products_category ON products (category) WHERE archived = 0 AND category IS NOT NULL;
+
+-- A value's band is its length and first digit. It sorts as the value does but seldom changes, so unlike an index
+-- on the value, this one costs most sales nothing. A new product has no stock yet.
+CREATE INDEX products_value ON products (valueBand);
+CREATE TRIGGER products_band AFTER UPDATE OF stockValue ON products BEGIN
+  UPDATE products SET valueBand = 10 * length(stockValue) + substr(stockValue, 1, 1) - 10
+  WHERE key = new.key AND valueBand <> 10 * length(stockValue) + substr(stockValue, 1, 1) - 10;
+END;
 
 CREATE TABLE parties (
   key INTEGER PRIMARY KEY,
@@ -91,6 +100,7 @@ CREATE TABLE records (
 CREATE INDEX records_day ON records (day);
 CREATE INDEX records_kind ON records (kind, day) WHERE kind <> 'sale';
 CREATE INDEX records_party ON records (party, day, seq, balanceDelta) WHERE party IS NOT NULL;
+CREATE INDEX records_opening ON records (party, day) WHERE kind = 'opening';
 CREATE INDEX records_parent ON records (parent) WHERE parent IS NOT NULL;
 CREATE UNIQUE INDEX records_number ON records (number) WHERE number IS NOT NULL;
 
@@ -124,6 +134,7 @@ CREATE TABLE lines (
   FOREIGN KEY (product, record) REFERENCES movements
 ) STRICT, WITHOUT ROWID;
 
+-- Hour 24 holds the whole day.
 CREATE TABLE hour_totals (
   day TEXT NOT NULL,
   hour INTEGER NOT NULL,
@@ -163,10 +174,11 @@ CREATE TABLE product_totals (
 
 CREATE TABLE party_totals (
   period INTEGER NOT NULL,
+  side TEXT NOT NULL,
   party INTEGER NOT NULL,
   amount INTEGER NOT NULL,
   count INTEGER NOT NULL,
-  PRIMARY KEY (period, party)
+  PRIMARY KEY (period, side, party)
 ) STRICT, WITHOUT ROWID;
 
 CREATE TABLE closings (

@@ -1,6 +1,5 @@
 // Small helpers over the driver. Values are always bound; only the code's own constants are spliced into SQL.
 // iOS and better-sqlite3 bind every number as REAL, so no statement does arithmetic on a bound value.
-import { inChunks } from '@/src/rules/collections';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
 
 /** A piece of SQL with the values for its placeholders. */
@@ -40,14 +39,22 @@ export const valuesOf = <Row>(row: Row, fields: readonly (keyof Row)[]): SqlValu
     return typeof value === 'boolean' ? Number(value) : value;
   });
 
-/** Keeps the widest table well under SQLite's 32,766 parameters. */
-const ROWS_PER_STATEMENT = 400;
+/** Enough for a 30-line sale's totals, and well under SQLite's 32,766 parameters. */
+const MOST_ROWS = 128;
+
+/**
+ * How many of the rows that are left go into the next statement. Each count is a statement to prepare and keep,
+ * so a long write uses only powers of two.
+ */
+const nextCount = (left: number, all: number) =>
+  all <= MOST_ROWS ? left : Math.min(MOST_ROWS, 2 ** (31 - Math.clz32(left)));
 
 /** Builds a statement that writes many rows at once: `before VALUES (row), (row)… after`. */
 export function rowWriter(before: string, row: string, after = '') {
   const texts: string[] = [];
   return async (db: SqlDriver, rows: SqlValue[][]): Promise<void> => {
-    for (const chunk of inChunks(rows, ROWS_PER_STATEMENT)) {
+    for (let done = 0; done < rows.length;) {
+      const chunk = rows.slice(done, (done += nextCount(rows.length - done, rows.length)));
       const text = (texts[chunk.length] ??=
         `${before} VALUES ${chunk.map(() => `(${row})`).join(', ')} ${after}`);
       await db.run(text, ([] as SqlValue[]).concat(...chunk));

@@ -9,7 +9,8 @@ import { recordReader } from './recordReader';
 import { recordWriter } from './recordWriter';
 import { firstRow } from './sql';
 import { stateTables } from './state';
-import { totalTables } from './totals';
+import { tallyWriter } from './tallyWriter';
+import { totalReader } from './totalReader';
 
 /** Neither driver sets any of these. With them, a commit that has returned survives a power cut. */
 export const DURABLE_SETTINGS = `
@@ -18,6 +19,9 @@ export const DURABLE_SETTINGS = `
   PRAGMA fullfsync = ON;
   PRAGMA foreign_keys = ON;
   PRAGMA journal_size_limit = 8388608;`;
+
+/** 16 MB of cache holds a large catalogue and a year's totals. Both phones keep temporary tables in memory anyway. */
+const MEMORY_SETTINGS = 'PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY;';
 
 /** SQLite's words for SQLITE_CORRUPT and SQLITE_NOTADB. The drivers pass on no codes. */
 const DAMAGE = /malformed|not a database/i;
@@ -42,7 +46,7 @@ async function transaction<Result>(db: SqlDriver, end: 'COMMIT' | 'ROLLBACK', jo
 async function prepare(db: SqlDriver) {
   const { user_version: version } = await firstRow<{ user_version: number }>(db, 'PRAGMA user_version');
   ensure(version <= MIGRATIONS.length, 'newerDatabase');
-  await db.exec(DURABLE_SETTINGS);
+  await db.exec(DURABLE_SETTINGS + MEMORY_SETTINGS);
   if (version === MIGRATIONS.length) return;
   const script = `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length};`;
   await transaction(db, 'COMMIT', () => db.exec(script));
@@ -61,20 +65,27 @@ export async function openSqliteStorage(db: SqlDriver): Promise<Storage> {
     ...partyTables(db),
     ...recordReader(db),
     ...recordWriter(db),
-    ...totalTables(db),
+    ...totalReader(db),
+    ...tallyWriter(db),
   };
   // Reads queue too: on one connection they would otherwise see half of a write.
   const enqueue = createQueue();
   const inTurn = <Result>(job: () => Promise<Result>) => enqueue(job).catch(rethrow);
-  const ending =
+  // With foreign keys on, emptying a table goes row by row and copies all of it into memory, in case it fails.
+  // What is loaded in its place is audited instead.
+  const unchecked =
     (end: 'COMMIT' | 'ROLLBACK') =>
     <Result>(job: Job<Result>) =>
-      inTurn(() => transaction(db, end, () => job(tables)));
+      inTurn(async () => {
+        await db.exec('PRAGMA foreign_keys = OFF');
+        return transaction(db, end, () => job(tables)).finally(() => db.exec('PRAGMA foreign_keys = ON'));
+      });
 
   return {
     read: (job) => inTurn(() => job(tables)),
-    write: ending('COMMIT'),
-    rehearse: ending('ROLLBACK'),
+    write: (job) => inTurn(() => transaction(db, 'COMMIT', () => job(tables))),
+    replace: unchecked('COMMIT'),
+    rehearse: unchecked('ROLLBACK'),
     compact: () => inTurn(() => db.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);')),
     close: () => enqueue(() => db.close()),
   };

@@ -22,9 +22,9 @@ export function obtain<Key, Value>(map: Map<Key, Value>, key: Key, make: () => N
 }
 
 export function inChunks<Item>(items: readonly Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
+  const chunks: Item[][] = [];
+  for (let start = 0; start < items.length; start += size) chunks.push(items.slice(start, start + size));
+  return chunks;
 }
 
 export const ascending = <Value extends string | number>(a: Value, b: Value): number =>

@@ -3,14 +3,14 @@ import moment from 'moment';
 import type { Day, DayRange, Stamp } from '../types/records';
 
 const FORMAT = 'YYYY-MM-DD';
-const calendar = (day: Day) => moment.utc(day, FORMAT, true);
+const DAY_MS = 86_400_000;
+const calendar = (day: Day) => moment.utc(Date.parse(day));
 
 export const ALL_TIME: DayRange = { from: '1900-01-01', to: '2199-12-31' };
 
-export const isDay = (text: string): boolean => calendar(text).isValid() && inRange(text, ALL_TIME);
 export const inRange = (day: Day, { from, to }: DayRange): boolean => from <= day && day <= to;
 
-export const dayOf = (time: Date | string): Day => moment(time).format(FORMAT);
+export const dayOf = (time: Date | string): Day => moment(new Date(time)).format(FORMAT);
 
 export const stampOf = (time: Date): Stamp => ({
   createdAt: time.toISOString(),
@@ -18,8 +18,9 @@ export const stampOf = (time: Date): Stamp => ({
   hour: time.getHours(),
 });
 
-export const addDays = (day: Day, days: number): Day => calendar(day).add(days, 'day').format(FORMAT);
-export const daysBetween = (from: Day, to: Day): number => calendar(to).diff(calendar(from), 'day');
+export const addDays = (day: Day, days: number): Day =>
+  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 export const lengthOf = ({ from, to }: DayRange): number => daysBetween(from, to) + 1;
 
 export const oneDay = (day: Day): DayRange => ({ from: day, to: day });

@@ -35,8 +35,8 @@ export const BLANK_LINE = {
 } satisfies Partial<Line>;
 
 export const lineFor = (product: Product, position: number, fields: Partial<Line>): Line => ({
-  ...BLANK_LINE,
   position,
+  ...BLANK_LINE,
   productId: product.id,
   name: product.name,
   unit: product.unit,
@@ -46,8 +46,8 @@ export const lineFor = (product: Product, position: number, fields: Partial<Line
 
 /** A line of a return or a void, which follows a line of the parent record. */
 export const lineAfter = (source: Line, position: number, fields: Partial<Line> = {}): Line => ({
-  ...BLANK_LINE,
   position,
+  ...BLANK_LINE,
   productId: source.productId,
   name: source.name,
   unit: source.unit,

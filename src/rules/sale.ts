@@ -59,7 +59,7 @@ export function pricedSale(draft: SaleDraft) {
     total,
     lines: lines.map((line, index) => {
       const full = lineTotal(line);
-      return { ...line, total: full, net: full - (shares[index] ?? 0) };
+      return { total: full, net: full - (shares[index] ?? 0), ...line };
     }),
   };
 }

@@ -12,7 +12,7 @@ import {
   SALE_METHODS,
   UNITS,
 } from '../types/records';
-import { isDay } from './days';
+import { ALL_TIME, inRange } from './days';
 import { LIMITS } from './limits';
 import { HUNDRED_PERCENT } from './money';
 
@@ -39,7 +39,7 @@ export const label = z.string().overwrite(oneLine).max(LIMITS.name, says('nameTo
 export const name = label.min(1, says('required'));
 export const shortText = optionalText(oneLine, LIMITS.name, 'textTooLong');
 export const note = optionalText(manyLines, LIMITS.note, 'noteTooLong');
-export const day = z.string().refine(isDay, says('badDay'));
+export const day = z.iso.date(says('badDay')).refine((text) => inRange(text, ALL_TIME), says('badDay'));
 
 export const price = upTo(LIMITS.price, 'priceTooBig');
 export const total = upTo(LIMITS.total, 'totalTooBig');

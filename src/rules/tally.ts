@@ -1,4 +1,4 @@
-import type { ShopRecord } from '../types/records';
+import type { PartyType, ShopRecord } from '../types/records';
 import type { Figure, ProductSums } from '../types/reports';
 import type { Tally } from '../types/storage';
 import { groupBy, obtain, sumOf } from './collections';
@@ -33,7 +33,8 @@ export function tallyOf(added: ShopRecord[], removed: ShopRecord[] = []): Tally 
     addInto(obtain(hours, day + hour, () => ({ day, hour, figures: {} })).figures, figures, fields, sign);
 
     if (partyId !== null && (kind === 'sale' || kind === 'purchase')) {
-      const row = obtain(parties, day + partyId, () => ({ day, partyId, amount: 0, count: 0 }));
+      const side: PartyType = kind === 'sale' ? 'customer' : 'supplier';
+      const row = obtain(parties, day + partyId, () => ({ day, partyId, side, amount: 0, count: 0 }));
       addInto(row, { amount: record.total, count: 1 }, PARTY_SUMS, sign);
     }
     if (kind !== 'sale' && kind !== 'return') return;

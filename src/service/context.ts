@@ -38,11 +38,11 @@ export const newRecord = (
   kind: RecordKind,
   fields: Partial<ShopRecord>,
 ): ShopRecord => ({
-  ...BLANK_RECORD,
-  ...stamp,
   seq: 0,
   kind,
   lines: [],
+  ...BLANK_RECORD,
+  ...stamp,
   ...fields,
   id: fields.id ?? newId(),
 });

@@ -1,12 +1,12 @@
 // Reports read the totals that each write keeps up to date, never the sales themselves.
 import { sumOf } from '../rules/collections';
-import { addDays, comparisonRange, lengthOf, spanOf } from '../rules/days';
+import { addDays, comparisonRange, lengthOf, oneDay, spanOf } from '../rules/days';
 import { KIND_BEHIND, figuresOf, sumFigures, withResults } from '../rules/figures';
 import type { Bar, Report } from '../rules/report';
 import type { DayRange, Money, PartyType, ShopRecord } from '../types/records';
 import type { Figure, Grain, PerformanceSort, SlowMover } from '../types/reports';
 import type { Slice, Tables } from '../types/storage';
-import { PAGE_SIZE, pageAt, placeAfter, withPartyNames, type Context } from './context';
+import { PAGE_SIZE, pageAt, withPartyNames, type Context } from './context';
 
 const TOP: Slice = { offset: 0, limit: 10 };
 const MOST_DAILY_BARS = 92;
@@ -87,20 +87,24 @@ export const productPerformance = ({ tables }: Context, range: DayRange, sort: P
 export const slowMovers = ({ tables }: Context, range: DayRange, offset = 0) =>
   pageAt(offset, (slice) => unsold(tables, range, slice));
 
-/** The standing records that add to a figure, newest first. */
+/** The standing records that add to a figure, newest first. Days on which it is zero are not read. */
 export async function recordsBehind(
   { tables }: Context,
   figure: Figure,
   range: DayRange,
   cursor?: Pick<ShopRecord, 'day' | 'seq'>,
 ) {
+  const buckets = await tables.buckets({ from: range.from, to: cursor?.day ?? range.to }, 'day');
+  const days = buckets.filter((bucket) => bucket[figure] !== 0).map((bucket) => bucket.label);
   const found: ShopRecord[] = [];
-  let next = cursor ?? null;
-  do {
-    const query = { kinds: [KIND_BEHIND[figure]], range, before: next ?? undefined, limit: PAGE_SIZE };
+  let place = cursor;
+  for (let day = days.at(-1); day && found.length < PAGE_SIZE / 2; day = days.at(-1)) {
+    const query = { kinds: [KIND_BEHIND[figure]], range: oneDay(day), before: place, limit: PAGE_SIZE };
     const records = await tables.findRecords(query);
     found.push(...records.filter((record) => figuresOf(record)[figure]));
-    next = placeAfter(records);
-  } while (next && found.length < PAGE_SIZE / 2);
+    place = records.at(-1) ?? place;
+    if (records.length < PAGE_SIZE) days.pop();
+  }
+  const next = place && days.length > 0 ? { day: place.day, seq: place.seq } : null;
   return { items: await withPartyNames(tables, found), next };
 }

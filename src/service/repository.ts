@@ -30,7 +30,7 @@ interface Dependencies {
 
 export function createRepository({ storage, now, newId }: Dependencies) {
   const through =
-    (mode: 'read' | 'write' | 'rehearse') =>
+    (mode: 'read' | 'write' | 'replace' | 'rehearse') =>
     <Args extends unknown[], Result>(action: (context: Context, ...args: Args) => Promise<Result>) =>
     (...args: Args): Promise<Result> =>
       storage[mode]((tables) => action({ tables, stamp: stampOf(now()), newId }, ...args));
@@ -100,10 +100,10 @@ export function createRepository({ storage, now, newId }: Dependencies) {
     backupStatus: read(backupStatus),
     markBackedUp: write(markBackedUp),
     checkBackup: through('rehearse')(checkBackup),
-    restoreBackup: write(restoreBackup),
-    undoRestore: write(undoRestore),
+    restoreBackup: through('replace')(restoreBackup),
+    undoRestore: through('replace')(undoRestore),
     async eraseAll() {
-      await storage.write(eraseAll);
+      await storage.replace(eraseAll);
       // The shop is gone by now, so a disk too full to compact must not read as "nothing was changed".
       await storage.compact().catch(() => undefined);
     },

@@ -86,7 +86,7 @@ export interface SaleSearch {
 export interface Tally {
   hours: { day: Day; hour: number; figures: Partial<Figures> }[];
   products: ({ day: Day; productId: string } & ProductSums)[];
-  parties: { day: Day; partyId: string; amount: Money; count: number }[];
+  parties: { day: Day; partyId: string; side: PartyType; amount: Money; count: number }[];
 }
 
 export interface StateTables {
@@ -184,7 +184,9 @@ export interface Storage {
   read<Result>(job: Job<Result>): Promise<Result>;
   /** One transaction: all of the job's changes are kept, or none. */
   write<Result>(job: Job<Result>): Promise<Result>;
-  /** Runs a write and then takes it back. */
+  /** A write that empties the shop, and answers itself for the references in what it loads. */
+  replace<Result>(job: Job<Result>): Promise<Result>;
+  /** Runs a replacement and then takes it back. */
   rehearse<Result>(job: Job<Result>): Promise<Result>;
   /** Gives the room of deleted rows back, leaving no trace of them in the file. */
   compact(): Promise<void>;

@@ -105,7 +105,7 @@ export const recordSchema = z.strictObject({
   lines: z
     .array(lineSchema)
     .default([])
-    .transform((lines) => lines.map((line, position) => ({ ...line, position }))),
+    .transform((lines) => lines.map((line, position) => ({ position, ...line }))),
 });
 
 export const countsSchema = z.record(z.enum(LISTS), whole);
