@@ -19,5 +19,5 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: chromiumPath() },
   },
-  webServer: process.env.BASE_URL ? undefined : { command: `node tools/serve.mjs ${PORT}`, url: baseURL },
+  webServer: process.env.BASE_URL ? undefined : { command: `npx tsx tools/serve.ts ${PORT}`, url: baseURL },
 });

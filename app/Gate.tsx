@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { SheetHost } from '@/components/organisms/Sheet/SheetHost';
 import { useTranslation } from '@/lib/i18n';
 import { useSavedSettings } from '@/src/hooks/useSettings';
 import { FirstRun } from '@/src/screen/setup/FirstRun';
@@ -29,9 +29,9 @@ export function Gate() {
       {settings ? (
         <Navigator />
       ) : (
-        <Portal.Host>
+        <SheetHost>
           <FirstRun />
-        </Portal.Host>
+        </SheetHost>
       )}
       <ToastHost />
     </LockCover>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { SheetHost } from '@/components/organisms/Sheet/SheetHost';
 import { layout } from '@/lib/theme';
 import { useLockAfterAbsence } from '@/src/hooks/pin';
 import { Unlock } from '@/src/screen/setup/Unlock';
@@ -22,9 +22,9 @@ export function LockCover({ children }: { children: ReactNode }) {
       </View>
       {locked && (
         <View style={StyleSheet.absoluteFill}>
-          <Portal.Host>
+          <SheetHost>
             <Unlock />
-          </Portal.Host>
+          </SheetHost>
         </View>
       )}
     </View>

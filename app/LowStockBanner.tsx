@@ -5,11 +5,12 @@ import { useTranslation } from '@/lib/i18n';
 import { tones } from '@/lib/theme';
 import { useNav } from '@/src/hooks/navigation';
 
-/** Shown once, when the app opens with products already low. Later ones reach only the tab's badge. */
-export function LowStockBanner({ low }: { low: number }) {
+/** Shown at launch, until it is closed or the first tab is left. Products that run low later reach only the badge. */
+export function LowStockBanner({ low, onFirstTab }: { low: number; onFirstTab: boolean }) {
   const { t } = useTranslation();
   const navigation = useNav();
   const [open, setOpen] = useState(low > 0);
+  if (open && !onFirstTab) setOpen(false);
   if (!open || low === 0) return null;
 
   function showLow() {

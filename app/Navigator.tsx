@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform, StyleSheet } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { SheetHost } from '@/components/organisms/Sheet/SheetHost';
 import { colors } from '@/lib/theme';
 import type { StackRoutes } from '@/src/types/routes';
 import { LeaveDialog } from './LeaveDialog';
@@ -19,7 +19,7 @@ const theme = {
 export function Navigator() {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Portal.Host>
+      <SheetHost>
         <Stack.Navigator
           screenLayout={({ children }) => <Scene>{children}</Scene>}
           screenOptions={{
@@ -35,7 +35,7 @@ export function Navigator() {
           ))}
         </Stack.Navigator>
         <LeaveDialog />
-      </Portal.Host>
+      </SheetHost>
     </NavigationContainer>
   );
 }

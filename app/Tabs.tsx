@@ -24,17 +24,26 @@ export function Tabs() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const low = useRead('stockSummary').data?.low;
+  const backupDue = useRead('backupStatus').data?.remind;
+  const alerts: Partial<Record<keyof TabRoutes, { badge: string; text: string }>> = {
+    Stock: low
+      ? { badge: low > 99 ? '99+' : String(low), text: t('shell.lowStock', { total: low }) }
+      : undefined,
+    More: backupDue ? { badge: '!', text: t('shell.backupDue') } : undefined,
+  };
   return (
     <Tab.Navigator
       screenLayout={({ children }) => <Scene>{children}</Scene>}
       tabBar={(props) => (
         <>
-          {low !== undefined && <LowStockBanner low={low} />}
+          {low !== undefined && <LowStockBanner low={low} onFirstTab={props.state.index === 0} />}
           <BottomTabBar {...props} />
         </>
       )}
       screenOptions={{
         headerShown: false,
+        // Five labels cannot grow on a small phone.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarInactiveTintColor: colors.faint,
         tabBarStyle: { height: size.pay + bottom },
@@ -50,11 +59,8 @@ export function Tabs() {
           options={{
             title: t(`shell.${name}`),
             tabBarButtonTestID: `tab-${name}`,
-            tabBarBadge: name === 'Stock' && low ? (low > 99 ? '99+' : low) : undefined,
-            tabBarAccessibilityLabel:
-              name === 'Stock' && low
-                ? `${t('shell.Stock')}. ${t('shell.lowStock', { total: low })}`
-                : t(`shell.${name}`),
+            tabBarBadge: alerts[name]?.badge,
+            tabBarAccessibilityLabel: [t(`shell.${name}`), alerts[name]?.text].filter(Boolean).join('. '),
             tabBarIcon: ({ focused, color }) => (
               <Icon name={ICONS[name][focused ? 1 : 0]} size={24} color={color} />
             ),

@@ -15,6 +15,7 @@ export function ToastHost() {
   return (
     <Snackbar
       key={shown.key}
+      testID="toast"
       visible
       action={shown.action}
       duration={shown.action ? WITH_ACTION_MS : PLAIN_MS}

@@ -57,7 +57,7 @@ export const more = {
     shopNameExample: 'örn. Köşe Bakkal',
     currency: 'Para birimi simgesi',
     currencyHint: 'Yalnızca etikettir: kayıtlı tutarlar çevrilmez.',
-    threshold: 'Az stok sınırı',
+    threshold: 'Kritik stok',
     thresholdHint: 'Bir üründen bu kadar ya da daha az kalınca uyarılırsınız.',
     pin: 'PIN',
     pinHint: 'Uygulama açılırken ve bir dakika ara verince sorulur.',

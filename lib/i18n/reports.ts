@@ -45,6 +45,8 @@ const en = {
   earnings: 'How your earnings add up',
   earningsHint:
     'Collected debts are not income, and purchases are not expenses: goods count when they are sold.',
+  previousBar: 'Previous bar',
+  nextBar: 'Next bar',
   trade: 'Sales and payments',
   chart: {
     hour: 'Sales by hour',
@@ -109,8 +111,6 @@ const en = {
     method: 'Paid by',
     day: 'Date',
     note: 'Note (optional)',
-    discard: 'Discard this expense?',
-    discardYes: 'Discard',
   },
 };
 
@@ -160,6 +160,8 @@ const tr: typeof en = {
   uncostedHint: '{{amount}} tutarında satışın maliyeti girilmemiş; kâr olduğundan yüksek görünüyor.',
   earnings: 'Kazancınızın hesabı',
   earningsHint: 'Tahsilat gelir, alış da gider sayılmaz: mal, satıldığında hesaba girer.',
+  previousBar: 'Önceki sütun',
+  nextBar: 'Sonraki sütun',
   trade: 'Satış ve ödemeler',
   chart: {
     hour: 'Saatlere göre ciro',
@@ -224,8 +226,6 @@ const tr: typeof en = {
     method: 'Ödeme şekli',
     day: 'Tarih',
     note: 'Not (isteğe bağlı)',
-    discard: 'Bu gider kaydedilmesin mi?',
-    discardYes: 'Kaydetme',
   },
 };
 

@@ -65,7 +65,11 @@ const en = {
 };
 
 const tr: typeof en = {
-  title: { products: 'Dosyadan ürün al', customer: 'Dosyadan müşteri al', supplier: 'Dosyadan toptancı al' },
+  title: {
+    products: 'Dosyadan ürün aktar',
+    customer: 'Dosyadan müşteri aktar',
+    supplier: 'Dosyadan toptancı aktar',
+  },
   intro: {
     products:
       'Her satırında ürün adı ve fiyatı olan bir CSV dosyası seçin. Barkod, birim, alış fiyatı, miktar ve kategori de olabilir.',
@@ -123,7 +127,7 @@ const tr: typeof en = {
   owed: { customer: 'size borçlu', supplier: 'borcunuz' },
   wholeQuantity: 'Adet ve kolide miktar tam sayı olmalı',
   showMore: 'Devamını göster ({{left}})',
-  save: 'İçeri al ({{rows}})',
+  save: 'İçe aktar ({{rows}})',
   saving: 'Kaydediliyor…',
   saved: '{{added}} yeni kayıt eklendi, {{updated}} kayıt güncellendi',
   exportFailed: 'Dosya hazırlanamadı. Boş yer olduğuna bakıp yeniden deneyin.',

@@ -1,2 +1,3 @@
 export * from './material';
 export * from './tokens';
+export * from './useRoom';

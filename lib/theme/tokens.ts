@@ -73,9 +73,14 @@ export const typography = {
 
 export const layout = {
   fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  /** Fields or tiles side by side. */
+  /** Fields, buttons or tiles side by side. */
   columns: { flexDirection: 'row', gap: space.sm },
+  /** Side by side while their least widths allow. */
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  /** A figure at the end of a `wrap` row, on its first line or below. */
+  trailing: { marginLeft: 'auto', maxWidth: '100%' },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   stack: { gap: space.md },
   /** Keeps a page readable on a tablet. */

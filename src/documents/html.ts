@@ -27,7 +27,7 @@ export interface PrintRow {
 
 /** Every string is plain text, but for a drawing's `svg`, whose maker escapes it. */
 export type Section =
-  | { heading?: string; columns: Column[]; rows: PrintRow[] }
+  | { heading?: string; columns: Column[]; rows: PrintRow[]; unbroken?: boolean }
   | { heading?: string; svg: string; height: number }
   | { note: string };
 
@@ -49,7 +49,7 @@ interface Piece {
 export const escapeHtml = (text: string): string =>
   text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
-/** A table of labels and values, without a header row. */
+/** A table of labels and values, without a header row. It stays on one page. */
 export const valueTable = (rows: PrintRow[], heading?: string): Section => ({
   heading,
   columns: [
@@ -57,6 +57,7 @@ export const valueTable = (rows: PrintRow[], heading?: string): Section => ({
     { label: '', share: 1, numeric: true },
   ],
   rows,
+  unbroken: true,
 });
 
 const STYLE = `
@@ -114,7 +115,11 @@ function piecesOf(section: Section): Piece[] {
     lead.html += labels.html;
     lead.height += labels.height;
   }
-  return rows.map((row) => ({ ...rowPiece(columns, row), lead }));
+  const pieces = rows.map((row) => ({ ...rowPiece(columns, row), lead }));
+  if (!section.unbroken || pieces.length === 0) return pieces;
+  return [
+    { html: pieces.map(({ html }) => html).join(''), height: sumOf(pieces, ({ height }) => height), lead },
+  ];
 }
 
 function paginate(pieces: Piece[], room: number): string[] {

@@ -1,8 +1,8 @@
 import { keepPreviousData, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useState } from 'react';
 import { problemText } from '@/lib/i18n';
+import { useFocused } from '@/lib/useFocused';
 import type { Repository } from '@/src/service/repository';
-import { useFocused } from './navigation';
 
 type Name = keyof Repository;
 type Args<N extends Name> = Repository[N] extends (...args: infer A) => unknown ? A : never;
@@ -65,8 +65,11 @@ export function useList<N extends ListName>(name: N, ...args: BeforeCursor<N>) {
   };
 }
 
-/** A repository write. `run` gives null when nothing was saved, and `error` then says why. */
-export function useWrite<N extends Name>(name: N) {
+/**
+ * A repository write. `run` gives null when nothing was saved, and `error` then says why. It ends once the screens
+ * show the change, or with `hurry` as soon as the change is saved.
+ */
+export function useWrite<N extends Name>(name: N, { hurry = false } = {}) {
   const repository = useRepository();
   const client = useQueryClient();
   const [pending, setPending] = useState(false);
@@ -82,7 +85,8 @@ export function useWrite<N extends Name>(name: N) {
         return null;
       },
     );
-    if (result) await client.invalidateQueries();
+    const refreshed = result && client.invalidateQueries();
+    if (!hurry) await refreshed;
     setPending(false);
     return result;
   }

@@ -12,7 +12,7 @@ import { useRepository, useWrite } from './data';
 /** Confirm: checks the open cart, warns once about stock, and saves it as a sale. */
 export function useCheckout() {
   const repository = useRepository();
-  const write = useWrite('saveSale');
+  const write = useWrite('saveSale', { hurry: true });
   const current = useCartStore((state) => state.open);
   const [tried, setTried] = useState<{ cart: Cart; cause?: unknown } | null>(null);
   const [short, setShort] = useState<Product[]>([]);

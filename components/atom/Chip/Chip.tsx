@@ -1,6 +1,6 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon/Icon';
-import { Tap } from '@/components/ui/Tap/Tap';
+import { Tap, chosenProps } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
 import { colors, layout, radius, size, space } from '@/lib/theme';
 
@@ -14,10 +14,8 @@ interface Props {
 
 export function Chip({ label, onPress, selected, count, icon }: Props) {
   const tone = selected ? 'onAccent' : 'muted';
-  // ARIA has no selected state for a button, and the phones have no pressed state.
-  const state = Platform.OS === 'web' ? { 'aria-pressed': selected } : { 'aria-selected': selected };
   return (
-    <Tap {...state} onPress={() => onPress()} style={styles.target}>
+    <Tap {...chosenProps(selected)} onPress={() => onPress()} style={styles.target}>
       <View style={[styles.pill, selected && styles.selected]}>
         {icon && <Icon name={icon} size={18} tone={tone} />}
         <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>

@@ -4,7 +4,7 @@ import { Badge, type BadgeProps } from '@/components/atom/Badge/Badge';
 import { Icon, type IconName } from '@/components/ui/Icon/Icon';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
-import { colors, layout, size, space, type TextTone } from '@/lib/theme';
+import { colors, layout, size, space, useRoom, type TextTone } from '@/lib/theme';
 
 interface Props {
   title: string;
@@ -25,31 +25,34 @@ interface Props {
 export function ListRow(props: Props) {
   const { title, subtitle, value, valueTone, caption, badge, icon, chevron, trailing, struck, onPress } =
     props;
+  const { forWords } = useRoom();
   const content = (
     <>
       {icon && <Icon name={icon} tone="accent" />}
-      <View style={styles.words}>
-        <Text variant="name" numberOfLines={2} struck={struck}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="second" numberOfLines={2}>
-            {subtitle}
+      <View style={[layout.wrap, layout.fill]}>
+        <View style={[styles.words, forWords]}>
+          <Text variant="name" numberOfLines={2} struck={struck}>
+            {title}
           </Text>
-        ) : null}
-      </View>
-      <View style={styles.figures}>
-        {value ? (
-          <Text variant="money" align="right" tone={struck ? undefined : valueTone} struck={struck}>
-            {value}
-          </Text>
-        ) : null}
-        {caption ? (
-          <Text variant="caption" align="right">
-            {caption}
-          </Text>
-        ) : null}
-        {badge && <Badge {...badge} />}
+          {subtitle ? (
+            <Text variant="second" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <View style={styles.figures}>
+          {value ? (
+            <Text variant="money" align="right" tone={struck ? undefined : valueTone} struck={struck}>
+              {value}
+            </Text>
+          ) : null}
+          {caption ? (
+            <Text variant="caption" align="right">
+              {caption}
+            </Text>
+          ) : null}
+          {badge && <Badge {...badge} />}
+        </View>
       </View>
       {chevron && <Icon name="chevron-right" />}
     </>
@@ -80,5 +83,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   words: { flex: 1, gap: 2 },
-  figures: { alignItems: 'flex-end', gap: 2, maxWidth: '55%' },
+  figures: { ...layout.trailing, alignItems: 'flex-end', gap: 2 },
 });

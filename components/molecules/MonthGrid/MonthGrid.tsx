@@ -1,68 +1,43 @@
 import { useTranslation } from 'react-i18next';
-import { Calendar, LocaleConfig, type CalendarProps } from 'react-native-calendars';
+import { Calendar, LocaleConfig } from 'react-native-calendars';
 import { kit } from '@/lib/i18n/kit';
-import { colors, family } from '@/lib/theme';
-import { addDays, lengthOf } from '@/src/rules/days';
-import type { Day, DayRange } from '@/src/types/records';
+import { space } from '@/lib/theme';
+import { DayCell, DayChoiceContext, type DayChoice } from './DayCell';
 import { MonthHeader } from './MonthHeader';
 
-const theme: CalendarProps['theme'] = {
-  textDayFontFamily: family.regular,
-  textDayFontWeight: 'normal',
-  dayTextColor: colors.text,
-  todayTextColor: colors.accent,
-};
+const theme = { weekVerticalMargin: 0 };
+/** Takes back a little of the sheet's padding, so that seven days of 48 fit a phone 360 wide. */
+const fullWidth = { paddingLeft: 0, paddingRight: 0, marginHorizontal: space.md - space.lg };
 
 /** The calendar library keeps its language in a global. */
 function speak(language: 'en' | 'tr') {
-  const { months, weekdays, weekdaysShort } = kit[language];
+  const { months, weekdays, weekdaysShort, today } = kit[language];
   LocaleConfig.locales[language] ??= {
     monthNames: months.split(' '),
     monthNamesShort: months.split(' '),
     dayNames: weekdays.split(' '),
     dayNamesShort: weekdaysShort.split(' '),
+    today,
   };
   LocaleConfig.defaultLocale = language;
   return language;
 }
 
-function marksFor(range: DayRange) {
-  const days = Array.from({ length: lengthOf(range) }, (_, index) => addDays(range.from, index));
-  return Object.fromEntries(
-    days.map((day) => {
-      const startingDay = day === range.from;
-      const endingDay = day === range.to;
-      const look =
-        startingDay || endingDay
-          ? { color: colors.accent, textColor: colors.onAccent }
-          : { color: colors.accentTint, textColor: colors.accent };
-      return [day, { startingDay, endingDay, ...look }];
-    }),
-  );
-}
-
-interface Props {
-  marked: DayRange;
-  /** The last day that can be chosen. */
-  max?: Day;
-  onPick: (day: Day) => void;
-}
-
-export function MonthGrid({ marked, max, onPick }: Props) {
+export function MonthGrid(choice: DayChoice) {
   const { i18n } = useTranslation();
+  const { marked, max } = choice;
   return (
-    <Calendar
-      key={speak(i18n.language === 'tr' ? 'tr' : 'en')}
-      current={max && marked.to > max ? max : marked.to}
-      maxDate={max}
-      firstDay={1}
-      hideExtraDays
-      disableAllTouchEventsForDisabledDays
-      markingType="period"
-      markedDates={marksFor(marked)}
-      theme={theme}
-      customHeader={MonthHeader}
-      onDayPress={({ dateString }) => onPick(dateString)}
-    />
+    <DayChoiceContext value={choice}>
+      <Calendar
+        key={speak(i18n.language === 'tr' ? 'tr' : 'en')}
+        current={marked.to > max ? max : marked.to}
+        firstDay={1}
+        hideExtraDays
+        theme={theme}
+        style={fullWidth}
+        customHeader={MonthHeader}
+        dayComponent={DayCell}
+      />
+    </DayChoiceContext>
   );
 }

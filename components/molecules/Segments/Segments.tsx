@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
-import { colors, radius, size, space } from '@/lib/theme';
+import { colors, layout, radius, size, space, useRoom } from '@/lib/theme';
 
 interface Props<Value> {
   label?: string;
@@ -10,8 +10,9 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
-/** One of two to four choices. Labels wrap, which Turkish needs on a small phone. */
+/** One of two to five choices. Labels wrap, which Turkish needs on a small phone; with enlarged text, the choices do. */
 export function Segments<Value>({ label, options, value, onChange }: Props<Value>) {
+  const { enlarged } = useRoom();
   return (
     <View style={styles.field}>
       {label ? (
@@ -28,7 +29,12 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
               role="radio"
               aria-checked={chosen}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, index > 0 && styles.divided, chosen && styles.chosen]}
+              style={[
+                styles.segment,
+                enlarged ? styles.fitted : layout.fill,
+                index > 0 && styles.divided,
+                chosen && styles.chosen,
+              ]}
             >
               <Text variant="label" align="center" tone={chosen ? 'onAccent' : 'muted'}>
                 {option.label}
@@ -45,13 +51,15 @@ const styles = StyleSheet.create({
   field: { gap: space.xs },
   group: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.line,
     borderRadius: radius.control,
     backgroundColor: colors.panel,
   },
-  segment: { flex: 1, minHeight: size.touch, justifyContent: 'center', padding: space.xs },
+  fitted: { flexGrow: 1, minWidth: size.touch },
+  segment: { minHeight: size.touch, justifyContent: 'center', padding: space.xs },
   divided: { borderLeftWidth: 1, borderColor: colors.line },
   chosen: { backgroundColor: colors.accent },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
-import { colors, radius, space, type TextTone } from '@/lib/theme';
+import { colors, radius, space, useRoom, type TextTone } from '@/lib/theme';
 
 /** More characters than this do not fit half a small phone at the larger size. */
 const LONG_VALUE = 10;
@@ -14,20 +14,23 @@ interface Props {
   onPress?: () => void;
 }
 
-/** Shares a row equally with its neighbours. */
+/** Shares a row of `layout.tiles` equally with its neighbours. */
 export function StatTile({ label, value, caption, tone, onPress }: Props) {
+  const variant = value.length > LONG_VALUE ? 'money' : 'figure';
+  const { forAmount, forWords } = useRoom();
+  const style = [styles.tile, { minWidth: Math.max(forAmount(value, variant) + 2 * space.md, forWords.minWidth) }];
   const content = (
     <>
       <Text variant="caption">{label}</Text>
-      <Text variant={value.length > LONG_VALUE ? 'money' : 'figure'} tone={tone}>
+      <Text variant={variant} tone={tone}>
         {value}
       </Text>
       {caption ? <Text variant="caption">{caption}</Text> : null}
     </>
   );
-  if (!onPress) return <View style={styles.tile}>{content}</View>;
+  if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Tap onPress={() => onPress()} style={styles.tile}>
+    <Tap onPress={() => onPress()} style={style}>
       {content}
     </Tap>
   );

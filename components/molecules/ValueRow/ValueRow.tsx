@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon/Icon';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
-import { layout, size, type TextTone } from '@/lib/theme';
+import { layout, size, useRoom, type TextTone } from '@/lib/theme';
 
 interface Props {
   label: string;
@@ -15,9 +15,14 @@ interface Props {
 }
 
 export function ValueRow({ label, value, tone, strong, struck, onPress }: Props) {
+  const { forWords } = useRoom();
   const content = (
-    <>
-      <Text variant={strong ? 'name' : 'body'} tone={strong ? 'text' : 'muted'} style={layout.fill}>
+    <View style={[layout.wrap, onPress && layout.fill]}>
+      <Text
+        variant={strong ? 'name' : 'body'}
+        tone={strong ? 'text' : 'muted'}
+        style={[layout.fill, forWords]}
+      >
         {label}
       </Text>
       <Text
@@ -25,13 +30,13 @@ export function ValueRow({ label, value, tone, strong, struck, onPress }: Props)
         tone={tone}
         struck={struck}
         align="right"
-        style={styles.value}
+        style={layout.trailing}
       >
         {value}
       </Text>
-    </>
+    </View>
   );
-  if (!onPress) return <View style={layout.row}>{content}</View>;
+  if (!onPress) return content;
   return (
     <Tap onPress={() => onPress()} style={[layout.row, styles.target]}>
       {content}
@@ -40,4 +45,4 @@ export function ValueRow({ label, value, tone, strong, struck, onPress }: Props)
   );
 }
 
-const styles = StyleSheet.create({ value: { maxWidth: '65%' }, target: { minHeight: size.touch } });
+const styles = StyleSheet.create({ target: { minHeight: size.touch } });

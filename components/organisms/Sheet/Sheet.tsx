@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, BackHandler, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
@@ -8,6 +8,7 @@ import { Overlay } from '@/components/organisms/Overlay/Overlay';
 import { KeyboardSpace } from '@/components/ui/KeyboardSpace/KeyboardSpace';
 import { Text } from '@/components/ui/Text/Text';
 import { colors, layout, radius, size, space } from '@/lib/theme';
+import { coveredProps, useSheetPlace } from './SheetHost';
 
 const CLOSING_DRAG = 96;
 const ENTRY_OFFSET = 48;
@@ -35,6 +36,7 @@ export function Sheet({ visible, ...rest }: Props) {
 
 function OpenSheet({ title, onClose, children, footer, scroll = true }: Omit<Props, 'visible'>) {
   const { t } = useTranslation();
+  const covered = useSheetPlace(onClose);
   const insets = useSafeAreaInsets();
   const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
   const [settle] = useState(
@@ -51,21 +53,14 @@ function OpenSheet({ title, onClose, children, footer, scroll = true }: Omit<Pro
   });
 
   useEffect(settle, [settle]);
-  useEffect(() => {
-    if (!onPhone) return;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => back.remove();
-  }, [onClose]);
 
   return (
     <KeyboardSpace style={[styles.stage, { paddingTop: insets.top + space.lg }]}>
       <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
       <Animated.View
         role="dialog"
-        aria-modal
+        aria-modal={!covered}
+        {...coveredProps(covered)}
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={[
@@ -78,7 +73,7 @@ function OpenSheet({ title, onClose, children, footer, scroll = true }: Omit<Pro
           <View collapsable={false} style={styles.top}>
             <View style={styles.grip} />
             <View style={layout.row}>
-              <Text role="heading" aria-level={2} variant="figure" numberOfLines={2} style={layout.fill}>
+              <Text role="heading" aria-level={2} variant="figure" numberOfLines={4} style={layout.fill}>
                 {title}
               </Text>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -86,7 +81,11 @@ function OpenSheet({ title, onClose, children, footer, scroll = true }: Omit<Pro
           </View>
         </GestureDetector>
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={onPhone ? undefined : 0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         ) : (

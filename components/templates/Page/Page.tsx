@@ -36,7 +36,7 @@ export function Page({ title, onBack, actions, footer, scroll = true, wide, chil
           aria-level={1}
           variant={onBack ? 'figure' : 'title'}
           numberOfLines={2}
-          style={layout.fill}
+          style={onBack ? layout.fill : styles.tabTitle}
         >
           {title}
         </Text>
@@ -62,7 +62,15 @@ export function Page({ title, onBack, actions, footer, scroll = true, wide, chil
 
 const styles = StyleSheet.create({
   page: { backgroundColor: colors.page },
-  header: { flexDirection: 'row', alignItems: 'center', minHeight: size.pay, paddingHorizontal: space.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.pay,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm / 2,
+  },
+  // One short word, which keeps its width while the actions give way.
+  tabTitle: { flexGrow: 1 },
   indented: { paddingLeft: space.lg },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
   bar: { backgroundColor: colors.panel, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.line },

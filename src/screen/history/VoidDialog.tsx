@@ -10,7 +10,11 @@ import type { ShopRecord } from '@/src/types/records';
 function RecostedSales({ purchaseId }: { purchaseId: string }) {
   const { t } = useTranslation();
   const query = useRead('salesRecostedBy', purchaseId);
-  return <Loaded query={query}>{(sales) => <Text>{t('history.voidRecosts', { sales })}</Text>}</Loaded>;
+  return (
+    <Loaded query={query}>
+      {(sales) => sales > 0 && <Text>{t('history.voidRecosts', { sales })}</Text>}
+    </Loaded>
+  );
 }
 
 interface Props {

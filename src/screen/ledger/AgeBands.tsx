@@ -1,5 +1,5 @@
-import { Platform, ScrollView, StyleSheet } from 'react-native';
-import { Tap } from '@/components/ui/Tap/Tap';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Tap, chosenProps } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { colors, layout, radius, size, space } from '@/lib/theme';
@@ -32,7 +32,7 @@ export function AgeBands({ amounts, chosen, onChoose }: Props) {
         return (
           <Tap
             key={from}
-            {...(Platform.OS === 'web' ? { 'aria-pressed': selected } : { 'aria-selected': selected })}
+            {...chosenProps(selected)}
             onPress={() => onChoose(selected ? null : band)}
             style={[styles.tile, selected && styles.selected]}
           >

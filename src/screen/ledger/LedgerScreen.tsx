@@ -52,7 +52,7 @@ export function LedgerScreen() {
 
   const header = (
     <>
-      <View style={layout.columns}>
+      <View style={layout.tiles}>
         <StatTile label={t('ledger.receivable')} value={total('customer')} tone="accent" />
         <StatTile label={t('ledger.payable')} value={total('supplier')} tone="blue" />
       </View>

@@ -43,11 +43,11 @@ export function Headline({ report }: { report: Report }) {
   return (
     <>
       {figures.saleCount === 0 && <Notice tone="accent" text={t('reports.noSales')} />}
-      <View style={layout.columns}>
+      <View style={layout.tiles}>
         {tile('sales', () => open('sales'))}
         {tile('gross', () => setSum('earnings'))}
       </View>
-      <View style={layout.columns}>
+      <View style={layout.tiles}>
         {tile('net', () => setSum('earnings'))}
         {range.from === range.to ? <DrawerTile day={range.from} /> : tile('cashChange', () => setSum('cash'))}
       </View>

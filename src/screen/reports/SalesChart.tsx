@@ -2,37 +2,50 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { Heading } from '@/components/atom/Heading/Heading';
+import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { Panel } from '@/components/atom/Panel/Panel';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { colors, family, layout } from '@/lib/theme';
+import { colors, family, layout, useRoom } from '@/lib/theme';
 import { CHART, barName, highestBar, placeBars } from '@/src/documents/chart';
 import { useFormat } from '@/src/hooks/useFormat';
-import type { Bar, Report } from '@/src/rules/report';
+import type { Report } from '@/src/rules/report';
 
 const RESTING_OPACITY = 0.55;
 
-/** The highest bar is read out until another is tapped. */
+/** The highest bar is read out until another is tapped. Bars are too thin for every thumb, so arrows step through them. */
 export function SalesChart({ report }: { report: Report }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [width, setWidth] = useState(0);
   const [tapped, setTapped] = useState<string | null>(null);
   const { bars, grain } = report;
-  const shown = bars.find((bar) => bar.label === tapped) ?? highestBar(bars);
-  const nameOf = (bar: Bar) =>
-    `${barName(bar, grain, format)} · ${t('reports.salesOf', { number: bar.saleCount })}`;
+  const { forAmount } = useRoom();
+  const highest = highestBar(bars);
+  if (!highest) return null;
+  const shown = bars.find((bar) => bar.label === tapped) ?? highest;
+  const step = (by: 1 | -1) => {
+    const next = bars[bars.indexOf(shown) + by];
+    return { disabled: !next, onPress: () => setTapped(next?.label ?? null) };
+  };
 
   return (
     <>
       <Heading>{t(`reports.chart.${grain}`)}</Heading>
       <Panel>
-        {shown && (
-          <View aria-live="polite">
-            <Text variant="caption">{nameOf(shown)}</Text>
+        <View style={layout.wrap}>
+          <View
+            aria-live="polite"
+            style={[layout.fill, { minWidth: forAmount(format.money(highest.sales), 'figure') }]}
+          >
+            <Text variant="caption">{`${barName(shown, grain, format)} · ${t('reports.salesOf', { number: shown.saleCount })}`}</Text>
             <Text variant="figure">{format.money(shown.sales)}</Text>
           </View>
-        )}
+          <View style={[layout.row, layout.trailing]}>
+            <IconButton icon="chevron-left" label={t('reports.previousBar')} {...step(-1)} />
+            <IconButton icon="chevron-right" label={t('reports.nextBar')} {...step(1)} />
+          </View>
+        </View>
         <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
           {width > 0 && (
             <Svg aria-hidden width={width} height={CHART.height}>
@@ -56,12 +69,11 @@ export function SalesChart({ report }: { report: Report }) {
               ))}
             </Svg>
           )}
-          <View style={[StyleSheet.absoluteFill, styles.targets]}>
+          <View aria-hidden style={[StyleSheet.absoluteFill, styles.targets]}>
             {bars.map((bar) => (
               <Pressable
                 key={bar.label}
-                role="button"
-                aria-label={`${nameOf(bar)} · ${format.money(bar.sales)}`}
+                tabIndex={-1}
                 style={layout.fill}
                 onPress={() => setTapped(bar.label)}
               />

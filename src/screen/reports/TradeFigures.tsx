@@ -30,7 +30,7 @@ export function TradeFigures({ report: { figures, range } }: { report: Report })
     <>
       <Heading>{t('reports.trade')}</Heading>
       {inChunks(tiles, 2).map((pair, index) => (
-        <View key={index} style={layout.columns}>
+        <View key={index} style={layout.tiles}>
           {pair}
         </View>
       ))}

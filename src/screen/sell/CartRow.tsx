@@ -4,7 +4,7 @@ import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { colors, layout, radius, size } from '@/lib/theme';
+import { colors, layout, radius, size, useRoom } from '@/lib/theme';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
 import { ONE } from '@/src/rules/money';
@@ -20,13 +20,18 @@ export const CartRow = memo(function CartRow({ line, onEdit }: Props) {
   const { t } = useTranslation();
   const { money, qty } = useFormat();
   const { putLine, removeLine } = useCartActions();
+  const { forWords } = useRoom();
   const name = line.name || t('sell.openAmount');
   const steps = line.amount === null;
   const step = (by: number) => putLine({ ...line, qty: line.qty + by });
 
   return (
     <View style={styles.row}>
-      <Tap accessibilityHint={t('sell.editLine')} onPress={() => onEdit(line)} style={styles.words}>
+      <Tap
+        accessibilityHint={t('sell.editLine')}
+        onPress={() => onEdit(line)}
+        style={[styles.words, forWords]}
+      >
         <Text variant="name" numberOfLines={2}>
           {name}
         </Text>
@@ -34,31 +39,33 @@ export const CartRow = memo(function CartRow({ line, onEdit }: Props) {
           <Text variant="caption">{`${qty(line.qty, line.unit)} × ${money(line.unitPrice)}`}</Text>
         )}
       </Tap>
-      <Text variant="money">{money(lineTotal(line))}</Text>
-      <View style={styles.stepper}>
-        {steps && line.qty > ONE ? (
-          <IconButton icon="minus" label={t('sell.less', { name })} onPress={() => step(-ONE)} />
-        ) : (
+      <View style={[layout.row, layout.trailing]}>
+        <Text variant="money">{money(lineTotal(line))}</Text>
+        <View style={styles.stepper}>
+          {steps && line.qty > ONE ? (
+            <IconButton icon="minus" label={t('sell.less', { name })} onPress={() => step(-ONE)} />
+          ) : (
+            <IconButton
+              icon="trash-can-outline"
+              tone="red"
+              label={t('sell.removeLine', { name })}
+              onPress={() => removeLine(line)}
+            />
+          )}
           <IconButton
-            icon="trash-can-outline"
-            tone="red"
-            label={t('sell.removeLine', { name })}
-            onPress={() => removeLine(line)}
+            icon="plus"
+            disabled={!steps}
+            label={t('sell.more', { name })}
+            onPress={() => step(ONE)}
           />
-        )}
-        <IconButton
-          icon="plus"
-          disabled={!steps}
-          label={t('sell.more', { name })}
-          onPress={() => step(ONE)}
-        />
+        </View>
       </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { ...layout.row, borderBottomWidth: 1, borderColor: colors.rowLine },
+  row: { ...layout.wrap, borderBottomWidth: 1, borderColor: colors.rowLine },
   words: { flex: 1, minHeight: size.row, justifyContent: 'center' },
   stepper: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.page },
 });

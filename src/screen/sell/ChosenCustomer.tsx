@@ -58,7 +58,6 @@ export function ChosenCustomer({ id, onAccount, onPress }: Props) {
         <Notice
           tone="amber"
           text={t('sell.overLimit', {
-            name: customer.name,
             balance: money(after),
             limit: money(customer.creditLimit ?? 0),
           })}

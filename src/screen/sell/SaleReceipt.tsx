@@ -32,16 +32,18 @@ export function SaleReceipt({ sale }: { sale: FinishedSale }) {
       <Tap onPress={() => setExpanded(true)} style={styles.summary}>
         <Icon name="check-circle" size={28} tone="green" />
         <View role="status" style={layout.fill}>
-          <Text variant="label" tone="green">
-            {t('sell.saved')}
-          </Text>
+          <View style={styles.headings}>
+            <Text variant="label" tone="green">
+              {t('sell.saved')}
+            </Text>
+            <Text variant="label" tone="green">
+              {title}
+            </Text>
+          </View>
           <Text variant="figure" tone="green">
             {money(sale.total)}
           </Text>
         </View>
-        <Text variant="label" tone="green">
-          {title}
-        </Text>
         <Icon name="chevron-up" tone="green" />
       </Tap>
       {sale.change !== null && <ChangeDue amount={sale.change} />}
@@ -60,5 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
     backgroundColor: tones.green.tint,
   },
+  headings: { ...layout.wrap, justifyContent: 'space-between' },
   summary: { ...layout.row, minHeight: size.touch, paddingHorizontal: space.xs },
 });

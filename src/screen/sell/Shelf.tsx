@@ -27,7 +27,7 @@ export function Shelf({ onEdit }: { onEdit: (line: EditedLine) => void }) {
   const [width, setWidth] = useState(0);
   const finder = useProductFinder();
   const { list, categories, category, unknownCode, enteredName } = finder;
-  const columns = Math.max(fontScale > 1.5 ? 1 : 2, Math.floor(width / (TILE_WIDTH * fontScale)));
+  const columns = Math.max(fontScale > 1.3 ? 1 : 2, Math.floor(width / (TILE_WIDTH * fontScale)));
 
   function create(code?: string) {
     finder.forgetCode();

@@ -45,7 +45,7 @@ export function StockTab() {
 
   const header = hasProducts && (
     <>
-      <View style={layout.columns}>
+      <View style={layout.tiles}>
         <StatTile label={t('stock.value')} value={money(summary.value)} tone="accent" />
         <StatTile label={t('stock.products')} value={String(summary.count)} />
       </View>

@@ -5,6 +5,7 @@ import { Panel } from '@/components/atom/Panel/Panel';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
+import { layout } from '@/lib/theme';
 import { useNav } from '@/src/hooks/navigation';
 import { useCsvExport } from '@/src/hooks/useCsvExport';
 
@@ -27,6 +28,7 @@ export function StockTools() {
         kind="text"
         icon="basket-plus-outline"
         label={t('stock.purchase')}
+        style={layout.shrink}
         onPress={() => nav.navigate('PurchaseEditor')}
       />
       <IconButton icon="dots-vertical" label={t('stock.tools')} onPress={() => setOpen(true)} />

@@ -1,14 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import * as schemas from '@/src/rules/schemas';
 import { Button } from '@/components/atom/Button/Button';
 import { Chip } from '@/components/atom/Chip/Chip';
 import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { FormField } from '@/components/molecules/FormField/FormField';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { Segments } from '@/components/molecules/Segments/Segments';
-import { ConfirmDialog } from '@/components/organisms/ConfirmDialog/ConfirmDialog';
 import { DayField } from '@/components/organisms/DayField/DayField';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
@@ -16,6 +13,8 @@ import { useWrite } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useToday } from '@/src/hooks/useToday';
 import { pastDay, requiredNumber } from '@/src/rules/fields';
+import * as schemas from '@/src/rules/schemas';
+import { useLeaving } from '@/src/store/leaving';
 import { EXPENSE_CATEGORIES, PAY_METHODS } from '@/src/types/records';
 
 export function ExpenseSheet({ id, onClose }: { id: string; onClose: () => void }) {
@@ -23,7 +22,6 @@ export function ExpenseSheet({ id, onClose }: { id: string; onClose: () => void 
   const format = useFormat();
   const today = useToday();
   const write = useWrite('recordExpense');
-  const [leaving, setLeaving] = useState(false);
   const fields = schemas.expenseDraft.extend({
     amount: requiredNumber('money', schemas.amount, format.language),
     day: pastDay(today),
@@ -40,59 +38,49 @@ export function ExpenseSheet({ id, onClose }: { id: string; onClose: () => void 
   });
 
   return (
-    <>
-      <Sheet
-        visible
-        title={t('reports.expense.add')}
-        onClose={() => (isDirty ? setLeaving(true) : onClose())}
-        footer={
-          <>
-            <Notice tone="red" text={write.error} />
-            <Button label={t('common.save')} busy={write.pending} onPress={() => void save()} />
-          </>
-        }
-      >
-        <FormField
-          control={control}
-          name="amount"
-          label={t('reports.expense.amount')}
-          suffix={format.currency}
-          numeric
-          autoFocus
-        />
-        <ChipRow wrap label={t('reports.expense.category')}>
-          {EXPENSE_CATEGORIES.map((name) => (
-            <Chip
-              key={name}
-              label={t(`reasons.${name}`)}
-              selected={name === category}
-              onPress={() => setValue('category', name)}
-            />
-          ))}
-        </ChipRow>
-        <Segments
-          label={t('reports.expense.method')}
-          options={PAY_METHODS.map((value) => ({ value, label: t(`methods.${value}`) }))}
-          value={method}
-          onChange={(value) => setValue('method', value)}
-        />
-        <DayField
-          label={t('reports.expense.day')}
-          value={day}
-          today={today}
-          formatDay={format.day}
-          onChange={(value) => setValue('day', value)}
-        />
-        <FormField control={control} name="note" label={t('reports.expense.note')} />
-      </Sheet>
-      <ConfirmDialog
-        danger
-        visible={leaving}
-        title={t('reports.expense.discard')}
-        confirmLabel={t('reports.expense.discardYes')}
-        onConfirm={onClose}
-        onCancel={() => setLeaving(false)}
+    <Sheet
+      visible
+      title={t('reports.expense.add')}
+      onClose={() => (isDirty ? useLeaving.setState({ proceed: onClose }) : onClose())}
+      footer={
+        <>
+          <Notice tone="red" text={write.error} />
+          <Button label={t('common.save')} busy={write.pending} onPress={() => void save()} />
+        </>
+      }
+    >
+      <FormField
+        control={control}
+        name="amount"
+        label={t('reports.expense.amount')}
+        suffix={format.currency}
+        numeric
+        autoFocus
       />
-    </>
+      <ChipRow wrap label={t('reports.expense.category')}>
+        {EXPENSE_CATEGORIES.map((name) => (
+          <Chip
+            key={name}
+            label={t(`reasons.${name}`)}
+            selected={name === category}
+            onPress={() => setValue('category', name)}
+          />
+        ))}
+      </ChipRow>
+      <Segments
+        label={t('reports.expense.method')}
+        options={PAY_METHODS.map((value) => ({ value, label: t(`methods.${value}`) }))}
+        value={method}
+        onChange={(value) => setValue('method', value)}
+      />
+      <DayField
+        label={t('reports.expense.day')}
+        value={day}
+        today={today}
+        formatDay={format.day}
+        onChange={(value) => setValue('day', value)}
+      />
+      <FormField control={control} name="note" label={t('reports.expense.note')} />
+    </Sheet>
   );
 }

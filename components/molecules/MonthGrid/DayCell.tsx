@@ -1,0 +1,46 @@
+import { createContext, use } from 'react';
+import { StyleSheet } from 'react-native';
+import type { DateData } from 'react-native-calendars';
+import { Tap, chosenProps } from '@/components/ui/Tap/Tap';
+import { Text } from '@/components/ui/Text/Text';
+import { colors, radius, size } from '@/lib/theme';
+import { inRange } from '@/src/rules/days';
+import type { Day, DayRange } from '@/src/types/records';
+
+export interface DayChoice {
+  marked: DayRange;
+  /** The last day that can be chosen. */
+  max: Day;
+  onPick: (day: Day) => void;
+}
+
+export const DayChoiceContext = createContext<DayChoice | null>(null);
+
+/** Replaces the library's day, which is too small for a thumb. */
+export function DayCell({ date, accessibilityLabel }: { date?: DateData; accessibilityLabel?: string }) {
+  const choice = use(DayChoiceContext);
+  if (!date || !choice) return null;
+  const { marked, max, onPick } = choice;
+  const day = date.dateString;
+  const inside = inRange(day, marked);
+  const atEnd = day === marked.from || day === marked.to;
+  return (
+    <Tap
+      {...chosenProps(inside)}
+      aria-label={accessibilityLabel?.trim()}
+      disabled={day > max}
+      onPress={() => onPick(day)}
+      style={[styles.cell, inside && styles.inside, atEnd && styles.end]}
+    >
+      <Text align="center" tone={atEnd ? 'onAccent' : inside ? 'accent' : day > max ? 'faint' : 'text'}>
+        {date.day}
+      </Text>
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { alignSelf: 'stretch', minHeight: size.touch, justifyContent: 'center' },
+  inside: { backgroundColor: colors.accentTint },
+  end: { backgroundColor: colors.accent, borderRadius: radius.control },
+});
