@@ -1,11 +1,12 @@
 import { ALL_TIME } from '@/src/rules/days';
-import { partySearchKey, sortKey } from '@/src/rules/text';
+import { partySearchKey } from '@/src/rules/text';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
 import type { Debt, Party } from '@/src/types/records';
 import type { LedgerSide } from '@/src/types/reports';
 import type { PartyQuery, PartyTables } from '@/src/types/storage';
 import {
   LIST,
+  SORT_COLUMNS,
   allOf,
   firstRow,
   holdsWords,
@@ -14,13 +15,14 @@ import {
   marks,
   replacing,
   rowWriter,
+  sortKeysOf,
   valuesOf,
   type Stored,
 } from './sql';
 
 const STANDING = ['id', 'archived', 'balance', 'owedSince', 'lastDay', 'lastAt'] as const;
 const FIELDS = [...STANDING, 'type', 'name', 'phone', 'note', 'creditLimit', 'createdAt'] as const;
-const COLUMNS = [...FIELDS, 'search', 'sort_en', 'sort_tr'];
+const COLUMNS = [...FIELDS, 'search', ...SORT_COLUMNS];
 
 const writeParties = rowWriter(
   `INSERT INTO parties (${COLUMNS.join()})`,
@@ -78,8 +80,7 @@ export function partyTables(db: SqlDriver): PartyTables {
         parties.map((party) => [
           ...valuesOf(party, FIELDS),
           partySearchKey(party),
-          sortKey(party.name, 'en'),
-          sortKey(party.name, 'tr'),
+          ...sortKeysOf(party.name),
         ]),
       ),
     putStandings: (parties) =>

@@ -1,11 +1,12 @@
 import { stockValue } from '@/src/rules/stock';
-import { codeKey, productSearchKey, sortKey } from '@/src/rules/text';
+import { codeKey, productSearchKey } from '@/src/rules/text';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
 import type { Product } from '@/src/types/records';
 import type { StockSummary } from '@/src/types/reports';
 import type { ProductQuery, ProductTables } from '@/src/types/storage';
 import {
   LIST,
+  SORT_COLUMNS,
   allOf,
   firstRow,
   holdsWords,
@@ -13,6 +14,7 @@ import {
   marks,
   replacing,
   rowWriter,
+  sortKeysOf,
   valuesOf,
   type Stored,
 } from './sql';
@@ -33,7 +35,7 @@ const FIELDS = [
   'createdAt',
   'updatedAt',
 ] as const;
-const COLUMNS = [...FIELDS, 'stockValue', 'codeKey', 'search', 'sort_en', 'sort_tr'];
+const COLUMNS = [...FIELDS, 'stockValue', 'codeKey', 'search', ...SORT_COLUMNS];
 
 export const PRODUCT_FIELDS = FIELDS.join();
 
@@ -105,8 +107,7 @@ export const productTables = (db: SqlDriver): ProductTables => ({
         stockValue(product),
         product.code === null ? null : codeKey(product.code),
         productSearchKey(product),
-        sortKey(product.name, 'en'),
-        sortKey(product.name, 'tr'),
+        ...sortKeysOf(product.name),
       ]),
     ),
   putStock: (stock) =>

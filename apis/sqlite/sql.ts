@@ -1,6 +1,8 @@
 // Small helpers over the driver. Values are always bound; only the code's own constants are spliced into SQL.
 // iOS and better-sqlite3 bind every number as REAL, so no statement does arithmetic on a bound value.
+import { sortKey } from '@/src/rules/text';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
+import { LANGUAGES } from '@/src/types/records';
 
 /** A piece of SQL with the values for its placeholders. */
 export type Clause = [sql: string, ...params: SqlValue[]];
@@ -67,3 +69,6 @@ export async function firstRow<Row>(db: SqlDriver, sql: string, params: SqlValue
   if (row === undefined) throw new Error(`No row from: ${sql}`);
   return row;
 }
+
+export const SORT_COLUMNS = LANGUAGES.map((language) => `sort_${language}`);
+export const sortKeysOf = (name: string): string[] => LANGUAGES.map((language) => sortKey(name, language));

@@ -39,7 +39,6 @@ export const more = {
     eraseWarning:
       'Every product, sale, customer and supplier on this phone is erased, and the PIN too. Only a backup file can bring them back.',
     eraseWord: 'ERASE',
-    typeToErase: 'Type {{word}} to confirm',
     eraseNow: 'Erase everything',
   },
   tr: {
@@ -81,7 +80,6 @@ export const more = {
     eraseWarning:
       'Bu telefondaki bütün ürünler, satışlar, müşteriler, toptancılar ve PIN silinir. Yalnızca bir yedek dosyasıyla geri gelir.',
     eraseWord: 'SİL',
-    typeToErase: 'Onaylamak için {{word}} yazın',
     eraseNow: 'Her şeyi sil',
   },
 };

@@ -13,6 +13,7 @@ import { withPartyNames, type Context } from './context';
 import { storeParties } from './parties';
 import { isUnitLocked, storeProducts } from './products';
 import { preferences } from './settings';
+import { EVERY_ROW, everyParty, everyProduct } from './walk';
 
 export type ImportRows =
   { kind: 'products'; rows: Lined<ProductRow>[] } | { kind: 'parties'; rows: Lined<PartyRow>[] };
@@ -27,7 +28,9 @@ export interface ImportPlan {
 type Append = (text: string) => Promise<void>;
 
 const CHUNK = 500;
-const EVERYTHING = { offset: 0, limit: Number.MAX_SAFE_INTEGER };
+
+const activeProducts = async ({ tables }: Context) =>
+  (await everyProduct(tables)).filter(({ archived }) => !archived);
 
 /** A new item gets its id only when it is saved. */
 type Unsaved<Draft> = Omit<Draft, 'id'> & { id?: string };
@@ -43,9 +46,9 @@ function updateOf(old: Product, { stated }: ProductRow): ProductDraft {
   };
 }
 
-async function productDrafts({ tables }: Context, rows: Lined<ProductRow>[]) {
-  const saved = await tables.findProducts({ ...EVERYTHING, sort: 'entry', archived: false, language: 'en' });
-  const matches = matchProducts(rows, saved);
+async function productDrafts(context: Context, rows: Lined<ProductRow>[]) {
+  const { tables } = context;
+  const matches = matchProducts(rows, await activeProducts(context));
   const drafts: Unsaved<ProductDraft>[] = [];
   const problems: RowProblem[] = [];
   for (const [index, row] of rows.entries()) {
@@ -62,10 +65,7 @@ async function productDrafts({ tables }: Context, rows: Lined<ProductRow>[]) {
 }
 
 async function partyDrafts({ tables }: Context, rows: PartyRow[]) {
-  const matches = matchParties(
-    rows,
-    await tables.findParties({ ...EVERYTHING, sort: 'entry', language: 'en' }),
-  );
+  const matches = matchParties(rows, await everyParty(tables));
   const drafts = rows.map((row, index): Unsaved<PartyDraft> => {
     const old = matches[index];
     if (!old) return { ...row, opening: { amount: row.opening } };
@@ -110,30 +110,24 @@ export async function runImport(context: Context, { kind, rows }: ImportRows, pr
     : store(await partyDrafts(context, rows), storeParties);
 }
 
+async function writeTable<Row>(
+  table: { header: string; lines: (rows: Row[]) => string },
+  rows: Row[],
+  append: Append,
+) {
+  await append(table.header);
+  for (const chunk of inChunks(rows, CHUNK)) await append(table.lines(chunk));
+}
+
 export async function exportProducts(context: Context, append: Append): Promise<void> {
   const { language } = await preferences(context);
-  const { header, lines } = productsTable(language);
-  const products = await context.tables.findProducts({
-    ...EVERYTHING,
-    sort: 'entry',
-    archived: false,
-    language,
-  });
-  await append(header);
-  for (const chunk of inChunks(products, CHUNK)) await append(lines(chunk));
+  await writeTable(productsTable(language), await activeProducts(context), append);
 }
 
 export async function exportLedger(context: Context, append: Append): Promise<void> {
   const { language } = await preferences(context);
-  const { header, lines } = ledgerTable(language);
-  const parties = await context.tables.findParties({
-    ...EVERYTHING,
-    sort: 'name',
-    archived: false,
-    language,
-  });
-  await append(header);
-  for (const chunk of inChunks(parties, CHUNK)) await append(lines(chunk));
+  const parties = await context.tables.findParties({ ...EVERY_ROW, sort: 'name', archived: false, language });
+  await writeTable(ledgerTable(language), parties, append);
 }
 
 /** Sales and returns, newest first. */

@@ -1,33 +1,49 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Root } from '@/app/Root';
+import { Text } from 'react-native';
+import { CrashBoundary } from '@/app/CrashBoundary';
+import { Refusal } from '@/src/rules/refusal';
+import { failToOpen, launch, press, setUpShop, wasSetAside } from './app';
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('expo-font', () => ({
-  ...jest.requireActual('expo-font'),
-  useFonts: () => [true, null],
-  isLoaded: () => true,
-}));
-jest.mock('@/apis/platform/crypto', () => ({ newId: () => jest.requireActual('node:crypto').randomUUID() }));
-jest.mock('@/apis/platform/database', () => ({ openDriver: async () => null, isOpenElsewhere: () => false }));
-jest.mock('@/apis/sqlite/storage', () => ({
-  openSqliteStorage: async () => jest.requireActual('@/apis/memory/storage').createMemoryStorage(),
-}));
+test('a newer database is left alone', async () => {
+  failToOpen(new Refusal('newerDatabase'));
+  await launch();
+  await screen.findByText('Update the app');
+  expect(screen.queryByText('Put it aside and restore')).toBeNull();
+});
 
-beforeAll(() => jest.useFakeTimers());
+test('a damaged database is put aside only when asked, and a restore is then offered', async () => {
+  failToOpen(new Refusal('damagedDatabase'));
+  await launch();
+  await screen.findByText('Your data cannot be opened');
+  expect(wasSetAside()).toBe(false);
+  await press('Put it aside and restore');
+  await screen.findByText('Restore from a file');
+  expect(wasSetAside()).toBe(true);
+});
+
+test('a screen that crashes can be started again', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const draw = jest.fn(() => {
+    throw new Error('A fault in a screen');
+  });
+  const Till = () => draw();
+  await render(
+    <CrashBoundary>
+      <Till />
+    </CrashBoundary>,
+  );
+  draw.mockReturnValue(<Text>The till</Text>);
+  await press('Back to the shop');
+  expect(screen.getByText('The till')).toBeTruthy();
+  logged.mockRestore();
+});
 
 test('the first run leads to an empty shop, and every tab opens', async () => {
-  await render(<Root />);
-  await fireEvent.changeText(await screen.findByLabelText('Shop name'), 'Corner Grocery');
-  await fireEvent.press(screen.getByText('Open my shop'));
-  expect((await screen.findAllByText('Add your first product')).length).toBeGreaterThan(0);
-
+  await setUpShop();
   for (const tab of ['Stock', 'Ledger', 'Reports', 'More']) {
     await fireEvent.press(screen.getByTestId(`tab-${tab}`));
     expect(await screen.findByRole('heading', { name: tab })).toBeTruthy();
   }
-  await fireEvent.press(screen.getByText('Settings'));
+  await press('Settings');
   expect(await screen.findByText('Set a PIN')).toBeTruthy();
 });

@@ -18,7 +18,10 @@ interface Props {
 export function StatTile({ label, value, caption, tone, onPress }: Props) {
   const variant = value.length > LONG_VALUE ? 'money' : 'figure';
   const { forAmount, forWords } = useRoom();
-  const style = [styles.tile, { minWidth: Math.max(forAmount(value, variant) + 2 * space.md, forWords.minWidth) }];
+  const style = [
+    styles.tile,
+    { minWidth: Math.max(forAmount(value, variant) + 2 * space.md, forWords.minWidth) },
+  ];
   const content = (
     <>
       <Text variant="caption">{label}</Text>

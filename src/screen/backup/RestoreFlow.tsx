@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { Button } from '@/components/atom/Button/Button';
-import { Field } from '@/components/molecules/Field/Field';
+import { TypedConsent } from '@/components/molecules/TypedConsent/TypedConsent';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog/ConfirmDialog';
 import { useTranslation } from '@/lib/i18n';
 import { useRestore } from '@/src/hooks/useBackup';
 import { useFormat } from '@/src/hooks/useFormat';
-import { fold } from '@/src/rules/text';
 import type { BackupSummary } from '@/src/types/backup';
 import { momentText } from './momentText';
 import { WorkProgress } from './WorkProgress';
@@ -44,7 +43,6 @@ function RestoreQuestion({ summary, restore }: QuestionProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const [agreed, setAgreed] = useState(false);
-  const word = t('backup.word');
   return (
     <ConfirmDialog
       visible
@@ -62,12 +60,7 @@ function RestoreQuestion({ summary, restore }: QuestionProps) {
       {COUNTS.map((count) => (
         <ValueRow key={count} label={t(`backup.${count}`)} value={String(summary[count])} />
       ))}
-      <Field
-        label={t('backup.typeWord', { word })}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        onChangeText={(typed) => setAgreed(fold(typed.trim()) === fold(word))}
-      />
+      <TypedConsent word={t('backup.word')} onChange={setAgreed} />
       <WorkProgress label={t('backup.restoring')} percent={restore.percent} />
     </ConfirmDialog>
   );

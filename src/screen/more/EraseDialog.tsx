@@ -1,15 +1,13 @@
 import { useState } from 'react';
-import { Field } from '@/components/molecules/Field/Field';
+import { TypedConsent } from '@/components/molecules/TypedConsent/TypedConsent';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog/ConfirmDialog';
 import { problemText, useTranslation } from '@/lib/i18n';
 import { useErase } from '@/src/hooks/useErase';
-import { fold } from '@/src/rules/text';
 
 export function EraseDialog({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const erase = useErase();
   const [confirmed, setConfirmed] = useState(false);
-  const word = t('more.eraseWord');
   return (
     <ConfirmDialog
       visible
@@ -23,12 +21,7 @@ export function EraseDialog({ onClose }: { onClose: () => void }) {
       onConfirm={() => erase.mutate()}
       onCancel={onClose}
     >
-      <Field
-        label={t('more.typeToErase', { word })}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        onChangeText={(text) => setConfirmed(fold(text.trim()) === fold(word))}
-      />
+      <TypedConsent word={t('more.eraseWord')} onChange={setConfirmed} />
     </ConfirmDialog>
   );
 }

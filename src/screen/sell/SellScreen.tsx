@@ -20,7 +20,12 @@ export function SellScreen() {
   const actions = (
     <>
       <ParkedCarts />
-      <Button kind="text" label={t('sell.openAmount')} style={layout.shrink} onPress={() => setEdited(OPEN_LINE)} />
+      <Button
+        kind="text"
+        label={t('sell.openAmount')}
+        style={layout.shrink}
+        onPress={() => setEdited(OPEN_LINE)}
+      />
     </>
   );
 

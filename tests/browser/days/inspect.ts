@@ -1,4 +1,5 @@
 // What every screen is held to: axe's WCAG AA rules, targets of 48, and text that fits.
+import { readFile } from 'node:fs/promises';
 import axe from 'axe-core';
 
 /** Runs in the page. */
@@ -53,7 +54,7 @@ export async function faultsOn(page) {
 export async function enlargeText(page, scale) {
   if (scale === 1) return;
   await page.route('**/index-*.js', async (route) => {
-    const script = await (await route.fetch()).text();
+    const script = await readFile(`dist${new URL(route.request().url()).pathname}`, 'utf8');
     await route.fulfill({
       contentType: 'text/javascript',
       body: script.replaceAll('fontScale:1,', `fontScale:${scale},`),

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createMemoryStorage } from '@/apis/memory/storage';
 import { openSqliteStorage } from '@/apis/sqlite/storage';
+import { emptyCart } from '@/src/rules/cart';
 import { createRepository } from '@/src/service/repository';
 import { nodeDriver } from '@/tools/nodeDriver';
 
@@ -45,7 +46,7 @@ export const partyDraft = (id, type = 'customer', fields = {}) => ({
 
 /** Lines are [productId, qty, unitPrice]. */
 export const saleDraft = (id, lines, fields = {}) => ({
-  id,
+  ...emptyCart(id),
   lines: lines.map(([productId, qty, unitPrice = 12000]) => ({
     productId,
     name: productId,
@@ -54,12 +55,6 @@ export const saleDraft = (id, lines, fields = {}) => ({
     unitPrice,
     amount: null,
   })),
-  discount: null,
-  method: 'cash',
-  partyId: null,
-  cardPart: null,
-  tendered: null,
-  paidNow: null,
   ...fields,
 });
 

@@ -1,0 +1,22 @@
+// Steps in the web build that the benchmark and the screenshots share.
+import type { Page } from '@playwright/test';
+import { chromiumPath } from './chromium';
+
+export const phoneSizedChromium = () => ({
+  executablePath: chromiumPath(),
+  viewport: { width: 390, height: 844 },
+  locale: 'en-GB',
+});
+
+const RESTORE_TIMEOUT_MS = 30 * 60_000;
+
+/** From the first-run screen to the Sell tab. */
+export async function restoreShop(page: Page, backupPath: string) {
+  const timeout = RESTORE_TIMEOUT_MS;
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Restore from a file' }).click();
+  await (await chooser).setFiles(backupPath);
+  await page.getByLabel('Type RESTORE to confirm').fill('RESTORE', { timeout });
+  await page.getByRole('button', { name: 'Replace all data' }).click();
+  await page.getByTestId('tab-Sell').waitFor({ timeout });
+}
