@@ -23,6 +23,9 @@ export const DURABLE_SETTINGS = `
 /** 16 MB of cache holds a large catalogue and a year's totals. Both phones keep temporary tables in memory anyway. */
 const MEMORY_SETTINGS = 'PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY;';
 
+/** A sale changes a row or two on some twenty pages, so half the usual size halves what it writes. It must come first. */
+const PAGE_SIZE = 'PRAGMA page_size = 2048;';
+
 /** SQLite's words for SQLITE_CORRUPT and SQLITE_NOTADB. The drivers pass on no codes. */
 const DAMAGE = /malformed|not a database/i;
 
@@ -46,7 +49,7 @@ async function transaction<Result>(db: SqlDriver, end: 'COMMIT' | 'ROLLBACK', jo
 async function prepare(db: SqlDriver) {
   const { user_version: version } = await firstRow<{ user_version: number }>(db, 'PRAGMA user_version');
   ensure(version <= MIGRATIONS.length, 'newerDatabase');
-  await db.exec(DURABLE_SETTINGS + MEMORY_SETTINGS);
+  await db.exec(PAGE_SIZE + DURABLE_SETTINGS + MEMORY_SETTINGS);
   if (version === MIGRATIONS.length) return;
   const script = `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length};`;
   await transaction(db, 'COMMIT', () => db.exec(script));

@@ -3,7 +3,7 @@ import type { ProductFilter } from './catalogue';
 import type { Context } from './context';
 import { preferences } from './settings';
 
-/** Every active product that matches, unpaged, because a price change covers rows not yet scrolled to. */
+/** Every active product that matches, unpaged. */
 export async function priceList(context: Context, filter: Pick<ProductFilter, 'text' | 'category'>) {
   const { language } = await preferences(context);
   return context.tables.findProducts({

@@ -56,7 +56,7 @@ test('a loss, a count and a price change all reach the list', async ({ page }) =
   await button(page, 'Stock tools').click();
   await button(page, /^Change prices/).click();
   await field(page, 'Percentage').fill('12.5');
-  await button(page, 'Change prices (1)').click();
+  await button(page, 'Apply the new prices').click();
   await button(page, 'Save').click();
   await expect(button(page, /^Tea 1kg.*₺135\.00.*3 pieces.*Low stock$/)).toBeVisible();
 });

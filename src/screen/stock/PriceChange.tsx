@@ -9,22 +9,21 @@ import { Field } from '@/components/molecules/Field/Field';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { SearchBox } from '@/components/molecules/SearchBox/SearchBox';
 import { Segments } from '@/components/molecules/Segments/Segments';
-import { ConfirmDialog } from '@/components/organisms/ConfirmDialog/ConfirmDialog';
 import { Page } from '@/components/templates/Page/Page';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { Text } from '@/components/ui/Text/Text';
 import { problemText, useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
-import { useRead, useWrite } from '@/src/hooks/data';
+import { useList } from '@/src/hooks/data';
 import { useNav } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
 import { optionalNumber } from '@/src/rules/fields';
 import { changedPrice } from '@/src/rules/money';
 import * as schemas from '@/src/rules/schemas';
-import { toast } from '@/src/store/toast';
 import type { Money, Product } from '@/src/types/records';
 import { CategoryChips } from './CategoryChips';
+import { PriceQuestion } from './PriceQuestion';
 
 const ROUNDING_STEPS: Money[] = [1, 25, 50, 1_00, 5_00];
 
@@ -54,21 +53,15 @@ export function PriceChange() {
   const [step, setStep] = useState<Money>(1);
   const [asking, setAsking] = useState(false);
   const selection = useSelection();
-  const { data: products = [], isPending, error, refetch } = useRead('priceList', { text, category });
-  const saving = useWrite('changePrices');
+  const list = useList('listProducts', { text, category });
   const release = useLeaveGuard(typed !== '');
 
   const percent = optionalNumber('percent', schemas.percent, language).safeParse(typed);
   const priceOf = ({ id, salePrice }: Product) =>
     percent.data && selection.has(id) ? changedPrice(salePrice, direction * percent.data, step) : salePrice;
-  const changes = products
-    .filter((product) => priceOf(product) !== product.salePrice)
-    .map((product) => ({ id: product.id, salePrice: priceOf(product) }));
-  const total = changes.length;
 
-  async function apply() {
-    if (!(await saving.run(changes))) return;
-    toast(t('stock.prices.saved', { total }));
+  function leave() {
+    setAsking(false);
     release();
     nav.goBack();
   }
@@ -120,15 +113,11 @@ export function PriceChange() {
       onBack={nav.goBack}
       scroll={false}
       footer={
-        <Button
-          label={t('stock.prices.apply', { total })}
-          disabled={total === 0}
-          onPress={() => setAsking(true)}
-        />
+        <Button label={t('stock.prices.apply')} disabled={!percent.data} onPress={() => setAsking(true)} />
       }
     >
       <PagedList
-        list={{ items: products, isPending, error, retry: refetch }}
+        list={list}
         header={header}
         empty={<Empty title={t('stock.noMatch')} hint={t('stock.noMatchHint')} />}
         renderItem={(product) => (
@@ -140,16 +129,14 @@ export function PriceChange() {
           />
         )}
       />
-      <ConfirmDialog
-        visible={asking}
-        title={t('stock.prices.confirmTitle')}
-        message={t('stock.prices.confirmBody', { total })}
-        confirmLabel={t('common.save')}
-        busy={saving.pending}
-        error={saving.error}
-        onConfirm={apply}
-        onCancel={() => setAsking(false)}
-      />
+      {asking && (
+        <PriceQuestion
+          filter={{ text, category }}
+          priceOf={priceOf}
+          onSaved={leave}
+          onCancel={() => setAsking(false)}
+        />
+      )}
     </Page>
   );
 }

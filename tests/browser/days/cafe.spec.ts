@@ -22,7 +22,8 @@ async function writeMenu({ page, t, look, tap, open, type, sees, tab, back }) {
   await open(t('stock.prices.title'));
   await type('stock.prices.percent', '25');
   await look('prices');
-  await tap('stock.prices.apply', { total: 2 });
+  await tap('stock.prices.apply');
+  await sees(t('stock.prices.confirmBody', { total: 2 }));
   await tap('common.save');
 }
 
