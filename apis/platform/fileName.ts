@@ -1,7 +1,7 @@
 /** At three UTF-8 bytes each, this leaves room for an extension and a copy number within 255 bytes. */
 const MAX_STEM_LENGTH = 72;
 /** Reserved by some file system or link syntax, control characters, and marks that reorder text. */
-const UNSAFE = /[\\/:*?"<>|%#\u0000-\u001f\u007f-\u009f\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const UNSAFE = /[\\/:*?"<>|%#[\]\u0000-\u001f\u007f-\u009f\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const LONE_SURROGATE = /[\ud800-\udfff]/gu;
 const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
 

@@ -93,6 +93,11 @@ describe('shareFile', () => {
     expect(sharedPaths().map((path) => readFileSync(path, 'utf8'))).toEqual([LINE, LINE + LINE]);
   });
 
+  test('shares a file whose name holds any punctuation', async () => {
+    await shareFile({ ...backup(), name: 'Ali [Kasap] !"#$%&\'()*+,;<=>?@^`{|}~.json' });
+    expect(sharedPaths().map((path) => basename(path))).toEqual(["Ali Kasap ! $ &'() +,; = @^`{ }~.json"]);
+  });
+
   test('shares and keeps nothing when writing fails', async () => {
     await expect(shareFile(failing)).rejects.toThrow('Read failed');
     expect(shareAsync).not.toHaveBeenCalled();

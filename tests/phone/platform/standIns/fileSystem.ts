@@ -78,6 +78,10 @@ class Entry {
   }
   validatePath() {}
   get path() {
+    // Android passes the address to java.net.URI, which is stricter than the URL class that built it.
+    if (Platform.OS === 'android' && /[ "<>[\\\]^`{|}]/.test(this.uri)) {
+      throw new Error('Illegal character in path');
+    }
     return pathOf(this.uri);
   }
   get exists() {
