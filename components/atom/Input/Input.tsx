@@ -1,5 +1,5 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type FocusEvent, type TextInputProps } from 'react-native';
 import { colors, family, radius, size, space, tones, typography } from '@/lib/theme';
 
 export interface InputProps extends TextInputProps {
@@ -10,7 +10,14 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<ComponentRef<typeof TextInput>>;
 }
 
-const onWeb = Platform.OS === 'web';
+/**
+ * Stands in for `selectTextOnFocus`. iOS skips that with `autoFocus`, Android repeats it when the field next moves,
+ * and react-native-web runs it on a timer, which swallows the first keys of a fast typist.
+ */
+function selectAll({ target }: FocusEvent, text = '') {
+  if (Platform.OS === 'web') (target as unknown as HTMLInputElement).select();
+  else (target as ComponentRef<typeof TextInput>).setSelection(0, text.length);
+}
 
 export function Input({
   label,
@@ -41,12 +48,10 @@ export function Input({
         autoCorrect={false}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.faint}
-        selectTextOnFocus={selectTextOnFocus && !onWeb}
         {...rest}
         onFocus={(event) => {
           setFocused(true);
-          // react-native-web selects on a timer, which swallows the first keys of a fast typist.
-          if (selectTextOnFocus && onWeb) (event.target as unknown as HTMLInputElement).select();
+          if (selectTextOnFocus) selectAll(event, rest.value);
           onFocus?.(event);
         }}
         onBlur={(event) => {

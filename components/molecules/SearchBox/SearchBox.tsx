@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ComponentRef } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
@@ -21,6 +21,7 @@ export function SearchBox({ value, onChangeText, label, onSubmit, autoFocus }: P
   const { t } = useTranslation();
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const typed = useRef(value);
+  const [timesEmptied, setTimesEmptied] = useState(0);
   const name = label ?? t('common.search');
 
   useEffect(() => {
@@ -29,13 +30,18 @@ export function SearchBox({ value, onChangeText, label, onSubmit, autoFocus }: P
     input.current?.clear();
   }, [value]);
 
+  // A phone ignores a clear that is sent before the last key has rendered, and a scanner's Enter comes sooner.
+  useLayoutEffect(() => {
+    if (timesEmptied > 0) input.current?.clear();
+  }, [timesEmptied]);
+
   function report(text: string) {
     typed.current = text;
     onChangeText(text);
   }
 
   function empty() {
-    input.current?.clear();
+    setTimesEmptied((times) => times + 1);
     report('');
   }
 
