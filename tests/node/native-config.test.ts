@@ -51,6 +51,15 @@ describe('Android', () => {
     expect(manifest('main')).not.toMatch(/fullBackupContent|dataExtractionRules/);
   });
 
+  test('a scanner that connects or goes to sleep does not restart the screens', () => {
+    const handled = /android:configChanges="([^"]+)"/.exec(manifest('main'))[1].split('|');
+    expect(handled).toEqual(expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation', 'locale']));
+  });
+
+  test('a phone set to a right-to-left language does not mirror the screens', () => {
+    expect(manifest('main')).toContain('android:supportsRtl="false"');
+  });
+
   test('release builds lose INTERNET and debug builds keep it', () => {
     expect(permissions(manifest('release')).removed).toEqual(['INTERNET']);
     expect(permissions(manifest('main')).asked).toContain('INTERNET');
