@@ -8,6 +8,7 @@ import type { Repository } from '@/src/service/repository';
 import type { ImportRows } from '@/src/service/transfer';
 import type { Routes } from '@/src/types/routes';
 import { useRepository, useWrite } from './data';
+import { useSettings } from './useSettings';
 
 type Target = Routes['Import'];
 
@@ -35,6 +36,7 @@ export type Reviewed = Extract<Awaited<ReturnType<typeof review>>, { ask: null }
 /** A file on its way in: picked, read, previewed under the owner's choices, then saved. */
 export function useCsvImport(target: Target) {
   const repository = useRepository();
+  const { currency } = useSettings();
   const write = useWrite('runImport');
   const [file, setFile] = useState<(PickedFile & { key: string }) | null>(null);
   const [choices, setChoices] = useState<Choices>({});
@@ -43,8 +45,8 @@ export function useCsvImport(target: Target) {
 
   const sheet = file?.sheet;
   const preview = useQuery({
-    queryKey: ['csvPreview', file?.key, choices],
-    queryFn: async () => (sheet ? review(repository, target, sheet, choices) : null),
+    queryKey: ['csvPreview', file?.key, choices, currency],
+    queryFn: async () => (sheet ? review(repository, target, sheet, { ...choices, currency }) : null),
     enabled: Boolean(sheet) && !write.pending,
     structuralSharing: false,
     gcTime: 0,

@@ -64,6 +64,13 @@ export const PROBLEMS = [
   'repeatedCode',
   'extraCells',
   'totalRow',
+  'footerRow',
+  'otherTable',
+  'otherCurrency',
+  'otherUnit',
+  'badSide',
+  'balanceDisagrees',
+  'datedEntries',
 ] as const;
 
 export type Problem = (typeof PROBLEMS)[number];

@@ -100,6 +100,148 @@ describe('reading a file', () => {
   });
 });
 
+const leftOut = ({ problems }) => problems.map(({ line, problem }) => `${line} ${problem}`);
+
+describe('price lists as shops keep them', () => {
+  test.each([
+    ['asides that tell cost from price', 'Ürün;Fiyat (Alış);Fiyat (Satış)\nÇay;5;8', { costPrice: 500 }],
+    ['a dash for no fraction', 'Ürün;Fiyat;Alış\nÇay;8,-;5.-TL', { costPrice: 500 }],
+    ["the accounting format's dash", 'Name,Price,Cost\nTea, $8.00 , $-   ', { costPrice: null }],
+    [
+      'a unit after the quantity',
+      'Ürün;Fiyat;Miktar\nSüt;8;2,5 lt',
+      { unit: 'litre', startingQuantity: 2500 },
+    ],
+  ])('%s', (_, text, fields) => {
+    expect(fresh(text)).toMatchObject([{ salePrice: 800, ...fields }]);
+  });
+
+  test.each(['Fiyat (KDV hariç);Fiyat (KDV dahil)', 'Fiyat;Yeni fiyat', 'Price;Selling price'])(
+    'asks which of %s is the price',
+    (titles) => {
+      const text = `Name;${titles}\nTea;10;12`;
+      expect(previewProducts(sheetOf(text))).toEqual({ ask: 'columns', missing: ['price'] });
+      expect(fresh(text, { columns: { name: 0, price: 2 } })).toMatchObject([{ salePrice: 1200 }]);
+    },
+  );
+
+  test('asks before a price of 1.250 becomes 1.25', () => {
+    expect(previewProducts(sheetOf('Ürün;Fiyat;Miktar\nHalı;1.250;2.5'))).toEqual({
+      ask: 'mark',
+      doubt: '1.250',
+    });
+  });
+
+  test.each([
+    ['another currency', 'Ürün;Fiyat\nMatkap;$40\nÇivi;2 TL', ['2 otherCurrency']],
+    ['another currency in a column', 'Ürün;Fiyat;Döviz\nMatkap;40;USD\nÇivi;2;TRY', ['2 otherCurrency']],
+    ['another currency in a title', 'Ürün;Fiyat;Alış (EUR)\nMatkap;900;20\nÇivi;2;', ['2 otherCurrency']],
+    ['a price split by its comma', 'Name,Price,Cost\nTea,12,50,\nJam,3,2', ['2 extraCells']],
+    ['another unit', 'Ürün;Fiyat;Birim;Miktar\nSu;5;adet;3 koli', ['2 otherUnit']],
+    ['a second table', 'Ürün;Satış\nÇay;8\nÜrün;Alış;Satış\nUn;4;6', ['3 otherTable', '4 otherTable']],
+  ])('leaves out %s', (_, text, problems) => {
+    expect(leftOut(products(text, { currency: '₺' }))).toEqual(problems);
+  });
+});
+
+describe('ledgers as shops keep them', () => {
+  function ledger(text, type = 'customer', answers = {}) {
+    const sheet = sheetOf(text, 'parties');
+    return previewParties(sheet, type, { columns: { ...sheet.columns, ...answers } });
+  }
+  const balances = (...args) => answered(ledger(...args)).rows.map((row) => row.opening / 100);
+  const names = (text) => parties(text).rows.map((row) => row.name);
+
+  test.each([
+    ['Borç and Alacak', 'Ad;Borç;Alacak\nKafe;1.070,00;1.000,00\nBüfe;;20'],
+    ['credits with a minus', 'Name,Debit,Credit\nCafe,100,-30\nKiosk,,(20)'],
+    ['an amount brought forward', 'Ad;Devir;Borç;Alacak\nKafe;10;90;30\nBüfe;5 A;;15'],
+    ['a balance without its sign', 'Ad;Borç;Alacak;Bakiye\nKafe;100;30;70\nBüfe;10;30;20'],
+    [
+      'two balance columns',
+      'Ad;Devir;Borç;Alacak;Bakiye (Borç);Bakiye (Alacak)\nKafe;9;91;30;70;\nBüfe;;;20;;20',
+    ],
+    ['opening and closing balances', 'Name,Opening balance,Closing balance\nCafe,5,70\nKiosk,5,-20'],
+    ['what was paid', 'Name,Amount,Paid\nCafe,100,30\nKiosk,10,30'],
+    ['B and A', 'Ad;Bakiye\nKafe;70,00 TL (B)\nBüfe;20,00A'],
+    ['Dr and Cr', 'Name,Balance\nCafe,70.00 Dr\nKiosk,20.00 Cr.'],
+    ['a column of marks', 'Ad;Bakiye;B/A\nKafe;70;Borçlu\nBüfe;20;(A)'],
+    ['dashes', 'Ad;Bakiye\nKafe;70.-\nBüfe;20-'],
+  ])('customers with %s', (_, text) => {
+    expect(balances(text)).toEqual([70, -20]);
+  });
+
+  test.each([
+    'Ad;Borç;Alacak\nUn;30;100',
+    'Ad;Borç;Alacak;Bakiye\nUn;30;100;-70',
+    'Name,Balance\nMill,70 Cr',
+    'Ad;Borç\nUn;70',
+    'Ad;Alacak\nUn;70',
+    'Ad;Borç;Ödenen\nUn;100;30',
+    'Ad;Borç;Ödenen;Kalan\nUn;100;30;',
+  ])('the shop owes the supplier of %j', (text) => {
+    expect(balances(text, 'supplier')).toEqual([70]);
+  });
+
+  test.each([
+    ['supplier', 'Ad;Borç;Alacak\nUn;100;30'],
+    ['supplier', 'Ad;Bakiye\nUn;-70'],
+    ['customer', 'Ad;Alacak;Borç\nKafe;100;30'],
+  ])('asks which way the %s balances of %j run', (type, text) => {
+    expect(ledger(text, type)).toEqual({ ask: 'columns', missing: [type] });
+    expect(balances(text, type, { reversed: { [type]: true } })).toEqual([70]);
+    expect(balances(text, type, { reversed: { [type]: false } })).toEqual([-70]);
+  });
+
+  test.each([
+    ['balance', 1, 'Ad;Hesap\nKafe;70\nBüfe;20', [70, 20], [0, 0]],
+    ['paid', 2, 'Ad;Borç;Verdiği\nKafe;70;30', [40], [70]],
+    ['side', 2, 'Ad;Bakiye;Durum\nKafe;70;B\nBüfe;20;A', [70, -20], [70, 20]],
+  ])('asks whether a column of unknown title holds the %s', (field, column, text, matched, declined) => {
+    expect(ledger(text)).toEqual({ ask: 'columns', missing: [field] });
+    expect(balances(text, 'customer', { [field]: column })).toEqual(matched);
+    expect(balances(text, 'customer', { [field]: null })).toEqual(declined);
+  });
+
+  test.each([
+    ['a title above one column', 'Veresiye\n\nAd soyad\nKöşe Kafe\nBüfe'],
+    ['a delimiter hint above one column', 'sep=;\nAd\nKöşe Kafe\nBüfe'],
+    ['a repeated header', 'Ad;Telefon\nKöşe Kafe;1\nAd;Telefon\nBüfe;2'],
+    ['row numbers and surnames', 'Sıra no;Ad;Soyad\n1;Köşe;Kafe\n2;Büfe;'],
+  ])('%s', (_, text) => {
+    expect(names(text)).toEqual(['Köşe Kafe', 'Büfe']);
+    expect(parties(text).problems).toEqual([]);
+  });
+
+  test('a delimiter hint is not a row of a file without a header', () => {
+    expect(sheetOf('sep=;\nKafe;5', 'parties').rows).toMatchObject([{ line: 2, cells: ['Kafe', '5'] }]);
+  });
+
+  test.each([
+    [';Toplam alacak;5', 'totalRow'],
+    [';YEKÜN;5', 'totalRow'],
+    [';Total owed:;5', 'totalRow'],
+    ['Toplam;1 hesap;5', 'totalRow'],
+    [';Sayfa 1/2;', 'footerRow'],
+    [';Rapor tarihi: 01.03.2026;', 'footerRow'],
+    [';-----;', 'footerRow'],
+  ])('%s is not an account', (row, problem) => {
+    const text = `No;Ad;Bakiye\n1;Total Oil;5\n${row}`;
+    expect([names(text), leftOut(parties(text))]).toEqual([['Total Oil'], [`3 ${problem}`]]);
+  });
+
+  test.each([
+    ['Ad;Borç;Alacak;Bakiye\nKafe;100;30;75', ['2 balanceDisagrees']],
+    ['Ad;Bakiye;B/A\nKafe;70;X\nBüfe;0;Kapalı', ['2 badSide']],
+    [
+      'Tarih;Ad;Borç\n1.3.2026;Kafe;5\n1.3.2026;Büfe;6\n2.3.2026;Kafe;7',
+      ['2 datedEntries', '4 datedEntries'],
+    ],
+  ])('leaves out the balances that %j does not settle', (text, problems) => {
+    expect(leftOut(parties(text))).toEqual(problems);
+  });
+});
+
 describe.each(Object.entries(STORAGES))('on %s', (_, storage) => {
   test('importing again updates details and prices, and leaves stock alone', async () => {
     const { shop } = await openShop(storage);

@@ -1,16 +1,15 @@
 // One row of cells as a product or a party. A row that cannot be one is refused.
 import type { PartyDraft, ProductDraft } from '../../types/drafts';
-import type { Problem } from '../../types/problems';
 import type { Money, PartyType } from '../../types/records';
 import { ONE, fitsUnit } from '../money';
 import type { Mark } from '../numbers';
 import { checked, ensure } from '../refusal';
 import * as schemas from '../schemas';
-import { cellNumber } from './amounts';
-import { ANSWER_WORDS, TOTAL_WORDS, TYPE_WORDS, UNIT_WORDS, interpreter, type CsvField } from './words';
-
-/** A row's cell for a field; blank when the field has no column. */
-export type Cells = (field: CsvField) => string;
+import { splitWord } from './amounts';
+import { balanceIn } from './balance';
+import { isBlank, numberIn, read, type Cells } from './cells';
+import type { Columns } from './header';
+import { ANSWER_WORDS, TYPE_WORDS, interpreter, unitOf } from './words';
 
 export interface ProductRow {
   /** The product, if it is new. */
@@ -23,28 +22,14 @@ export interface PartyRow extends Omit<PartyDraft, 'id' | 'opening'> {
   opening: Money;
 }
 
-const unitOf = interpreter(UNIT_WORDS);
 const answerOf = interpreter(ANSWER_WORDS);
 const typeOf = interpreter(TYPE_WORDS);
-const totalOf = interpreter(TOTAL_WORDS);
 
 /** What Excel makes of a long barcode, such as 8,69E+12. The digits are gone for good. */
 const RUINED = /^\d([.,]\d+)?E\+\d+$/i;
-const NOTHING = /^[-–—]?$/;
 
 const freshProduct = schemas.productDraft.omit({ id: true });
 const freshParty = schemas.partyDetails.omit({ id: true }).extend({ opening: schemas.signedTotal });
-
-/** Undefined for a blank cell. */
-function read<Value>(cell: string, meaning: (cell: string) => Value | null | undefined, problem: Problem) {
-  if (NOTHING.test(cell)) return undefined;
-  const value = meaning(cell);
-  ensure(value !== null && value !== undefined, problem, cell);
-  return value;
-}
-
-const numberIn = (cell: string, mark: Mark, places: number) =>
-  read(cell, (text) => cellNumber(text, mark, places), 'badNumber');
 
 function answerIn(cell: string): boolean | undefined {
   const answer = read(cell, answerOf, 'badYesNo');
@@ -52,7 +37,7 @@ function answerIn(cell: string): boolean | undefined {
 }
 
 function textIn(cell: string): string | undefined {
-  return NOTHING.test(cell) ? undefined : cell;
+  return isBlank(cell) ? undefined : cell;
 }
 
 function codeIn(cell: string): string | undefined {
@@ -60,22 +45,25 @@ function codeIn(cell: string): string | undefined {
   return textIn(cell);
 }
 
-function nameIn(cell: Cells, hasIdentity: boolean): string {
-  ensure(cell('name') !== '', 'noName');
-  ensure(hasIdentity || !totalOf(cell('name')), 'totalRow');
-  return cell('name');
+function nameIn(cell: Cells): string {
+  const [name, surname] = [cell('name'), textIn(cell('surname')) ?? ''];
+  ensure(name + surname !== '', 'noName');
+  return name.endsWith(` ${surname}`) ? name : `${name} ${surname}`.trim();
 }
 
 export function productRow(cell: Cells, mark: Mark): ProductRow {
-  const name = nameIn(cell, cell('barcode') + cell('sku') + cell('unit') !== '');
+  const name = nameIn(cell);
   const salePrice = numberIn(cell('price'), mark, 2);
   ensure(salePrice !== undefined, 'noPrice');
-  const quantity = numberIn(cell('quantity'), mark, 3) ?? 0;
+  const { figure, meaning: countedIn } = splitWord(cell('quantity'), unitOf);
+  const quantity = numberIn(figure, mark, 3) ?? 0;
+  const unit = read(cell('unit'), unitOf, 'badUnit') ?? (answerIn(cell('weighed')) ? 'kg' : countedIn);
+  ensure(countedIn === undefined || countedIn === unit, 'otherUnit', cell('quantity'));
   const values: Partial<ProductDraft> = {
     name,
     salePrice,
     code: codeIn(cell('barcode')) ?? codeIn(cell('sku')),
-    unit: read(cell('unit'), unitOf, 'badUnit') ?? (answerIn(cell('weighed')) ? 'kg' : undefined),
+    unit,
     costPrice: numberIn(cell('cost'), mark, 2),
     lowStock: numberIn(cell('lowStock'), mark, 3),
     category: textIn(cell('category')),
@@ -98,12 +86,15 @@ export function productRow(cell: Cells, mark: Mark): ProductRow {
   return { fresh, stated };
 }
 
-export const partyRow = (cell: Cells, mark: Mark, type: PartyType): PartyRow =>
-  checked(freshParty, {
-    name: nameIn(cell, cell('phone') + cell('type') !== ''),
-    type: read(cell('type'), typeOf, 'badPartyType') ?? type,
+export function partyRow(cell: Cells, mark: Mark, usualType: PartyType, columns: Columns): PartyRow {
+  const name = nameIn(cell);
+  const type = read(cell('type'), typeOf, 'badPartyType') ?? usualType;
+  return checked(freshParty, {
+    name,
+    type,
     phone: codeIn(cell('phone')) ?? null,
     note: cell('note'),
     creditLimit: numberIn(cell('creditLimit'), mark, 2) ?? null,
-    opening: numberIn(cell('balance'), mark, 2) ?? 0,
+    opening: balanceIn(cell, mark, type, columns),
   });
+}

@@ -5,6 +5,7 @@ import { figuresOf, sumFigures } from '../figures';
 import { plainMoney, plainQuantity } from '../numbers';
 import {
   ANSWER_WORDS,
+  OWED_SINCE,
   PARTY_TITLES,
   PRODUCT_TITLES,
   TYPE_WORDS,
@@ -54,7 +55,7 @@ export const productsTable = (language: Language): CsvTable<Product> =>
   });
 
 export const ledgerTable = (language: Language): CsvTable<Party> =>
-  table({ ...PARTY_TITLES, owedSince: 'Owed since|Borç başlangıcı' }, language, {
+  table({ ...PARTY_TITLES, owedSince: OWED_SINCE }, language, {
     type: ({ type }) => wordFor(TYPE_WORDS, type, language),
     name: ({ name }) => guarded(name),
     phone: ({ phone }) => guarded(phone),

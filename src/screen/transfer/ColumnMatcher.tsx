@@ -8,18 +8,41 @@ import { Notice } from '@/components/molecules/Notice/Notice';
 import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
 import { Sheet as BottomSheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
-import { fieldsOf, type Columns, type ImportKind, type Sheet } from '@/src/rules/csv/sheet';
+import { fieldsOf, type Columns, type ImportKind } from '@/src/rules/csv/header';
+import type { Unsettled } from '@/src/rules/csv/preview';
+import type { Sheet } from '@/src/rules/csv/sheet';
 import type { CsvField } from '@/src/rules/csv/words';
+import { PARTY_TYPES } from '@/src/types/records';
+import { Question } from './Question';
 
 interface Props {
   kind: ImportKind;
   sheet: Sheet;
   columns: Columns;
-  missing: CsvField[];
+  missing: Unsettled[];
   onChange: (columns: Columns) => void;
 }
 
 const SAMPLE_ROWS = 3;
+const DIRECTIONS = ['owed', 'inCredit'] as const;
+
+function DirectionQuestions({ columns, missing, onChange }: Pick<Props, 'columns' | 'missing' | 'onChange'>) {
+  const { t } = useTranslation();
+  const { reversed = {} } = columns;
+  return PARTY_TYPES.filter((type) => type in reversed || missing.includes(type)).map((type) => {
+    const answer = reversed[type] ? 'owed' : 'inCredit';
+    return (
+      <Question
+        key={type}
+        title={t(`transfer.direction.${type}.title`)}
+        text={type in reversed ? null : t(`transfer.direction.${type}.ask`)}
+        options={DIRECTIONS.map((value) => ({ value, label: t(`transfer.direction.${type}.${value}`) }))}
+        value={type in reversed ? answer : undefined}
+        onChange={(value) => onChange({ ...columns, reversed: { ...reversed, [type]: value === 'owed' } })}
+      />
+    );
+  });
+}
 
 export function ColumnMatcher({ kind, sheet, columns, missing, onChange }: Props) {
   const { t } = useTranslation();
@@ -27,10 +50,11 @@ export function ColumnMatcher({ kind, sheet, columns, missing, onChange }: Props
   const [showAll, setShowAll] = useState(false);
 
   const fields = fieldsOf(kind);
+  const asked = fields.filter((field) => missing.includes(field));
   const shown = fields.filter((field) => showAll || columns[field] !== undefined || missing.includes(field));
   const labelOf = (field: CsvField) => t(`transfer.fields.${field}`);
-  const titleOf = (column: number | undefined) =>
-    column === undefined
+  const titleOf = (column: number | null = null) =>
+    column === null
       ? t('transfer.noColumn')
       : sheet.titles[column] || t('transfer.column', { number: column + 1 });
   const sampleOf = (column: number) =>
@@ -40,17 +64,20 @@ export function ColumnMatcher({ kind, sheet, columns, missing, onChange }: Props
       .filter(Boolean)
       .join(' · ');
 
-  function pick(column: number | undefined) {
-    const others = Object.entries(columns).filter(([, taken]) => taken !== column);
-    if (picking) onChange({ ...Object.fromEntries(others), [picking]: column });
+  /** Drops the answers on direction, which were about the columns as they stood. */
+  function pick(column: number | null) {
+    const kept = fields.filter((field) => column === null || columns[field] !== column);
+    const others = Object.fromEntries(kept.map((field) => [field, columns[field]]));
+    if (picking) onChange({ ...others, [picking]: column });
     setPicking(null);
   }
 
   return (
     <>
+      <DirectionQuestions columns={columns} missing={missing} onChange={onChange} />
       <Heading>{t('transfer.columns')}</Heading>
-      {missing.length > 0 && (
-        <Notice tone="amber" text={t('transfer.askColumns', { fields: missing.map(labelOf).join(', ') })} />
+      {asked.length > 0 && (
+        <Notice tone="amber" text={t('transfer.askColumns', { fields: asked.map(labelOf).join(', ') })} />
       )}
       <Panel>
         <View>
@@ -59,7 +86,7 @@ export function ColumnMatcher({ kind, sheet, columns, missing, onChange }: Props
               key={field}
               label={labelOf(field)}
               value={titleOf(columns[field])}
-              tone={columns[field] === undefined ? 'muted' : undefined}
+              tone={typeof columns[field] === 'number' ? undefined : 'muted'}
               onPress={() => setPicking(field)}
             />
           ))}
@@ -81,7 +108,7 @@ export function ColumnMatcher({ kind, sheet, columns, missing, onChange }: Props
             onPress={() => pick(column)}
           />
         ))}
-        <ListRow title={titleOf(undefined)} onPress={() => pick(undefined)} />
+        <ListRow title={titleOf(null)} onPress={() => pick(null)} />
       </BottomSheet>
     </>
   );

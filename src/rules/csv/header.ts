@@ -1,0 +1,126 @@
+// Which row is the header, and which field each of its columns holds.
+import Papa from 'papaparse';
+import type { PartyType } from '../../types/records';
+import { LIMITS } from '../limits';
+import { isNumber } from './amounts';
+import { PARTY_TITLES, PRODUCT_TITLES, bare, sideOf, spellings, squeezed, type CsvField } from './words';
+
+export type ImportKind = 'products' | 'parties';
+
+/** Each field's column, counted from 0. Null is the owner's word that the file has none. */
+export interface Columns extends Partial<Record<CsvField, number | null>> {
+  /** The owner's word on whether the balance columns run the other way round. */
+  reversed?: Partial<Record<PartyType, boolean>>;
+}
+
+export const MOST_COLUMNS = 200;
+const DELIMITERS = [';', ',', '\t', '|'];
+const DELIMITER_HINT = /^"?sep=(.)/i;
+const HEADER_WITHIN = 30;
+const HEAD_LENGTH = 64 * 1024;
+const MOST_CAPTIONS = 3;
+
+/** Titles of columns whose numbers are not money. */
+const NUMBERING = /^$|^(sira|tel|phone|fa[kx]|gsm|tc|vkn|zip)|(no|nr|numarasi|number|id|kodu?|code)$/;
+const CLOSING = /bakiye|balance/;
+
+function vocabulary(titles: Partial<Record<CsvField, string>>) {
+  const fields = Object.entries(titles).map(([field, list]) => [field as CsvField, spellings(list)] as const);
+  return { fields, known: new Set(fields.flatMap(([, list]) => list)) };
+}
+
+const TITLES = { products: vocabulary(PRODUCT_TITLES), parties: vocabulary(PARTY_TITLES) };
+
+export const fieldsOf = (kind: ImportKind): CsvField[] => TITLES[kind].fields.map(([field]) => field);
+
+/** An aside counts where it changes the meaning, as in "Price (cost)". */
+const spelled = (cells: string[], kind: ImportKind) =>
+  cells.slice(0, MOST_COLUMNS).map((cell) => {
+    const title = cell.slice(0, LIMITS.name);
+    return TITLES[kind].known.has(squeezed(title)) ? squeezed(title) : bare(title);
+  });
+
+/** The columns that could be each field. No title of a price outranks another: the wrong one sells at a loss. */
+function candidates(cells: string[], kind: ImportKind): Map<CsvField, number[]> {
+  const titles = spelled(cells, kind);
+  const found = new Map<CsvField, number[]>();
+  for (const [field, list] of TITLES[kind].fields) {
+    const present = list.filter((spelling) => titles.includes(spelling));
+    const best = field === 'price' ? present : present.slice(0, 1);
+    const places = titles.flatMap((title, column) => (best.includes(title) ? [column] : []));
+    if (places.length > 0) found.set(field, places);
+  }
+  return found;
+}
+
+const filled = (cells: string[]) => cells.filter((cell) => cell.trim() !== '');
+
+function areCaptions(rows: string[][]): boolean {
+  const widths = rows.map((cells) => filled(cells).length).filter(Boolean);
+  return widths.length <= MOST_CAPTIONS && widths.every((width) => width === 1);
+}
+
+/**
+ * The delimiter and row under which most titles are known. A title above the header misleads Papa's guess.
+ * Without a header, `index` is the last row before the data.
+ */
+export function findHeader(text: string, kind: ImportKind) {
+  const hint = DELIMITER_HINT.exec(text)?.[1];
+  let best = { found: false, delimiter: hint ?? '', index: hint ? 0 : -1 };
+  let bestScore = 0;
+  for (const delimiter of DELIMITERS) {
+    const { data } = Papa.parse<string[]>(text.slice(0, HEAD_LENGTH), { delimiter, preview: HEADER_WITHIN });
+    for (const [index, cells] of data.entries()) {
+      const fields = candidates(cells, kind);
+      // One known word far down the file is more likely data than a header.
+      const isHeader = fields.size > 1 || (fields.size === 1 && areCaptions(data.slice(0, index)));
+      // Among equals, the row that names the name column wins, and then the wider one.
+      const score = 2 * fields.size + Number(fields.has('name')) - 1 / (cells.length + 1);
+      if (isHeader && score > bestScore) [best, bestScore] = [{ found: true, delimiter, index }, score];
+      // A wider table further down must not hide the first one.
+      if (startsTable(cells, kind) && fields.has('name') && data[index + 1]?.some(isNumber)) break;
+    }
+  }
+  return best;
+}
+
+/** Whether a row below the header is the header of another table. */
+export function startsTable(cells: string[], kind: ImportKind): boolean {
+  if (cells.some((cell) => /\d/.test(cell))) return false;
+  const known = candidates(cells, kind).size;
+  return known > 1 && known > (2 / 3) * filled(cells).length;
+}
+
+/** Party fields that a column of unknown title may hold, and without which the balances would be wrong. */
+function overlooked(titles: string[], rows: string[][], columns: Columns): CsvField[] {
+  const unknown = spelled(titles, 'parties').flatMap((title, column) =>
+    TITLES.parties.known.has(title) || (titles[column] && NUMBERING.test(title)) ? [] : [column],
+  );
+  const holds = (test: (cell: string) => unknown) =>
+    unknown.some((column) => rows.some((cells) => cells[column] && test(cells[column])));
+  const has = (field: CsvField) => columns[field] !== undefined;
+
+  const owed = [has('debit'), has('credit')].filter(Boolean).length;
+  if (owed === 2) return [];
+  const fields: CsvField[] = !has('side') && holds(sideOf) ? ['side'] : [];
+  if (has('balance') || !holds(isNumber)) return fields;
+  if (has('paid')) return [...fields, owed === 0 ? 'debit' : 'balance'];
+  return [...fields, owed === 0 ? 'balance' : 'paid'];
+}
+
+/** The columns that the titles settle, and the fields that the owner must be asked about. */
+export function matchColumns(titles: string[], rows: string[][], kind: ImportKind) {
+  const columns: Columns = {};
+  const unsure: CsvField[] = [];
+  for (const [field, places] of candidates(titles, kind)) {
+    if (places.length === 1) columns[field] = places[0];
+    else unsure.push(field);
+  }
+  // A "Debit balance" already holds what was brought forward and what was paid.
+  if ([columns.debit, columns.credit].some((column) => CLOSING.test(squeezed(titles[column ?? -1] ?? '')))) {
+    delete columns.carried;
+    delete columns.paid;
+  }
+  if (kind === 'parties') unsure.push(...overlooked(titles, rows, columns));
+  return { columns, unsure };
+}
