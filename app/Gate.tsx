@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { SheetHost } from '@/components/organisms/Sheet/SheetHost';
 import { useTranslation } from '@/lib/i18n';
 import { useSavedSettings } from '@/src/hooks/useSettings';
+import { useHourlyRefresh } from '@/src/hooks/useToday';
 import { FirstRun } from '@/src/screen/setup/FirstRun';
 import { LockCover } from './LockCover';
 import { Navigator } from './Navigator';
@@ -13,6 +14,7 @@ export function Gate() {
   const { i18n } = useTranslation();
   const { data: settings, error } = useSavedSettings();
   const language = settings?.language;
+  useHourlyRefresh();
 
   useEffect(() => {
     if (!language) return;

@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
@@ -13,14 +14,13 @@ import { createQueryClient } from '@/lib/queryClient';
 import { colors, fonts, materialTheme } from '@/lib/theme';
 import { Launch } from './Launch';
 
-const queryClient = createQueryClient();
-
 void preventAutoHideAsync();
 void i18n.changeLanguage(phoneLanguage());
 // Leftover files must never keep the shop from opening.
 clearSharedFiles().catch(() => undefined);
 
 export function Root() {
+  const [queryClient] = useState(createQueryClient);
   const [fontsLoaded, fontError] = useFonts(fonts);
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, radius } from '@/lib/theme';
+import { layout, radius, size } from '@/lib/theme';
 import { dismissToast, useToast } from '@/src/store/toast';
 
 const PLAIN_MS = 2500;
 const WITH_ACTION_MS = 6000;
 
-/** At the top, where it hides neither the total nor a Save button. Without an action, taps pass through it. */
+/** Over the title, where it hides no total, Save or Back. Without an action, taps pass through it. */
 export function ToastHost() {
   const shown = useToast((state) => state.shown);
   const { top } = useSafeAreaInsets();
@@ -21,7 +21,7 @@ export function ToastHost() {
       duration={shown.action ? WITH_ACTION_MS : PLAIN_MS}
       onDismiss={dismissToast}
       wrapperStyle={[styles.place, { top }]}
-      style={[styles.bar, !shown.action && styles.passive]}
+      style={[styles.bar, !shown.action && layout.untouchable]}
     >
       {shown.text}
     </Snackbar>
@@ -29,7 +29,6 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  place: { ...layout.column, bottom: 'auto', paddingBottom: 0 },
+  place: { ...layout.column, bottom: 'auto', paddingBottom: 0, paddingLeft: size.touch },
   bar: { borderRadius: radius.control },
-  passive: { pointerEvents: 'none' },
 });

@@ -6,6 +6,7 @@ import { lockAtLaunch } from '@/src/hooks/pin';
 import { Refusal } from '@/src/rules/refusal';
 import type { Trouble } from '@/src/screen/setup/CannotOpen';
 import { createRepository, type Repository } from '@/src/service/repository';
+import type { Storage } from '@/src/types/storage';
 
 export type Opening = { repository: Repository } | { trouble: Trouble };
 
@@ -14,7 +15,12 @@ function troubleOf(error: unknown): Trouble {
   return isOpenElsewhere(error) ? 'elsewhere' : 'failed';
 }
 
+/** Android can start the screens again while the app lives on, and expo-sqlite would give both one connection. */
+let opened: Storage | undefined;
+
 async function open(afresh: boolean): Promise<Opening> {
+  await opened?.close();
+  opened = undefined;
   if (afresh) await setDatabaseAside();
   const storage = await openSqliteStorage(await openDriver());
   try {
@@ -22,6 +28,7 @@ async function open(afresh: boolean): Promise<Opening> {
     const settings = await repository.getSettings();
     if (settings) await i18n.changeLanguage(settings.language);
     await lockAtLaunch(settings !== null);
+    opened = storage;
     return { repository };
   } catch (error) {
     await storage.close();

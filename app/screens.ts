@@ -1,35 +1,59 @@
 import type { ComponentType } from 'react';
-import { backupScreens } from '@/src/screen/backup/screens';
-import { historyScreens } from '@/src/screen/history/screens';
-import { ledgerScreens } from '@/src/screen/ledger/screens';
-import { moreScreens } from '@/src/screen/more/screens';
-import { purchaseScreens } from '@/src/screen/purchase/screens';
-import { reportsScreens } from '@/src/screen/reports/screens';
-import { sellScreens } from '@/src/screen/sell/screens';
-import { stockScreens } from '@/src/screen/stock/screens';
-import { transferScreens } from '@/src/screen/transfer/screens';
-import type { Routes, Screens, StackRoutes, TabRoutes } from '@/src/types/routes';
+import { BackupScreen } from '@/src/screen/backup/BackupScreen';
+import { RecordPage } from '@/src/screen/history/RecordPage';
+import { SaleReturn } from '@/src/screen/history/SaleReturn';
+import { SalesHistory } from '@/src/screen/history/SalesHistory';
+import { PartyEditor } from '@/src/screen/ledger/form/PartyEditor';
+import { LedgerScreen } from '@/src/screen/ledger/LedgerScreen';
+import { PartyPage } from '@/src/screen/ledger/PartyPage';
+import { MoreMenu } from '@/src/screen/more/MoreMenu';
+import { ShopSettings } from '@/src/screen/more/ShopSettings';
+import { PurchaseEditor } from '@/src/screen/purchase/form/PurchaseEditor';
+import { Purchases } from '@/src/screen/purchase/Purchases';
+import { Reorder } from '@/src/screen/purchase/Reorder';
+import { EndOfDay } from '@/src/screen/reports/EndOfDay';
+import { Expenses } from '@/src/screen/reports/Expenses';
+import { FigureRecords } from '@/src/screen/reports/FigureRecords';
+import { Performance } from '@/src/screen/reports/Performance';
+import { Reports } from '@/src/screen/reports/Reports';
+import { SellScreen } from '@/src/screen/sell/SellScreen';
+import { ProductEditor } from '@/src/screen/stock/form/ProductEditor';
+import { PriceChange } from '@/src/screen/stock/PriceChange';
+import { ProductPage } from '@/src/screen/stock/ProductPage';
+import { StockCount } from '@/src/screen/stock/StockCount';
+import { StockTab } from '@/src/screen/stock/StockTab';
+import { ImportScreen } from '@/src/screen/transfer/ImportScreen';
+import type { StackRoutes, TabRoutes } from '@/src/types/routes';
 
-const screens: Required<Omit<Screens, 'Tabs'>> = {
-  ...sellScreens,
-  ...historyScreens,
-  ...stockScreens,
-  ...ledgerScreens,
-  ...reportsScreens,
-  ...moreScreens,
-  ...purchaseScreens,
-  ...backupScreens,
-  ...transferScreens,
-};
+const listed = <Name extends string>(screens: Record<Name, ComponentType>) =>
+  Object.entries(screens) as [Name, ComponentType][];
 
-const TAB_ORDER: (keyof Routes)[] = ['Sell', 'Stock', 'Ledger', 'Reports', 'More'];
+export const tabScreens = listed<keyof TabRoutes>({
+  Sell: SellScreen,
+  Stock: StockTab,
+  Ledger: LedgerScreen,
+  Reports,
+  More: MoreMenu,
+});
 
-type Registered<Name> = [Name, ComponentType][];
-const all = Object.entries(screens) as Registered<keyof Routes>;
-
-export const tabScreens = TAB_ORDER.flatMap((tab) => all.filter(([name]) => name === tab)) as Registered<
-  keyof TabRoutes
->;
-export const stackScreens = all.filter(([name]) => !TAB_ORDER.includes(name)) as Registered<
-  keyof StackRoutes
->;
+export const stackScreens = listed<Exclude<keyof StackRoutes, 'Tabs'>>({
+  SalesHistory,
+  Record: RecordPage,
+  SaleReturn,
+  ProductEditor,
+  ProductPage,
+  StockCount,
+  PriceChange,
+  Reorder,
+  PurchaseEditor,
+  Purchases,
+  PartyEditor,
+  PartyPage,
+  FigureRecords,
+  Performance,
+  EndOfDay,
+  Expenses,
+  Import: ImportScreen,
+  Backup: BackupScreen,
+  Settings: ShopSettings,
+});

@@ -1,7 +1,10 @@
+import type { TFunction } from 'i18next';
+import { dayOf } from '@/src/rules/days';
 import { ONE } from '@/src/rules/money';
 import { formatMoney, plainQuantity } from '@/src/rules/numbers';
 import type { Day, Language, Money, Quantity, Unit } from '@/src/types/records';
 import { common } from './i18n/common';
+import { kit } from './i18n/kit';
 import { pluralUnits, units } from './i18n/terms';
 
 /** Values as the owner reads them, in one language and currency. */
@@ -13,26 +16,38 @@ export interface Format {
   qty(quantity: Quantity, unit?: Unit): string;
   /** "6 Jan 2027". */
   day(day: Day): string;
+  weekday(day: Day): string;
   /** "14:05". A record's stored hour wins over the phone's present time zone. */
   time(record: { createdAt: string; hour?: number }): string;
+  /** "6 Jan 2027 14:05", from an ISO time. */
+  moment(time: string): string;
+}
+
+/** What puts a record or a report into words. */
+export interface Wording {
+  t: TFunction;
+  format: Format;
 }
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 export function createFormat(language: Language, currency: string): Format {
   const months = common[language].months.split(' ');
-  return {
+  const format: Format = {
     language,
     currency,
     money: (amount) => formatMoney(amount, currency, language),
     qty: (quantity, unit) => {
       const words = Math.abs(quantity) === ONE ? units : pluralUnits;
-      return plainQuantity(quantity, language) + (unit ? ` ${words[language][unit]}` : '');
+      return plainQuantity(quantity, language).replace('-', '−') + (unit ? ` ${words[language][unit]}` : '');
     },
     day: (day) => `${Number(day.slice(8))} ${months[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`,
+    weekday: (day) => kit[language].weekdays.split(' ')[new Date(day).getUTCDay()] ?? '',
     time: ({ createdAt, hour }) => {
       const made = new Date(createdAt);
       return `${twoDigits(hour ?? made.getHours())}:${twoDigits(made.getMinutes())}`;
     },
+    moment: (time) => `${format.day(dayOf(time))} ${format.time({ createdAt: time })}`,
   };
+  return format;
 }

@@ -62,6 +62,7 @@ export function partyTables(shop: MemoryShop): PartyTables {
       return {
         owed: sumOf(parties, (party) => Math.max(party.balance, 0)),
         inCredit: sumOf(parties, (party) => Math.max(-party.balance, 0)),
+        count: parties.length,
         archived: parties.filter((party) => party.archived).length,
         bands: bands.map((band) => sumOf(parties, (party) => owedFrom(party, band))),
       };

@@ -113,7 +113,7 @@ export function partyTables(db: SqlDriver): PartyTables {
     async ledgerSide(type, bands) {
       const sums = await firstRow<Omit<LedgerSide, 'bands'>>(
         db,
-        `SELECT total(balance) FILTER (WHERE balance > 0) AS owed,
+        `SELECT total(balance) FILTER (WHERE balance > 0) AS owed, count(*) AS count,
           total(-balance) FILTER (WHERE balance < 0) AS inCredit, count(*) FILTER (WHERE archived) AS archived
         FROM parties WHERE +type = ?`,
         [type],

@@ -28,6 +28,9 @@ export const tones = {
   stone: { text: '#444441', tint: '#F1EFE8' },
 } as const;
 
+/** The middle shades of green, blue and amber, for the bar that splits sales by method. */
+export const methodFills = { cash: '#639922', card: '#378ADD', credit: '#BA7517' } as const;
+
 export type Tone = keyof typeof tones;
 export type TextTone = Tone | 'text' | 'muted' | 'faint' | 'onAccent';
 
@@ -86,4 +89,5 @@ export const layout = {
   /** Keeps a page readable on a tablet. */
   column: { width: '100%', maxWidth: size.content, alignSelf: 'center' },
   pressed: { opacity: 0.6 },
+  untouchable: { pointerEvents: 'none' },
 } satisfies Record<string, ViewStyle>;

@@ -1,38 +1,14 @@
 // The rows of a receipt. The screen and the PDF show the same ones.
-import type { TFunction } from 'i18next';
-import type { Format } from '@/lib/format';
+import type { Wording } from '@/lib/format';
 import { sumOf } from '@/src/rules/collections';
-import { dayOf } from '@/src/rules/days';
 import { cashDue } from '@/src/rules/sale';
-import type { Line, ShopRecord } from '@/src/types/records';
+import type { NamedRecord, ShopRecord } from '@/src/types/records';
 import { a4Document, valueTable } from './html';
-
-interface Words {
-  t: TFunction;
-  format: Format;
-}
-
-export function recordTitle({ kind, number, reason }: ShopRecord, t: TFunction): string {
-  if (kind === 'sale') return `${t('kinds.sale')} #${number}`;
-  if (reason === null) return t(`kinds.${kind}`);
-  if (kind === 'payment' || kind === 'entry') return t(`reasons.${reason}`);
-  return `${t(`kinds.${kind}`)}: ${t(`reasons.${reason}`)}`;
-}
-
-export const recordMoment = (record: ShopRecord, format: Format): string =>
-  `${format.day(record.day)} ${format.time(record)}`;
-
-export const voidNote = (voidedAt: string, { t, format }: Words): string =>
-  t('history.voidedAt', { day: format.day(dayOf(voidedAt)), time: format.time({ createdAt: voidedAt }) });
-
-export const lineName = (line: Line, t: TFunction): string => line.name || t('history.openAmount');
-
-export const lineDetail = (line: Line, format: Format): string =>
-  line.productId === null ? '' : `${format.qty(line.qty, line.unit)} × ${format.money(line.unitPrice)}`;
+import { dotted, lineDetail, lineName, methodName, recordMoment, recordTitle, voidNote } from './recordWords';
 
 /** Everything under the lines: the sum, how it was paid, and what it did to the balance. */
-export function sumRows(record: ShopRecord, children: ShopRecord[], { t, format }: Words) {
-  const { kind, total, discount, method, cardPart, tendered, balanceBefore } = record;
+export function sumRows(record: ShopRecord, children: ShopRecord[], { t, format }: Wording) {
+  const { total, discount, method, cardPart, tendered, balanceBefore } = record;
   const rows: { label: string; value: string; strong: boolean }[] = [];
   const add = (label: string, amount: number, strong = false) =>
     rows.push({ label, value: format.money(amount), strong });
@@ -42,8 +18,7 @@ export function sumRows(record: ShopRecord, children: ShopRecord[], { t, format 
     add(t('history.discount'), -discount);
   }
   add(t('history.total'), total, true);
-  if (method === 'credit' && kind !== 'sale') add(t('history.onAccount'), total);
-  else if (method !== null) add(t(`methods.${method}`), cashDue(total, cardPart));
+  if (method !== null) add(methodName(record, t), cashDue(total, cardPart));
   if (cardPart > 0) add(t('methods.card'), cardPart);
   if (tendered !== null) {
     add(t('history.handedOver'), tendered);
@@ -64,15 +39,15 @@ export function sumRows(record: ShopRecord, children: ShopRecord[], { t, format 
 
 export function receiptHtml(
   shopName: string,
-  { record, children }: { record: ShopRecord & { partyName: string | null }; children: ShopRecord[] },
-  words: Words,
+  { record, children }: { record: NamedRecord; children: ShopRecord[] },
+  words: Wording,
 ): string {
   const { t, format } = words;
   return a4Document({
     title: shopName,
     language: format.language,
     subtitles: [
-      `${recordTitle(record, t)} · ${recordMoment(record, format)}`,
+      dotted(recordTitle(record, t), recordMoment(record, format)),
       ...(record.partyName === null ? [] : [record.partyName]),
       ...(record.voidedAt === null ? [] : [voidNote(record.voidedAt, words)]),
     ],

@@ -1,3 +1,4 @@
+import type { Wording } from '@/lib/format';
 import { colors } from '@/lib/theme/tokens';
 import { expectedInDrawer, type Results } from '@/src/rules/figures';
 import { cashSum, earningsSum, type Drawer, type Report, type SumLine } from '@/src/rules/report';
@@ -11,7 +12,6 @@ import {
   differenceRow,
   rangeText,
   rankedLists,
-  type Wording,
 } from './reportWords';
 
 const TRADE = ['sales', 'cash', 'card', 'credit', 'collected', 'purchases', 'supplierPaid'] as const;

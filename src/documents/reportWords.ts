@@ -1,17 +1,10 @@
 // A report's parts in words, for both the screen and the PDF.
-import type { TFunction } from 'i18next';
-import type { Format } from '@/lib/format';
-import { dayOf } from '@/src/rules/days';
+import type { Format, Wording } from '@/lib/format';
 import { expectedInDrawer } from '@/src/rules/figures';
 import type { Drawer, Report, Volumes } from '@/src/rules/report';
 import { stockValue } from '@/src/rules/stock';
 import type { DayRange, Money } from '@/src/types/records';
 import type { SlowMover } from '@/src/types/reports';
-
-export interface Wording {
-  t: TFunction;
-  format: Format;
-}
 
 interface RankedRow {
   title: string;
@@ -22,7 +15,7 @@ interface RankedRow {
 }
 
 export const rangeText = ({ from, to }: DayRange, format: Format): string =>
-  from === to ? format.day(from) : `${format.day(from)} – ${format.day(to)}`;
+  from === to ? `${format.day(from)}, ${format.weekday(from)}` : `${format.day(from)} – ${format.day(to)}`;
 
 export const comparisonText = ({ before }: Report, { t, format }: Wording): string =>
   t(before.soFar ? 'reports.againstSoFar' : 'reports.against', { range: rangeText(before.range, format) });
@@ -71,28 +64,27 @@ export function rankedLists(report: Report, wording: Wording): { heading: string
     },
     { heading: t('reports.topByRevenue'), rows: sold(report.topByRevenue) },
     { heading: t('reports.slowMovers'), rows: report.slowMovers.map((row) => slowMoverRow(row, wording)) },
-    { heading: t('reports.customers'), rows: traded(report.customers, 'salesOf', t('reports.noCustomer')) },
+    { heading: t('reports.customers'), rows: traded(report.customers, 'salesOf', t('ledger.customer.none')) },
     {
       heading: t('reports.suppliers'),
-      rows: traded(report.suppliers, 'purchasesOf', t('reports.noSupplier')),
+      rows: traded(report.suppliers, 'purchasesOf', t('ledger.supplier.none')),
     },
   ].filter((list) => list.rows.length > 0);
 }
 
 /** `difference` is what was counted less what was expected. */
-export const differenceRow = (difference: Money, { t, format }: Wording) => ({
-  label: t(`reports.drawer.${difference === 0 ? 'even' : difference > 0 ? 'over' : 'short'}`),
-  value: format.money(Math.abs(difference)),
-});
+export const differenceRow = (difference: Money, { t, format }: Wording) =>
+  ({
+    label: t(`reports.drawer.${difference === 0 ? 'even' : difference > 0 ? 'over' : 'short'}`),
+    value: format.money(Math.abs(difference)),
+    tone: difference === 0 ? 'green' : difference > 0 ? 'amber' : 'red',
+  }) as const;
 
 export function closingNotes({ closing, figures }: Drawer, { t, format }: Wording) {
   if (!closing) return { saved: null, changed: null };
   const since = figures.cashChange - closing.cashChange;
   return {
-    saved: t('reports.drawer.saved', {
-      day: format.day(dayOf(closing.savedAt)),
-      time: format.time({ createdAt: closing.savedAt }),
-    }),
+    saved: t('reports.drawer.saved', { moment: format.moment(closing.savedAt) }),
     changed: since
       ? t('reports.drawer.changed', {
           amount: format.money(since),

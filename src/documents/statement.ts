@@ -1,9 +1,9 @@
-import type { Format } from '@/lib/format';
-import { i18n } from '@/lib/i18n';
+import type { Wording } from '@/lib/format';
 import { inChunks } from '@/src/rules/collections';
 import { ALL_TIME } from '@/src/rules/days';
 import type { DayRange, Money, Party, ShopRecord } from '@/src/types/records';
 import { a4Document, valueTable, type PrintRow } from './html';
+import { dotted, lineName, methodName, recordTitle } from './recordWords';
 
 /** A record with what it did to the balance, and the balance after it. */
 export interface LedgerRow {
@@ -23,32 +23,20 @@ interface Statement {
 /** A printed row cannot be split between pages, so a long document continues on further rows. */
 const ITEMS_PER_ROW = 8;
 
-/** What the record is and how it was paid: "Sale #12 · On credit". */
-export function ledgerTitle(
-  { kind, number, reason, method }: ShopRecord,
-  language: Format['language'],
-): string {
-  const t = i18n.getFixedT(language);
-  const what = reason ? t(`reasons.${reason}`) : t(`kinds.${kind}`);
-  const name = kind === 'sale' ? t('ledger.row.sale', { number }) : what;
-  return method ? `${name} · ${t(`methods.${method}`)}` : name;
-}
-
-function printRows({ record, delta, balance }: LedgerRow, format: Format): PrintRow[] {
-  const { money, language } = format;
-  const t = i18n.getFixedT(language);
+function printRows({ record, delta, balance }: LedgerRow, { t, format }: Wording): PrintRow[] {
+  const { money } = format;
   const voided = record.voidedAt !== null;
   const items = record.lines.map(({ productId, name, qty, unit, total }) =>
     productId === null
-      ? `${name || t('ledger.row.openLine')} ${money(total)}`
+      ? `${lineName({ name }, t)} ${money(total)}`
       : `${name} × ${format.qty(qty, unit)} = ${money(total)}`,
   );
-  if (record.discount > 0) items.push(`${t('ledger.statement.discount')} ${money(-record.discount)}`);
+  if (record.discount > 0) items.push(`${t('history.discount')} ${money(-record.discount)}`);
   const [first = [], ...rest] = inChunks(items, ITEMS_PER_ROW);
   const remark = voided
-    ? `${money(Math.abs(record.total))}, ${t('ledger.row.voided')}`
+    ? `${money(Math.abs(record.total))}, ${t('history.voided')}`
     : t('ledger.statement.notOnAccount', { amount: money(record.total) });
-  const title = ledgerTitle(record, language) + (delta === 0 ? ` (${remark})` : '');
+  const title = dotted(recordTitle(record, t), methodName(record, t)) + (delta === 0 ? ` (${remark})` : '');
   const details = [title, record.note, first.join('; ')].filter(Boolean).join(' — ');
   const look = voided ? 'struck' : undefined;
   const amounts = [
@@ -63,10 +51,10 @@ function printRows({ record, delta, balance }: LedgerRow, format: Format): Print
 }
 
 /** Worded for the customer or supplier who receives it. */
-export function statementHtml(statement: Statement, shopName: string, format: Format): string {
+export function statementHtml(statement: Statement, shopName: string, wording: Wording): string {
+  const { t, format } = wording;
   const { party, range, broughtForward, rows, closing } = statement;
   const { money, day, language } = format;
-  const t = i18n.getFixedT(language);
   // A statement of everything starts on the day of the first record.
   const firstDay = rows[0]?.record.day ?? range.to;
   const from = range.from === ALL_TIME.from ? firstDay : range.from;
@@ -77,11 +65,7 @@ export function statementHtml(statement: Statement, shopName: string, format: Fo
   const verdict = t(`ledger.${party.type}.${closing < 0 ? 'closingCredit' : 'closingOwed'}`);
   return a4Document({
     title: t('ledger.statement.title'),
-    subtitles: [
-      shopName,
-      [party.name, party.phone].filter(Boolean).join(' · '),
-      `${day(from)} – ${day(range.to)}`,
-    ],
+    subtitles: [shopName, dotted(party.name, party.phone), `${day(from)} – ${day(range.to)}`],
     language,
     sections: [
       {
@@ -94,7 +78,7 @@ export function statementHtml(statement: Statement, shopName: string, format: Fo
         ],
         rows: [
           balanceRow(from, t('ledger.statement.broughtForward'), broughtForward),
-          ...rows.flatMap((row) => printRows(row, format)),
+          ...rows.flatMap((row) => printRows(row, wording)),
           balanceRow(range.to, t('ledger.statement.closing'), closing),
         ],
       },

@@ -1,6 +1,7 @@
 import { newId } from '@/apis/platform/crypto';
 import { tick } from '@/apis/platform/haptics';
 import { i18n, problemText } from '@/lib/i18n';
+import { lineName } from '@/src/documents/recordWords';
 import { emptyCart, withLine, withOneMore, withoutLine } from '@/src/rules/cart';
 import { Refusal, attempt } from '@/src/rules/refusal';
 import { changeCart, inTurn, openCart, switchCart } from '@/src/store/cart';
@@ -40,7 +41,7 @@ const actions = {
   setCustomer: (partyId: string | null) => changeCart((cart) => ({ ...cart, partyId })),
   removeLine: (line: CartLine) =>
     changeWithUndo(
-      i18n.t('sell.removed', { name: line.name || i18n.t('sell.openAmount') }),
+      i18n.t('sell.removed', { name: lineName(line, i18n.t) }),
       (cart) => withoutLine(cart, line.key),
       (cart) => withLineBack(cart, line),
     ),

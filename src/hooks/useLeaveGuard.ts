@@ -16,3 +16,7 @@ export function useLeaveGuard(dirty: boolean): () => void {
     released.current = true;
   };
 }
+
+/** The same question for a sheet: what its `onClose` should be while it may hold unsaved text. */
+export const askingFirst = (dirty: boolean, close: () => void) => () =>
+  dirty ? useLeaving.setState({ proceed: close }) : close();

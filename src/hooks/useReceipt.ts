@@ -1,6 +1,7 @@
 import { sharePdf } from '@/apis/platform/print';
 import { useTranslation } from '@/lib/i18n';
-import { receiptHtml, recordTitle } from '@/src/documents/receipt';
+import { receiptHtml } from '@/src/documents/receipt';
+import { recordTitle } from '@/src/documents/recordWords';
 import { toast } from '@/src/store/toast';
 import { useRepository } from './data';
 import { useFormat } from './useFormat';

@@ -65,6 +65,6 @@ export function comparisonRange(range: DayRange, today: Day): DayRange {
   return { from: before.from, to: sameDay < before.to ? sameDay : before.to };
 }
 
-export function untilMidnight(now: Date): number {
-  return moment(now).endOf('day').diff(now) + 1;
+export function untilNextHour(now: Date): number {
+  return moment(now).endOf('hour').diff(now) + 1;
 }

@@ -50,24 +50,26 @@ const linesOf = (figures: Results, terms: Terms): SumLine[] =>
     .filter(([figure]) => figures[figure] !== 0 || ALWAYS_SHOWN.includes(figure))
     .map(([figure, sign]) => ({ name: figure, figure, amount: sign * figures[figure] }));
 
-export function earningsSum(figures: Results): SumLine[] {
-  const result = (name: keyof Results) => ({ name, amount: figures[name] });
+const resultOf = (figures: Results, name: keyof Results): SumLine => ({ name, amount: figures[name] });
+
+/** Empty when nothing was lost or written off. */
+export function lossSum(figures: Results): SumLine[] {
   const losses = linesOf(figures, LOSS_TERMS);
-  return [
-    ...linesOf(figures, GROSS_TERMS),
-    result('gross'),
-    ...linesOf(figures, EXPENSE_TERMS),
-    result('net'),
-    ...(losses.length > 0 ? [...losses, result('afterLosses')] : []),
-  ];
+  return losses.length > 0 ? [...losses, resultOf(figures, 'afterLosses')] : [];
 }
+
+export const earningsSum = (figures: Results): SumLine[] => [
+  ...linesOf(figures, GROSS_TERMS),
+  resultOf(figures, 'gross'),
+  ...linesOf(figures, EXPENSE_TERMS),
+  resultOf(figures, 'net'),
+  ...lossSum(figures),
+];
 
 export const cashSum = (figures: Results): SumLine[] => [
   ...linesOf(figures, CASH_TERMS),
-  { name: 'cashChange', amount: figures.cashChange },
+  resultOf(figures, 'cashChange'),
 ];
 
 export const occasionalFigures = (figures: Results): Figure[] =>
-  (['returns', 'supplierPaid', 'losses', 'writeOffs', 'uncosted'] as const).filter(
-    (figure) => figures[figure] !== 0,
-  );
+  (['returns', 'supplierPaid', 'uncosted'] as const).filter((figure) => figures[figure] !== 0);

@@ -1,7 +1,16 @@
 import { byId, distinct } from '../rules/collections';
 import { BLANK_RECORD } from '../rules/records';
 import { ensure } from '../rules/refusal';
-import type { Day, Party, PartyType, Product, RecordKind, ShopRecord, Stamp } from '../types/records';
+import type {
+  Day,
+  NamedRecord,
+  Party,
+  PartyType,
+  Product,
+  RecordKind,
+  ShopRecord,
+  Stamp,
+} from '../types/records';
 import type { Slice, Tables } from '../types/storage';
 
 /** What an action works with. Its stamp is taken once, so all that it saves shares one moment. */
@@ -75,8 +84,6 @@ export async function one<Item>(found: Promise<Item[]>): Promise<Item> {
   ensure(item, 'notFound');
   return item;
 }
-
-export type NamedRecord = ShopRecord & { partyName: string | null };
 
 export async function withPartyNames(tables: Tables, records: ShopRecord[]): Promise<NamedRecord[]> {
   const parties = byId(await tables.getParties(distinct(records.map((record) => record.partyId))));

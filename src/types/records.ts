@@ -156,6 +156,10 @@ export interface ShopRecord extends Stamp {
   lines: Line[];
 }
 
+export interface NamedRecord extends ShopRecord {
+  partyName: string | null;
+}
+
 export interface DrawerCount {
   day: Day;
   openingFloat: Money;

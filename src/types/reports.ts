@@ -78,6 +78,8 @@ export interface StockSummary {
 export interface LedgerSide {
   owed: Money;
   inCredit: Money;
+  /** Archived parties included. */
+  count: number;
   archived: number;
   /** What is owed in each age band. */
   bands: Money[];

@@ -1,4 +1,3 @@
-import type { ComponentType } from 'react';
 import type { DayRange, PartyType, Quantity } from './records';
 import type { Figure } from './reports';
 
@@ -35,5 +34,3 @@ export type StackRoutes = {
 };
 
 export type Routes = TabRoutes & StackRoutes;
-
-export type Screens = { [Name in keyof Routes]?: ComponentType };

@@ -31,3 +31,27 @@ test('a sale and an expense show in the day’s report, its PDF and the drawer c
   await expect(page.getByText(/^Counted on/)).toBeVisible();
   await expect(page.getByText('Short', { exact: true }).locator('..')).toContainText('₺10.00');
 });
+
+test('with the app open, the comparison follows the hour and Today moves on at midnight', async ({
+  page,
+}) => {
+  const sales = button(page, /^Sales ₺/);
+  await page.clock.install({ time: new Date(2026, 2, 2, 23, 10) });
+  await openShop(page);
+  await addProduct(page, { name: 'Tea', price: '120', qty: '10' });
+  await openTab(page, 'Sell');
+  for (const clickCount of [3, 1]) {
+    await button(page, /^Tea, ₺/).click({ clickCount });
+    await button(page, `Confirm ₺${120 * clickCount}.00`).click();
+    await button(page, 'New sale').click();
+    await page.clock.setSystemTime(new Date(2026, 2, 9, 22, 10));
+  }
+
+  await openTab(page, 'Reports');
+  await expect(sales).toHaveText('Sales₺120.00');
+  await page.clock.fastForward('01:00:00');
+  await expect(sales).toHaveText('Sales₺120.00▼ ₺240.00 less');
+  await page.clock.fastForward('01:00:00');
+  await expect(page.getByText('10 Mar 2026, Tuesday')).toBeVisible();
+  await expect(sales).toHaveText('Sales₺0.00');
+});

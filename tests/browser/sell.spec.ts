@@ -27,9 +27,9 @@ test('an offline cash sale lowers stock once, and a reload loses neither cart no
   await expect(confirm(page, '960.00')).toBeVisible({ timeout: 60_000 });
 
   await context.setOffline(true);
-  await confirm(page, '960.00').dblclick();
-  await expect(page.getByText('Sale saved')).toBeVisible();
+  await confirm(page, '960.00').dblclick({ delay: 100 });
   await expect(tea(page)).toHaveAccessibleName(/, 2 \S+, Low$/);
+  await expect(page.getByText('Sale saved')).toBeVisible();
   await expect(page.getByTestId('tab-Stock')).toContainText('1');
 
   await context.setOffline(false);

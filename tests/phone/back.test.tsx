@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
+import { useLock } from '@/src/store/lock';
 import { press, setUpShop } from './app';
 
 // Android asks the latest listener first, and stops at the one that answers true.
@@ -36,4 +37,15 @@ test('Back closes the top sheet first, and asks before typed text is lost', asyn
   isOnTop('Leave without saving?');
   await press('Leave');
   expect(screen.queryByLabelText('Shop name')).toBeNull();
+});
+
+test('under the lock, Back leaves the app and not the covered screen', async () => {
+  const exit = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => undefined);
+  await setUpShop();
+  await press('Add your first product');
+  await act(async () => useLock.setState({ locked: true }));
+  await back();
+  expect(exit).toHaveBeenCalledTimes(1);
+  await act(async () => useLock.setState({ locked: false }));
+  isOnTop('New product');
 });

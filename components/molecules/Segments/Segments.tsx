@@ -6,7 +6,7 @@ import { colors, layout, radius, size, space, useRoom } from '@/lib/theme';
 interface Props<Value> {
   label?: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
 }
 
@@ -31,7 +31,7 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
               onPress={() => onChange(option.value)}
               style={[
                 styles.segment,
-                enlarged ? styles.fitted : layout.fill,
+                enlarged || options.length > 3 ? styles.fitted : layout.fill,
                 index > 0 && styles.divided,
                 chosen && styles.chosen,
               ]}

@@ -11,13 +11,16 @@ interface Props {
   value: string;
   caption?: string | null;
   tone?: TextTone;
+  captionTone?: TextTone;
+  /** For the one figure that leads a screen. */
+  large?: boolean;
   onPress?: () => void;
 }
 
 /** Shares a row of `layout.tiles` equally with its neighbours. */
-export function StatTile({ label, value, caption, tone, onPress }: Props) {
-  const variant = value.length > LONG_VALUE ? 'money' : 'figure';
-  const { forAmount, forWords } = useRoom();
+export function StatTile({ label, value, caption, tone, captionTone, large, onPress }: Props) {
+  const { enlarged, forAmount, forWords } = useRoom();
+  const variant = large && !enlarged ? 'amount' : value.length > LONG_VALUE ? 'money' : 'figure';
   const style = [
     styles.tile,
     { minWidth: Math.max(forAmount(value, variant) + 2 * space.md, forWords.minWidth) },
@@ -28,7 +31,11 @@ export function StatTile({ label, value, caption, tone, onPress }: Props) {
       <Text variant={variant} tone={tone}>
         {value}
       </Text>
-      {caption ? <Text variant="caption">{caption}</Text> : null}
+      {caption ? (
+        <Text variant="caption" tone={captionTone}>
+          {caption}
+        </Text>
+      ) : null}
     </>
   );
   if (!onPress) return <View style={style}>{content}</View>;

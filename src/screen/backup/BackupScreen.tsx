@@ -11,7 +11,6 @@ import { useNav } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
 import { dayOf } from '@/src/rules/days';
 import { ExportFlow } from './ExportFlow';
-import { momentText } from './momentText';
 import { RestoreFlow } from './RestoreFlow';
 import { UndoRestore } from './UndoRestore';
 
@@ -30,7 +29,7 @@ export function BackupScreen() {
             <>
               <ValueRow
                 label={t('backup.last')}
-                value={savedAt ? momentText(format, savedAt) : t('backup.never')}
+                value={savedAt ? format.moment(savedAt) : t('backup.never')}
               />
               <Notice
                 tone={remind ? 'amber' : 'blue'}

@@ -8,7 +8,6 @@ import { useTranslation } from '@/lib/i18n';
 import { useRestore } from '@/src/hooks/useBackup';
 import { useFormat } from '@/src/hooks/useFormat';
 import type { BackupSummary } from '@/src/types/backup';
-import { momentText } from './momentText';
 import { WorkProgress } from './WorkProgress';
 
 const COUNTS = ['products', 'parties', 'sales', 'records'] as const;
@@ -56,7 +55,7 @@ function RestoreQuestion({ summary, restore }: QuestionProps) {
       onConfirm={restore.confirm}
       onCancel={restore.cancel}
     >
-      <ValueRow label={t('backup.savedAt')} value={momentText(format, summary.savedAt)} />
+      <ValueRow label={t('backup.savedAt')} value={format.moment(summary.savedAt)} />
       {COUNTS.map((count) => (
         <ValueRow key={count} label={t(`backup.${count}`)} value={String(summary[count])} />
       ))}

@@ -6,7 +6,8 @@ import { Loaded } from '@/components/templates/Loaded/Loaded';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
-import { lineDetail, lineName, recordMoment, sumRows, voidNote } from '@/src/documents/receipt';
+import { sumRows } from '@/src/documents/receipt';
+import { dotted, lineDetail, lineName, recordMoment, voidNote } from '@/src/documents/recordWords';
 import { useRead } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
 import type { Line, RecordKind } from '@/src/types/records';
@@ -35,11 +36,9 @@ export function RecordDetails({ id }: { id: string }) {
         const hasMoney = !WITHOUT_MONEY.includes(kind);
         const struck = voidedAt !== null;
         return (
-          <View>
+          <View style={{ gap: space.sm }}>
             <Notice tone="stone" text={voidedAt && voidNote(voidedAt, { t, format })} />
-            <Text variant="second">
-              {[recordMoment(record, format), record.partyName].filter(Boolean).join(' · ')}
-            </Text>
+            <Text variant="second">{dotted(recordMoment(record, format), record.partyName)}</Text>
             <View style={flush}>
               {record.lines.map((line) => (
                 <ListRow

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Button } from '@/components/atom/Button/Button';
+import { Heading } from '@/components/atom/Heading/Heading';
 import { Panel } from '@/components/atom/Panel/Panel';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { Page } from '@/components/templates/Page/Page';
-import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { recordMoment, recordTitle } from '@/src/documents/receipt';
+import { recordMoment, recordTitle } from '@/src/documents/recordWords';
 import { useRead } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
@@ -33,7 +33,7 @@ export function RecordPage() {
       </Panel>
       {linked.length > 0 && (
         <>
-          <Text variant="label">{t('history.linked')}</Text>
+          <Heading>{t('history.linked')}</Heading>
           <Panel flush>
             {linked.map((other) => (
               <ListRow

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { Button } from '@/components/atom/Button/Button';
-import { Chip } from '@/components/atom/Chip/Chip';
 import { Panel } from '@/components/atom/Panel/Panel';
 import { Field } from '@/components/molecules/Field/Field';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { Segments } from '@/components/molecules/Segments/Segments';
-import { Loaded } from '@/components/templates/Loaded/Loaded';
 import { Page } from '@/components/templates/Page/Page';
+import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
 import { Text } from '@/components/ui/Text/Text';
 import { problemText, useTranslation } from '@/lib/i18n';
-import { lineName } from '@/src/documents/receipt';
+import { lineName, methodName } from '@/src/documents/recordWords';
 import { useRead, useWrite } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useDevice } from '@/src/hooks/useDevice';
@@ -19,7 +18,13 @@ import { sumOf } from '@/src/rules/collections';
 import { kindOfUnit, optionalNumber } from '@/src/rules/fields';
 import { refundFor, returnedQuantities } from '@/src/rules/sale';
 import * as schemas from '@/src/rules/schemas';
-import { SALE_METHODS, type SaleMethod, type ShopRecord } from '@/src/types/records';
+import {
+  SALE_METHODS,
+  type Line,
+  type Quantity,
+  type SaleMethod,
+  type ShopRecord,
+} from '@/src/types/records';
 
 function ReturnForm({ sale, earlier }: { sale: ShopRecord; earlier: ShopRecord[] }) {
   const { t } = useTranslation();
@@ -49,6 +54,7 @@ function ReturnForm({ sale, earlier }: { sale: ShopRecord; earlier: ShopRecord[]
   });
   const lines = rows.flatMap(({ line, qty }) => (qty > 0 ? [{ position: line.position, qty }] : []));
   const type = (position: number, text: string) => setTyped((all) => ({ ...all, [position]: text }));
+  const takeAll = ({ line, left }: { line: Line; left: Quantity }) => type(line.position, format.qty(left));
 
   async function submit() {
     if (!(await save.run({ id, saleId: sale.id, method, lines }))) return;
@@ -56,34 +62,8 @@ function ReturnForm({ sale, earlier }: { sale: ShopRecord; earlier: ShopRecord[]
     nav.goBack();
   }
 
-  return (
+  const footer = (
     <>
-      <Panel>
-        <Text variant="second">{t(rows.length > 0 ? 'history.returnHint' : 'history.allReturned')}</Text>
-        {rows.map(({ line, left, problem }) => (
-          <Field
-            key={line.position}
-            numeric
-            label={lineName(line, t)}
-            hint={t('history.returnable', { qty: format.qty(left, line.unit) })}
-            value={typed[line.position] ?? ''}
-            onChangeText={(text) => type(line.position, text)}
-            error={problem && problemText(problem)}
-            after={
-              <Chip label={t('history.returnAll')} onPress={() => type(line.position, format.qty(left))} />
-            }
-          />
-        ))}
-        <Segments
-          label={t('history.refundBy')}
-          value={method}
-          onChange={setMethod}
-          options={methods.map((value) => ({
-            value,
-            label: value === 'credit' ? t('history.onAccount') : t(`methods.${value}`),
-          }))}
-        />
-      </Panel>
       <Notice text={save.error} />
       <Button
         large
@@ -94,17 +74,46 @@ function ReturnForm({ sale, earlier }: { sale: ShopRecord; earlier: ShopRecord[]
       />
     </>
   );
+
+  return (
+    <Page title={t('history.return')} onBack={nav.goBack} footer={footer}>
+      <Panel>
+        <Text variant="second">{t(rows.length > 0 ? 'history.returnHint' : 'history.allReturned')}</Text>
+        {rows.length > 1 && (
+          <Button kind="tonal" label={t('history.returnEverything')} onPress={() => rows.forEach(takeAll)} />
+        )}
+        {rows.map(({ line, left, problem }) => (
+          <Field
+            key={line.position}
+            numeric
+            label={lineName(line, t)}
+            hint={t('history.returnable', { qty: format.qty(left, line.unit) })}
+            value={typed[line.position] ?? ''}
+            onChangeText={(text) => type(line.position, text)}
+            error={problem && problemText(problem)}
+            after={
+              <Button kind="text" label={t('history.returnAll')} onPress={() => takeAll({ line, left })} />
+            }
+          />
+        ))}
+        <Segments
+          label={t('history.refundBy')}
+          value={method}
+          onChange={setMethod}
+          options={methods.map((value) => ({
+            value,
+            label: methodName({ kind: 'return', method: value }, t),
+          }))}
+        />
+      </Panel>
+    </Page>
+  );
 }
 
 export function SaleReturn() {
   const { t } = useTranslation();
   const nav = useNav();
   const query = useRead('getRecord', useParams('SaleReturn').saleId);
-  return (
-    <Page title={t('history.return')} onBack={() => nav.goBack()}>
-      <Loaded query={query}>
-        {({ record, children }) => <ReturnForm sale={record} earlier={children} />}
-      </Loaded>
-    </Page>
-  );
+  if (!query.data) return <WaitingPage title={t('history.return')} onBack={nav.goBack} query={query} />;
+  return <ReturnForm sale={query.data.record} earlier={query.data.children} />;
 }

@@ -2,7 +2,7 @@ import { ConfirmDialog } from '@/components/organisms/ConfirmDialog/ConfirmDialo
 import { Loaded } from '@/components/templates/Loaded/Loaded';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { recordTitle } from '@/src/documents/receipt';
+import { recordTitle } from '@/src/documents/recordWords';
 import { useRead, useWrite } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
 import type { ShopRecord } from '@/src/types/records';
@@ -33,7 +33,7 @@ export function VoidDialog({ record, hasPartPaid, onClose }: Props) {
       danger
       title={t('history.voidTitle', { name: recordTitle(record, t), amount: format.money(record.total) })}
       message={t('history.voidMessage', { day: format.day(record.day) })}
-      confirmLabel={t('history.void')}
+      confirmLabel={t('history.voidNow')}
       busy={pending}
       error={error}
       onCancel={onClose}

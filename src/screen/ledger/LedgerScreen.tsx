@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/atom/Chip/Chip';
 import { Fab } from '@/components/atom/Fab/Fab';
-import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { Empty } from '@/components/molecules/Empty/Empty';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { SearchBox } from '@/components/molecules/SearchBox/SearchBox';
 import { Segments } from '@/components/molecules/Segments/Segments';
 import { StatTile } from '@/components/molecules/StatTile/StatTile';
+import { ToolMenu } from '@/components/organisms/ToolMenu/ToolMenu';
 import { Page } from '@/components/templates/Page/Page';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { useTranslation } from '@/lib/i18n';
@@ -43,6 +43,8 @@ export function LedgerScreen() {
   const side = summary?.[type];
   const filtered = filter.text !== '' || filter.band !== null || filter.archived;
   const total = (of: PartyType) => (summary ? money(summary[of].owed) : '…');
+  const nobodyYet = !filtered && side?.count === 0;
+  const importList = () => nav.navigate('Import', { kind: 'parties', type });
   const add = () => nav.navigate('PartyEditor', { type });
 
   function showSide(next: PartyType) {
@@ -50,7 +52,7 @@ export function LedgerScreen() {
     setFilter({ ...EVERYONE, text: filter.text });
   }
 
-  const header = (
+  const totals = (
     <>
       <View style={layout.tiles}>
         <StatTile label={t('ledger.receivable')} value={total('customer')} tone="accent" />
@@ -71,6 +73,11 @@ export function LedgerScreen() {
       {side && side.inCredit > 0 && (
         <Notice tone="teal" text={t(`ledger.${type}.held`, { amount: money(side.inCredit) })} />
       )}
+    </>
+  );
+
+  const finder = (
+    <>
       <SearchBox
         label={t('ledger.search')}
         value={filter.text}
@@ -103,21 +110,29 @@ export function LedgerScreen() {
       title={t('ledger.title')}
       scroll={false}
       actions={
-        <>
-          <IconButton
-            icon="tray-arrow-down"
-            label={t('ledger.importCsv')}
-            onPress={() => nav.navigate('Import', { kind: 'parties', type })}
-          />
-          <IconButton icon="tray-arrow-up" label={t('ledger.exportCsv')} onPress={csv.ledger} />
-        </>
+        <ToolMenu
+          title={t('ledger.tools')}
+          tools={[
+            ['tray-arrow-down', t(`transfer.title.${type}`), t('ledger.importHint'), importList],
+            ['tray-arrow-up', t('ledger.exportCsv'), t('ledger.exportHint'), csv.ledger],
+          ]}
+        />
       }
     >
       <PagedList
         list={list}
-        header={header}
+        header={
+          <>
+            {totals}
+            {!nobodyYet && finder}
+          </>
+        }
         renderItem={(party) => (
-          <PartyRow party={party} onPress={() => nav.navigate('PartyPage', { id: party.id })} />
+          <PartyRow
+            party={party}
+            byAge={sort === 'oldest' || filter.band !== null}
+            onPress={() => nav.navigate('PartyPage', { id: party.id })}
+          />
         )}
         empty={
           filtered ? (
@@ -131,6 +146,7 @@ export function LedgerScreen() {
               icon="notebook-outline"
               title={t(`ledger.${type}.empty`)}
               hint={t(`ledger.${type}.emptyHint`)}
+              action={{ label: t(`ledger.${type}.addFirst`), onPress: add }}
             />
           )
         }

@@ -5,8 +5,8 @@ import { Heading } from '@/components/atom/Heading/Heading';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { Empty } from '@/components/molecules/Empty/Empty';
 import { Notice } from '@/components/molecules/Notice/Notice';
-import { Loaded } from '@/components/templates/Loaded/Loaded';
 import { Page } from '@/components/templates/Page/Page';
+import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
@@ -29,11 +29,7 @@ export function PartyPage() {
   const nav = useNav();
   const query = useRead('partyFacts', useParams('PartyPage').id);
   if (query.data) return <PartyAccount key={query.data.party.id} party={query.data.party} />;
-  return (
-    <Page title={t('ledger.title')} onBack={() => nav.goBack()}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Page>
-  );
+  return <WaitingPage title={t('ledger.title')} onBack={nav.goBack} query={query} />;
 }
 
 function PartyAccount({ party }: { party: Party }) {

@@ -5,7 +5,14 @@ import { passesLimit } from '@/src/rules/balance';
 import type { Party } from '@/src/types/records';
 import { useBalanceWords } from './useBalanceWords';
 
-export function PartyRow({ party, onPress }: { party: Party; onPress: () => void }) {
+interface Props {
+  party: Party;
+  /** Shows the oldest debt's day in place of the last movement's. */
+  byAge?: boolean;
+  onPress: () => void;
+}
+
+export function PartyRow({ party, byAge, onPress }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const describe = useBalanceWords();
@@ -13,10 +20,11 @@ export function PartyRow({ party, onPress }: { party: Party; onPress: () => void
   const last = party.lastDay
     ? t('ledger.lastMovement', { day: format.day(party.lastDay) })
     : t('ledger.noMovement');
+  const when = byAge && party.owedSince ? t('ledger.owedSince', { day: format.day(party.owedSince) }) : last;
   return (
     <ListRow
       title={party.name}
-      subtitle={party.phone ? `${party.phone}\n${last}` : last}
+      subtitle={party.phone ? `${party.phone}\n${when}` : when}
       value={amount}
       valueTone={tone}
       caption={words}

@@ -6,6 +6,7 @@ import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
 import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
+import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { useSettings } from '@/src/hooks/useSettings';
 import { useToday } from '@/src/hooks/useToday';
 import { toast } from '@/src/store/toast';
@@ -19,7 +20,7 @@ export function ReminderSheet({ party, onClose }: { party: Party; onClose: () =>
   const { shareText } = useDevice();
   const today = useToday();
   const sharing = useSharing(onClose);
-  const [text, setText] = useState<string>(
+  const [suggested] = useState<string>(
     t('ledger.reminder.text', {
       name: party.name,
       shop: shopName,
@@ -27,6 +28,7 @@ export function ReminderSheet({ party, onClose }: { party: Party; onClose: () =>
       amount: money(party.balance),
     }),
   );
+  const [text, setText] = useState(suggested);
 
   async function share() {
     if ((await shareText(text)) === 'copied') toast(t('ledger.reminder.copied'));
@@ -36,7 +38,7 @@ export function ReminderSheet({ party, onClose }: { party: Party; onClose: () =>
     <Sheet
       visible
       title={t('ledger.page.remind')}
-      onClose={onClose}
+      onClose={askingFirst(text !== suggested, onClose)}
       footer={
         <Button
           icon="share-variant-outline"
@@ -52,7 +54,7 @@ export function ReminderSheet({ party, onClose }: { party: Party; onClose: () =>
         numberOfLines={7}
         label={t('ledger.reminder.label')}
         hint={t('ledger.reminder.hint')}
-        defaultValue={text}
+        defaultValue={suggested}
         onChangeText={setText}
       />
       <Notice text={sharing.error} />

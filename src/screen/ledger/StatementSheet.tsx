@@ -7,6 +7,7 @@ import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
 import { RangePicker } from '@/components/organisms/RangePicker/RangePicker';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { problemText, useTranslation } from '@/lib/i18n';
+import { rangeText } from '@/src/documents/reportWords';
 import { statementHtml } from '@/src/documents/statement';
 import { useRead } from '@/src/hooks/data';
 import { useDevice } from '@/src/hooks/useDevice';
@@ -45,7 +46,7 @@ export function StatementSheet({ party, onClose }: { party: Party; onClose: () =
     if (!statement) return;
     await sharePdf(
       `${t('ledger.statement.title')} ${party.name} ${range.to}`,
-      statementHtml(statement, shopName, format),
+      statementHtml(statement, shopName, { t, format }),
     );
   }
 
@@ -76,11 +77,7 @@ export function StatementSheet({ party, onClose }: { party: Party; onClose: () =
           ))}
           <Chip
             icon="calendar-blank-outline"
-            label={
-              period
-                ? t('ledger.statement.periods.custom')
-                : `${format.day(range.from)} – ${format.day(range.to)}`
-            }
+            label={period ? t('ledger.statement.periods.custom') : rangeText(range, format)}
             selected={!period}
             onPress={() => setPicking(true)}
           />

@@ -67,7 +67,7 @@ function SupplierHead({ supplier, items }: Group) {
   return (
     <View style={styles.head}>
       <Text role="heading" aria-level={2} variant="money" tone="accent">
-        {supplier?.name ?? t('purchase.noSupplier')}
+        {supplier?.name ?? t('ledger.supplier.none')}
       </Text>
       <View style={layout.columns}>
         <Button grow kind="secondary" label={t('purchase.share')} onPress={share} />

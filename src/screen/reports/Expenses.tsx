@@ -2,12 +2,11 @@ import { useState } from 'react';
 import { Fab } from '@/components/atom/Fab/Fab';
 import { Empty } from '@/components/molecules/Empty/Empty';
 import { Page } from '@/components/templates/Page/Page';
-import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { useTranslation } from '@/lib/i18n';
 import { useList } from '@/src/hooks/data';
 import { useNav } from '@/src/hooks/navigation';
 import { useDevice } from '@/src/hooks/useDevice';
-import { RecordRow } from '@/src/screen/purchase/RecordRow';
+import { RecordList } from '@/src/screen/history/RecordList';
 import { ExpenseSheet } from './form/ExpenseSheet';
 
 export function Expenses() {
@@ -19,9 +18,8 @@ export function Expenses() {
 
   return (
     <Page title={t('reports.figures.expenses')} onBack={nav.goBack} scroll={false}>
-      <PagedList
+      <RecordList
         list={list}
-        renderItem={(record) => <RecordRow record={record} />}
         empty={
           <Empty
             icon="receipt-text-outline"

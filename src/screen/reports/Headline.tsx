@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/atom/Button/Button';
+import { Panel } from '@/components/atom/Panel/Panel';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { StatTile } from '@/components/molecules/StatTile/StatTile';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
@@ -8,34 +8,40 @@ import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
 import { changeText, comparisonText } from '@/src/documents/reportWords';
-import { useNav } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
-import { cashSum, earningsSum, type Report } from '@/src/rules/report';
+import { cashSum, earningsSum, lossSum, type Report } from '@/src/rules/report';
 import type { Figure } from '@/src/types/reports';
-import { DrawerTile } from './DrawerTile';
+import { DrawerPanel } from './DrawerPanel';
 import { SumRows } from './SumRows';
 
+interface Props {
+  report: Report;
+  onOpen: (figure: Figure) => void;
+}
+
 /** What the owner asks at night: what was sold, what was earned, and what became of the cash. */
-export function Headline({ report }: { report: Report }) {
+export function Headline({ report, onOpen }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const nav = useNav();
   const [sum, setSum] = useState<'earnings' | 'cash' | null>(null);
   const { figures, before, range } = report;
   const wording = { t, format };
   const compared = before.saleCount > 0;
+  const losses = lossSum(figures);
 
   function open(figure: Figure) {
     setSum(null);
-    nav.push('FigureRecords', { figure, range });
+    onOpen(figure);
   }
 
   const tile = (name: 'sales' | 'gross' | 'net' | 'cashChange', onPress: () => void) => (
     <StatTile
+      large={name === 'sales'}
       label={t(`reports.figures.${name}`)}
       value={format.money(figures[name])}
       tone={figures[name] < 0 ? 'red' : 'accent'}
       caption={compared && name !== 'cashChange' ? changeText(figures[name] - before[name], wording) : null}
+      captionTone={figures[name] < before[name] ? 'red' : 'green'}
       onPress={onPress}
     />
   );
@@ -43,24 +49,24 @@ export function Headline({ report }: { report: Report }) {
   return (
     <>
       {figures.saleCount === 0 && <Notice tone="accent" text={t('reports.noSales')} />}
+      <View style={layout.tiles}>{tile('sales', () => open('sales'))}</View>
       <View style={layout.tiles}>
-        {tile('sales', () => open('sales'))}
         {tile('gross', () => setSum('earnings'))}
-      </View>
-      <View style={layout.tiles}>
         {tile('net', () => setSum('earnings'))}
-        {range.from === range.to ? <DrawerTile day={range.from} /> : tile('cashChange', () => setSum('cash'))}
       </View>
       {compared && <Text variant="caption">{comparisonText(report, wording)}</Text>}
       {figures.uncosted > 0 && (
         <Notice tone="amber" text={t('reports.uncostedHint', { amount: format.money(figures.uncosted) })} />
       )}
-      {range.from === range.to && (
-        <Button
-          icon="cash-register"
-          label={t('reports.drawer.open')}
-          onPress={() => nav.push('EndOfDay', { day: range.from })}
-        />
+      {losses.length > 0 && (
+        <Panel>
+          <SumRows lines={losses} onOpen={open} />
+        </Panel>
+      )}
+      {range.from === range.to ? (
+        <DrawerPanel day={range.from} />
+      ) : (
+        <View style={layout.tiles}>{tile('cashChange', () => setSum('cash'))}</View>
       )}
       <Sheet visible={sum === 'earnings'} title={t('reports.earnings')} onClose={() => setSum(null)}>
         <SumRows lines={earningsSum(figures)} onOpen={open} />

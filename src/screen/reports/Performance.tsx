@@ -62,7 +62,8 @@ function Sold({ range, sort }: { range: DayRange; sort: PerformanceSort }) {
             title={productId ? name : t('reports.openLines')}
             subtitle={productId ? `${format.qty(qty, unit)} · ${profit}` : profit}
             value={format.money(revenue)}
-            caption={percent === null ? null : t('reports.marginOf', { percent })}
+            caption={percent === null || cost === 0 ? null : t('reports.marginOf', { percent })}
+            badge={revenue > 0 && cost === 0 ? { label: t('reports.noCost'), tone: 'amber' } : null}
             onPress={productId ? () => nav.push('ProductPage', { id: productId }) : undefined}
           />
         );

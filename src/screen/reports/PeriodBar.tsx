@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Chip } from '@/components/atom/Chip/Chip';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
-import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
+import { Segments } from '@/components/molecules/Segments/Segments';
 import { RangePicker } from '@/components/organisms/RangePicker/RangePicker';
+import { Icon } from '@/components/ui/Icon/Icon';
+import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { layout } from '@/lib/theme';
+import { layout, size, space } from '@/lib/theme';
 import { rangeText } from '@/src/documents/reportWords';
 import { useFormat } from '@/src/hooks/useFormat';
 import { PRESETS, presetRange, sameRange, steppedRange, type Preset } from '@/src/rules/days';
@@ -24,35 +25,31 @@ export function PeriodBar({ range, today, onChange }: Props) {
   const [picking, setPicking] = useState(false);
   const presetOf = (days: DayRange) => PRESETS.find((preset) => sameRange(presetRange(preset, today), days));
   const choose = (days: DayRange) => onChange(presetOf(days) ?? days);
-  const chosen = presetOf(range);
 
   return (
-    <View>
-      <ChipRow wrap>
-        {PRESETS.map((preset) => (
-          <Chip
-            key={preset}
-            label={t(`reports.presets.${preset}`)}
-            selected={preset === chosen}
-            onPress={() => onChange(preset)}
-          />
-        ))}
-        <Chip
-          icon="calendar"
-          label={t('reports.custom')}
-          selected={!chosen}
-          onPress={() => setPicking(true)}
-        />
-      </ChipRow>
+    <View style={styles.bar}>
+      <Segments
+        options={PRESETS.map((value) => ({ value, label: t(`reports.presets.${value}`) }))}
+        value={presetOf(range)}
+        onChange={onChange}
+      />
       <View style={layout.row}>
         <IconButton
           icon="chevron-left"
           label={t('reports.earlier')}
           onPress={() => choose(steppedRange(range, -1))}
         />
-        <Text variant="name" align="center" style={layout.fill}>
-          {rangeText(range, format)}
-        </Text>
+        <Tap onPress={() => setPicking(true)} style={styles.dates}>
+          <Text variant="name" align="center">
+            {rangeText(range, format)}
+          </Text>
+          <View style={styles.invitation}>
+            <Icon name="calendar-blank-outline" size={16} tone="accent" />
+            <Text variant="label" tone="accent">
+              {t('reports.custom')}
+            </Text>
+          </View>
+        </Tap>
         <IconButton
           icon="chevron-right"
           label={t('reports.later')}
@@ -73,3 +70,9 @@ export function PeriodBar({ range, today, onChange }: Props) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { gap: space.sm },
+  dates: { flex: 1, minHeight: size.touch, alignItems: 'center', justifyContent: 'center' },
+  invitation: { ...layout.row, gap: space.xs },
+});

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/src/hooks/useFormat';
@@ -12,13 +13,17 @@ interface Props {
 export function SumRows({ lines, onOpen }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  return lines.map(({ name, amount, figure }) => (
-    <ValueRow
-      key={name}
-      label={t(`reports.figures.${name}`)}
-      value={format.money(amount)}
-      strong={!figure}
-      onPress={figure && (() => onOpen(figure))}
-    />
-  ));
+  return (
+    <View>
+      {lines.map(({ name, amount, figure }) => (
+        <ValueRow
+          key={name}
+          label={t(`reports.figures.${name}`)}
+          value={format.money(amount)}
+          strong={!figure}
+          onPress={figure && (() => onOpen(figure))}
+        />
+      ))}
+    </View>
+  );
 }

@@ -1,48 +1,73 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Heading } from '@/components/atom/Heading/Heading';
 import { Panel } from '@/components/atom/Panel/Panel';
 import { StatTile } from '@/components/molecules/StatTile/StatTile';
 import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
 import { useTranslation } from '@/lib/i18n';
-import { layout } from '@/lib/theme';
-import { useNav } from '@/src/hooks/navigation';
+import { colors, layout, methodFills, radius, space } from '@/lib/theme';
 import { useFormat } from '@/src/hooks/useFormat';
 import { inChunks } from '@/src/rules/collections';
-import { occasionalFigures, type Report } from '@/src/rules/report';
+import type { Results } from '@/src/rules/figures';
+import { occasionalFigures } from '@/src/rules/report';
+import { SALE_METHODS, type SaleMethod } from '@/src/types/records';
 import type { Figure } from '@/src/types/reports';
 
-const ALWAYS: Figure[] = ['saleCount', 'cash', 'card', 'credit', 'collected', 'purchases', 'expenses'];
+const ALWAYS: Figure[] = ['saleCount', 'collected', 'purchases', 'expenses'];
 
-export function TradeFigures({ report: { figures, range } }: { report: Report }) {
+const fillOf = (method: SaleMethod) => ({ backgroundColor: methodFills[method] });
+
+interface Props {
+  figures: Results;
+  onOpen: (figure: Figure) => void;
+}
+
+export function TradeFigures({ figures, onOpen }: Props) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const nav = useNav();
-  const tiles = [...ALWAYS, ...occasionalFigures(figures)].map((figure) => (
-    <StatTile
-      key={figure}
-      label={t(`reports.figures.${figure}`)}
-      value={figure === 'saleCount' ? String(figures.saleCount) : format.money(figures[figure])}
-      onPress={() => nav.push('FigureRecords', { figure, range })}
-    />
-  ));
+  const { money } = useFormat();
+  const shown = (figure: Figure) => ({
+    label: t(`reports.figures.${figure}`),
+    value: figure === 'saleCount' ? String(figures.saleCount) : money(figures[figure]),
+    onPress: () => onOpen(figure),
+  });
 
   return (
     <>
       <Heading>{t('reports.trade')}</Heading>
-      {inChunks(tiles, 2).map((pair, index) => (
-        <View key={index} style={layout.tiles}>
-          {pair}
+      <Panel style={styles.split}>
+        <View style={styles.bar}>
+          {SALE_METHODS.map((method) => (
+            <View key={method} style={[fillOf(method), { flexGrow: figures[method] }]} />
+          ))}
+        </View>
+        {SALE_METHODS.map((method) => (
+          <View key={method} style={layout.row}>
+            <View style={[styles.key, fillOf(method)]} />
+            <View style={layout.fill}>
+              <ValueRow {...shown(method)} />
+            </View>
+          </View>
+        ))}
+      </Panel>
+      {inChunks([...ALWAYS, ...occasionalFigures(figures)], 2).map((pair) => (
+        <View key={pair.join()} style={layout.tiles}>
+          {pair.map((figure) => (
+            <StatTile key={figure} {...shown(figure)} />
+          ))}
         </View>
       ))}
-      {figures.afterLosses !== figures.net && (
-        <Panel>
-          <ValueRow
-            strong
-            label={t('reports.figures.afterLosses')}
-            value={format.money(figures.afterLosses)}
-          />
-        </Panel>
-      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  split: { gap: 0, paddingBottom: space.xs },
+  bar: {
+    flexDirection: 'row',
+    height: space.md,
+    marginBottom: space.xs,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: colors.page,
+  },
+  key: { width: space.md, height: space.md, borderRadius: radius.pill },
+});

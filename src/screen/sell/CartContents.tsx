@@ -82,12 +82,6 @@ export function CartContents({ onEdit, onPart, onCustomer, onGone }: Props) {
           <ValueRow label={t('sell.onAccount')} value={money(totals.total - paidNow.amount)} />
         </View>
       )}
-      <ChipRow wrap>
-        {!discount && offer('discount')}
-        {partyId === null && <Chip icon="plus" label={t('sell.customer')} onPress={onCustomer} />}
-        {method === 'cash' && cardPart === null && offer('cardPart')}
-        {method === 'credit' && !paidNow && offer('paidNow')}
-      </ChipRow>
       {method === 'cash' && (
         <ChipRow label={t('sell.tendered')}>
           <Chip
@@ -106,6 +100,12 @@ export function CartContents({ onEdit, onPart, onCustomer, onGone }: Props) {
           ))}
         </ChipRow>
       )}
+      <ChipRow wrap>
+        {!discount && offer('discount')}
+        {partyId === null && <Chip icon="plus" label={t('sell.customer')} onPress={onCustomer} />}
+        {method === 'cash' && cardPart === null && offer('cardPart')}
+        {method === 'credit' && !paidNow && offer('paidNow')}
+      </ChipRow>
       <View style={layout.columns}>
         <Button grow kind="secondary" icon="pause" label={t('sell.park')} onPress={leaveBy(park)} />
         <Button grow kind="secondary" label={t('sell.clear')} onPress={leaveBy(clear)} />

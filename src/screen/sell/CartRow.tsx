@@ -5,6 +5,7 @@ import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { colors, layout, radius, size, useRoom } from '@/lib/theme';
+import { lineDetail, lineName } from '@/src/documents/recordWords';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
 import { ONE } from '@/src/rules/money';
@@ -18,10 +19,10 @@ interface Props {
 
 export const CartRow = memo(function CartRow({ line, onEdit }: Props) {
   const { t } = useTranslation();
-  const { money, qty } = useFormat();
+  const format = useFormat();
   const { putLine, removeLine } = useCartActions();
   const { forWords } = useRoom();
-  const name = line.name || t('sell.openAmount');
+  const name = lineName(line, t);
   const steps = line.amount === null;
   const step = (by: number) => putLine({ ...line, qty: line.qty + by });
 
@@ -35,12 +36,10 @@ export const CartRow = memo(function CartRow({ line, onEdit }: Props) {
         <Text variant="name" numberOfLines={2}>
           {name}
         </Text>
-        {line.productId !== null && (
-          <Text variant="caption">{`${qty(line.qty, line.unit)} × ${money(line.unitPrice)}`}</Text>
-        )}
+        {line.productId !== null && <Text variant="caption">{lineDetail(line, format)}</Text>}
       </Tap>
       <View style={[layout.row, layout.trailing]}>
-        <Text variant="money">{money(lineTotal(line))}</Text>
+        <Text variant="money">{format.money(lineTotal(line))}</Text>
         <View style={styles.stepper}>
           {steps && line.qty > ONE ? (
             <IconButton icon="minus" label={t('sell.less', { name })} onPress={() => step(-ONE)} />

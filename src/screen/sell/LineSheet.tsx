@@ -12,6 +12,7 @@ import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
+import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { kindOfUnit, requiredNumber } from '@/src/rules/fields';
 import { ONE, isWeighed } from '@/src/rules/money';
 import { plainMoney, plainQuantity } from '@/src/rules/numbers';
@@ -60,7 +61,7 @@ export function LineSheet({ line, onClose }: { line: EditedLine; onClose: () => 
   const isOpen = line.productId === null;
   const [byAmount, setByAmount] = useState(isOpen || line.amount !== null);
   const schema = lineSchema(line, byAmount, language);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
       name: line.name,
@@ -81,7 +82,7 @@ export function LineSheet({ line, onClose }: { line: EditedLine; onClose: () => 
     <Sheet
       visible
       title={isOpen ? t('sell.openAmount') : line.name}
-      onClose={onClose}
+      onClose={askingFirst(formState.isDirty, onClose)}
       footer={<Button label={t(line.key === undefined ? 'sell.addToCart' : 'sell.apply')} onPress={submit} />}
     >
       {isWeighed(line.unit) && (

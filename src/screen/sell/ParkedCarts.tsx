@@ -4,6 +4,7 @@ import { Panel } from '@/components/atom/Panel/Panel';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
+import { goodsNamed } from '@/src/documents/recordWords';
 import { useRead } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
 import { itemCount } from '@/src/rules/cart';
@@ -36,7 +37,7 @@ export function ParkedCarts() {
                 customers?.find(({ id }) => id === cart.partyId)?.name ??
                 t('sell.cartCount', { n: itemCount(cart) })
               }
-              subtitle={cart.lines.map((line) => line.name || t('sell.openAmount')).join(', ')}
+              subtitle={goodsNamed(cart.lines, t)}
               value={money(saleTotals(cart.lines, cart.discount).total)}
               valueTone="accent"
               chevron

@@ -10,6 +10,7 @@ import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
+import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { optionalNumber } from '@/src/rules/fields';
 import { plainMoney, plainPercent } from '@/src/rules/numbers';
 import { cashDue, saleTotals } from '@/src/rules/sale';
@@ -63,7 +64,7 @@ export function PaymentPartSheet({ part, onClose }: { part: PaymentPart; onClose
   const field = inPercent
     ? optionalNumber('percent', schemas.percent, language)
     : optionalNumber('money', rule, language);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ typed: field })),
     defaultValues: { typed: value === null ? '' : (inPercent ? plainPercent : plainMoney)(value, language) },
   });
@@ -80,7 +81,7 @@ export function PaymentPartSheet({ part, onClose }: { part: PaymentPart; onClose
     <Sheet
       visible
       title={t(`sell.${part}`)}
-      onClose={onClose}
+      onClose={askingFirst(formState.isDirty, onClose)}
       footer={<Button label={t('sell.apply')} onPress={submit} />}
     >
       <ValueRow label={t(`sell.${against[0]}`)} value={money(against[1])} />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
@@ -13,12 +13,21 @@ import { RecordDetails } from '@/src/screen/history/RecordDetails';
 import { dismissReceipt, type FinishedSale } from '@/src/store/cart';
 import { ChangeDue } from './ChangeDue';
 
+/** On a phone the receipt takes Confirm's place, so the second tap of a double tap must not reach its buttons. */
+const DOUBLE_TAP_MS = 400;
+
 /** It covers no product and blocks no tap, so the next sale starts without closing it. */
 export function SaleReceipt({ sale }: { sale: FinishedSale }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const { share } = useReceipt();
   const [expanded, setExpanded] = useState(false);
+  const [pressable, setPressable] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setPressable(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
   const title = t('sell.receipt', { number: sale.number });
   const buttons = (
     <View style={layout.columns}>
@@ -28,7 +37,7 @@ export function SaleReceipt({ sale }: { sale: FinishedSale }) {
   );
 
   return (
-    <View style={styles.receipt}>
+    <View style={[styles.receipt, !pressable && layout.untouchable]}>
       <Tap onPress={() => setExpanded(true)} style={styles.summary}>
         <Icon name="check-circle" size={28} tone="green" />
         <View role="status" style={layout.fill}>

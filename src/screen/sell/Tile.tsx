@@ -5,6 +5,7 @@ import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { colors, layout, radius, size, space } from '@/lib/theme';
+import { dotted } from '@/src/documents/recordWords';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
 import { lineAtListPrice, oneOf, quantityIn } from '@/src/rules/cart';
@@ -57,7 +58,7 @@ export const Tile = memo(function Tile({ product, low, onEdit }: Props) {
         <View style={weighed && styles.besideScale}>
           {tracked && (
             <Text variant="caption" tone={low || quantity < 0 ? 'red' : 'muted'}>
-              {low ? `${stock} · ${t('sell.low')}` : stock}
+              {dotted(stock, low && t('sell.low'))}
             </Text>
           )}
           <Text variant="money" tone="accent">

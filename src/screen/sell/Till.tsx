@@ -52,7 +52,7 @@ export function Till({ wide, onEdit }: Props) {
         </ScrollView>
       )}
       {finished && <SaleReceipt key={finished.id} sale={finished} />}
-      {!expanded && (
+      {!expanded && (wide || !finished) && (
         <PayBar
           checkout={checkout}
           onCustomer={pick}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { Field } from '@/components/molecules/Field/Field';
 import { useTranslation } from '@/lib/i18n';
@@ -8,11 +9,22 @@ import { pinInput } from '@/src/screen/more/form/pinInput';
 import { useLock } from '@/src/store/lock';
 import { Interruption } from './Interruption';
 
+/** Android's Back would otherwise reach the sheets and screens under the lock. */
+function leaveAppOnBack() {
+  if (Platform.OS === 'web') return;
+  const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+    BackHandler.exitApp();
+    return true;
+  });
+  return () => listener.remove();
+}
+
 export function Unlock() {
   const { t } = useTranslation();
   const { check, waiting, error } = usePinCheck();
   const [pin, setPin] = useState('');
   const [erasing, setErasing] = useState(false);
+  useEffect(leaveAppOnBack, []);
 
   async function submit() {
     if (pin === '') return;

@@ -7,7 +7,6 @@ import { Panel } from '@/components/atom/Panel/Panel';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
-import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
@@ -77,9 +76,7 @@ function Shelf({ product }: Props) {
           />
         </View>
       )}
-      <Sheet visible={adjusting} title={t('stock.adjust.title')} onClose={() => setAdjusting(false)}>
-        <StockAdjuster product={product} onSaved={() => setAdjusting(false)} />
-      </Sheet>
+      {adjusting && <StockAdjuster product={product} onClose={() => setAdjusting(false)} />}
     </Panel>
   );
 }
@@ -123,7 +120,7 @@ function BoughtFrom({ product }: Props) {
         {suppliers.map(({ recordId, partyName, day, unitCost }) => (
           <ListRow
             key={recordId}
-            title={partyName ?? t('stock.page.noSupplier')}
+            title={partyName ?? t('ledger.supplier.none')}
             subtitle={format.day(day)}
             value={format.money(unitCost)}
             onPress={() => nav.push('Record', { id: recordId })}

@@ -5,6 +5,7 @@ import { Loaded } from '@/components/templates/Loaded/Loaded';
 import { Page } from '@/components/templates/Page/Page';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { useTranslation } from '@/lib/i18n';
+import { dotted, recordMoment, recordTitle } from '@/src/documents/recordWords';
 import { useList, useRead } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
@@ -68,8 +69,7 @@ function MovementRow({ record, delta, after, unit }: MovementProps) {
   const nav = useNav();
   const format = useFormat();
   const change = useStockWords().change(delta, unit);
-  const { kind, number, reason, partyName, voidedAt, lines } = record;
-  const title = [t(`kinds.${kind}`) + (number ? ` #${number}` : ''), reason && t(`reasons.${reason}`)];
+  const { kind, partyName, voidedAt, lines } = record;
   const opens = kind === 'void' ? record.parentId : VOIDABLE_KINDS.some((one) => one === kind) && record.id;
 
   const cost = lines[0]?.unitCost ?? null;
@@ -87,10 +87,10 @@ function MovementRow({ record, delta, after, unit }: MovementProps) {
   return (
     <ListRow
       {...figures}
-      title={title.filter(Boolean).join(' · ')}
-      subtitle={[`${format.day(record.day)} ${format.time(record)}`, partyName].filter(Boolean).join(' · ')}
+      title={recordTitle(record, t)}
+      subtitle={dotted(recordMoment(record, format), partyName)}
       struck={voidedAt !== null}
-      badge={voidedAt === null ? null : { label: t('stock.page.voided') }}
+      badge={voidedAt === null ? null : { label: t('history.voided') }}
       onPress={opens ? () => nav.push('Record', { id: opens }) : undefined}
     />
   );

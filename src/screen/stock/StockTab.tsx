@@ -12,6 +12,7 @@ import { Page } from '@/components/templates/Page/Page';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
+import { dotted } from '@/src/documents/recordWords';
 import { useList, useRead } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
@@ -42,6 +43,7 @@ export function StockTab() {
   const summary = useRead('stockSummary').data;
   const { text, category, lowOnly, archived } = filter;
   const hasProducts = summary !== undefined && summary.count + summary.archived > 0;
+  const add = () => nav.navigate('ProductEditor');
 
   const header = hasProducts && (
     <>
@@ -103,7 +105,12 @@ export function StockTab() {
       action={{ label: t('stock.showAll'), onPress: () => change(EVERYTHING) }}
     />
   ) : (
-    <Empty icon="package-variant" title={t('stock.empty')} hint={t('stock.emptyHint')}>
+    <Empty
+      icon="package-variant"
+      title={t('stock.empty')}
+      hint={t('stock.emptyHint')}
+      action={{ label: t('sell.firstProduct'), onPress: add }}
+    >
       <Button
         kind="secondary"
         label={t('stock.import')}
@@ -120,7 +127,7 @@ export function StockTab() {
         empty={empty}
         renderItem={(product) => <StockRow product={product} />}
       />
-      <Fab label={t('stock.add')} onPress={() => nav.navigate('ProductEditor')} />
+      <Fab label={t('stock.add')} onPress={add} />
     </Page>
   );
 }
@@ -132,7 +139,7 @@ function StockRow({ product }: { product: Product }) {
   return (
     <ListRow
       title={product.name}
-      subtitle={[money(product.salePrice), product.category].filter(Boolean).join(' · ')}
+      subtitle={dotted(money(product.salePrice), product.category)}
       value={product.tracked ? qty(product.quantity, product.unit) : null}
       valueTone={badge?.tone}
       badge={badge}

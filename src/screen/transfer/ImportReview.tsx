@@ -8,6 +8,7 @@ import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
 import { Text } from '@/components/ui/Text/Text';
 import { problemText, useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
+import { dotted } from '@/src/documents/recordWords';
 import type { Reviewed } from '@/src/hooks/useCsvImport';
 import { useFormat } from '@/src/hooks/useFormat';
 import type { RowProblem } from '@/src/rules/csv/preview';
@@ -15,8 +16,6 @@ import { LIMITS } from '@/src/rules/limits';
 
 const FIRST_ROWS = 10;
 const MORE_ROWS = 50;
-
-const joined = (parts: (string | null | false)[]) => parts.filter(Boolean).join(' · ');
 
 export function ImportCounts({ review }: { review: Reviewed }) {
   const { t } = useTranslation();
@@ -71,7 +70,7 @@ function ProblemLine({ line, name, problem, cell }: RowProblem) {
   const reason = problem === 'badCount' ? t('transfer.wholeQuantity') : problemText(problem);
   return (
     <View style={styles.problem}>
-      <Text numberOfLines={1}>{joined([t('transfer.line', { line }), name])}</Text>
+      <Text numberOfLines={1}>{dotted(t('transfer.line', { line }), name)}</Text>
       <Text tone="red">{cell ? `${reason} (${cell.slice(0, LIMITS.name)})` : reason}</Text>
     </View>
   );
@@ -92,7 +91,7 @@ export function ImportedRows({ review }: { review: Reviewed }) {
           }) => (
             <ListRow
               title={name}
-              subtitle={joined([tracked && qty(startingQuantity, unit), code, category])}
+              subtitle={dotted(tracked && qty(startingQuantity, unit), code, category)}
               value={money(salePrice)}
               caption={
                 typeof costPrice === 'number' ? t('transfer.cost', { amount: money(costPrice) }) : null

@@ -62,7 +62,7 @@ async function serveTables({ page, t, look, tap, open, choose, type, sees, tab, 
 
 async function review({ page, t, look, press, tap, open, sees, tab, back, money, download, sheetsClosed }) {
   await tab('Reports');
-  await open(t('reports.custom'));
+  await page.getByText(t('reports.custom')).click();
   await press(/ 2 \S+ 2026$/);
   await press(/ 12 \S+ 2026$/);
   await look('range');

@@ -5,7 +5,7 @@ const OIL = 'Soğuk Sıkım Natürel Sızma Zeytinyağı, Erken Hasat, Teneke, 1
 const HOTEL = 'Sample Turizm Otelcilik ve Gıda Sanayi Ticaret Limited Şirketi';
 const MILL = 'Sample Un ve Yağ Fabrikaları';
 
-async function bringLists({ t, look, tap, choose, type, sees, tab, give }) {
+async function bringLists({ t, look, tap, open, choose, type, sees, tab, give }) {
   await tab('Stock');
   await tap('stock.import');
   await look('import');
@@ -19,7 +19,9 @@ async function bringLists({ t, look, tap, choose, type, sees, tab, give }) {
 
   await tab('Ledger');
   await look('empty-ledger');
-  await tap('ledger.importCsv');
+  await tap('ledger.tools');
+  await look('ledger-tools');
+  await open(t('transfer.title.customer'));
   await give(
     'transfer.choose',
     'customers.csv',
@@ -53,13 +55,13 @@ async function takeDelivery({ t, look, tap, open, choose, type, sees, back, mone
   await tap('history.void');
   await sees(t('history.voidPaidNow'));
   await look('void');
-  await tap('history.void');
+  await tap('history.voidNow');
   await sheetsClosed();
   await look('voided');
   await back();
   await tap('ledger.supplier.pay');
   await tap('ledger.money.all', { amount: money(250000000) });
-  await tap('ledger.money.savePayment');
+  await tap('ledger.supplier.savePayment');
   await sheetsClosed();
   await sees(t('ledger.settled'));
   await back();
@@ -105,7 +107,7 @@ async function sellOnAccount({
   await tap('common.close');
   await look('leave');
   await tap('common.cancel');
-  await tap('ledger.money.savePayment');
+  await tap('ledger.customer.savePayment');
   await hands.sheetsClosed();
   await tap('ledger.page.adjust');
   await choose('reasons.writeOff');
@@ -123,7 +125,8 @@ async function sellOnAccount({
   await tap('ledger.statement.share');
   await hands.printed(money(148400000));
   await back();
-  expect(await hands.download(() => tap('ledger.exportCsv'))).toMatch(/1484000[.,]00/);
+  await tap('ledger.tools');
+  expect(await hands.download(() => open(t('ledger.exportCsv')))).toMatch(/1484000[.,]00/);
 }
 
 async function closeBooks({ t, look, tap, open, tab, back, sees, money, give, download }) {

@@ -11,11 +11,11 @@ import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
 import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
+import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { useToday } from '@/src/hooks/useToday';
 import { pastDay, peek, requiredNumber } from '@/src/rules/fields';
 import { plainMoney } from '@/src/rules/numbers';
 import * as schemas from '@/src/rules/schemas';
-import { useLeaving } from '@/src/store/leaving';
 import type { EntryDraft } from '@/src/types/drafts';
 import type { Party } from '@/src/types/records';
 import { useBalanceWords } from '../useBalanceWords';
@@ -60,7 +60,6 @@ export function MoneySheet({
     resolver: zodResolver(z.object({ amount: amountField, day: pastDay(today), note: schemas.note })),
     defaultValues: { amount: '', day: today, note: '' },
   });
-  const { isDirty } = formState;
   const [typed, day] = useWatch({ control, name: ['amount', 'day'] });
   const amount = peek(amountField, typed) ?? 0;
   const balanceAfter = party.balance + sign * amount;
@@ -77,7 +76,7 @@ export function MoneySheet({
     <Sheet
       visible
       title={title}
-      onClose={() => (isDirty ? useLeaving.setState({ proceed: onClose }) : onClose())}
+      onClose={askingFirst(formState.isDirty, onClose)}
       footer={
         <>
           <Notice text={write.error} />
@@ -93,6 +92,7 @@ export function MoneySheet({
       }
     >
       <ValueRow label={party.name} value={describe(party.type, party.balance).text} />
+      {children}
       <FormField
         numeric
         control={control}
@@ -107,7 +107,6 @@ export function MoneySheet({
           onPress={() => setValue('amount', plainMoney(all, format.language), { shouldValidate: true })}
         />
       )}
-      {children}
       <DayField
         label={t('ledger.money.date')}
         value={day}

@@ -7,8 +7,8 @@ import { FormField } from '@/components/molecules/FormField/FormField';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { Segments } from '@/components/molecules/Segments/Segments';
 import { DayField } from '@/components/organisms/DayField/DayField';
-import { Loaded } from '@/components/templates/Loaded/Loaded';
 import { Page } from '@/components/templates/Page/Page';
+import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { useList, useRead, useWrite } from '@/src/hooks/data';
@@ -36,11 +36,7 @@ function SavedParty({ id, type }: { id: string; type: PartyType }) {
   const [facts, setFacts] = useState(query.data);
   if (!facts && query.data) setFacts(query.data);
   if (facts) return <PartyInputs facts={facts} startType={type} />;
-  return (
-    <Page title={t(`ledger.${type}.edit`)} onBack={() => nav.goBack()}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Page>
-  );
+  return <WaitingPage title={t(`ledger.${type}.edit`)} onBack={nav.goBack} query={query} />;
 }
 
 function PartyInputs({ facts, startType }: { facts: PartyFacts | null; startType: PartyType }) {

@@ -21,7 +21,7 @@ export function PaymentSheet({
     <MoneySheet
       party={party}
       title={t(`ledger.${party.type}.${refund ? 'refund' : 'pay'}`)}
-      saveLabel={t(refund ? 'ledger.money.saveRefund' : 'ledger.money.savePayment')}
+      saveLabel={t(refund ? 'ledger.money.saveRefund' : `ledger.${party.type}.savePayment`)}
       sign={refund ? 1 : -1}
       all={refund ? -party.balance : party.balance}
       write={write}

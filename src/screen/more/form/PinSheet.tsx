@@ -7,6 +7,7 @@ import { Notice } from '@/components/molecules/Notice/Notice';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
 import { savePin, usePinCheck } from '@/src/hooks/pin';
+import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import * as schemas from '@/src/rules/schemas';
 import { toast } from '@/src/store/toast';
 import { pinInput } from './pinInput';
@@ -19,15 +20,6 @@ interface Props {
 }
 
 export function PinSheet({ task, onClose }: Props) {
-  const { t } = useTranslation();
-  return (
-    <Sheet visible title={t(`more.${task}`)} onClose={onClose}>
-      <PinFields task={task} onClose={onClose} />
-    </Sheet>
-  );
-}
-
-function PinFields({ task, onClose }: Props) {
   const { t } = useTranslation();
   const current = usePinCheck();
   const needsOld = task !== 'setPin';
@@ -56,7 +48,7 @@ function PinFields({ task, onClose }: Props) {
   });
 
   return (
-    <>
+    <Sheet visible title={t(`more.${task}`)} onClose={askingFirst(formState.isDirty, onClose)}>
       {needsOld && (
         <FormField
           {...pinInput}
@@ -86,6 +78,6 @@ function PinFields({ task, onClose }: Props) {
         disabled={current.waiting}
         onPress={submit}
       />
-    </>
+    </Sheet>
   );
 }

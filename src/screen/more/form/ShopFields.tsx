@@ -1,8 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { FormField } from '@/components/molecules/FormField/FormField';
 import { Segments } from '@/components/molecules/Segments/Segments';
+import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
+import { layout } from '@/lib/theme';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useSettings } from '@/src/hooks/useSettings';
 import { requiredNumber } from '@/src/rules/fields';
@@ -51,20 +54,11 @@ export function ShopFields({ control, onLanguage, currencyHint }: Props) {
         placeholder={t('more.shopNameExample')}
         autoCapitalize="words"
       />
-      <FormField
-        control={control}
-        name="currency"
-        label={t('more.currency')}
-        hint={currencyHint}
-        autoCorrect={false}
-      />
-      <FormField
-        numeric
-        control={control}
-        name="defaultLowStock"
-        label={t('more.threshold')}
-        hint={t('more.thresholdHint')}
-      />
+      <View style={layout.columns}>
+        <FormField grow control={control} name="currency" label={t('more.currency')} />
+        <FormField grow numeric control={control} name="defaultLowStock" label={t('more.threshold')} />
+      </View>
+      <Text variant="caption">{[t('more.thresholdHint'), currencyHint].join(' ')}</Text>
     </>
   );
 }

@@ -11,6 +11,7 @@ import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
 import { useRead } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
+import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { plainMoney } from '@/src/rules/numbers';
 import { purchaseAmounts } from '@/src/rules/purchase';
 import type { Money } from '@/src/types/records';
@@ -23,22 +24,14 @@ interface Props {
   onClose: () => void;
 }
 
-export function GoodsLineSheet({ onClose, ...rest }: Props) {
-  return (
-    <Sheet visible title={rest.line.product.name} onClose={onClose}>
-      <GoodsLineFields {...rest} />
-    </Sheet>
-  );
-}
-
-function GoodsLineFields({ line, onKeep, onRemove }: Omit<Props, 'onClose'>) {
+export function GoodsLineSheet({ line, onKeep, onRemove, onClose }: Props) {
   const { t } = useTranslation();
   const { language, currency, money, qty } = useFormat();
   const { product } = line;
   const lastPurchase = useRead('productSuppliers', product.id).data?.[0];
   const schema = lineFields(product.unit, language);
   const asTyped = (amount: Money | null) => (amount === null ? '' : plainMoney(amount, language));
-  const { control, handleSubmit, setValue, setFocus } = useForm({
+  const { control, handleSubmit, setValue, setFocus, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
       qty: qty(line.qty),
@@ -54,8 +47,15 @@ function GoodsLineFields({ line, onKeep, onRemove }: Omit<Props, 'onClose'>) {
   const belowCost = amounts && amounts.unitCost > (read.newSalePrice ?? product.salePrice);
   const keep = () => void handleSubmit((values) => onKeep({ ...line, ...values }))();
 
+  const buttons = (
+    <View style={layout.columns}>
+      {onRemove && <Button grow kind="danger" label={t('purchase.removeLine')} onPress={onRemove} />}
+      <Button grow label={t('purchase.keepLine')} onPress={keep} />
+    </View>
+  );
+
   return (
-    <>
+    <Sheet visible title={product.name} onClose={askingFirst(formState.isDirty, onClose)} footer={buttons}>
       <Segments
         label={t('purchase.costIs')}
         options={(['unit', 'total'] as const).map((value) => ({ value, label: t(`purchase.${value}`) }))}
@@ -101,10 +101,6 @@ function GoodsLineFields({ line, onKeep, onRemove }: Omit<Props, 'onClose'>) {
         label={t(costIs === 'unit' ? 'purchase.total' : 'purchase.unit')}
         value={amounts ? money(costIs === 'unit' ? amounts.total : amounts.unitCost) : '–'}
       />
-      <View style={layout.columns}>
-        {onRemove && <Button grow kind="danger" label={t('purchase.removeLine')} onPress={onRemove} />}
-        <Button grow label={t('purchase.keepLine')} onPress={keep} />
-      </View>
-    </>
+    </Sheet>
   );
 }

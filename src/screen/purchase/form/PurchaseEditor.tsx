@@ -3,8 +3,8 @@ import { Button } from '@/components/atom/Button/Button';
 import { Heading } from '@/components/atom/Heading/Heading';
 import { Panel } from '@/components/atom/Panel/Panel';
 import { Notice } from '@/components/molecules/Notice/Notice';
-import { Loaded } from '@/components/templates/Loaded/Loaded';
 import { Page } from '@/components/templates/Page/Page';
+import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
 import { Text } from '@/components/ui/Text/Text';
 import { problemText, useTranslation } from '@/lib/i18n';
 import { useRead, useWrite } from '@/src/hooks/data';
@@ -51,9 +51,7 @@ export function PurchaseEditor() {
     setStart({ firstSupplier: parties.data[0] ?? null, firstLines });
   }
   return (
-    <Page title={t('purchase.new')} onBack={nav.goBack}>
-      <Loaded<unknown> query={parties.data ? products : parties}>{() => null}</Loaded>
-    </Page>
+    <WaitingPage title={t('purchase.new')} onBack={nav.goBack} query={parties.data ? products : parties} />
   );
 }
 

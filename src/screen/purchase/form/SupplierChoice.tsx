@@ -16,8 +16,8 @@ export function SupplierChoice({ supplier, onChoose, onRemove }: Props) {
     <Panel flush>
       <ListRow
         icon="truck-outline"
-        title={supplier?.name ?? t('purchase.pickSupplier')}
-        subtitle={t(supplier ? 'purchase.supplier' : 'purchase.noSupplier')}
+        title={supplier?.name ?? t('ledger.supplier.pick')}
+        subtitle={t(supplier ? 'ledger.supplier.one' : 'ledger.supplier.none')}
         chevron={!supplier}
         trailing={
           supplier && <IconButton icon="close" label={t('purchase.removeSupplier')} onPress={onRemove} />

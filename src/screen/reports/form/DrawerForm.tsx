@@ -2,25 +2,31 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
-import * as schemas from '@/src/rules/schemas';
 import { Button } from '@/components/atom/Button/Button';
+import { Heading } from '@/components/atom/Heading/Heading';
 import { Panel } from '@/components/atom/Panel/Panel';
 import { FormField } from '@/components/molecules/FormField/FormField';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
+import { Page } from '@/components/templates/Page/Page';
+import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
-import { closingNotes, differenceRow } from '@/src/documents/reportWords';
+import { closingNotes, differenceRow, rangeText } from '@/src/documents/reportWords';
 import { useWrite } from '@/src/hooks/data';
+import { useNav } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
 import { useReportPdf } from '@/src/hooks/useReportPdf';
+import { oneDay } from '@/src/rules/days';
 import { optionalNumber, peek, requiredNumber } from '@/src/rules/fields';
 import { expectedInDrawer } from '@/src/rules/figures';
 import { plainMoney } from '@/src/rules/numbers';
-import type { Drawer } from '@/src/rules/report';
+import { cashSum, type Drawer } from '@/src/rules/report';
+import * as schemas from '@/src/rules/schemas';
 import { toast } from '@/src/store/toast';
 import type { Language, Money } from '@/src/types/records';
+import { SumRows } from '../SumRows';
 
 function countFields(language: Language) {
   const orZero = optionalNumber('money', schemas.total, language).transform((amount) => amount ?? 0);
@@ -41,6 +47,7 @@ function firstValues({ closing, proposedFloat }: Drawer, language: Language) {
 export function DrawerForm({ drawer }: { drawer: Drawer }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const nav = useNav();
   const pdf = useReportPdf();
   const write = useWrite('saveClosing');
   const fields = countFields(format.language);
@@ -71,8 +78,34 @@ export function DrawerForm({ drawer }: { drawer: Drawer }) {
     suffix: format.currency,
   });
 
-  return (
+  const range = oneDay(drawer.day);
+  const footer = (
     <>
+      <Notice text={write.error} />
+      <View style={layout.columns}>
+        <Button
+          grow
+          kind="secondary"
+          label={t('reports.exportPdf')}
+          disabled={formState.isDirty}
+          onPress={() => pdf.endOfDay(drawer)}
+        />
+        <Button grow label={t('reports.drawer.save')} busy={write.pending} onPress={() => void save()} />
+      </View>
+    </>
+  );
+
+  return (
+    <Page title={t('reports.drawer.title')} onBack={nav.goBack} footer={footer}>
+      <Text variant="name">{rangeText(range, format)}</Text>
+      <Heading>{t('reports.drawer.cash')}</Heading>
+      <Panel>
+        <SumRows
+          lines={cashSum(drawer.figures)}
+          onOpen={(figure) => nav.push('FigureRecords', { figure, range })}
+        />
+      </Panel>
+      <Heading>{t('reports.drawer.count')}</Heading>
       <Notice tone="green" text={notes.saved} />
       <Notice tone="amber" text={notes.changed} />
       <Panel>
@@ -92,22 +125,9 @@ export function DrawerForm({ drawer }: { drawer: Drawer }) {
         />
         <FormField {...amountField('counted')} />
         {expected !== null && counted !== null && (
-          <ValueRow
-            strong
-            tone={counted === expected ? 'green' : counted < expected ? 'red' : 'amber'}
-            {...differenceRow(counted - expected, { t, format })}
-          />
+          <ValueRow strong {...differenceRow(counted - expected, { t, format })} />
         )}
       </Panel>
-      <Notice tone="red" text={write.error} />
-      <Button label={t('reports.drawer.save')} busy={write.pending} onPress={() => void save()} />
-      <Button
-        kind="secondary"
-        icon="file-pdf-box"
-        label={t('reports.exportPdf')}
-        disabled={formState.isDirty}
-        onPress={() => pdf.endOfDay(drawer)}
-      />
-    </>
+    </Page>
   );
 }

@@ -11,10 +11,10 @@ import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
 import { useWrite } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
+import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { useToday } from '@/src/hooks/useToday';
 import { pastDay, requiredNumber } from '@/src/rules/fields';
 import * as schemas from '@/src/rules/schemas';
-import { useLeaving } from '@/src/store/leaving';
 import { EXPENSE_CATEGORIES, PAY_METHODS } from '@/src/types/records';
 
 export function ExpenseSheet({ id, onClose }: { id: string; onClose: () => void }) {
@@ -30,7 +30,6 @@ export function ExpenseSheet({ id, onClose }: { id: string; onClose: () => void 
     resolver: zodResolver(fields),
     defaultValues: { id, category: 'other', amount: '', method: 'cash', day: today, note: '' },
   });
-  const { isDirty } = formState;
   const [category, method, day] = useWatch({ control, name: ['category', 'method', 'day'] });
 
   const save = handleSubmit(async (draft) => {
@@ -41,7 +40,7 @@ export function ExpenseSheet({ id, onClose }: { id: string; onClose: () => void 
     <Sheet
       visible
       title={t('reports.expense.add')}
-      onClose={() => (isDirty ? useLeaving.setState({ proceed: onClose }) : onClose())}
+      onClose={askingFirst(formState.isDirty, onClose)}
       footer={
         <>
           <Notice tone="red" text={write.error} />

@@ -4,8 +4,8 @@ import { useForm, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { Notice } from '@/components/molecules/Notice/Notice';
-import { Loaded } from '@/components/templates/Loaded/Loaded';
 import { Page } from '@/components/templates/Page/Page';
+import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
 import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
 import { useRead, useWrite } from '@/src/hooks/data';
@@ -38,11 +38,7 @@ export function ProductEditor() {
     const typed = typedProduct(source.data.product, language);
     return id ? <Editor initial={typed} existing={source.data} /> : <Editor initial={{ ...typed, code }} />;
   }
-  return (
-    <Page title={t('stock.page.title')} onBack={nav.goBack}>
-      <Loaded query={source}>{() => null}</Loaded>
-    </Page>
-  );
+  return <WaitingPage title={t('stock.page.title')} onBack={nav.goBack} query={source} />;
 }
 
 interface Props {

@@ -7,10 +7,12 @@ import { FormField } from '@/components/molecules/FormField/FormField';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { Segments } from '@/components/molecules/Segments/Segments';
 import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
+import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
 import { useWrite } from '@/src/hooks/data';
 import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
+import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { kindOfUnit, peek, requiredNumber } from '@/src/rules/fields';
 import { worth } from '@/src/rules/money';
 import * as schemas from '@/src/rules/schemas';
@@ -18,7 +20,7 @@ import { toast } from '@/src/store/toast';
 import { ADJUST_REASONS, type AdjustReason, type Product } from '@/src/types/records';
 import { useStockWords } from '../useStockWords';
 
-export function StockAdjuster({ product, onSaved }: { product: Product; onSaved: () => void }) {
+export function StockAdjuster({ product, onClose }: { product: Product; onClose: () => void }) {
   const { t } = useTranslation();
   const { money, qty, language } = useFormat();
   const words = useStockWords();
@@ -28,7 +30,7 @@ export function StockAdjuster({ product, onSaved }: { product: Product; onSaved:
   const { unit, costPrice } = product;
 
   const field = requiredNumber(kindOfUnit(unit), schemas.quantity, language);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: { quantity: '' },
     resolver: zodResolver(z.object({ quantity: field })),
   });
@@ -39,11 +41,11 @@ export function StockAdjuster({ product, onSaved }: { product: Product; onSaved:
   const save = handleSubmit(async ({ quantity }) => {
     if (!(await saving.run({ id, reason, lines: [{ productId: product.id, quantity }] }))) return;
     toast(t('stock.adjust.saved', { qty: qty(quantity, unit) }));
-    onSaved();
+    onClose();
   });
 
   return (
-    <>
+    <Sheet visible title={t('stock.adjust.title')} onClose={askingFirst(formState.isDirty, onClose)}>
       <Segments
         options={ADJUST_REASONS.map((value) => ({ value, label: t(`reasons.${value}`) }))}
         value={reason}
@@ -68,6 +70,6 @@ export function StockAdjuster({ product, onSaved }: { product: Product; onSaved:
       )}
       <Notice text={saving.error} />
       <Button label={t('common.save')} busy={saving.pending} onPress={save} />
-    </>
+    </Sheet>
   );
 }

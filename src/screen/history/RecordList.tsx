@@ -1,0 +1,75 @@
+import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
+import { ListRow } from '@/components/molecules/ListRow/ListRow';
+import { PagedList } from '@/components/templates/PagedList/PagedList';
+import { Text } from '@/components/ui/Text/Text';
+import { useTranslation } from '@/lib/i18n';
+import { colors, space, type Tone } from '@/lib/theme';
+import { dotted, goodsNamed, methodName, recordTime, recordTitle } from '@/src/documents/recordWords';
+import { rangeText } from '@/src/documents/reportWords';
+import { useNav } from '@/src/hooks/navigation';
+import { useFormat } from '@/src/hooks/useFormat';
+import { oneDay } from '@/src/rules/days';
+import type { Method, Money, NamedRecord } from '@/src/types/records';
+
+const METHOD_TONES: Record<Method, Tone> = { cash: 'green', card: 'blue', transfer: 'blue', credit: 'amber' };
+
+interface Props extends Omit<ComponentProps<typeof PagedList<NamedRecord>>, 'renderItem'> {
+  /** The part of a record that the list is about. Left out, it is the total. */
+  amountOf?: (record: NamedRecord) => Money;
+}
+
+/** Records of any kind, under a heading for each day. A row opens its record. */
+export function RecordList({ amountOf, ...props }: Props) {
+  const { items } = props.list;
+  return (
+    <PagedList
+      {...props}
+      renderItem={(record, index) => (
+        <RecordRow
+          record={record}
+          amount={amountOf?.(record) ?? record.total}
+          startsDay={items[index - 1]?.day !== record.day}
+        />
+      )}
+    />
+  );
+}
+
+interface RowProps {
+  record: NamedRecord;
+  amount: Money;
+  startsDay: boolean;
+}
+
+function RecordRow({ record, amount, startsDay }: RowProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nav = useNav();
+  const { id, method, day, total, partyName } = record;
+  const voided = record.voidedAt !== null;
+  const paid = method && { label: methodName(record, t), tone: METHOD_TONES[method] };
+
+  return (
+    <>
+      {startsDay && (
+        <Text role="heading" aria-level={2} variant="label" tone="muted" style={styles.day}>
+          {rangeText(oneDay(day), format)}
+        </Text>
+      )}
+      <ListRow
+        title={dotted(recordTitle(record, t), partyName)}
+        subtitle={dotted(recordTime(record, format), record.note ?? goodsNamed(record.lines, t))}
+        value={format.money(amount)}
+        caption={total > 0 && amount !== total ? t('history.ofTotal', { total: format.money(total) }) : null}
+        badge={voided ? { label: t('history.voided') } : paid}
+        struck={voided}
+        onPress={() => nav.push('Record', { id })}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { paddingHorizontal: space.lg, paddingVertical: space.sm, backgroundColor: colors.inset },
+});
