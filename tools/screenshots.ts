@@ -14,7 +14,7 @@ async function main() {
     await page.screenshot({ path: `docs/screenshots/${name}.png` });
   }
 
-  await page.clock.setSystemTime(new Date(2026, 2, 2, 20, 30));
+  await page.clock.setSystemTime(new Date(2026, 2, 9, 20, 30));
   await page.goto(server.url);
   await restoreShop(page, 'tests/fixtures/format-1.json');
   await page.reload();

@@ -61,6 +61,11 @@ export function totalTables(shop: MemoryShop): TotalTables {
         })),
         rising((bucket) => bucket.label),
       ),
+    lastDayWith: async (figure, range) =>
+      within(range)
+        .flatMap((record) => (figuresOf(record)[figure] ? record.day : []))
+        .sort()
+        .at(-1) ?? null,
     async productFigures(range, sort, part) {
       const rows = productRows(range).filter((row) => PRODUCT_SUMS.some((field) => row[field] !== 0));
       return slice(sorted(rows, falling(RANK_BY[sort])), part);
@@ -86,7 +91,8 @@ export function totalTables(shop: MemoryShop): TotalTables {
         .map((product) => ({ product, sold: rows.get(product.id)?.qty ?? 0 }))
         .filter(
           ({ product, sold }) =>
-            isLow(product, defaultLowStock) || (sold > 0 && product.quantity * whole <= sold * part),
+            isLow(product, defaultLowStock) ||
+            (sold > 0 && product.quantity * (product.createdAt > range.from ? 1 : whole) <= sold * part),
         );
     },
     async volumes(range, type, part) {

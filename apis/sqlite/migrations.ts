@@ -39,9 +39,9 @@ CREATE INDEX products_category ON products (category) WHERE archived = 0 AND cat
 -- A value's band is its length and first digit. It sorts as the value does but seldom changes, so unlike an index
 -- on the value, this one costs most sales nothing. A new product has no stock yet.
 CREATE INDEX products_value ON products (valueBand);
-CREATE TRIGGER products_band AFTER UPDATE OF stockValue ON products BEGIN
-  UPDATE products SET valueBand = 10 * length(stockValue) + substr(stockValue, 1, 1) - 10
-  WHERE key = new.key AND valueBand <> 10 * length(stockValue) + substr(stockValue, 1, 1) - 10;
+CREATE TRIGGER products_band AFTER UPDATE OF stockValue ON products
+WHEN new.valueBand <> 10 * length(new.stockValue) + substr(new.stockValue, 1, 1) - 10 BEGIN
+  UPDATE products SET valueBand = 10 * length(stockValue) + substr(stockValue, 1, 1) - 10 WHERE key = new.key;
 END;
 
 CREATE TABLE parties (
@@ -162,6 +162,7 @@ CREATE TABLE hour_totals (
 ) STRICT, WITHOUT ROWID;
 
 -- A period is a day (20260302), a month (202603) or a year (2026). Product 0 holds open-amount lines.
+-- The newest day of hour_totals is not yet in its month and year, here or in party_totals.
 CREATE TABLE product_totals (
   period INTEGER NOT NULL,
   product INTEGER NOT NULL,

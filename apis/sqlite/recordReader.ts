@@ -79,7 +79,14 @@ export function recordReader(db: SqlDriver): RecordReads {
       [newest('number = ?'), before, number, limit],
       customers.length > FEW_MATCHES
         ? [newest(`+party IN (SELECT key FROM parties WHERE ${holds.sql})`), before, ...holds.params, limit]
-        : [newest(`seq IN (SELECT seq FROM records WHERE party IN ${LIST})`), before, list(customers), limit],
+        : [
+            `SELECT seq FROM (
+              SELECT seq FROM records WHERE party IN ${LIST} AND +seq < ? ORDER BY +seq DESC LIMIT -1
+            ) AS own WHERE (SELECT kind FROM records WHERE seq = own.seq) = 'sale' LIMIT ?`,
+            list(customers),
+            before,
+            limit,
+          ],
       products.length > FEW_MATCHES
         ? [
             newest(`EXISTS (SELECT 1 FROM lines CROSS JOIN products ON key = product

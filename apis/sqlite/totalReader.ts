@@ -1,6 +1,6 @@
 import { PARTY_SUMS, PRODUCT_SUMS } from '@/src/rules/tally';
 import type { SqlDriver } from '@/src/types/platform';
-import type { DayRange, Product } from '@/src/types/records';
+import type { Day, DayRange, Product } from '@/src/types/records';
 import { FIGURES, type Bucket, type ProductFigures, type Volume } from '@/src/types/reports';
 import type { TotalTables } from '@/src/types/storage';
 import { contenders } from './contenders';
@@ -65,6 +65,15 @@ export function totalReader(db: SqlDriver): Omit<TotalTables, 'addTally'> {
         [from, to],
       ),
 
+    async lastDayWith(figure, { from, to }) {
+      const [row] = await db.all<{ day: Day }>(
+        `SELECT day FROM hour_totals WHERE day BETWEEN ? AND ? AND hour = ${WHOLE_DAY} AND ${figure} <> 0
+        ORDER BY day DESC LIMIT 1`,
+        [from, to],
+      );
+      return row?.day ?? null;
+    },
+
     async productFigures(range, sort, { limit, offset }) {
       const rank = RANK_BY[sort];
       const [sold, ...params] = await leading(range, sort === 'margin' ? [] : [rank], offset + limit);
@@ -96,8 +105,7 @@ export function totalReader(db: SqlDriver): Omit<TotalTables, 'addTally'> {
       const { periods } = await coverOf(db, range);
       async function among(products: string, param: number) {
         const page = `SELECT key FROM (${products}) AS stocked WHERE NOT EXISTS (
-          SELECT 1 FROM json_each(?) CROSS JOIN product_totals
-          WHERE period = value AND product = stocked.key AND sales > 0
+          SELECT 1 FROM product_totals WHERE period IN ${LIST} AND product = stocked.key AND sales > 0
         ) ${BY_VALUE} LIMIT ? OFFSET ?`;
         return selectProducts(db, `NOT INDEXED WHERE key IN (${page}) ${BY_VALUE}`, [
           param,
@@ -124,9 +132,10 @@ export function totalReader(db: SqlDriver): Omit<TotalTables, 'addTally'> {
         `WITH sold AS ${sold}
         SELECT ${PRODUCT_FIELDS}, coalesce(qty, 0) AS sold FROM products LEFT JOIN sold ON product = key
         WHERE +archived = 0 AND tracked AND warnLow
-          AND (${IS_LOW} OR (qty > 0 AND quantity * CAST(? AS INTEGER) <= qty * CAST(? AS INTEGER)))
+          AND (${IS_LOW} OR qty > 0
+            AND quantity * iif(createdAt > ?, 1, CAST(? AS INTEGER)) <= qty * CAST(? AS INTEGER))
         ORDER BY key`,
-        [...params, defaultLowStock, whole, part],
+        [...params, defaultLowStock, range.from, whole, part],
       );
       return rows.map(({ sold: qty, ...row }) => ({ product: toProduct(row), sold: qty }));
     },

@@ -58,6 +58,7 @@ export function useList<N extends ListName>(name: N, ...args: BeforeCursor<N>) {
     items: query.data?.pages.flatMap((page) => page.items) ?? [],
     isPending: query.isPending,
     error: query.error,
+    outgrowsPage: Boolean(query.data?.pages[0]?.next),
     retry: () => void query.refetch(),
     loadMore: () => {
       if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });

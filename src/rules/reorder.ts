@@ -1,6 +1,8 @@
-import type { Product, Quantity } from '../types/records';
+import type { Day, Product, Quantity } from '../types/records';
+import { dayOf, lengthOf } from './days';
 import { LIMITS } from './limits';
 import { ONE } from './money';
+import { isLow } from './stock';
 
 /** The pace is measured over this many days. */
 export const PACE_DAYS = 30;
@@ -8,13 +10,20 @@ export const PACE_DAYS = 30;
 export const WARNING_DAYS = 7;
 const COVER_DAYS = 14;
 
-/** Null when nothing sold, so that there is no pace. */
-export const daysLeft = (quantity: Quantity, sold: Quantity): number | null =>
-  sold > 0 ? Math.floor((Math.max(quantity, 0) * PACE_DAYS) / sold) : null;
-
-/** Whole units: enough for two weeks, and at least enough to reach twice the threshold. */
-export function suggestedOrder(product: Product, sold: Quantity, defaultLowStock: Quantity): Quantity {
-  const target = Math.max((sold * COVER_DAYS) / PACE_DAYS, 2 * (product.lowStock ?? defaultLowStock));
-  const units = Math.ceil((target - Math.max(product.quantity, 0)) / ONE);
-  return Math.min(Math.max(units, 1), Math.floor(LIMITS.quantity / ONE)) * ONE;
+/**
+ * Whether to order a product, given what it sold in the last `PACE_DAYS`. A newer product's pace is that of its own
+ * days. The suggestion is whole units: enough for two weeks, and at least enough to reach twice the threshold.
+ */
+export function outlookOf(product: Product, sold: Quantity, today: Day, defaultLowStock: Quantity) {
+  const days = Math.min(Math.max(lengthOf({ from: dayOf(product.createdAt), to: today }), 1), PACE_DAYS);
+  const held = Math.max(product.quantity, 0);
+  const lasts = sold > 0 ? (held * days) / sold : Infinity;
+  const target = Math.max((sold * COVER_DAYS) / days, 2 * (product.lowStock ?? defaultLowStock));
+  return {
+    due: isLow(product, defaultLowStock) || lasts <= WARNING_DAYS,
+    /** Null when nothing sold, so that there is no pace. */
+    daysLeft: sold > 0 ? Math.floor(lasts) : null,
+    suggested:
+      Math.min(Math.max(Math.ceil((target - held) / ONE), 1), Math.floor(LIMITS.quantity / ONE)) * ONE,
+  };
 }

@@ -5,6 +5,7 @@ import { searchWords, sortKey } from '../rules/text';
 import type { Product } from '../types/records';
 import { pageAt, type Context, type Page } from './context';
 import { preferences, readState, writeState } from './settings';
+import { EVERY_ROW } from './walk';
 
 export interface ProductFilter {
   text?: string;
@@ -17,14 +18,9 @@ export interface ProductFilter {
 
 const BEST_SELLERS = { key: 'bestSellers', days: 14, count: 60 };
 
-export async function listProducts(
-  context: Context,
-  filter: ProductFilter,
-  cursor?: number,
-): Promise<Page<Product, number>> {
-  const { tables } = context;
+async function queryFor(context: Context, filter: ProductFilter) {
   const { language, defaultLowStock } = await preferences(context);
-  const query = {
+  return {
     language,
     words: searchWords(filter.text ?? ''),
     category: filter.category ?? undefined,
@@ -33,6 +29,15 @@ export async function listProducts(
     lowAt: filter.lowOnly ? defaultLowStock : undefined,
     sort: filter.sort === 'quantity' ? ('quantity' as const) : ('name' as const),
   };
+}
+
+export async function listProducts(
+  context: Context,
+  filter: ProductFilter,
+  cursor?: number,
+): Promise<Page<Product, number>> {
+  const { tables } = context;
+  const query = await queryFor(context, filter);
   const best = filter.sort === 'bestSellers' ? await readState<string[]>(tables, BEST_SELLERS.key) : null;
   const page = await pageAt(cursor ?? 0, (slice) =>
     tables.findProducts({ ...query, ...slice, exceptIds: best ?? undefined }),
@@ -41,6 +46,10 @@ export async function listProducts(
   const found = byId(await tables.findProducts({ ...query, onlyIds: best, offset: 0, limit: best.length }));
   return { ...page, items: [...best.flatMap((id) => found.get(id) ?? []), ...page.items] };
 }
+
+/** Every product that matches, unpaged. */
+export const priceList = async (context: Context, filter: ProductFilter) =>
+  context.tables.findProducts({ ...(await queryFor(context, filter)), ...EVERY_ROW });
 
 /** The order is stored, and changes only here, so that tiles never move while the owner is selling. */
 export async function rankBestSellers({ tables, stamp }: Context) {

@@ -34,7 +34,7 @@ export class Recount {
       if (this.products.has(product.id)) this.faults.push(`product ${product.id}: repeated id`);
       if (code !== null && this.codes.has(code)) this.faults.push(`product ${product.id}: repeated code`);
       if (code !== null) this.codes.add(code);
-      this.products.set(product.id, product);
+      this.products.set(product.id, { ...product });
       return product;
     });
   }
@@ -74,8 +74,7 @@ export class Recount {
     const faults: string[] = [];
     for (const [id, lines] of linesByProduct(record.lines)) {
       const product = this.products.get(id);
-      if (product)
-        this.products.set(id, { ...product, quantity: product.quantity + stockDelta(record, lines) });
+      if (product) product.quantity += stockDelta(record, lines);
       else faults.push('unknown product');
     }
     if (record.lines.some((line) => line.tracked)) {

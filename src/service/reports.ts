@@ -3,7 +3,7 @@ import { sumOf } from '../rules/collections';
 import { addDays, comparisonRange, lengthOf, oneDay, spanOf } from '../rules/days';
 import { KIND_BEHIND, figuresOf, sumFigures, withResults } from '../rules/figures';
 import type { Bar, Report } from '../rules/report';
-import type { DayRange, Money, PartyType, ShopRecord } from '../types/records';
+import type { Day, DayRange, Money, PartyType, ShopRecord } from '../types/records';
 import type { Figure, Grain, PerformanceSort, SlowMover } from '../types/reports';
 import type { Slice, Tables } from '../types/storage';
 import { PAGE_SIZE, pageAt, withPartyNames, type Context } from './context';
@@ -94,17 +94,17 @@ export async function recordsBehind(
   range: DayRange,
   cursor?: Pick<ShopRecord, 'day' | 'seq'>,
 ) {
-  const buckets = await tables.buckets({ from: range.from, to: cursor?.day ?? range.to }, 'day');
-  const days = buckets.filter((bucket) => bucket[figure] !== 0).map((bucket) => bucket.label);
+  const dayUpTo = (to: Day) => tables.lastDayWith(figure, { from: range.from, to });
   const found: ShopRecord[] = [];
   let place = cursor;
-  for (let day = days.at(-1); day && found.length < PAGE_SIZE / 2; day = days.at(-1)) {
+  let day = await dayUpTo(cursor?.day ?? range.to);
+  while (day && found.length < PAGE_SIZE / 2) {
     const query = { kinds: [KIND_BEHIND[figure]], range: oneDay(day), before: place, limit: PAGE_SIZE };
     const records = await tables.findRecords(query);
     found.push(...records.filter((record) => figuresOf(record)[figure]));
     place = records.at(-1) ?? place;
-    if (records.length < PAGE_SIZE) days.pop();
+    if (records.length < PAGE_SIZE) day = await dayUpTo(addDays(day, -1));
   }
-  const next = place && days.length > 0 ? { day: place.day, seq: place.seq } : null;
+  const next = place && day ? { day: place.day, seq: place.seq } : null;
   return { items: await withPartyNames(tables, found), next };
 }

@@ -11,7 +11,6 @@ import { salesRecostedBy } from './costRepair';
 import { drawer, saveClosing } from './drawer';
 import * as parties from './parties';
 import * as payments from './payments';
-import { priceList } from './priceList';
 import * as products from './products';
 import { savePurchase } from './purchases';
 import * as records from './records';
@@ -46,7 +45,7 @@ export function createRepository({ storage, now, newId }: Dependencies) {
     setProductArchived: write(products.setProductArchived),
     deleteProduct: write(products.deleteProduct),
     changePrices: write(products.changePrices),
-    priceList: read(priceList),
+    priceList: read(catalogue.priceList),
     listProducts: read(catalogue.listProducts),
     getProducts: read(catalogue.getProducts),
     scan: read(catalogue.scan),

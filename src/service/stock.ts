@@ -4,7 +4,7 @@ import { LIMITS } from '../rules/limits';
 import { fitsUnit } from '../rules/money';
 import { lineFor, standing } from '../rules/records';
 import { checked, ensure } from '../rules/refusal';
-import { PACE_DAYS, WARNING_DAYS, daysLeft, suggestedOrder } from '../rules/reorder';
+import { PACE_DAYS, WARNING_DAYS, outlookOf } from '../rules/reorder';
 import * as schemas from '../rules/schemas';
 import { stockDelta } from '../rules/stock';
 import type { AdjustmentDraft } from '../types/drafts';
@@ -85,11 +85,8 @@ export async function reorderList(context: Context) {
   const suppliers = byId(await tables.getParties(distinct(last.map((row) => row.partyId))));
   const supplierOf = new Map(last.map((row) => [row.productId, suppliers.get(row.partyId)]));
   const items = rows
-    .map(({ product, sold }) => ({
-      product,
-      daysLeft: daysLeft(product.quantity, sold),
-      suggested: suggestedOrder(product, sold, defaultLowStock),
-    }))
+    .map(({ product, sold }) => ({ product, ...outlookOf(product, sold, stamp.day, defaultLowStock) }))
+    .filter(({ due }) => due)
     .sort((a, b) => (a.daysLeft ?? Number.MAX_SAFE_INTEGER) - (b.daysLeft ?? Number.MAX_SAFE_INTEGER));
   return [...groupBy(items, (item) => supplierOf.get(item.product.id) ?? null)].map(([supplier, own]) => ({
     supplier,

@@ -15,6 +15,7 @@ import type {
 } from './records';
 import type {
   Bucket,
+  Figure,
   Figures,
   Grain,
   Highlights,
@@ -160,15 +161,20 @@ export interface TotalTables {
   addTally(tally: Tally): Promise<void>;
   /** In order. Buckets without records may be left out. */
   buckets(range: DayRange, grain: Grain): Promise<Bucket[]>;
+  /** The range's last day on which the figure is not zero. */
+  lastDayWith(figure: Figure, range: DayRange): Promise<Day | null>;
   /** Highest first, ties in entry order. Rows of nothing but zeros are left out. */
   productFigures(range: DayRange, sort: PerformanceSort | 'sales', slice: Slice): Promise<ProductFigures[]>;
   highlights(range: DayRange, limit: number): Promise<Highlights>;
   /** In stock and unsold in the range, by money tied up. */
   unsoldProducts(range: DayRange, slice: Slice): Promise<Product[]>;
-  /** Products with the warning on that are low, or whose stock is no more than `share` of what the range sold. */
+  /**
+   * Products with the warning on that are low, or whose stock is no more than part / whole of what the range sold.
+   * For a product added within the range, all of that may be one day's sales, so `whole` is taken as 1.
+   */
   runningOut(
     range: DayRange,
-    share: [number, number],
+    share: [part: number, whole: number],
     defaultLowStock: Quantity,
   ): Promise<{ product: Product; sold: Quantity }[]>;
   /** Named parties, highest first, and, unless the slice is empty, what all of them add up to. */

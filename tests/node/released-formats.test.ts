@@ -11,18 +11,26 @@ const folder = mkdtempSync(join(tmpdir(), 'tezgah-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
 async function expectFormat1Shop(shop) {
-  const { figures } = await shop.report({ from: '2026-03-02', to: '2026-03-02' });
+  const { figures, topByRevenue, customers } = await shop.report({ from: '2026-03-01', to: '2026-03-31' });
   const { customer, supplier } = await shop.ledgerSummary();
-  const stockValue = (await shop.stockSummary()).value;
-  expect({ ...figures, receivable: customer.owed, payable: supplier.owed, stockValue }).toMatchObject({
-    sales: 506585,
-    saleCount: 23,
-    gross: 119345,
-    net: 109345,
-    cashChange: 271890,
-    receivable: 123602902,
-    payable: 100000,
-    stockValue: 833568,
+  expect({
+    ...figures,
+    topRevenue: topByRevenue[0].revenue,
+    topCustomer: customers.rows[0].amount,
+    receivable: customer.owed,
+    payable: supplier.owed,
+    stockValue: (await shop.stockSummary()).value,
+  }).toMatchObject({
+    sales: 1658421,
+    saleCount: 72,
+    gross: 441666,
+    net: 416666,
+    cashChange: 779347,
+    topRevenue: 526800,
+    topCustomer: 321129,
+    receivable: 123702329,
+    payable: 1776000,
+    stockValue: 1926302,
   });
   expect(await shop.audit()).toEqual([]);
 }

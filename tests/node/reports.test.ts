@@ -34,6 +34,40 @@ describe.each(Object.entries(STORAGES))('reports on %s', (_name, open) => {
     expect((await bars('2026-06-02')).map((bar) => bar.sales)).toEqual([12000, 0, 0, 0]);
   });
 
+  test('a month counts each sale once, whether its day is the newest, over, or behind a clock set back', async () => {
+    const { shop, clock } = await teaShop();
+    await shop.saveParty(partyDraft('cafe'));
+    const soldInMarch = async () => {
+      const { topByQuantity, customers } = await shop.report({ from: '2026-03-01', to: '2026-03-31' });
+      return [topByQuantity[0].sales, customers.rows[0].count];
+    };
+    for (const [index, date] of [2, 2, 20, 5, 31].entries()) {
+      clock.now = new Date(2026, 2, date, 9);
+      await shop.saveSale(oneTea(`s${index}`, { partyId: 'cafe' }));
+      expect(await soldInMarch()).toEqual([index + 1, index + 1]);
+    }
+    clock.now = new Date(2026, 3, 1, 9);
+    await shop.voidRecord('s4');
+    await shop.saveSale(oneTea('april', { partyId: 'cafe' }));
+    await shop.voidRecord('s0');
+    expect(await soldInMarch()).toEqual([3, 3]);
+  });
+
+  test('a product’s pace is that of its own days, up to thirty', async () => {
+    const { shop, clock } = await teaShop();
+    await shop.saveSale(saleDraft('s', [['tea', 300_000]]));
+    const needs = async (date) => {
+      clock.now = new Date(2026, 2, date, 18);
+      return (await shop.reorderList()).flatMap((group) => group.items);
+    };
+    expect(await needs(2)).toMatchObject([{ daysLeft: 2, suggested: 3_600_000 }]);
+    expect(await needs(4)).toMatchObject([{ daysLeft: 6, suggested: 800_000 }]);
+    expect(await needs(5)).toEqual([]);
+    clock.now = new Date(2026, 2, 60);
+    await shop.saveSale(saleDraft('later', [['tea', 500_000]]));
+    expect(await needs(60)).toMatchObject([{ daysLeft: 6 }]);
+  });
+
   test('customer volume adds up to sales beyond the top ten', async () => {
     const { shop } = await teaShop();
     for (let n = 0; n < 12; n++) {

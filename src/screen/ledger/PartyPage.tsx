@@ -110,7 +110,9 @@ function PartyAccount({ party }: { party: Party }) {
         <PaymentSheet party={party} refund={sheet === 'refund'} onClose={close} />
       )}
       {sheet === 'entry' && <EntrySheet party={party} onClose={close} />}
-      {sheet === 'statement' && <StatementSheet party={party} onClose={close} />}
+      {sheet === 'statement' && (
+        <StatementSheet party={party} start={timeline.outgrowsPage ? 'month' : 'all'} onClose={close} />
+      )}
       {sheet === 'reminder' && <ReminderSheet party={party} onClose={close} />}
     </Page>
   );

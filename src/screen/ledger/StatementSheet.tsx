@@ -22,7 +22,13 @@ import { useSharing } from './useSharing';
 
 const PERIODS = ['all', 'month', 'lastMonth'] as const;
 
-export function StatementSheet({ party, onClose }: { party: Party; onClose: () => void }) {
+interface Props {
+  party: Party;
+  start: (typeof PERIODS)[number];
+  onClose: () => void;
+}
+
+export function StatementSheet({ party, start, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const describe = useBalanceWords();
@@ -35,7 +41,7 @@ export function StatementSheet({ party, onClose }: { party: Party; onClose: () =
     month: { from: month.from, to: today },
     lastMonth: steppedRange(month, -1),
   };
-  const [range, setRange] = useState(ranges.all);
+  const [range, setRange] = useState(ranges[start]);
   const [picking, setPicking] = useState(false);
   const period = PERIODS.find((each) => sameRange(ranges[each], range));
   const { data: statement, error } = useRead('statement', party.id, range);

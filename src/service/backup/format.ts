@@ -14,6 +14,7 @@ import {
   RECORD_KINDS,
   UNITS,
   VOIDABLE_KINDS,
+  type Line,
   type Party,
   type Product,
   type ShopRecord,
@@ -110,20 +111,22 @@ export const recordSchema = z.strictObject({
 
 export const countsSchema = z.record(z.enum(LISTS), whole);
 
-const withoutBlanks = (item: object, blanks: Record<string, unknown>) =>
-  Object.fromEntries(Object.entries(item).filter(([key, value]) => value !== blanks[key]));
+/** Picks a schema's fields in its order, so that one shop always gives the same text. Blank values are left out. */
+function entryFor<Item>({ shape }: { shape: object }, blanks: Partial<Item> = {}) {
+  const keys = Object.keys(shape) as (keyof Item)[];
+  return (item: Item) => {
+    const entry: Partial<Record<keyof Item, unknown>> = {};
+    for (const key of keys) if (item[key] !== blanks[key]) entry[key] = item[key];
+    return entry;
+  };
+}
 
-/** Keys in the schema's order, so that one shop always gives the same text. */
-const fieldsOf = <Item>(item: Item, { shape }: { shape: object }) =>
-  Object.fromEntries(Object.keys(shape).map((key) => [key, item[key as keyof Item]]));
-
-export const productEntry = (product: Product) => fieldsOf(product, productSchema);
-export const partyEntry = (party: Party) => fieldsOf(party, partySchema);
+export const productEntry = entryFor<Product>(productSchema);
+export const partyEntry = entryFor<Party>(partySchema);
+const lineEntry = entryFor<Line>(lineSchema, BLANK_LINE);
+const headEntry = entryFor<ShopRecord>(recordSchema, BLANK_RECORD);
 
 export const recordEntry = (record: ShopRecord) => ({
-  ...withoutBlanks(fieldsOf(record, recordSchema), BLANK_RECORD),
-  lines:
-    record.lines.length > 0
-      ? record.lines.map((line) => withoutBlanks(fieldsOf(line, lineSchema), BLANK_LINE))
-      : undefined,
+  ...headEntry(record),
+  lines: record.lines.length > 0 ? record.lines.map(lineEntry) : undefined,
 });
