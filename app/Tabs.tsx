@@ -12,6 +12,8 @@ import { tabScreens } from './screens';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+const BADGE_STEP = 9;
+
 const ICONS: Record<keyof TabRoutes, [idle: IconName, chosen: IconName]> = {
   Sell: ['basket-outline', 'basket'],
   Stock: ['archive-outline', 'archive'],
@@ -48,7 +50,6 @@ export function Tabs() {
         tabBarInactiveTintColor: colors.faint,
         tabBarStyle: { height: size.pay + bottom },
         tabBarLabelStyle: styles.label,
-        tabBarBadgeStyle: styles.badge,
       }}
     >
       {tabScreens.map(([name, component]) => (
@@ -60,6 +61,7 @@ export function Tabs() {
             title: t(`shell.${name}`),
             tabBarButtonTestID: `tab-${name}`,
             tabBarBadge: alerts[name]?.badge,
+            tabBarBadgeStyle: [styles.badge, { width: BADGE_STEP * (1 + (alerts[name]?.badge.length ?? 1)) }],
             tabBarAccessibilityLabel: [t(`shell.${name}`), alerts[name]?.text].filter(Boolean).join('. '),
             tabBarIcon: ({ focused, color }) => (
               <Icon name={ICONS[name][focused ? 1 : 0]} size={24} color={color} />
@@ -74,7 +76,11 @@ export function Tabs() {
 const styles = StyleSheet.create({
   label: { ...typography.caption, fontFamily: family.medium, fontWeight: 'normal' },
   badge: {
-    paddingHorizontal: 2,
+    // It grows away from the icon, whose width would otherwise cut "99+" short.
+    start: 18,
+    end: 'auto',
+    maxWidth: size.touch,
+    paddingHorizontal: 0,
     backgroundColor: tones.red.text,
     color: colors.onAccent,
     fontFamily: family.bold,

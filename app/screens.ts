@@ -14,6 +14,7 @@ import { Reorder } from '@/src/screen/purchase/Reorder';
 import { EndOfDay } from '@/src/screen/reports/EndOfDay';
 import { Expenses } from '@/src/screen/reports/Expenses';
 import { FigureRecords } from '@/src/screen/reports/FigureRecords';
+import { PartyVolumes } from '@/src/screen/reports/PartyVolumes';
 import { Performance } from '@/src/screen/reports/Performance';
 import { Reports } from '@/src/screen/reports/Reports';
 import { SellScreen } from '@/src/screen/sell/SellScreen';
@@ -51,6 +52,7 @@ export const stackScreens = listed<Exclude<keyof StackRoutes, 'Tabs'>>({
   PartyPage,
   FigureRecords,
   Performance,
+  PartyVolumes,
   EndOfDay,
   Expenses,
   Import: ImportScreen,

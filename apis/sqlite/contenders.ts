@@ -29,7 +29,7 @@ async function barFor(db: SqlDriver, { periods, busiestDay }: Cover, rank: strin
  * more than their length, because chance weighs more in them.
  */
 export async function contenders(db: SqlDriver, cover: Cover, ranks: string[], places: number) {
-  if (ranks.length === 0 || places > MOST_CONTENDERS) return null;
+  if (ranks.length === 0 || TRIES_PER_PLACE * places > MOST_CONTENDERS) return null;
   const bars: number[] = [];
   for (const rank of ranks) bars.push(await barFor(db, cover, rank, places));
   if (bars.some((bar) => bar <= 0)) return null;

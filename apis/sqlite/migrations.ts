@@ -100,6 +100,7 @@ CREATE TABLE records (
 CREATE INDEX records_day ON records (day);
 CREATE INDEX records_kind ON records (kind, day) WHERE kind <> 'sale';
 CREATE INDEX records_party ON records (party, day, seq, balanceDelta) WHERE party IS NOT NULL;
+CREATE INDEX records_customer ON records (party) WHERE kind = 'sale' AND party IS NOT NULL;
 CREATE INDEX records_opening ON records (party, day) WHERE kind = 'opening';
 CREATE INDEX records_parent ON records (parent) WHERE parent IS NOT NULL;
 CREATE UNIQUE INDEX records_number ON records (number) WHERE number IS NOT NULL;
@@ -162,7 +163,6 @@ CREATE TABLE hour_totals (
 ) STRICT, WITHOUT ROWID;
 
 -- A period is a day (20260302), a month (202603) or a year (2026). Product 0 holds open-amount lines.
--- The newest day of hour_totals is not yet in its month and year, here or in party_totals.
 CREATE TABLE product_totals (
   period INTEGER NOT NULL,
   product INTEGER NOT NULL,

@@ -1,6 +1,5 @@
-// Product and party totals are kept by day (20260302), month (202603) and year (2026). The newest day stands
-// apart until a later one begins, so that a sale changes one row for each product and not three.
-import { addDays, inRange, lengthOf, spanOf } from '@/src/rules/days';
+// Product and party totals are kept by day (20260302), month (202603) and year (2026).
+import { addDays, lengthOf, spanOf } from '@/src/rules/days';
 import type { SqlDriver } from '@/src/types/platform';
 import type { Day, DayRange } from '@/src/types/records';
 import { firstRow, list } from './sql';
@@ -28,7 +27,7 @@ export function periodsOf(day: Day): [day: number, month: number, year: number] 
 }
 
 /**
- * The fewest periods that hold exactly the range's trade. `trading` is the span that the months and years hold:
+ * The fewest periods that hold exactly the range's trade. `trading` is the span in which anything was recorded:
  * a year or month will do as soon as all of its trade lies in the range.
  */
 function periodsCovering(range: DayRange, trading: DayRange): Period[] {
@@ -66,7 +65,5 @@ export async function coverOf(db: SqlDriver, range: DayRange): Promise<Cover> {
     [range.from, range.to],
   );
   if (busiest === null) return { periods: [], busiestDay: 0 };
-  const periods = periodsCovering(range, { from: trading.from, to: addDays(trading.to, -1) });
-  if (inRange(trading.to, range)) periods.push({ key: periodsOf(trading.to)[0], days: 1 });
-  return { periods, busiestDay: periodsOf(busiest)[0] };
+  return { periods: periodsCovering(range, trading), busiestDay: periodsOf(busiest)[0] };
 }

@@ -80,9 +80,8 @@ export function recordReader(db: SqlDriver): RecordReads {
       customers.length > FEW_MATCHES
         ? [newest(`+party IN (SELECT key FROM parties WHERE ${holds.sql})`), before, ...holds.params, limit]
         : [
-            `SELECT seq FROM (
-              SELECT seq FROM records WHERE party IN ${LIST} AND +seq < ? ORDER BY +seq DESC LIMIT -1
-            ) AS own WHERE (SELECT kind FROM records WHERE seq = own.seq) = 'sale' LIMIT ?`,
+            `SELECT seq FROM records INDEXED BY records_customer
+            WHERE kind = 'sale' AND party IS NOT NULL AND party IN ${LIST} AND seq < ? ORDER BY seq DESC LIMIT ?`,
             list(customers),
             before,
             limit,

@@ -1,11 +1,10 @@
 import { obtain } from '@/src/rules/collections';
 import { PARTY_SUMS, PRODUCT_SUMS } from '@/src/rules/tally';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
-import type { Day } from '@/src/types/records';
 import { FIGURES } from '@/src/types/reports';
 import type { TotalTables } from '@/src/types/storage';
 import { WHOLE_DAY, periodsOf } from './periods';
-import { adding, firstRow, keyOf, list, marks, rowWriter } from './sql';
+import { adding, keyOf, marks, rowWriter } from './sql';
 
 /** Adds rows into a table of totals. Each row goes to several places, and rows that share one are summed first. */
 function adder<Field extends string>(table: string, placeMarks: string, fields: readonly Field[]) {
@@ -43,35 +42,8 @@ const addProducts = adder(
 );
 const addParties = adder('party_totals (period, side, party', `?, ?, ${keyOf('parties')}`, PARTY_SUMS);
 
-const DAY_CLOSERS = (
-  [
-    ['product_totals', 'product', PRODUCT_SUMS],
-    ['party_totals', 'side, party', PARTY_SUMS],
-  ] as const
-).map(
-  ([table, subject, sums]) => `INSERT INTO ${table} (period, ${subject}, ${sums.join()})
-    SELECT value, ${subject}, ${sums.join()} FROM json_each(?) CROSS JOIN ${table} WHERE period = ?
-    ON CONFLICT DO UPDATE SET ${adding(sums)}`,
-);
-
-/** Returns the newest day, these included. If that is a new one, the day before it joins its month and year. */
-async function newestDay(db: SqlDriver, days: Day[]): Promise<Day> {
-  const { last } = await firstRow<{ last: Day | null }>(db, 'SELECT max(day) AS last FROM hour_totals');
-  const newest = days.reduce((most, day) => (day > most ? day : most), last ?? '');
-  if (last !== null && newest !== last) {
-    const [day, ...wholes] = periodsOf(last);
-    for (const sql of DAY_CLOSERS) await db.run(sql, [list(wholes), day]);
-  }
-  return newest;
-}
-
 export const tallyWriter = (db: SqlDriver): Pick<TotalTables, 'addTally'> => ({
   async addTally({ hours, products, parties }) {
-    const newest = await newestDay(
-      db,
-      hours.map(({ day }) => day),
-    );
-    const holding = (day: Day) => periodsOf(day).slice(0, day === newest ? 1 : undefined);
     await addHours(
       db,
       hours,
@@ -81,13 +53,13 @@ export const tallyWriter = (db: SqlDriver): Pick<TotalTables, 'addTally'> => ({
     await addProducts(
       db,
       products,
-      ({ day, productId }) => holding(day).map((period) => [period, productId]),
+      ({ day, productId }) => periodsOf(day).map((period) => [period, productId]),
       (row) => row,
     );
     await addParties(
       db,
       parties,
-      ({ day, side, partyId }) => holding(day).map((period) => [period, side, partyId]),
+      ({ day, side, partyId }) => periodsOf(day).map((period) => [period, side, partyId]),
       (row) => row,
     );
   },

@@ -27,6 +27,9 @@ const sumRows = (lines: SumLine[], { t, format }: Wording): PrintRow[] =>
     look: figure ? undefined : 'strong',
   }));
 
+const cashSection = (figures: Results, wording: Wording) =>
+  valueTable(sumRows(cashSum(figures), wording), wording.t('reports.drawer.cash'));
+
 function figureSections(figures: Results, wording: Wording): Section[] {
   const { t, format } = wording;
   const trade = TRADE.map((name) => ({ cells: [t(`reports.figures.${name}`), format.money(figures[name])] }));
@@ -71,10 +74,12 @@ export function reportHtml(shopName: string, report: Report, wording: Wording): 
     sections: [
       ...figureSections(figures, wording),
       ...chartSections(report, wording),
-      valueTable(changes, comparisonText(report, wording)),
+      valueTable(before.saleCount > 0 ? changes : [], comparisonText(report, wording)),
+      cashSection(figures, wording),
       ...rankedLists(report, wording).map(({ heading, rows }) => ({
         heading,
         columns: LIST_COLUMNS,
+        unbroken: true,
         rows: rows.map(({ title, subtitle = '', value }) => ({ cells: [title, subtitle, value] })),
       })),
     ],
@@ -109,7 +114,7 @@ export function endOfDayHtml(shopName: string, drawer: Drawer, wording: Wording)
     language: format.language,
     sections: [
       ...countSections(drawer, wording),
-      valueTable(sumRows(cashSum(drawer.figures), wording), t('reports.drawer.cash')),
+      cashSection(drawer.figures, wording),
       ...figureSections(drawer.figures, wording),
     ],
   });

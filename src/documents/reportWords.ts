@@ -3,15 +3,18 @@ import type { Format, Wording } from '@/lib/format';
 import { expectedInDrawer } from '@/src/rules/figures';
 import type { Drawer, Report, Volumes } from '@/src/rules/report';
 import { stockValue } from '@/src/rules/stock';
-import type { DayRange, Money } from '@/src/types/records';
-import type { SlowMover } from '@/src/types/reports';
+import type { DayRange, Money, PartyType } from '@/src/types/records';
+import type { SlowMover, Volume } from '@/src/types/reports';
+import { dotted } from './recordWords';
 
-interface RankedRow {
+export interface RankedRow {
   title: string;
   subtitle?: string;
   value: string;
   productId?: string | null;
   partyId?: string | null;
+  /** Set on the row that sums up the parties outside the first ten. */
+  othersOf?: PartyType;
 }
 
 export const rangeText = ({ from, to }: DayRange, format: Format): string =>
@@ -27,12 +30,19 @@ export function changeText(change: Money, { t, format }: Wording): string {
 
 export const slowMoverRow = (product: SlowMover, { t, format }: Wording): RankedRow => ({
   title: product.name,
-  subtitle: [
+  subtitle: dotted(
     format.qty(product.quantity, product.unit),
     product.lastSold ? t('reports.lastSold', { day: format.day(product.lastSold) }) : t('reports.neverSold'),
-  ].join(' · '),
+  ),
   value: format.money(stockValue(product)),
   productId: product.id,
+});
+
+export const volumeRow = (volume: Volume, type: PartyType, { t, format }: Wording): RankedRow => ({
+  title: volume.name,
+  subtitle: t(type === 'customer' ? 'reports.salesOf' : 'reports.purchasesOf', { number: volume.count }),
+  value: format.money(volume.amount),
+  partyId: volume.partyId,
 });
 
 /** The report's lists, without the empty ones. */
@@ -45,18 +55,14 @@ export function rankedLists(report: Report, wording: Wording): { heading: string
       value: format.money(revenue),
       productId,
     }));
-  const remainder = (title: string, amount: Money) =>
-    amount ? [{ title, value: format.money(amount) }] : [];
-  const traded = ({ rows, others, unnamed }: Volumes, count: 'salesOf' | 'purchasesOf', nobody: string) => [
-    ...rows.map((row) => ({
-      title: row.name,
-      subtitle: t(`reports.${count}`, { number: row.count }),
-      value: format.money(row.amount),
-      partyId: row.partyId,
-    })),
-    ...remainder(t('reports.others'), others),
-    ...remainder(nobody, unnamed),
-  ];
+  const traded = ({ rows, others, unnamed }: Volumes, type: PartyType) => ({
+    heading: t(`reports.volume.${type}`),
+    rows: [
+      ...rows.map((row) => volumeRow(row, type, wording)),
+      ...(others ? [{ title: t('reports.others'), value: format.money(others), othersOf: type }] : []),
+      ...(unnamed ? [{ title: t(`ledger.${type}.none`), value: format.money(unnamed) }] : []),
+    ],
+  });
   return [
     {
       heading: t('reports.topByQuantity'),
@@ -64,11 +70,8 @@ export function rankedLists(report: Report, wording: Wording): { heading: string
     },
     { heading: t('reports.topByRevenue'), rows: sold(report.topByRevenue) },
     { heading: t('reports.slowMovers'), rows: report.slowMovers.map((row) => slowMoverRow(row, wording)) },
-    { heading: t('reports.customers'), rows: traded(report.customers, 'salesOf', t('ledger.customer.none')) },
-    {
-      heading: t('reports.suppliers'),
-      rows: traded(report.suppliers, 'purchasesOf', t('ledger.supplier.none')),
-    },
+    traded(report.customers, 'customer'),
+    traded(report.suppliers, 'supplier'),
   ].filter((list) => list.rows.length > 0);
 }
 

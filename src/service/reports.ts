@@ -87,6 +87,9 @@ export const productPerformance = ({ tables }: Context, range: DayRange, sort: P
 export const slowMovers = ({ tables }: Context, range: DayRange, offset = 0) =>
   pageAt(offset, (slice) => unsold(tables, range, slice));
 
+export const partyVolumes = ({ tables }: Context, range: DayRange, type: PartyType, offset = 0) =>
+  pageAt(offset, async (slice) => (await tables.volumes(range, type, slice)).rows);
+
 /** The standing records that add to a figure, newest first. Days on which it is zero are not read. */
 export async function recordsBehind(
   { tables }: Context,

@@ -85,6 +85,7 @@ export function createRepository({ storage, now, newId }: Dependencies) {
     report: read(reports.report),
     productPerformance: read(reports.productPerformance),
     slowMovers: read(reports.slowMovers),
+    partyVolumes: read(reports.partyVolumes),
     recordsBehind: read(reports.recordsBehind),
     drawer: read(drawer),
     saveClosing: write(saveClosing),

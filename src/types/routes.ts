@@ -26,6 +26,7 @@ export type StackRoutes = {
   PartyPage: { id: string };
   FigureRecords: { figure: Figure; range: DayRange };
   Performance: { range: DayRange };
+  PartyVolumes: { range: DayRange; type: PartyType };
   EndOfDay: { day: string };
   Expenses: undefined;
   Import: { kind: 'products' } | { kind: 'parties'; type: PartyType };

@@ -1,3 +1,9 @@
+import { writeFile } from 'node:fs/promises';
+import { createMemoryStorage } from '@/apis/memory/storage';
+import { createRepository } from '@/src/service/repository';
+import { NOW, createDice, seedShop } from '@/tools/bench/seed';
+import { restoreShop } from '@/tools/browser';
+import { faultsOn } from './days/inspect';
 import { addProduct, button, expect, field, openShop, openTab, test } from './shop';
 
 test('a sale and an expense show in the day’s report, its PDF and the drawer count', async ({ page }) => {
@@ -54,4 +60,25 @@ test('with the app open, the comparison follows the hour and Today moves on at m
   await page.clock.fastForward('01:00:00');
   await expect(page.getByText('10 Mar 2026, Tuesday')).toBeVisible();
   await expect(sales).toHaveText('Sales₺0.00');
+});
+
+test('customers outside the first ten are one tap away', async ({ page }, testInfo) => {
+  const [storage, dice, pieces] = [createMemoryStorage(), createDice(3), []];
+  await seedShop(storage, { products: 20, parties: 30, sales: 200, days: 1 }, dice);
+  const shop = createRepository({ storage, now: () => NOW, newId: dice.newId });
+  await shop.saveSettings({ language: 'en' });
+  await shop.exportBackup(async (text) => void pieces.push(text));
+  await writeFile(testInfo.outputPath('shop.json'), pieces);
+  const eleventh = (await shop.partyVolumes({ from: '2026-06-30', to: '2026-06-30' }, 'customer')).items[10];
+  const row = button(page, new RegExp(`^${eleventh.name} Sales`));
+
+  await page.clock.setSystemTime(NOW);
+  await page.goto('/');
+  await restoreShop(page, testInfo.outputPath('shop.json'));
+  await openTab(page, 'Reports');
+  await expect(button(page, /^All the others/)).toBeVisible();
+  await expect(row).toHaveCount(0);
+  await button(page, /^All the others/).click();
+  await expect(row).toBeVisible();
+  expect(await faultsOn(page)).toEqual([]);
 });

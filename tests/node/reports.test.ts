@@ -34,7 +34,7 @@ describe.each(Object.entries(STORAGES))('reports on %s', (_name, open) => {
     expect((await bars('2026-06-02')).map((bar) => bar.sales)).toEqual([12000, 0, 0, 0]);
   });
 
-  test('a month counts each sale once, whether its day is the newest, over, or behind a clock set back', async () => {
+  test('a month counts each sale once, through a clock set back and voids in the next month', async () => {
     const { shop, clock } = await teaShop();
     await shop.saveParty(partyDraft('cafe'));
     const soldInMarch = async () => {
@@ -77,6 +77,7 @@ describe.each(Object.entries(STORAGES))('reports on %s', (_name, open) => {
     await shop.saveSale(oneTea('nobody'));
     const { customers } = await shop.report(day('2026-03-02'));
     expect(customers).toMatchObject({ rows: { length: 10 }, others: 24000, unnamed: 12000 });
+    expect((await shop.partyVolumes(day('2026-03-02'), 'customer')).items).toHaveLength(12);
   });
 
   test('a figure’s records are found behind pages of others', async () => {

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon/Icon';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
-import { colors, radius, space, useRoom, type TextTone } from '@/lib/theme';
+import { colors, layout, radius, space, useRoom, type TextTone } from '@/lib/theme';
 
 /** More characters than this do not fit half a small phone at the larger size. */
 const LONG_VALUE = 10;
@@ -27,7 +28,12 @@ export function StatTile({ label, value, caption, tone, captionTone, large, onPr
   ];
   const content = (
     <>
-      <Text variant="caption">{label}</Text>
+      <View style={styles.top}>
+        <Text variant="caption" style={layout.fill}>
+          {label}
+        </Text>
+        {onPress && <Icon name="chevron-right" size={16} />}
+      </View>
       <Text variant={variant} tone={tone}>
         {value}
       </Text>
@@ -47,6 +53,7 @@ export function StatTile({ label, value, caption, tone, captionTone, large, onPr
 }
 
 const styles = StyleSheet.create({
+  top: { flexDirection: 'row', marginRight: -space.xs },
   tile: {
     flex: 1,
     gap: 2,

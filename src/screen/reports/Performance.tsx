@@ -16,6 +16,7 @@ import { useFormat } from '@/src/hooks/useFormat';
 import { percentOf } from '@/src/rules/money';
 import type { DayRange } from '@/src/types/records';
 import { PERFORMANCE_SORTS, type PerformanceSort } from '@/src/types/reports';
+import { RankRow } from './RankRow';
 
 const VIEWS = [...PERFORMANCE_SORTS, 'unsold'] as const;
 
@@ -75,17 +76,11 @@ function Sold({ range, sort }: { range: DayRange; sort: PerformanceSort }) {
 function Unsold({ range }: { range: DayRange }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const nav = useNav();
   return (
     <PagedList
       list={useList('slowMovers', range)}
       empty={<Empty title={t('reports.nothing')} hint={t('reports.nothingHint')} />}
-      renderItem={(product) => (
-        <ListRow
-          {...slowMoverRow(product, { t, format })}
-          onPress={() => nav.push('ProductPage', { id: product.id })}
-        />
-      )}
+      renderItem={(product) => <RankRow row={slowMoverRow(product, { t, format })} range={range} />}
     />
   );
 }

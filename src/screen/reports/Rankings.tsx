@@ -7,16 +7,12 @@ import { rankedLists } from '@/src/documents/reportWords';
 import { useNav } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
 import type { Report } from '@/src/rules/report';
+import { RankRow } from './RankRow';
 
 export function Rankings({ report }: { report: Report }) {
   const { t } = useTranslation();
   const format = useFormat();
   const nav = useNav();
-
-  function opener(productId?: string | null, partyId?: string | null) {
-    if (productId) return () => nav.push('ProductPage', { id: productId });
-    return partyId ? () => nav.push('PartyPage', { id: partyId }) : undefined;
-  }
 
   return (
     <>
@@ -32,12 +28,8 @@ export function Rankings({ report }: { report: Report }) {
         <Fragment key={heading}>
           <Heading>{heading}</Heading>
           <Panel flush role="group" aria-label={heading}>
-            {rows.map(({ productId, partyId, ...row }) => (
-              <ListRow
-                key={productId ?? partyId ?? row.title}
-                {...row}
-                onPress={opener(productId, partyId)}
-              />
+            {rows.map((row, place) => (
+              <RankRow key={place} row={row} range={report.range} />
             ))}
           </Panel>
         </Fragment>
