@@ -1,8 +1,11 @@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { SheetHost } from '@/components/organisms/Sheet/SheetHost';
+import { createFormat } from '@/lib/format';
 import { useTranslation } from '@/lib/i18n';
-import { useSavedSettings } from '@/src/hooks/useSettings';
+import { useRead } from '@/src/hooks/data';
+import { FormatContext } from '@/src/hooks/useFormat';
+import { BEFORE_FIRST_RUN, SettingsContext } from '@/src/hooks/useSettings';
 import { useHourlyRefresh } from '@/src/hooks/useToday';
 import { FirstRun } from '@/src/screen/setup/FirstRun';
 import { LockCover } from './LockCover';
@@ -12,7 +15,7 @@ import { ToastHost } from './ToastHost';
 /** First run until there is a shop; then the shop, behind its PIN. */
 export function Gate() {
   const { i18n } = useTranslation();
-  const { data: settings, error } = useSavedSettings();
+  const { data: settings, error } = useRead('getSettings');
   const language = settings?.language;
   useHourlyRefresh();
 
@@ -26,16 +29,21 @@ export function Gate() {
     if (error) throw error;
     return null;
   }
+  const shop = settings ?? BEFORE_FIRST_RUN;
   return (
-    <LockCover>
-      {settings ? (
-        <Navigator />
-      ) : (
-        <SheetHost>
-          <FirstRun />
-        </SheetHost>
-      )}
-      <ToastHost />
-    </LockCover>
+    <SettingsContext value={shop}>
+      <FormatContext value={createFormat(i18n.language === 'tr' ? 'tr' : 'en', shop.currency)}>
+        <LockCover>
+          {settings ? (
+            <Navigator />
+          ) : (
+            <SheetHost>
+              <FirstRun />
+            </SheetHost>
+          )}
+          <ToastHost />
+        </LockCover>
+      </FormatContext>
+    </SettingsContext>
   );
 }

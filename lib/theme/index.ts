@@ -1,3 +1,4 @@
+export * from './layout';
 export * from './material';
 export * from './tokens';
 export * from './useRoom';

@@ -1,4 +1,4 @@
-import type { TextStyle, ViewStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 
 export const colors = {
   accent: '#3C3489',
@@ -73,21 +73,3 @@ export const typography = {
   title: face(family.bold, 24, 30),
   amount: { ...face(family.bold, 28, 34), ...digits },
 };
-
-export const layout = {
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  /** Fields, buttons or tiles side by side. */
-  columns: { flexDirection: 'row', gap: space.sm },
-  /** Side by side while their least widths allow. */
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  /** A figure at the end of a `wrap` row, on its first line or below. */
-  trailing: { marginLeft: 'auto', maxWidth: '100%' },
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  stack: { gap: space.md },
-  /** Keeps a page readable on a tablet. */
-  column: { width: '100%', maxWidth: size.content, alignSelf: 'center' },
-  pressed: { opacity: 0.6 },
-  untouchable: { pointerEvents: 'none' },
-} satisfies Record<string, ViewStyle>;

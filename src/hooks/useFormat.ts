@@ -1,9 +1,9 @@
+import { createContext, use } from 'react';
 import { createFormat, type Format } from '@/lib/format';
-import { useTranslation } from '@/lib/i18n';
-import { useSettings } from './useSettings';
+import { DEFAULT_SETTINGS } from '@/src/service/settings';
 
-export function useFormat(): Format {
-  const { i18n } = useTranslation();
-  const { currency } = useSettings();
-  return createFormat(i18n.language === 'tr' ? 'tr' : 'en', currency);
-}
+export const FormatContext = createContext(
+  createFormat(DEFAULT_SETTINGS.language, DEFAULT_SETTINGS.currency),
+);
+
+export const useFormat = (): Format => use(FormatContext);

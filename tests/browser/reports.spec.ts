@@ -54,12 +54,12 @@ test('with the app open, the comparison follows the hour and Today moves on at m
   }
 
   await openTab(page, 'Reports');
-  await expect(sales).toHaveText('Sales₺120.00');
+  await expect(sales).toHaveAccessibleName('Sales ₺120.00');
   await page.clock.fastForward('01:00:00');
-  await expect(sales).toHaveText('Sales₺120.00▼ ₺240.00 less');
+  await expect(sales).toHaveAccessibleName('Sales ₺120.00 ▼ ₺240.00 less');
   await page.clock.fastForward('01:00:00');
   await expect(page.getByText('10 Mar 2026, Tuesday')).toBeVisible();
-  await expect(sales).toHaveText('Sales₺0.00');
+  await expect(sales).toHaveAccessibleName('Sales ₺0.00');
 });
 
 test('customers outside the first ten are one tap away', async ({ page }, testInfo) => {

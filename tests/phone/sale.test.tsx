@@ -4,11 +4,10 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Navigator } from '@/app/Navigator';
+import { Gate } from '@/app/Gate';
 import { createQueryClient } from '@/lib/queryClient';
 import { materialTheme } from '@/lib/theme';
 import { RepositoryContext } from '@/src/hooks/data';
-import { useSavedSettings } from '@/src/hooks/useSettings';
 import { STORAGES, openShop, productDraft } from '../node/support/shop';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
@@ -22,8 +21,6 @@ const client = createQueryClient();
 client.setDefaultOptions({ queries: { ...client.getDefaultOptions().queries, gcTime: Infinity } });
 afterEach(() => client.clear());
 
-const OpenShop = () => (useSavedSettings().data ? <Navigator /> : null);
-
 test('a failed save keeps the cart, and the same sale then saves with one tap', async () => {
   const { shop, storage } = await openShop(STORAGES.memory);
   await shop.saveProduct(productDraft('tea', { name: 'Tea 1kg' }));
@@ -33,7 +30,7 @@ test('a failed save keeps the cart, and the same sale then saves with one tap', 
         <QueryClientProvider client={client}>
           <PaperProvider theme={materialTheme}>
             <RepositoryContext value={shop}>
-              <OpenShop />
+              <Gate />
             </RepositoryContext>
           </PaperProvider>
         </QueryClientProvider>

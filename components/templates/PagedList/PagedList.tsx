@@ -1,18 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Spinner } from '@/components/atom/Spinner/Spinner';
-import { LoadFailed } from '@/components/molecules/LoadFailed/LoadFailed';
+import { EndlessList, type ListSource } from '@/components/organisms/EndlessList/EndlessList';
 import { colors, radius, size, space } from '@/lib/theme';
 
 interface Props<Item> {
-  list: {
-    items: readonly Item[];
-    loadMore?: () => void;
-    isPending?: boolean;
-    error?: unknown;
-    retry?: () => void;
-  };
+  list: ListSource<Item>;
   renderItem: (item: Item, index: number) => ReactElement | null;
   /** Left out, rows are keyed by their `id`, or failing that their place. */
   keyOf?: (item: Item) => string;
@@ -24,10 +16,11 @@ const idOf = (item: unknown, index: number) => String((item as { id?: string }).
 
 /** Rows in one white panel, under a header that scrolls with them. The end stays clear of a Fab. */
 export function PagedList<Item>({ list, renderItem, keyOf, header, empty }: Props<Item>) {
-  const { items, loadMore, isPending, error, retry } = list;
+  const { items } = list;
   return (
-    <FlashList
-      data={items}
+    <EndlessList
+      list={list}
+      empty={empty}
       keyExtractor={keyOf ?? idOf}
       renderItem={({ item, index }) => (
         <View style={[styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
@@ -35,12 +28,6 @@ export function PagedList<Item>({ list, renderItem, keyOf, header, empty }: Prop
         </View>
       )}
       ListHeaderComponent={<View style={header ? styles.header : null}>{header}</View>}
-      ListEmptyComponent={<View>{isPending ? <Spinner /> : !error && empty}</View>}
-      ListFooterComponent={<View>{error ? <LoadFailed onRetry={() => retry?.()} /> : null}</View>}
-      onEndReached={() => loadMore?.()}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

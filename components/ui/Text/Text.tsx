@@ -1,19 +1,23 @@
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { inkOf, typography, type TextTone } from '@/lib/theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
   tone?: TextTone;
-  align?: TextStyle['textAlign'];
+  align?: 'center' | 'right';
   struck?: boolean;
 }
 
+const faces = StyleSheet.create(typography);
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  struck: { textDecorationLine: 'line-through' },
+});
+
 export function Text({ variant = 'body', tone, align, struck, style, ...rest }: Props) {
   const quiet = struck || variant === 'caption' || variant === 'second';
-  const look: TextStyle = {
-    color: inkOf(tone ?? (quiet ? 'muted' : 'text')),
-    textAlign: align,
-    textDecorationLine: struck ? 'line-through' : 'none',
-  };
-  return <NativeText maxFontSizeMultiplier={2} {...rest} style={[typography[variant], look, style]} />;
+  const color = inkOf(tone ?? (quiet ? 'muted' : 'text'));
+  const look = [faces[variant], align && styles[align], struck && styles.struck, { color }, style];
+  return <NativeText maxFontSizeMultiplier={2} {...rest} style={look} />;
 }

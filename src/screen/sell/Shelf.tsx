@@ -1,19 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Chip } from '@/components/atom/Chip/Chip';
-import { Spinner } from '@/components/atom/Spinner/Spinner';
 import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { Empty } from '@/components/molecules/Empty/Empty';
-import { LoadFailed } from '@/components/molecules/LoadFailed/LoadFailed';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { SearchBox } from '@/components/molecules/SearchBox/SearchBox';
+import { EndlessList } from '@/components/organisms/EndlessList/EndlessList';
 import { useTranslation } from '@/lib/i18n';
 import { layout, space } from '@/lib/theme';
 import { useNav } from '@/src/hooks/navigation';
 import { useProductFinder } from '@/src/hooks/useProductFinder';
 import { useSettings } from '@/src/hooks/useSettings';
 import { isLow } from '@/src/rules/stock';
+import type { Product } from '@/src/types/records';
 import type { EditedLine } from './LineSheet';
 import { Tile } from './Tile';
 
@@ -26,8 +26,10 @@ export function Shelf({ onEdit }: { onEdit: (line: EditedLine) => void }) {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const finder = useProductFinder();
-  const { list, categories, category, unknownCode, enteredName } = finder;
+  const { list, text, categories, category, unknownCode, enteredName } = finder;
   const columns = Math.max(fontScale > 1.3 ? 1 : 2, Math.floor(width / (TILE_WIDTH * fontScale)));
+  const grid = useRef<FlashListRef<Product>>(null);
+  useEffect(() => grid.current?.scrollToTop({ animated: false }), [text, enteredName, category]);
 
   function create(code?: string) {
     finder.forgetCode();
@@ -91,18 +93,14 @@ export function Shelf({ onEdit }: { onEdit: (line: EditedLine) => void }) {
           </ChipRow>
         )}
       </View>
-      <FlashList
-        key={`${columns} ${category} ${finder.searching}`}
-        data={list.items}
+      <EndlessList
+        key={columns}
+        ref={grid}
+        list={list}
+        empty={empty}
         numColumns={columns}
         keyExtractor={(product) => product.id}
         renderItem={({ item }) => <Tile product={item} low={isLow(item, defaultLowStock)} onEdit={onEdit} />}
-        ListEmptyComponent={<View>{list.isPending ? <Spinner /> : !list.error && empty}</View>}
-        ListFooterComponent={<View>{list.error ? <LoadFailed onRetry={list.retry} /> : null}</View>}
-        onEndReached={list.loadMore}
-        onEndReachedThreshold={1}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grid}
       />
     </View>
