@@ -29,6 +29,6 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  place: { ...layout.column, bottom: 'auto', paddingBottom: 0, paddingLeft: size.touch },
-  bar: { borderRadius: radius.control },
+  place: { ...layout.column, bottom: 'auto', paddingBottom: 0 },
+  bar: { marginLeft: size.pay, borderRadius: radius.control },
 });

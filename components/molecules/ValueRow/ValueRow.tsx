@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon/Icon';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
-import { layout, size, useRoom, type TextTone } from '@/lib/theme';
+import { layout, size, space, useRoom, type TextTone } from '@/lib/theme';
 
 interface Props {
   label: string;
@@ -45,4 +45,4 @@ export function ValueRow({ label, value, tone, strong, struck, onPress }: Props)
   );
 }
 
-const styles = StyleSheet.create({ target: { minHeight: size.touch } });
+const styles = StyleSheet.create({ target: { minHeight: size.touch, paddingVertical: space.xs } });

@@ -19,5 +19,7 @@ export function Text({ variant = 'body', tone, align, struck, style, ...rest }: 
   const quiet = struck || variant === 'caption' || variant === 'second';
   const color = inkOf(tone ?? (quiet ? 'muted' : 'text'));
   const look = [faces[variant], align && styles[align], struck && styles.struck, { color }, style];
-  return <NativeText maxFontSizeMultiplier={2} {...rest} style={look} />;
+  // The largest size is readable as it is, and seven digits of it fill a small phone.
+  const growth = variant === 'amount' ? 1.3 : 2;
+  return <NativeText maxFontSizeMultiplier={growth} {...rest} style={look} />;
 }

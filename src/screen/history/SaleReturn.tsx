@@ -65,6 +65,15 @@ function ReturnForm({ sale, earlier }: { sale: ShopRecord; earlier: ShopRecord[]
   const footer = (
     <>
       <Notice text={save.error} />
+      <Segments
+        label={t('history.refundBy')}
+        value={method}
+        onChange={setMethod}
+        options={methods.map((value) => ({
+          value,
+          label: methodName({ kind: 'return', method: value }, t),
+        }))}
+      />
       <Button
         large
         label={t('history.refund', { amount: format.money(sumOf(rows, (row) => row.refund)) })}
@@ -96,15 +105,6 @@ function ReturnForm({ sale, earlier }: { sale: ShopRecord; earlier: ShopRecord[]
             }
           />
         ))}
-        <Segments
-          label={t('history.refundBy')}
-          value={method}
-          onChange={setMethod}
-          options={methods.map((value) => ({
-            value,
-            label: methodName({ kind: 'return', method: value }, t),
-          }))}
-        />
       </Panel>
     </Page>
   );

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '@/components/atom/Chip/Chip';
-import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { Empty } from '@/components/molecules/Empty/Empty';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
+import { Segments } from '@/components/molecules/Segments/Segments';
 import { Page } from '@/components/templates/Page/Page';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { Text } from '@/components/ui/Text/Text';
@@ -31,16 +30,11 @@ export function Performance() {
     <Page title={t('reports.performance')} onBack={nav.goBack} scroll={false}>
       <View style={styles.choices}>
         <Text variant="second">{rangeText(range, format)}</Text>
-        <ChipRow wrap>
-          {VIEWS.map((name) => (
-            <Chip
-              key={name}
-              label={t(`reports.sorts.${name}`)}
-              selected={name === view}
-              onPress={() => setView(name)}
-            />
-          ))}
-        </ChipRow>
+        <Segments
+          options={VIEWS.map((value) => ({ value, label: t(`reports.sorts.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
       </View>
       {view === 'unsold' ? <Unsold range={range} /> : <Sold key={view} range={range} sort={view} />}
     </Page>
@@ -85,4 +79,6 @@ function Unsold({ range }: { range: DayRange }) {
   );
 }
 
-const styles = StyleSheet.create({ choices: { paddingHorizontal: space.lg } });
+const styles = StyleSheet.create({
+  choices: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
+});

@@ -1,6 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
 import { useTranslation } from '@/lib/i18n';
+import { colors, space } from '@/lib/theme';
 import { useFormat } from '@/src/hooks/useFormat';
 import type { SumLine } from '@/src/rules/report';
 import type { Figure } from '@/src/types/reports';
@@ -16,14 +17,19 @@ export function SumRows({ lines, onOpen }: Props) {
   return (
     <View>
       {lines.map(({ name, amount, figure }) => (
-        <ValueRow
-          key={name}
-          label={t(`reports.figures.${name}`)}
-          value={format.money(amount)}
-          strong={!figure}
-          onPress={figure && (() => onOpen(figure))}
-        />
+        <View key={name} style={!figure && styles.result}>
+          <ValueRow
+            label={t(`reports.figures.${name}`)}
+            value={format.money(amount)}
+            strong={!figure}
+            onPress={figure && (() => onOpen(figure))}
+          />
+        </View>
       ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  result: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: colors.line },
+});

@@ -89,7 +89,9 @@ async function putThingsRight({
   await open(`${t('kinds.sale')} #1`);
   await look('sale');
   await tap('history.return');
-  await field(page, 'Ekmek').fill('1');
+  await tap('history.returnEverything');
+  await sees(t('history.refund', { amount: money(16950) }));
+  for (const kept of ['Süt 1 L', 'Beyaz Peynir']) await field(page, kept).clear();
   await look('return');
   await tap('history.refund', { amount: money(1500) });
   await sees(t('history.linked'));
@@ -115,6 +117,9 @@ async function putThingsRight({
   await choose('reasons.damage');
   await type('stock.adjust.quantity', '4');
   await look('adjust');
+  await tap('common.close');
+  await sees(t('shell.leaveTitle'));
+  await tap('common.cancel');
   await tap('common.save');
   await sheetsClosed();
   await back();

@@ -25,8 +25,11 @@ async function bringLists({ t, look, tap, open, choose, type, sees, tab, give })
   await give(
     'transfer.choose',
     'customers.csv',
-    `Ad;Bakiye;Veresiye limiti\n${HOTEL};1.234.567,89;2.000.000,00`,
+    `Ad;Bakiye;Veresiye limiti\n${HOTEL};-1.234.567,89;2.000.000,00`,
   );
+  await sees(t('transfer.direction.customer.ask'));
+  await look('import-question');
+  await tap('transfer.direction.customer.owed');
   await tap('transfer.save', { rows: 1 });
   await choose('ledger.supplier.many');
   await tap('ledger.supplier.add');
