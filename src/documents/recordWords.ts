@@ -2,6 +2,7 @@
 import type { TFunction } from 'i18next';
 import type { Format, Wording } from '@/lib/format';
 import { dayOf } from '@/src/rules/days';
+import { ONE } from '@/src/rules/money';
 import type { Line, ShopRecord } from '@/src/types/records';
 
 /** More than fit on a row's line. */
@@ -42,8 +43,9 @@ export const lineDetail = (
 ): string =>
   line.productId === null ? '' : `${format.qty(line.qty, line.unit)} × ${format.money(line.unitPrice)}`;
 
-export const goodsNamed = (lines: Pick<Line, 'name'>[], t: TFunction): string =>
+/** "Bread, 2 × Milk". */
+export const goodsNamed = (lines: Pick<Line, 'name' | 'qty'>[], { t, format }: Wording): string =>
   lines
     .slice(0, LINES_NAMED)
-    .map((line) => lineName(line, t))
+    .map((line) => (line.qty === ONE ? '' : `${format.qty(line.qty)} × `) + lineName(line, t))
     .join(', ');

@@ -59,7 +59,7 @@ function RecordRow({ record, amount, startsDay }: RowProps) {
       )}
       <ListRow
         title={dotted(recordTitle(record, t), partyName)}
-        subtitle={dotted(recordTime(record, format), record.note ?? goodsNamed(record.lines, t))}
+        subtitle={dotted(recordTime(record, format), record.note ?? goodsNamed(record.lines, { t, format }))}
         value={format.money(amount)}
         caption={total > 0 && amount !== total ? t('history.ofTotal', { total: format.money(total) }) : null}
         badge={voided ? { label: t('history.voided') } : paid}

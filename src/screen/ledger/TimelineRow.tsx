@@ -18,7 +18,7 @@ export function TimelineRow({ row, type }: { row: LedgerRow; type: PartyType }) 
   return (
     <ListRow
       title={dotted(recordTitle(record, t), methodName(record, t))}
-      subtitle={`${recordMoment(record, format)}\n${record.note ?? goodsNamed(record.lines, t)}`.trim()}
+      subtitle={`${recordMoment(record, format)}\n${record.note ?? goodsNamed(record.lines, { t, format })}`.trim()}
       value={delta > 0 ? `+${amount}` : amount}
       valueTone={delta === 0 ? 'muted' : delta > 0 ? 'amber' : 'green'}
       caption={

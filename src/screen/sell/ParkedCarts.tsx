@@ -14,7 +14,7 @@ import { switchCart, useCartStore } from '@/src/store/cart';
 
 export function ParkedCarts() {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const format = useFormat();
   const parked = useCartStore((state) => state.parked);
   const customers = useRead('getParties', distinct(parked.map((cart) => cart.partyId))).data;
   const [listing, setListing] = useState(false);
@@ -37,8 +37,8 @@ export function ParkedCarts() {
                 customers?.find(({ id }) => id === cart.partyId)?.name ??
                 t('sell.cartCount', { n: itemCount(cart) })
               }
-              subtitle={goodsNamed(cart.lines, t)}
-              value={money(saleTotals(cart.lines, cart.discount).total)}
+              subtitle={goodsNamed(cart.lines, { t, format })}
+              value={format.money(saleTotals(cart.lines, cart.discount).total)}
               valueTone="accent"
               chevron
               onPress={() => {

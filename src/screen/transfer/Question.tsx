@@ -1,5 +1,4 @@
 import { Chip } from '@/components/atom/Chip/Chip';
-import { Heading } from '@/components/atom/Heading/Heading';
 import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { Notice } from '@/components/molecules/Notice/Notice';
 
@@ -16,7 +15,6 @@ interface Props<Value> {
 export function Question<Value extends string>({ title, text, options, value, onChange }: Props<Value>) {
   return (
     <>
-      <Heading>{title}</Heading>
       <Notice text={text} tone="amber" />
       <ChipRow label={title} wrap>
         {options.map((option) => (
