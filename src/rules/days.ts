@@ -5,12 +5,16 @@ import type { Day, DayRange, Stamp } from '../types/records';
 const FORMAT = 'YYYY-MM-DD';
 const DAY_MS = 86_400_000;
 const calendar = (day: Day) => moment.utc(Date.parse(day));
+const dayAt = (utc: number): Day => new Date(utc).toISOString().slice(0, 10);
 
 export const ALL_TIME: DayRange = { from: '1900-01-01', to: '2199-12-31' };
 
 export const inRange = (day: Day, { from, to }: DayRange): boolean => from <= day && day <= to;
 
-export const dayOf = (time: Date | string): Day => moment(new Date(time)).format(FORMAT);
+export function dayOf(time: Date | string): Day {
+  const local = new Date(time);
+  return dayAt(Date.UTC(local.getFullYear(), local.getMonth(), local.getDate()));
+}
 
 export const stampOf = (time: Date): Stamp => ({
   createdAt: time.toISOString(),
@@ -18,8 +22,7 @@ export const stampOf = (time: Date): Stamp => ({
   hour: time.getHours(),
 });
 
-export const addDays = (day: Day, days: number): Day =>
-  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+export const addDays = (day: Day, days: number): Day => dayAt(Date.parse(day) + days * DAY_MS);
 export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 export const lengthOf = ({ from, to }: DayRange): number => daysBetween(from, to) + 1;
 
