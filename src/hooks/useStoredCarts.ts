@@ -3,7 +3,7 @@ import { newId } from '@/apis/platform/crypto';
 import { i18n } from '@/lib/i18n';
 import { emptyCart } from '@/src/rules/cart';
 import type { Repository } from '@/src/service/repository';
-import { restoreCarts, useCartStore } from '@/src/store/cart';
+import { inTurn, restoreCarts, useCartStore } from '@/src/store/cart';
 import { toast } from '@/src/store/toast';
 import { useRepository } from './data';
 import { useSettings } from './useSettings';
@@ -38,7 +38,7 @@ export function useStoredCarts(): boolean {
   useEffect(() => {
     let mounted = true;
     let stop: (() => void) | undefined;
-    void repository
+    const restoring = repository
       .loadCarts()
       .catch(() => ({ open: null, parked: [] }))
       .then(({ open, parked }) => {
@@ -46,6 +46,8 @@ export function useStoredCarts(): boolean {
         restoreCarts({ open: open ?? emptyCart(newId()), parked });
         stop = storeOnChange(repository);
       });
+    // A tap or scan that comes sooner waits, and joins the stored cart.
+    void inTurn(() => restoring);
     return () => {
       mounted = false;
       stop?.();

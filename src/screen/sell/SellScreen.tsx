@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
-import { Spinner } from '@/components/atom/Spinner/Spinner';
 import { Page } from '@/components/templates/Page/Page';
 import { useTranslation } from '@/lib/i18n';
 import { layout, size } from '@/lib/theme';
@@ -31,14 +30,11 @@ export function SellScreen() {
 
   return (
     <Page title={t('sell.title')} actions={restored && actions} scroll={false} wide>
-      {restored ? (
-        <View style={[layout.fill, { flexDirection: wide ? 'row' : 'column' }]}>
-          <Shelf onEdit={setEdited} />
-          <Till wide={wide} onEdit={setEdited} />
-        </View>
-      ) : (
-        <Spinner />
-      )}
+      <View style={[layout.fill, { flexDirection: wide ? 'row' : 'column' }]}>
+        {/* Mounted at once, so that its products are read before the tab bar counts the whole catalogue. */}
+        <Shelf onEdit={setEdited} />
+        {restored && <Till wide={wide} onEdit={setEdited} />}
+      </View>
       {edited && <LineSheet line={edited} onClose={() => setEdited(null)} />}
     </Page>
   );
