@@ -63,6 +63,7 @@ export const PROBLEMS = [
   'ruinedCode',
   'repeatedCode',
   'extraCells',
+  'splitAmount',
   'totalRow',
   'footerRow',
   'otherTable',

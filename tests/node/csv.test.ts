@@ -137,6 +137,7 @@ describe('price lists as shops keep them', () => {
     ['another currency in a column', 'Ürün;Fiyat;Döviz\nMatkap;40;USD\nÇivi;2;TRY', ['2 otherCurrency']],
     ['another currency in a title', 'Ürün;Fiyat;Alış (EUR)\nMatkap;900;20\nÇivi;2;', ['2 otherCurrency']],
     ['a price split by its comma', 'Name,Price,Cost\nTea,12,50,\nJam,3,2', ['2 extraCells']],
+    ['thousands split into a text column', 'Name,Price,Category\nOil,1,250.50\nJam,3,101', ['2 splitAmount']],
     ['another unit', 'Ürün;Fiyat;Birim;Miktar\nSu;5;adet;3 koli', ['2 otherUnit']],
     ['a second table', 'Ürün;Satış\nÇay;8\nÜrün;Alış;Satış\nUn;4;6', ['3 otherTable', '4 otherTable']],
   ])('leaves out %s', (_, text, problems) => {

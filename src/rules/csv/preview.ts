@@ -63,6 +63,16 @@ function overflowCheck({ titles: { length: width }, rows }: Sheet) {
   return (cells: string[]) => (padded ? cells.slice(width).some(Boolean) : cells.length > width);
 }
 
+/** An unquoted 1,250.50 leaves 1 in its own column, and the rest in a column of text that would take it. */
+function hasSplitAmount(cells: string[], columns: Columns): boolean {
+  return [columns.note, columns.category].some(
+    (column) =>
+      column &&
+      MONEY_FIELDS.some((field) => columns[field] === column - 1) &&
+      /^\D{0,2}\d{1,3},(\d{3}\.\d\d|000)$/.test(`${cells[column - 1]},${cells[column]}`),
+  );
+}
+
 /** Why a row is not an item of the table at all. */
 function strayRow(
   { cells, inOtherTable }: SheetRow,
@@ -71,6 +81,7 @@ function strayRow(
 ): Problem | undefined {
   if (inOtherTable) return 'otherTable';
   if (overflows(cells)) return 'extraCells';
+  if (hasSplitAmount(cells, columns)) return 'splitAmount';
   const cell = cellsOf(cells, columns);
   if (IDENTITY_FIELDS.map(cell).some((text) => text && !isTotal(text))) return undefined;
   const labels = [cell('name'), cells.find(Boolean) ?? ''];
