@@ -1,7 +1,7 @@
 import type { Wording } from '@/lib/format';
 import { colors } from '@/lib/theme/tokens';
 import { expectedInDrawer, type Results } from '@/src/rules/figures';
-import { cashSum, earningsSum, type Drawer, type Report, type SumLine } from '@/src/rules/report';
+import { cashSum, earningsSum, isCompared, type Drawer, type Report, type SumLine } from '@/src/rules/report';
 import type { Money } from '@/src/types/records';
 import { CHART, barName, highestBar, placeBars } from './chart';
 import { PAGE_WIDTH, a4Document, escapeHtml, valueTable, type PrintRow, type Section } from './html';
@@ -74,7 +74,7 @@ export function reportHtml(shopName: string, report: Report, wording: Wording): 
     sections: [
       ...figureSections(figures, wording),
       ...chartSections(report, wording),
-      valueTable(before.saleCount > 0 ? changes : [], comparisonText(report, wording)),
+      valueTable(isCompared(report) ? changes : [], comparisonText(report, wording)),
       cashSection(figures, wording),
       ...rankedLists(report, wording).map(({ heading, rows }) => ({
         heading,

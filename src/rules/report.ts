@@ -28,6 +28,9 @@ export interface Report extends Highlights {
   suppliers: Volumes;
 }
 
+/** Nothing is compared with a span that had no sales. */
+export const isCompared = ({ before }: Report): boolean => before.saleCount > 0;
+
 export interface Drawer {
   day: Day;
   figures: Results;

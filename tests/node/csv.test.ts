@@ -1,6 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
+import type { ImportKind } from '@/src/rules/csv/header';
 import { previewParties, previewProducts, type Choices, type Preview } from '@/src/rules/csv/preview';
-import { csvBytes, readSheet, type ImportKind } from '@/src/rules/csv/sheet';
+import { csvBytes, readSheet } from '@/src/rules/csv/sheet';
 import { ALL_TIME } from '@/src/rules/days';
 import { LIMITS } from '@/src/rules/limits';
 import type { Repository } from '@/src/service/repository';

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import type { ImportKind } from '@/src/rules/csv/header';
 import { previewParties, previewProducts, type Preview } from '@/src/rules/csv/preview';
-import { csvBytes, readSheet, type ImportKind } from '@/src/rules/csv/sheet';
+import { csvBytes, readSheet } from '@/src/rules/csv/sheet';
 import { Refusal } from '@/src/rules/refusal';
 
 interface ImportStep {

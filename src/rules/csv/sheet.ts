@@ -7,8 +7,6 @@ import { MOST_COLUMNS, findHeader, matchColumns, startsTable, type Columns, type
 import type { CsvField } from './words';
 import { unguarded } from './write';
 
-export type { ImportKind };
-
 /** What the owner can pick when a file is not UTF-8. */
 export const LETTERS = ['windows-1254', 'windows-1252', 'utf-16le'] as const;
 

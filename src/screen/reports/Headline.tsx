@@ -9,7 +9,7 @@ import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
 import { changeText, comparisonText } from '@/src/documents/reportWords';
 import { useFormat } from '@/src/hooks/useFormat';
-import { cashSum, earningsSum, lossSum, type Report } from '@/src/rules/report';
+import { cashSum, earningsSum, isCompared, lossSum, type Report } from '@/src/rules/report';
 import type { Figure } from '@/src/types/reports';
 import { DrawerPanel } from './DrawerPanel';
 import { SumRows } from './SumRows';
@@ -26,7 +26,7 @@ export function Headline({ report, onOpen }: Props) {
   const [sum, setSum] = useState<'earnings' | 'cash' | null>(null);
   const { figures, before, range } = report;
   const wording = { t, format };
-  const compared = before.saleCount > 0;
+  const compared = isCompared(report);
   const losses = lossSum(figures);
 
   function open(figure: Figure) {

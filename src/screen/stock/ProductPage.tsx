@@ -9,7 +9,7 @@ import { dotted, recordMoment, recordTitle } from '@/src/documents/recordWords';
 import { useList, useRead } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
-import { VOIDABLE_KINDS, type Quantity, type ShopRecord, type Unit } from '@/src/types/records';
+import { VOIDABLE_KINDS, type NamedRecord, type Quantity, type Unit } from '@/src/types/records';
 import { ProductOverview } from './ProductOverview';
 import { useStockWords } from './useStockWords';
 
@@ -58,7 +58,7 @@ export function ProductPage() {
 }
 
 interface MovementProps {
-  record: ShopRecord & { partyName: string | null };
+  record: NamedRecord;
   delta: Quantity;
   after: Quantity;
   unit: Unit;
