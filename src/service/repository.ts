@@ -27,7 +27,7 @@ interface Dependencies {
   newId: () => string;
 }
 
-export function createRepository({ storage, now, newId }: Dependencies) {
+function actionsOn({ storage, now, newId }: Dependencies) {
   const through =
     (mode: 'read' | 'write' | 'replace' | 'rehearse') =>
     <Args extends unknown[], Result>(action: (context: Context, ...args: Args) => Promise<Result>) =>
@@ -36,45 +36,27 @@ export function createRepository({ storage, now, newId }: Dependencies) {
   const read = through('read');
   const write = through('write');
 
-  return {
+  const reads = {
     getSettings: read(getSettings),
-    saveSettings: write(saveSettings),
 
-    saveProduct: write(products.saveProduct),
     productFacts: read(products.productFacts),
-    setProductArchived: write(products.setProductArchived),
-    deleteProduct: write(products.deleteProduct),
-    changePrices: write(products.changePrices),
     priceList: read(catalogue.priceList),
     listProducts: read(catalogue.listProducts),
     getProducts: read(catalogue.getProducts),
     scan: read(catalogue.scan),
     stockSummary: read(catalogue.stockSummary),
     categories: read(catalogue.categories),
-    rankBestSellers: write(catalogue.rankBestSellers),
 
-    adjustStock: write(stock.adjustStock),
     listMovements: read(stock.listMovements),
     productSuppliers: read(stock.productSuppliers),
     reorderList: read(stock.reorderList),
 
-    saveSale: write(sales.saveSale),
-    saveReturn: write(sales.saveReturn),
     loadCarts: read(sales.loadCarts),
-    saveCarts: write(sales.saveCarts),
-    savePurchase: write(savePurchase),
-    recordPayment: write(payments.recordPayment),
-    recordEntry: write(payments.recordEntry),
-    recordExpense: write(payments.recordExpense),
     getRecord: read(records.getRecord),
     listRecords: read(records.listRecords),
-    voidRecord: write(records.voidRecord),
     salesRecostedBy: read(salesRecostedBy),
 
-    saveParty: write(parties.saveParty),
     partyFacts: read(parties.partyFacts),
-    setPartyArchived: write(parties.setPartyArchived),
-    deleteParty: write(parties.deleteParty),
     getParties: read(parties.getParties),
     listParties: read(parties.listParties),
     ledgerSummary: read(parties.ledgerSummary),
@@ -88,16 +70,45 @@ export function createRepository({ storage, now, newId }: Dependencies) {
     partyVolumes: read(reports.partyVolumes),
     recordsBehind: read(reports.recordsBehind),
     drawer: read(drawer),
-    saveClosing: write(saveClosing),
 
     planImport: read(transfer.planImport),
-    runImport: write(transfer.runImport),
     exportProducts: read(transfer.exportProducts),
     exportLedger: read(transfer.exportLedger),
     exportSales: read(transfer.exportSales),
 
     exportBackup: read(writeBackup),
     backupStatus: read(backupStatus),
+    audit: () => storage.read(audit),
+  };
+
+  const writes = {
+    saveSettings: write(saveSettings),
+
+    saveProduct: write(products.saveProduct),
+    setProductArchived: write(products.setProductArchived),
+    deleteProduct: write(products.deleteProduct),
+    changePrices: write(products.changePrices),
+    rankBestSellers: write(catalogue.rankBestSellers),
+
+    adjustStock: write(stock.adjustStock),
+
+    saveSale: write(sales.saveSale),
+    saveReturn: write(sales.saveReturn),
+    saveCarts: write(sales.saveCarts),
+    savePurchase: write(savePurchase),
+    recordPayment: write(payments.recordPayment),
+    recordEntry: write(payments.recordEntry),
+    recordExpense: write(payments.recordExpense),
+    voidRecord: write(records.voidRecord),
+
+    saveParty: write(parties.saveParty),
+    setPartyArchived: write(parties.setPartyArchived),
+    deleteParty: write(parties.deleteParty),
+
+    saveClosing: write(saveClosing),
+
+    runImport: write(transfer.runImport),
+
     markBackedUp: write(markBackedUp),
     checkBackup: through('rehearse')(checkBackup),
     restoreBackup: through('replace')(restoreBackup),
@@ -107,8 +118,17 @@ export function createRepository({ storage, now, newId }: Dependencies) {
       // The shop is gone by now, so a disk too full to compact must not read as "nothing was changed".
       await storage.compact().catch(() => undefined);
     },
-    audit: () => storage.read(audit),
   };
+
+  return { reads, writes };
 }
 
-export type Repository = ReturnType<typeof createRepository>;
+type Actions = ReturnType<typeof actionsOn>;
+export type Reads = Actions['reads'];
+export type Writes = Actions['writes'];
+export type Repository = Reads & Writes;
+
+export function createRepository(dependencies: Dependencies): Repository {
+  const { reads, writes } = actionsOn(dependencies);
+  return { ...reads, ...writes };
+}
