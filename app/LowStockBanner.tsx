@@ -1,12 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { useTranslation } from '@/lib/i18n';
-import { tones } from '@/lib/theme';
+import { themedStyles } from '@/lib/theme';
 import { useNav } from '@/src/hooks/navigation';
 
 /** Shown at launch, until it is closed or the first tab is left. Products that run low later reach only the badge. */
 export function LowStockBanner({ low, onFirstTab }: { low: number; onFirstTab: boolean }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNav();
   const [open, setOpen] = useState(low > 0);
@@ -29,4 +30,4 @@ export function LowStockBanner({ low, onFirstTab }: { low: number; onFirstTab: b
   );
 }
 
-const styles = StyleSheet.create({ band: { backgroundColor: tones.red.tint } });
+const useStyles = themedStyles(({ tones }) => ({ band: { backgroundColor: tones.red.tint } }));

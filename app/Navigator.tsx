@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 import { SheetHost } from '@/components/organisms/Sheet/SheetHost';
-import { colors } from '@/lib/theme';
+import { themed, themedStyles } from '@/lib/theme';
 import type { StackRoutes } from '@/src/types/routes';
 import { LeaveDialog } from './LeaveDialog';
 import { Scene } from './Scene';
@@ -11,12 +11,22 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-const theme = {
+const useNavigationTheme = themed(({ dark, colors, tones }) => ({
   ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: colors.accent, background: colors.page, border: colors.line },
-};
+  dark,
+  colors: {
+    primary: colors.accent,
+    background: colors.page,
+    card: colors.panel,
+    text: colors.text,
+    border: colors.line,
+    notification: tones.red.text,
+  },
+}));
 
 export function Navigator() {
+  const styles = useStyles();
+  const theme = useNavigationTheme();
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <SheetHost>
@@ -40,4 +50,4 @@ export function Navigator() {
   );
 }
 
-const styles = StyleSheet.create({ scene: { backgroundColor: colors.page } });
+const useStyles = themedStyles(({ colors }) => ({ scene: { backgroundColor: colors.page } }));

@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,7 +11,7 @@ import { clearSharedFiles } from '@/apis/platform/files';
 import { phoneLanguage } from '@/apis/platform/locale';
 import { i18n } from '@/lib/i18n';
 import { createQueryClient } from '@/lib/queryClient';
-import { colors, fonts, materialTheme } from '@/lib/theme';
+import { ThemeContext, fonts, themedStyles, themes, useMaterialTheme } from '@/lib/theme';
 import { Launch } from './Launch';
 
 void preventAutoHideAsync();
@@ -20,6 +20,17 @@ void i18n.changeLanguage(phoneLanguage());
 clearSharedFiles().catch(() => undefined);
 
 export function Root() {
+  const scheme = useColorScheme();
+  return (
+    <ThemeContext value={scheme === 'dark' ? themes.dark : themes.light}>
+      <Providers />
+    </ThemeContext>
+  );
+}
+
+function Providers() {
+  const styles = useStyles();
+  const materialTheme = useMaterialTheme();
   const [queryClient] = useState(createQueryClient);
   const [fontsLoaded, fontError] = useFonts(fonts);
   return (
@@ -27,7 +38,7 @@ export function Root() {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <PaperProvider theme={materialTheme}>
-            <StatusBar style="dark" />
+            <StatusBar style="auto" />
             {(fontsLoaded || fontError) && <Launch />}
           </PaperProvider>
         </QueryClientProvider>
@@ -36,4 +47,4 @@ export function Root() {
   );
 }
 
-const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: colors.page } });
+const useStyles = themedStyles(({ colors }) => ({ root: { flex: 1, backgroundColor: colors.page } }));

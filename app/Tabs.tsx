@@ -1,9 +1,8 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon/Icon';
 import { useTranslation } from '@/lib/i18n';
-import { colors, family, size, tones, typography } from '@/lib/theme';
+import { family, size, themedStyles, typography, useTheme } from '@/lib/theme';
 import { useRead } from '@/src/hooks/data';
 import type { TabRoutes } from '@/src/types/routes';
 import { LowStockBanner } from './LowStockBanner';
@@ -23,6 +22,8 @@ const ICONS: Record<keyof TabRoutes, [idle: IconName, chosen: IconName]> = {
 };
 
 export function Tabs() {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const low = useRead('stockSummary').data?.low;
@@ -73,7 +74,7 @@ export function Tabs() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors, tones }) => ({
   label: { ...typography.caption, fontFamily: family.medium, fontWeight: 'normal' },
   badge: {
     // It grows away from the icon, whose width would otherwise cut "99+" short.
@@ -85,4 +86,4 @@ const styles = StyleSheet.create({
     color: colors.onAccent,
     fontFamily: family.bold,
   },
-});
+}));

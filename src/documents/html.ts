@@ -1,6 +1,6 @@
 // A4 pages for expo-print. iOS does not repeat table headers, so pages are broken here, by estimated height.
 // Scripts and remote addresses in the HTML would run on iOS, so all text is escaped.
-import { colors } from '@/lib/theme/tokens';
+import { light } from '@/lib/theme/palettes';
 import { sumOf } from '@/src/rules/collections';
 import type { Language } from '@/src/types/records';
 
@@ -63,20 +63,20 @@ export const valueTable = (rows: PrintRow[], heading?: string): Section => ({
 const STYLE = `
 @page { size: A4; margin: 12mm; }
 * { box-sizing: border-box; }
-body { margin: 0; color: ${colors.text}; font: 10px/${LINE_HEIGHT}px -apple-system, Roboto, Arial, sans-serif;
+body { margin: 0; color: ${light.colors.text}; font: 10px/${LINE_HEIGHT}px -apple-system, Roboto, Arial, sans-serif;
   font-variant-numeric: tabular-nums; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
 /* Chromium and Android fit 96 pixels in an inch. iOS, the only one with this property, prints them larger. */
 @supports not (-webkit-touch-callout: none) { body { zoom: 1.3; } }
 section + section { break-before: page; page-break-before: always; }
 header { display: flex; gap: 12px; justify-content: space-between; padding-bottom: 6px;
-  border-bottom: 2px solid ${colors.accent}; }
+  border-bottom: 2px solid ${light.colors.accent}; }
 header > span, .numeric { text-align: right; }
 header > span { white-space: nowrap; }
-h1 { margin: 0; font-size: 17px; line-height: 22px; color: ${colors.accent}; }
+h1 { margin: 0; font-size: 17px; line-height: 22px; color: ${light.colors.accent}; }
 h2 { margin: 0; padding: 14px 0 2px; font-size: 12px; line-height: 16px; }
 p { margin: 0; padding-top: ${CELL_PADDING}px; }
 svg { display: block; width: 100%; }
-.row { display: flex; gap: 8px; padding: 3px 0; border-bottom: 1px solid ${colors.line}; break-inside: avoid; }
+.row { display: flex; gap: 8px; padding: 3px 0; border-bottom: 1px solid ${light.colors.line}; break-inside: avoid; }
 .row > div { min-width: 0; }
 .strong { font-weight: 700; }
 .struck { text-decoration: line-through; }`;

@@ -1,5 +1,5 @@
 import type { Wording } from '@/lib/format';
-import { colors } from '@/lib/theme/tokens';
+import { light } from '@/lib/theme/palettes';
 import { expectedInDrawer, type Results } from '@/src/rules/figures';
 import { cashSum, earningsSum, isCompared, type Drawer, type Report, type SumLine } from '@/src/rules/report';
 import type { Money } from '@/src/types/records';
@@ -48,10 +48,10 @@ function chartSections(report: Report, { t, format }: Wording): Section[] {
   if (!peak?.sales) return [];
   const shapes = placeBars(report, PAGE_WIDTH, format).map(
     ({ box, middle, axisLabel }) =>
-      `<rect x="${box.x}" y="${box.y}" width="${box.width}" height="${box.height}" fill="${colors.accent}"/>` +
+      `<rect x="${box.x}" y="${box.y}" width="${box.width}" height="${box.height}" fill="${light.colors.accent}"/>` +
       `<text x="${middle}" y="${CHART.labelLine}" text-anchor="middle">${escapeHtml(axisLabel ?? '')}</text>`,
   );
-  const axis = `<path d="M0 ${CHART.baseline}H${PAGE_WIDTH}" stroke="${colors.line}"/>`;
+  const axis = `<path d="M0 ${CHART.baseline}H${PAGE_WIDTH}" stroke="${light.colors.line}"/>`;
   return [
     {
       heading: `${t(`reports.chart.${report.grain}`)} (▲ ${barName(peak, report.grain, format)}: ${format.money(peak.sales)})`,

@@ -6,7 +6,6 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Gate } from '@/app/Gate';
 import { createQueryClient } from '@/lib/queryClient';
-import { materialTheme } from '@/lib/theme';
 import { RepositoryContext } from '@/src/hooks/data';
 import { STORAGES, openShop, productDraft } from '../node/support/shop';
 
@@ -28,7 +27,7 @@ test('a failed save keeps the cart, and the same sale then saves with one tap', 
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={METRICS}>
         <QueryClientProvider client={client}>
-          <PaperProvider theme={materialTheme}>
+          <PaperProvider>
             <RepositoryContext value={shop}>
               <Gate />
             </RepositoryContext>

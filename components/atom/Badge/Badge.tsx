@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text/Text';
-import { family, radius, space, tones, type Tone } from '@/lib/theme';
+import { family, radius, space, useTheme, type Tone } from '@/lib/theme';
 
 export interface BadgeProps {
   label: string;
@@ -8,6 +8,7 @@ export interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'stone' }: BadgeProps) {
+  const { tones } = useTheme();
   return (
     <View style={styles.frame}>
       <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>

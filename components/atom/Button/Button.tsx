@@ -2,20 +2,20 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { Icon, type IconName } from '@/components/ui/Icon/Icon';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
-import { colors, radius, size, space, tones } from '@/lib/theme';
+import { radius, size, space, themed } from '@/lib/theme';
 
-const KINDS = {
+const useKinds = themed(({ colors, tones }) => ({
   primary: { ground: colors.accent, line: colors.accent, ink: colors.onAccent },
   secondary: { ground: colors.panel, line: colors.line, ink: colors.accent },
   tonal: { ground: colors.accentTint, line: colors.accentTint, ink: colors.accent },
   text: { ground: 'transparent', line: 'transparent', ink: colors.accent },
   danger: { ground: tones.red.tint, line: tones.red.tint, ink: tones.red.text },
-};
+}));
 
 interface Props {
   label: string;
   onPress: () => void;
-  kind?: keyof typeof KINDS;
+  kind?: keyof ReturnType<typeof useKinds>;
   icon?: IconName;
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -38,7 +38,7 @@ export function Button({
   grow,
   style,
 }: Props) {
-  const { ground, line, ink } = KINDS[kind];
+  const { ground, line, ink } = useKinds()[kind];
   const look = { backgroundColor: ground, borderColor: line, minHeight: large ? size.pay : size.touch };
   return (
     <Tap

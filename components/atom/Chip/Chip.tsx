@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon/Icon';
 import { Tap, chosenProps } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
-import { colors, layout, radius, size, space } from '@/lib/theme';
+import { layout, radius, size, space, themedStyles } from '@/lib/theme';
 
 interface Props {
   label: string;
@@ -13,6 +13,7 @@ interface Props {
 }
 
 export function Chip({ label, onPress, selected, count, icon }: Props) {
+  const styles = useStyles();
   const tone = selected ? 'onAccent' : 'muted';
   return (
     <Tap {...chosenProps(selected)} onPress={() => onPress()} style={styles.target}>
@@ -26,7 +27,7 @@ export function Chip({ label, onPress, selected, count, icon }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   target: { minHeight: size.touch, minWidth: size.touch, maxWidth: 280, justifyContent: 'center' },
   pill: {
     ...layout.row,
@@ -41,4 +42,4 @@ const styles = StyleSheet.create({
   },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   label: { flexShrink: 1 },
-});
+}));

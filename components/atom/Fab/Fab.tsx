@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
 import { Icon, type IconName } from '@/components/ui/Icon/Icon';
-import { colors, space } from '@/lib/theme';
+import { space, themedStyles, useTheme } from '@/lib/theme';
 
 interface Props {
   label: string;
@@ -10,6 +9,8 @@ interface Props {
 }
 
 export function Fab({ label, onPress, icon = 'plus' }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <FAB
       icon={({ size, color }) => <Icon name={icon} size={size} color={color} />}
@@ -22,6 +23,6 @@ export function Fab({ label, onPress, icon = 'plus' }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   fab: { position: 'absolute', right: space.lg, bottom: space.lg, backgroundColor: colors.accent },
-});
+}));

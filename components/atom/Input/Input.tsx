@@ -1,6 +1,6 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { Platform, StyleSheet, TextInput, View, type FocusEvent, type TextInputProps } from 'react-native';
-import { colors, family, radius, size, space, tones, typography } from '@/lib/theme';
+import { Platform, TextInput, View, type FocusEvent, type TextInputProps } from 'react-native';
+import { family, radius, size, space, themedStyles, typography, useTheme } from '@/lib/theme';
 
 export interface InputProps extends TextInputProps {
   label: string;
@@ -30,6 +30,8 @@ export function Input({
   style,
   ...rest
 }: InputProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
   return (
     <View
@@ -65,7 +67,7 @@ export function Input({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors, tones }) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -89,4 +91,4 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: size.row, paddingVertical: space.md, textAlignVertical: 'top' },
-});
+}));

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { colors, radius, space } from '@/lib/theme';
+import { radius, space, themedStyles } from '@/lib/theme';
 
 interface Props extends ViewProps {
   /** No padding or gaps, for list rows. */
@@ -7,11 +7,12 @@ interface Props extends ViewProps {
 }
 
 export function Panel({ flush, style, ...rest }: Props) {
+  const styles = useStyles();
   return <View {...rest} style={[styles.panel, flush ? styles.flush : styles.padded, style]} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   panel: { backgroundColor: colors.panel, borderColor: colors.line, borderWidth: StyleSheet.hairlineWidth },
   flush: { borderRadius: radius.panel, overflow: 'hidden' },
   padded: { borderRadius: radius.card, padding: space.lg, gap: space.md },
-});
+}));

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, space } from '@/lib/theme';
+import { space, useTheme } from '@/lib/theme';
 
 export function Spinner() {
+  const { colors } = useTheme();
   const { t } = useTranslation();
   return <ActivityIndicator aria-label={t('kit.loading')} color={colors.accent} style={styles.spinner} />;
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { Icon, type IconName } from '@/components/ui/Icon/Icon';
 import { Text } from '@/components/ui/Text/Text';
-import { colors, radius, space } from '@/lib/theme';
+import { radius, space, themedStyles } from '@/lib/theme';
 
 interface Props {
   title: string;
@@ -14,6 +14,7 @@ interface Props {
 }
 
 export function Empty({ title, hint, icon, action, children }: Props) {
+  const styles = useStyles();
   return (
     <View style={styles.empty}>
       {icon && (
@@ -35,7 +36,7 @@ export function Empty({ title, hint, icon, action, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   empty: { alignItems: 'center', gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.lg * 2 },
   icon: { padding: space.lg, borderRadius: radius.card, backgroundColor: colors.accentTint },
-});
+}));

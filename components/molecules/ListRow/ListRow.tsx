@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge, type BadgeProps } from '@/components/atom/Badge/Badge';
 import { Icon, type IconName } from '@/components/ui/Icon/Icon';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
-import { colors, layout, size, space, useRoom, type TextTone } from '@/lib/theme';
+import { layout, size, space, themedStyles, useRoom, type TextTone } from '@/lib/theme';
 
 interface Props {
   title: string;
@@ -23,6 +23,7 @@ interface Props {
 }
 
 export function ListRow(props: Props) {
+  const styles = useStyles();
   const { title, subtitle, value, valueTone, caption, badge, icon, chevron, trailing, struck, onPress } =
     props;
   const { forWords } = useRoom();
@@ -71,7 +72,7 @@ export function ListRow(props: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: colors.rowLine },
   withControl: { paddingRight: space.sm },
   main: {
@@ -84,4 +85,4 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, gap: 2 },
   figures: { ...layout.trailing, alignItems: 'flex-end', gap: 2 },
-});
+}));

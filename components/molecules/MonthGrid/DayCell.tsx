@@ -1,9 +1,8 @@
 import { createContext, use } from 'react';
-import { StyleSheet } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 import { Tap, chosenProps } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
-import { colors, radius, size } from '@/lib/theme';
+import { radius, size, themedStyles } from '@/lib/theme';
 import { inRange } from '@/src/rules/days';
 import type { Day, DayRange } from '@/src/types/records';
 
@@ -18,6 +17,7 @@ export const DayChoiceContext = createContext<DayChoice | null>(null);
 
 /** Replaces the library's day, which is too small for a thumb. */
 export function DayCell({ date, accessibilityLabel }: { date?: DateData; accessibilityLabel?: string }) {
+  const styles = useStyles();
   const choice = use(DayChoiceContext);
   if (!date || !choice) return null;
   const { marked, max, onPick } = choice;
@@ -39,8 +39,8 @@ export function DayCell({ date, accessibilityLabel }: { date?: DateData; accessi
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   cell: { alignSelf: 'stretch', minHeight: size.touch, justifyContent: 'center' },
   inside: { backgroundColor: colors.accentTint },
   end: { backgroundColor: colors.accent, borderRadius: radius.control },
-});
+}));

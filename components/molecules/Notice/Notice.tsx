@@ -4,7 +4,7 @@ import { Button } from '@/components/atom/Button/Button';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { Icon } from '@/components/ui/Icon/Icon';
 import { Text } from '@/components/ui/Text/Text';
-import { layout, radius, space, tones, type Tone } from '@/lib/theme';
+import { layout, radius, space, useTheme, type Tone } from '@/lib/theme';
 
 interface Props {
   /** Nothing is drawn without it, so an error can be passed as it comes. */
@@ -15,6 +15,7 @@ interface Props {
 }
 
 export function Notice({ text, tone = 'red', action, onClose }: Props) {
+  const { tones } = useTheme();
   const { t } = useTranslation();
   if (!text) return null;
   const urgent = tone === 'red' || tone === 'amber';

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
-import { colors, layout, radius, size, space, useRoom } from '@/lib/theme';
+import { layout, radius, size, space, themedStyles, useRoom } from '@/lib/theme';
 
 interface Props<Value> {
   label?: string;
@@ -12,6 +12,7 @@ interface Props<Value> {
 
 /** One of two to five choices. Labels wrap, which Turkish needs on a small phone; with enlarged text, the choices do. */
 export function Segments<Value>({ label, options, value, onChange }: Props<Value>) {
+  const styles = useStyles();
   const { enlarged } = useRoom();
   return (
     <View style={styles.field}>
@@ -47,7 +48,7 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   field: { gap: space.xs },
   group: {
     flexDirection: 'row',
@@ -62,4 +63,4 @@ const styles = StyleSheet.create({
   segment: { minHeight: size.touch, justifyContent: 'center', padding: space.xs },
   divided: { borderLeftWidth: 1, borderColor: colors.line },
   chosen: { backgroundColor: colors.accent },
-});
+}));

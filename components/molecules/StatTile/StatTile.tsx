@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon/Icon';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
-import { colors, layout, radius, space, useRoom, type TextTone } from '@/lib/theme';
+import { layout, radius, space, themedStyles, useRoom, type TextTone } from '@/lib/theme';
 
 /** More characters than this do not fit half a small phone at the larger size. */
 const LONG_VALUE = 10;
@@ -20,6 +20,7 @@ interface Props {
 
 /** Shares a row of `layout.tiles` equally with its neighbours. */
 export function StatTile({ label, value, caption, tone, captionTone, large, onPress }: Props) {
+  const styles = useStyles();
   const { enlarged, forAmount, forWords } = useRoom();
   const variant = large && !enlarged ? 'amount' : value.length > LONG_VALUE ? 'money' : 'figure';
   const style = [
@@ -52,7 +53,7 @@ export function StatTile({ label, value, caption, tone, captionTone, large, onPr
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   top: { flexDirection: 'row', marginRight: -space.xs },
   tile: {
     flex: 1,
@@ -63,4 +64,4 @@ const styles = StyleSheet.create({
     borderColor: colors.tileLine,
     backgroundColor: colors.panel,
   },
-});
+}));

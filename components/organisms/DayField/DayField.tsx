@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { MonthGrid } from '@/components/molecules/MonthGrid/MonthGrid';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { Text } from '@/components/ui/Text/Text';
-import { colors, space } from '@/lib/theme';
+import { space, themedStyles } from '@/lib/theme';
 import { oneDay } from '@/src/rules/days';
 import type { Day } from '@/src/types/records';
 
@@ -19,6 +19,7 @@ interface Props {
 }
 
 export function DayField({ label, value, today, onChange, formatDay }: Props) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
@@ -50,7 +51,7 @@ export function DayField({ label, value, today, onChange, formatDay }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   field: { gap: space.xs },
   button: { justifyContent: 'flex-start', borderColor: colors.inputLine },
-});
+}));

@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Platform, Pressable, ScrollView, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { Overlay } from '@/components/organisms/Overlay/Overlay';
 import { KeyboardSpace } from '@/components/ui/KeyboardSpace/KeyboardSpace';
 import { Text } from '@/components/ui/Text/Text';
-import { colors, layout, radius, size, space } from '@/lib/theme';
+import { layout, radius, size, space, themedStyles } from '@/lib/theme';
 import { coveredProps, useSheetPlace } from './SheetHost';
 
 const CLOSING_DRAG = 96;
@@ -35,6 +35,7 @@ export function Sheet({ visible, ...rest }: Props) {
 }
 
 function OpenSheet({ title, onClose, children, footer, scroll = true }: Omit<Props, 'visible'>) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const covered = useSheetPlace(onClose);
   const insets = useSafeAreaInsets();
@@ -97,7 +98,7 @@ function OpenSheet({ title, onClose, children, footer, scroll = true }: Omit<Pro
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   stage: { justifyContent: 'flex-end', alignItems: 'center', overflow: 'hidden' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   sheet: {
@@ -118,4 +119,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.rowLine,
   },
-});
+}));

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { KeyboardSpace } from '@/components/ui/KeyboardSpace/KeyboardSpace';
 import { Text } from '@/components/ui/Text/Text';
-import { colors, layout, size, space } from '@/lib/theme';
+import { layout, size, space, themedStyles } from '@/lib/theme';
 
 interface Props {
   title: string;
@@ -23,6 +23,7 @@ interface Props {
 }
 
 export function Page({ title, onBack, actions, footer, scroll = true, wide, children }: Props) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
@@ -60,7 +61,7 @@ export function Page({ title, onBack, actions, footer, scroll = true, wide, chil
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   page: { backgroundColor: colors.page },
   header: {
     flexDirection: 'row',
@@ -75,4 +76,4 @@ const styles = StyleSheet.create({
   content: { gap: space.md, padding: space.lg, paddingTop: space.xs },
   bar: { backgroundColor: colors.panel, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
-});
+}));

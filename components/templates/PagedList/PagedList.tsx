@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EndlessList, type ListSource } from '@/components/organisms/EndlessList/EndlessList';
-import { colors, radius, size, space } from '@/lib/theme';
+import { radius, size, space, themedStyles } from '@/lib/theme';
 
 interface Props<Item> {
   list: ListSource<Item>;
@@ -16,6 +16,7 @@ const idOf = (item: unknown, index: number) => String((item as { id?: string }).
 
 /** Rows in one white panel, under a header that scrolls with them. The end stays clear of a Fab. */
 export function PagedList<Item>({ list, renderItem, keyOf, header, empty }: Props<Item>) {
+  const styles = useStyles();
   const { items } = list;
   return (
     <EndlessList
@@ -35,7 +36,7 @@ export function PagedList<Item>({ list, renderItem, keyOf, header, empty }: Prop
 
 const edge = StyleSheet.hairlineWidth;
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   content: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: size.fabClearance },
   header: { gap: space.sm, paddingBottom: space.md },
   row: {
@@ -51,4 +52,4 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: radius.panel,
     borderBottomRightRadius: radius.panel,
   },
-});
+}));

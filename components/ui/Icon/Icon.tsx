@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { inkOf, type TextTone } from '@/lib/theme';
+import { useTheme, type TextTone } from '@/lib/theme';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -12,5 +12,6 @@ interface Props {
 
 /** Decoration only: whatever holds an icon carries the label. */
 export function Icon({ name, size = 22, tone = 'muted', color }: Props) {
+  const { inkOf } = useTheme();
   return <MaterialCommunityIcons name={name} size={size} color={color ?? inkOf(tone)} aria-hidden />;
 }

@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { inkOf, typography, type TextTone } from '@/lib/theme';
+import { typography, useTheme, type TextTone } from '@/lib/theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typography;
@@ -16,6 +16,7 @@ const styles = StyleSheet.create({
 });
 
 export function Text({ variant = 'body', tone, align, struck, style, ...rest }: Props) {
+  const { inkOf } = useTheme();
   const quiet = struck || variant === 'caption' || variant === 'second';
   const color = inkOf(tone ?? (quiet ? 'muted' : 'text'));
   const look = [faces[variant], align && styles[align], struck && styles.struck, { color }, style];

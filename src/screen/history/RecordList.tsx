@@ -1,10 +1,9 @@
 import type { ComponentProps } from 'react';
-import { StyleSheet } from 'react-native';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { colors, space, type Tone } from '@/lib/theme';
+import { space, themedStyles, type Tone } from '@/lib/theme';
 import { dotted, goodsNamed, methodName, recordTime, recordTitle } from '@/src/documents/recordWords';
 import { rangeText } from '@/src/documents/reportWords';
 import { useNav } from '@/src/hooks/navigation';
@@ -43,6 +42,7 @@ interface RowProps {
 }
 
 function RecordRow({ record, amount, startsDay }: RowProps) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   const nav = useNav();
@@ -70,6 +70,6 @@ function RecordRow({ record, amount, startsDay }: RowProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   day: { paddingHorizontal: space.lg, paddingVertical: space.sm, backgroundColor: colors.inset },
-});
+}));

@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Tap, chosenProps } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { colors, layout, radius, size, space } from '@/lib/theme';
+import { layout, radius, size, space, themedStyles } from '@/lib/theme';
 import { useFormat } from '@/src/hooks/useFormat';
 import { AGE_BANDS } from '@/src/rules/balance';
 import type { Money } from '@/src/types/records';
@@ -15,6 +15,7 @@ interface Props {
 
 /** What is owed, by the age of the debt. A tile filters the list; pressing it again clears the filter. */
 export function AgeBands({ amounts, chosen, onChoose }: Props) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { money } = useFormat();
   return (
@@ -51,7 +52,7 @@ export function AgeBands({ amounts, chosen, onChoose }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   row: { ...layout.columns, flexGrow: 1 },
   tile: {
     flexGrow: 1,
@@ -63,4 +64,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.panel,
   },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
-});
+}));

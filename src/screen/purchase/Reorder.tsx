@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import type { BadgeProps } from '@/components/atom/Badge/Badge';
 import { Empty } from '@/components/molecules/Empty/Empty';
@@ -7,7 +7,7 @@ import { Page } from '@/components/templates/Page/Page';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { colors, layout, space } from '@/lib/theme';
+import { layout, space, themedStyles } from '@/lib/theme';
 import { useRead } from '@/src/hooks/data';
 import { useNav } from '@/src/hooks/navigation';
 import { useDevice } from '@/src/hooks/useDevice';
@@ -39,6 +39,7 @@ export function Reorder() {
 }
 
 function SupplierHead({ supplier, items }: Group) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const nav = useNav();
   const format = useFormat();
@@ -100,6 +101,6 @@ function NeedRow({ product, daysLeft, suggested }: Need) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   head: { gap: space.sm, padding: space.lg, backgroundColor: colors.accentTint },
-});
+}));

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { Panel } from '@/components/atom/Panel/Panel';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { colors, family, layout, useRoom } from '@/lib/theme';
+import { family, layout, useRoom, useTheme } from '@/lib/theme';
 import { CHART, barName, highestBar, placeBars } from '@/src/documents/chart';
 import { useFormat } from '@/src/hooks/useFormat';
 import type { Report } from '@/src/rules/report';
@@ -15,6 +15,7 @@ const RESTING_OPACITY = 0.55;
 
 /** The highest bar is read out until another is tapped. Bars are too thin for every thumb, so arrows step through them. */
 export function SalesChart({ report }: { report: Report }) {
+  const { colors } = useTheme();
   const { t } = useTranslation();
   const format = useFormat();
   const [width, setWidth] = useState(0);

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
 import { useTranslation } from '@/lib/i18n';
-import { colors, space } from '@/lib/theme';
+import { space, themedStyles } from '@/lib/theme';
 import { useFormat } from '@/src/hooks/useFormat';
 import type { SumLine } from '@/src/rules/report';
 import type { Figure } from '@/src/types/reports';
@@ -12,6 +12,7 @@ interface Props {
 }
 
 export function SumRows({ lines, onOpen }: Props) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -30,6 +31,6 @@ export function SumRows({ lines, onOpen }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   result: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: colors.line },
-});
+}));

@@ -1,10 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Heading } from '@/components/atom/Heading/Heading';
 import { Panel } from '@/components/atom/Panel/Panel';
 import { StatTile } from '@/components/molecules/StatTile/StatTile';
 import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
 import { useTranslation } from '@/lib/i18n';
-import { colors, layout, methodFills, radius, space } from '@/lib/theme';
+import { layout, radius, space, themedStyles, useTheme } from '@/lib/theme';
 import { useFormat } from '@/src/hooks/useFormat';
 import { inChunks } from '@/src/rules/collections';
 import type { Results } from '@/src/rules/figures';
@@ -14,16 +14,17 @@ import type { Figure } from '@/src/types/reports';
 
 const ALWAYS: Figure[] = ['saleCount', 'collected', 'purchases', 'expenses'];
 
-const fillOf = (method: SaleMethod) => ({ backgroundColor: methodFills[method] });
-
 interface Props {
   figures: Results;
   onOpen: (figure: Figure) => void;
 }
 
 export function TradeFigures({ figures, onOpen }: Props) {
+  const styles = useStyles();
+  const { methodFills } = useTheme();
   const { t } = useTranslation();
   const { money } = useFormat();
+  const fillOf = (method: SaleMethod) => ({ backgroundColor: methodFills[method] });
   const shown = (figure: Figure) => ({
     label: t(`reports.figures.${figure}`),
     value: figure === 'saleCount' ? String(figures.saleCount) : money(figures[figure]),
@@ -59,7 +60,7 @@ export function TradeFigures({ figures, onOpen }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   split: { gap: 0, paddingBottom: space.xs },
   bar: {
     flexDirection: 'row',
@@ -70,4 +71,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   key: { width: space.md, height: space.md, borderRadius: radius.pill },
-});
+}));

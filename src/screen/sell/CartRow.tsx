@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { colors, layout, radius, size, useRoom } from '@/lib/theme';
+import { layout, radius, size, themedStyles, useRoom } from '@/lib/theme';
 import { lineDetail, lineName } from '@/src/documents/recordWords';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
@@ -18,6 +18,7 @@ interface Props {
 }
 
 export const CartRow = memo(function CartRow({ line, onEdit }: Props) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   const { putLine, removeLine } = useCartActions();
@@ -63,8 +64,8 @@ export const CartRow = memo(function CartRow({ line, onEdit }: Props) {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   row: { ...layout.wrap, borderBottomWidth: 1, borderColor: colors.rowLine },
   words: { flex: 1, minHeight: size.row, justifyContent: 'center' },
   stepper: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.page },
-});
+}));

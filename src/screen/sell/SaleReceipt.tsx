@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { Icon } from '@/components/ui/Icon/Icon';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { layout, radius, size, space, tones } from '@/lib/theme';
+import { layout, radius, size, space, themedStyles } from '@/lib/theme';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useReceipt } from '@/src/hooks/useReceipt';
 import { RecordDetails } from '@/src/screen/history/RecordDetails';
@@ -18,6 +18,7 @@ const DOUBLE_TAP_MS = 400;
 
 /** It covers no product and blocks no tap, so the next sale starts without closing it. */
 export function SaleReceipt({ sale }: { sale: FinishedSale }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { money } = useFormat();
   const { share } = useReceipt();
@@ -64,7 +65,7 @@ export function SaleReceipt({ sale }: { sale: FinishedSale }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ tones }) => ({
   receipt: {
     gap: space.xs,
     padding: space.sm,
@@ -73,4 +74,4 @@ const styles = StyleSheet.create({
   },
   headings: { ...layout.wrap, justifyContent: 'space-between' },
   summary: { ...layout.row, minHeight: size.touch, paddingHorizontal: space.xs },
-});
+}));

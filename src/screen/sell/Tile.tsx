@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { colors, layout, radius, size, space } from '@/lib/theme';
+import { layout, radius, size, space, themedStyles } from '@/lib/theme';
 import { dotted } from '@/src/documents/recordWords';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
@@ -22,6 +22,7 @@ interface Props {
 
 /** Each tile watches its own share of the cart, so a tap redraws one tile and not the grid. */
 export const Tile = memo(function Tile({ product, low, onEdit }: Props) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   const { addProduct } = useCartActions();
@@ -75,7 +76,7 @@ export const Tile = memo(function Tile({ product, low, onEdit }: Props) {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   tile: {
     flex: 1,
     margin: space.sm / 2,
@@ -96,4 +97,4 @@ const styles = StyleSheet.create({
   },
   besideScale: { marginRight: size.touch - space.md },
   scale: { position: 'absolute', right: 0, bottom: 0 },
-});
+}));

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { colors, layout, radius, space } from '@/lib/theme';
+import { layout, radius, space, themedStyles } from '@/lib/theme';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useCheckout } from '@/src/hooks/useCheckout';
 import { PartyPicker } from '@/src/screen/ledger/PartyPicker';
@@ -22,6 +22,7 @@ interface Props {
 }
 
 export function Till({ wide, onEdit }: Props) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { setCustomer } = useCartActions();
   const checkout = useCheckout();
@@ -38,7 +39,7 @@ export function Till({ wide, onEdit }: Props) {
   const contents = <CartContents onEdit={onEdit} onPart={setPart} onCustomer={pick} onGone={collapse} />;
 
   return (
-    <View style={wide ? styles.panel : styles.bar}>
+    <View style={[styles.surface, wide ? styles.panel : styles.bar]}>
       {wide && (
         <ScrollView
           style={layout.fill}
@@ -82,11 +83,9 @@ export function Till({ wide, onEdit }: Props) {
   );
 }
 
-const surface = { gap: space.sm, backgroundColor: colors.panel, borderColor: colors.line };
-
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
+  surface: { gap: space.sm, backgroundColor: colors.panel, borderColor: colors.line },
   bar: {
-    ...surface,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderTopWidth: StyleSheet.hairlineWidth,
@@ -94,7 +93,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
   },
   panel: {
-    ...surface,
     width: 380,
     marginRight: space.lg,
     marginBottom: space.lg,
@@ -102,4 +100,4 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
     borderRadius: radius.panel,
   },
-});
+}));

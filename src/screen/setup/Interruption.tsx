@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { KeyboardSpace } from '@/components/ui/KeyboardSpace/KeyboardSpace';
 import { Icon, type IconName } from '@/components/ui/Icon/Icon';
 import { Text } from '@/components/ui/Text/Text';
-import { colors, layout, space } from '@/lib/theme';
+import { layout, space, themedStyles } from '@/lib/theme';
 
 interface Props {
   icon: IconName;
@@ -15,6 +15,7 @@ interface Props {
 
 /** A whole screen that stands between the owner and the shop. */
 export function Interruption({ icon, title, body, children }: Props) {
+  const styles = useStyles();
   return (
     <KeyboardSpace style={styles.page}>
       <SafeAreaView style={layout.fill}>
@@ -31,7 +32,7 @@ export function Interruption({ icon, title, body, children }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors }) => ({
   page: { backgroundColor: colors.page },
   content: {
     ...layout.column,
@@ -41,4 +42,4 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.lg,
   },
-});
+}));
