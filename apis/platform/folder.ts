@@ -7,8 +7,11 @@ import type { OutgoingFile, TextWriter } from '@/src/types/platform';
 import { fillOrDelete, withHandle, writeText } from './fileHandles';
 import { safeFileName } from './fileName';
 
-/** The folder picker rejects when it is cancelled: with the first code on Android, the second on iOS. */
-const CANCELLED: unknown[] = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+/**
+ * The folder picker rejects when it is cancelled. The error's code comes from a class name, which R8 changes in an
+ * Android release, so it is known by the words that both phones use.
+ */
+const CANCELLED = 'was cancelled by the user';
 
 export const canSaveToFolder: boolean = true;
 
@@ -25,7 +28,7 @@ async function pickFolder(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
-    if (CANCELLED.includes((error as { code?: string }).code)) return null;
+    if ((error as Error).message.includes(CANCELLED)) return null;
     throw error;
   }
 }

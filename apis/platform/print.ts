@@ -1,8 +1,8 @@
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
 
 import { cacheSlot } from './cache';
+import { showShareSheet } from './shareSheet';
 
 /** In points. */
 const A4 = { width: 595, height: 842 };
@@ -19,5 +19,5 @@ export async function sharePdf(name: string, html: string): Promise<void> {
   });
   const named = cacheSlot(`${name}.pdf`);
   await new File(uri).move(named);
-  await shareAsync(named.uri, { mimeType: 'application/pdf' });
+  await showShareSheet(named, 'application/pdf');
 }

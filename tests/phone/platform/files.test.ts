@@ -78,6 +78,15 @@ describe('pickFile', () => {
     expect(filesIn(phone.outside)).toEqual(Platform.OS === 'ios' ? [] : ['yedek ş.bin']);
   });
 
+  test('reads a file whose provider streams it and gives no size, and a launch removes the copy', async () => {
+    phone.streams = true;
+    const source = await pick();
+    expect(source.size).toBe(10);
+    expect(Buffer.from(await source.read(4, 3)).toString()).toBe('456');
+    await clearSharedFiles();
+    expect(filesIn(phone.cache)).toEqual([]);
+  });
+
   test('gives null when cancelled', async () => {
     getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
     expect(await pickFile()).toBeNull();
@@ -136,14 +145,26 @@ describe('saveToFolder', () => {
     expect(filesIn(phone.outside)).toEqual(['Şükrü Bakkal.json']);
   });
 
-  test('tells a cancelled picker from a failed one', async () => {
-    const rejectWith = (code) => () => Promise.reject(Object.assign(new Error(code), { code }));
-    phone.pickFolder = rejectWith(
-      Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED',
-    );
+  test('tells a cancelled picker from a failed one, whatever R8 has named the exception', async () => {
+    const rejectWith = (code, message) => () => Promise.reject(Object.assign(new Error(message), { code }));
+    const rejected = "Call to function 'FileSystem.pickDirectoryAsync' has been rejected.\n→ Caused by: ";
+    phone.pickFolder = Platform.select({
+      ios: rejectWith('ERR_FILE_PICKING_CANCELLED', 'File picking was cancelled by the user'),
+      android: rejectWith('ERR_K', `${rejected}The file picker was cancelled by the user`),
+    });
     expect(await saveToFolder(backup())).toBe(false);
-    phone.pickFolder = rejectWith('ERR_PICKING_IN_PROGRESS');
-    await expect(saveToFolder(backup())).rejects.toThrow('ERR_PICKING_IN_PROGRESS');
+    phone.pickFolder = rejectWith('ERR_M', `${rejected}No Activity found to handle Intent`);
+    await expect(saveToFolder(backup())).rejects.toThrow('No Activity');
+  });
+
+  test('the library still words a cancelled picker that way', () => {
+    const source = Platform.select({
+      ios: 'ios/FileSystemExceptions.swift',
+      android: 'android/src/main/java/expo/modules/filesystem/FileSystemExceptions.kt',
+    });
+    expect(readFileSync(join('node_modules/expo-file-system', source), 'utf8')).toMatch(
+      /pick(er|ing) was cancelled by the user/,
+    );
   });
 });
 

@@ -23,6 +23,8 @@ export const phone = {
   largestTransfer: 0,
   /** What reaches the disk when these bytes are written. */
   store: (bytes) => bytes,
+  /** Whether Android's document provider hands over a pipe in place of a file. */
+  streams: false,
   pickFolder: async () => ({ uri: pickedUri(phone.outside) }),
 };
 const untouched = { ...phone };
@@ -72,6 +74,15 @@ class Handle {
   }
 }
 
+class PipeHandle extends Handle {
+  get size() {
+    return 0;
+  }
+  async readBytes() {
+    throw new Error('Unable to read from a file handle: Illegal seek');
+  }
+}
+
 class Entry {
   constructor(uri) {
     this.uri = uri;
@@ -98,7 +109,10 @@ class FileSystemFile extends Entry {
     fs.writeFileSync(this.path, '', { flag: 'wx' });
   }
   open(mode) {
-    return new Handle(this.path, mode);
+    return new (phone.streams && this.uri.startsWith(CONTENT) ? PipeHandle : Handle)(this.path, mode);
+  }
+  async copy(destination) {
+    fs.copyFileSync(this.path, destination.path, fs.constants.COPYFILE_EXCL);
   }
   rename(name) {
     this.relocate(join(dirname(this.path), name));
