@@ -9,6 +9,8 @@ const en = {
   today: 'Today',
   saved: 'Saved',
   saveFailed: 'Could not save, nothing was changed',
+  shareFailed: 'Could not share. Check that the phone has free space.',
+  copied: 'Text copied',
   months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
 };
 
@@ -23,6 +25,8 @@ const tr: typeof en = {
   today: 'Bugün',
   saved: 'Kaydedildi',
   saveFailed: 'Kaydedilemedi, hiçbir şey değişmedi',
+  shareFailed: 'Paylaşılamadı. Telefonda boş yer olduğundan emin olun.',
+  copied: 'Metin kopyalandı',
   months: 'Oca Şub Mar Nis May Haz Tem Ağu Eyl Eki Kas Ara',
 };
 

@@ -127,9 +127,7 @@ const en = {
     hint: 'You choose the app and send it yourself.',
     text: 'Hello {{name}}, a friendly reminder from {{shop}}: as of {{day}}, your balance with us is {{amount}}. We would be glad if you could settle it when it suits you. Thank you!',
     share: 'Share message',
-    copied: 'Message copied',
   },
-  shareFailed: 'Could not open the share sheet. Try again.',
   statement: {
     title: 'Account statement',
     periods: { all: 'Everything', month: 'This month', lastMonth: 'Last month', custom: 'Pick dates' },
@@ -276,9 +274,7 @@ const tr: typeof en = {
     hint: 'Uygulamayı siz seçer, mesajı siz gönderirsiniz.',
     text: 'Merhaba {{name}}, {{shop}} olarak hatırlatmak istedik: {{day}} itibarıyla hesabınızda {{amount}} borç görünüyor. Müsait olduğunuzda ödeyebilirseniz seviniriz. Teşekkürler!',
     share: 'Mesajı paylaş',
-    copied: 'Mesaj kopyalandı',
   },
-  shareFailed: 'Paylaşım açılamadı. Tekrar deneyin.',
   statement: {
     title: 'Hesap ekstresi',
     periods: { all: 'Tümü', month: 'Bu ay', lastMonth: 'Geçen ay', custom: 'Tarih seç' },

@@ -42,8 +42,6 @@ const en = {
   share: 'Share list',
   buy: 'Enter purchase',
   orderFrom: 'Order from {{shop}}',
-  copied: 'The list is copied',
-  shareFailed: 'Could not share the list',
 };
 
 const tr: typeof en = {
@@ -90,8 +88,6 @@ const tr: typeof en = {
   share: 'Listeyi paylaş',
   buy: 'Alış gir',
   orderFrom: '{{shop}} siparişi',
-  copied: 'Liste kopyalandı',
-  shareFailed: 'Liste paylaşılamadı',
 };
 
 export const purchase = { en, tr };

@@ -79,7 +79,6 @@ const en = {
   exportPdf: 'Export PDF',
   exportCsv: 'Export sales as CSV',
   report: 'Report',
-  shareFailed: 'Could not share the PDF. Try again.',
   drawer: {
     title: 'End of day',
     open: 'End of day: count the drawer',
@@ -192,7 +191,6 @@ const tr: typeof en = {
   exportPdf: 'PDF paylaş',
   exportCsv: 'Satışları CSV olarak paylaş',
   report: 'Rapor',
-  shareFailed: 'PDF paylaşılamadı. Tekrar deneyin.',
   drawer: {
     title: 'Gün sonu',
     open: 'Gün sonu: kasayı say',

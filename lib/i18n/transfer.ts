@@ -81,7 +81,6 @@ const en = {
   save: 'Import ({{rows}})',
   saving: 'Importing…',
   saved: 'Imported: {{added}} new, {{updated}} updated',
-  exportFailed: 'Could not make the file. Check that there is free space, and try again.',
   files: { products: 'Products', ledger: 'Ledger', sales: 'Sales' },
 };
 
@@ -172,7 +171,6 @@ const tr: typeof en = {
   save: 'İçe aktar ({{rows}})',
   saving: 'Kaydediliyor…',
   saved: '{{added}} yeni kayıt eklendi, {{updated}} kayıt güncellendi',
-  exportFailed: 'Dosya hazırlanamadı. Boş yer olduğuna bakıp yeniden deneyin.',
   files: { products: 'Ürünler', ledger: 'Defter', sales: 'Satışlar' },
 };
 

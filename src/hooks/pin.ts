@@ -6,6 +6,7 @@ import { vault } from '@/apis/platform/vault';
 import { useTranslation } from '@/lib/i18n';
 import { createPinLock } from '@/src/service/pin';
 import { useLock } from '@/src/store/lock';
+import { keys } from './data/keys';
 
 /** Android reports a picker or share sheet as being away, so a short absence does not lock. */
 const GRACE_MS = 60_000;
@@ -46,7 +47,7 @@ export function usePinCheck() {
   const { t } = useTranslation();
   const [miss, setMiss] = useState<'wrongPin' | 'pinFailed' | null>(null);
   const { data: seconds = 0, refetch } = useQuery({
-    queryKey: ['pinWait'],
+    queryKey: keys.pinWait,
     queryFn: pinLock.secondsToWait,
     staleTime: 0,
     refetchInterval: ({ state }) => (state.data ? 500 : false),

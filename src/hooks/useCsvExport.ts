@@ -1,9 +1,8 @@
-import { shareFile } from '@/apis/platform/files';
 import { useTranslation } from '@/lib/i18n';
-import { toast } from '@/src/store/toast';
 import type { TextWriter } from '@/src/types/platform';
 import type { DayRange } from '@/src/types/records';
 import { useRepository } from './data';
+import { useShare } from './useShare';
 import { useToday } from './useToday';
 
 /** Each export opens the share sheet, or says that it could not. */
@@ -11,11 +10,10 @@ export function useCsvExport() {
   const repository = useRepository();
   const { t } = useTranslation();
   const today = useToday();
+  const { file } = useShare();
 
   const share = (name: string, write: TextWriter) =>
-    shareFile({ name: `${name}.csv`, mimeType: 'text/csv', write }).catch(() =>
-      toast(t('transfer.exportFailed')),
-    );
+    file({ name: `${name}.csv`, mimeType: 'text/csv', write });
 
   return {
     products: () => share(`${t('transfer.files.products')} ${today}`, repository.exportProducts),

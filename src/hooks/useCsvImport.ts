@@ -8,6 +8,7 @@ import type { Repository } from '@/src/service/repository';
 import type { ImportRows } from '@/src/service/transfer';
 import type { Routes } from '@/src/types/routes';
 import { useRepository, useWrite } from './data';
+import { keys } from './data/keys';
 import { useSettings } from './useSettings';
 
 type Target = Routes['Import'];
@@ -45,7 +46,7 @@ export function useCsvImport(target: Target) {
 
   const sheet = file?.sheet;
   const preview = useQuery({
-    queryKey: ['csvPreview', file?.key, choices, currency],
+    queryKey: keys.importPreview(file?.key, choices, currency),
     queryFn: async () => (sheet ? review(repository, target, sheet, { ...choices, currency }) : null),
     enabled: Boolean(sheet) && !write.pending,
     structuralSharing: false,

@@ -3,6 +3,7 @@ import { deleteDatabasesSetAside } from '@/apis/platform/database';
 import { clearSharedFiles } from '@/apis/platform/files';
 import { useCartStore } from '@/src/store/cart';
 import { useRepository } from './data';
+import { keys, nameIn } from './data/keys';
 import { savePin } from './pin';
 
 /** Empties the phone of the shop. The PIN goes after the data, so an interruption never leaves data unlocked. */
@@ -14,8 +15,8 @@ export function useErase() {
       await repository.eraseAll();
       await Promise.allSettled([deleteDatabasesSetAside(), clearSharedFiles()]);
       useCartStore.setState({ restored: false, finished: null });
-      client.setQueryData(['getSettings'], null);
-      client.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'getSettings' });
+      client.setQueryData(keys.read('getSettings'), null);
+      client.removeQueries({ predicate: ({ queryKey }) => nameIn(queryKey) !== 'getSettings' });
       await savePin(null);
     },
   });

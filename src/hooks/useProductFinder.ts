@@ -4,6 +4,7 @@ import { i18n } from '@/lib/i18n';
 import { inTurn, useCartStore } from '@/src/store/cart';
 import { toast } from '@/src/store/toast';
 import { useList, useRead, useRepository } from './data';
+import { keys } from './data/keys';
 import { useNav } from './navigation';
 import { useCartActions } from './useCartActions';
 
@@ -18,7 +19,7 @@ function useRankingOnLeave() {
     () =>
       navigation.addListener('blur', () => {
         repository.rankBestSellers().then(
-          () => client.invalidateQueries({ queryKey: ['pages', 'listProducts'] }),
+          () => client.invalidateQueries({ queryKey: keys.list('listProducts') }),
           // The earlier order stays, which loses nothing.
           () => undefined,
         );

@@ -1,20 +1,20 @@
-import { sharePdf } from '@/apis/platform/print';
 import { useTranslation } from '@/lib/i18n';
 import { endOfDayHtml, reportHtml } from '@/src/documents/report';
 import { rangeText } from '@/src/documents/reportWords';
 import type { Drawer, Report } from '@/src/rules/report';
-import { toast } from '@/src/store/toast';
 import { useFormat } from './useFormat';
 import { useSettings } from './useSettings';
+import { useShare } from './useShare';
 
 export function useReportPdf() {
   const { t } = useTranslation();
   const format = useFormat();
   const { shopName } = useSettings();
-  const share = (name: string, html: string) =>
-    void sharePdf(name, html).catch(() => toast(t('reports.shareFailed')));
+  const { pdf, busy } = useShare();
+  const share = (name: string, html: string) => void pdf({ name, html });
 
   return {
+    busy,
     report: (report: Report) =>
       share(
         `${t('reports.report')} ${rangeText(report.range, format)}`,

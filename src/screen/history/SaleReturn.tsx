@@ -9,7 +9,7 @@ import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
 import { Text } from '@/components/ui/Text/Text';
 import { problemText, useTranslation } from '@/lib/i18n';
 import { lineName, methodName } from '@/src/documents/recordWords';
-import { useRead, useWrite } from '@/src/hooks/data';
+import { useFirstAnswer, useWrite } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
@@ -113,7 +113,7 @@ function ReturnForm({ sale, earlier }: { sale: ShopRecord; earlier: ShopRecord[]
 export function SaleReturn() {
   const { t } = useTranslation();
   const nav = useNav();
-  const query = useRead('getRecord', useParams('SaleReturn').saleId);
+  const query = useFirstAnswer('getRecord', useParams('SaleReturn').saleId);
   if (!query.data) return <WaitingPage title={t('history.return')} onBack={nav.goBack} query={query} />;
   return <ReturnForm sale={query.data.record} earlier={query.data.children} />;
 }

@@ -1,25 +1,21 @@
 import { useState } from 'react';
 import { Button } from '@/components/atom/Button/Button';
 import { Field } from '@/components/molecules/Field/Field';
-import { Notice } from '@/components/molecules/Notice/Notice';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
-import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { useSettings } from '@/src/hooks/useSettings';
+import { useShare } from '@/src/hooks/useShare';
 import { useToday } from '@/src/hooks/useToday';
-import { toast } from '@/src/store/toast';
 import type { Party } from '@/src/types/records';
-import { useSharing } from './useSharing';
 
 export function ReminderSheet({ party, onClose }: { party: Party; onClose: () => void }) {
   const { t } = useTranslation();
   const { money, day } = useFormat();
   const { shopName } = useSettings();
-  const { shareText } = useDevice();
   const today = useToday();
-  const sharing = useSharing(onClose);
+  const sharing = useShare();
   const [suggested] = useState<string>(
     t('ledger.reminder.text', {
       name: party.name,
@@ -31,7 +27,7 @@ export function ReminderSheet({ party, onClose }: { party: Party; onClose: () =>
   const [text, setText] = useState(suggested);
 
   async function share() {
-    if ((await shareText(text)) === 'copied') toast(t('ledger.reminder.copied'));
+    if (await sharing.text(text)) onClose();
   }
 
   return (
@@ -45,7 +41,7 @@ export function ReminderSheet({ party, onClose }: { party: Party; onClose: () =>
           label={t('ledger.reminder.share')}
           disabled={text.trim() === ''}
           busy={sharing.busy}
-          onPress={() => sharing.run(share)}
+          onPress={share}
         />
       }
     >
@@ -57,7 +53,6 @@ export function ReminderSheet({ party, onClose }: { party: Party; onClose: () =>
         defaultValue={suggested}
         onChangeText={setText}
       />
-      <Notice text={sharing.error} />
     </Sheet>
   );
 }

@@ -10,15 +10,14 @@ import { problemText, useTranslation } from '@/lib/i18n';
 import { rangeText } from '@/src/documents/reportWords';
 import { statementHtml } from '@/src/documents/statement';
 import { useRead } from '@/src/hooks/data';
-import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useSettings } from '@/src/hooks/useSettings';
+import { useShare } from '@/src/hooks/useShare';
 import { useToday } from '@/src/hooks/useToday';
 import { ALL_TIME, sameRange, spanOf, steppedRange } from '@/src/rules/days';
 import { Refusal } from '@/src/rules/refusal';
 import type { Party } from '@/src/types/records';
 import { useBalanceWords } from './useBalanceWords';
-import { useSharing } from './useSharing';
 
 const PERIODS = ['all', 'month', 'lastMonth'] as const;
 
@@ -33,7 +32,6 @@ export function StatementSheet({ party, start, onClose }: Props) {
   const format = useFormat();
   const describe = useBalanceWords();
   const { shopName } = useSettings();
-  const { sharePdf } = useDevice();
   const today = useToday();
   const month = spanOf(today, 'month');
   const ranges = {
@@ -45,15 +43,13 @@ export function StatementSheet({ party, start, onClose }: Props) {
   const [picking, setPicking] = useState(false);
   const period = PERIODS.find((each) => sameRange(ranges[each], range));
   const { data: statement, error } = useRead('statement', party.id, range);
-  const sharing = useSharing(onClose);
+  const sharing = useShare();
   const unread = error && (error instanceof Refusal ? problemText(error) : t('kit.loadFailed'));
 
   async function share() {
     if (!statement) return;
-    await sharePdf(
-      `${t('ledger.statement.title')} ${party.name} ${range.to}`,
-      statementHtml(statement, shopName, { t, format }),
-    );
+    const name = `${t('ledger.statement.title')} ${party.name} ${range.to}`;
+    if (await sharing.pdf({ name, html: statementHtml(statement, shopName, { t, format }) })) onClose();
   }
 
   return (
@@ -68,7 +64,7 @@ export function StatementSheet({ party, start, onClose }: Props) {
             label={t('ledger.statement.share')}
             disabled={!statement}
             busy={sharing.busy}
-            onPress={() => sharing.run(share)}
+            onPress={share}
           />
         }
       >
@@ -97,7 +93,7 @@ export function StatementSheet({ party, start, onClose }: Props) {
           label={t('ledger.statement.closing')}
           value={statement ? describe(party.type, statement.closing).text : '…'}
         />
-        <Notice text={unread ?? sharing.error} />
+        <Notice text={unread} />
       </Sheet>
       <RangePicker
         visible={picking}

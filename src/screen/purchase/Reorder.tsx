@@ -10,11 +10,10 @@ import { useTranslation } from '@/lib/i18n';
 import { layout, space, themedStyles } from '@/lib/theme';
 import { useRead } from '@/src/hooks/data';
 import { useNav } from '@/src/hooks/navigation';
-import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useSettings } from '@/src/hooks/useSettings';
+import { useShare } from '@/src/hooks/useShare';
 import { LIMITS } from '@/src/rules/limits';
-import { toast } from '@/src/store/toast';
 
 type Group = NonNullable<ReturnType<typeof useRead<'reorderList'>>['data']>[number];
 type Need = Group['items'][number];
@@ -44,16 +43,13 @@ function SupplierHead({ supplier, items }: Group) {
   const nav = useNav();
   const format = useFormat();
   const { shopName } = useSettings();
-  const { shareText } = useDevice();
+  const sharing = useShare();
 
   function share() {
     const lines = items.map(
       ({ product, suggested }) => `${product.name}: ${format.qty(suggested, product.unit)}`,
     );
-    shareText([t('purchase.orderFrom', { shop: shopName }), ...lines].join('\n')).then(
-      (outcome) => outcome === 'copied' && toast(t('purchase.copied')),
-      () => toast(t('purchase.shareFailed')),
-    );
+    void sharing.text([t('purchase.orderFrom', { shop: shopName }), ...lines].join('\n'));
   }
 
   function buy() {

@@ -11,14 +11,13 @@ import { Page } from '@/components/templates/Page/Page';
 import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { useList, useRead, useWrite } from '@/src/hooks/data';
+import { useFirstAnswer, useList, useWrite } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
 import { useToday } from '@/src/hooks/useToday';
 import { fold } from '@/src/rules/text';
-import { toast } from '@/src/store/toast';
 import { PARTY_TYPES, type PartyType } from '@/src/types/records';
 import { firstValues, partyDraftOf, partyFields, type PartyFacts } from './partyFields';
 import { PartyRemoval } from './PartyRemoval';
@@ -31,11 +30,8 @@ export function PartyEditor() {
 function SavedParty({ id, type }: { id: string; type: PartyType }) {
   const { t } = useTranslation();
   const nav = useNav();
-  const query = useRead('partyFacts', id);
-  // The first answer is kept, so that the form is still there to leave after a delete.
-  const [facts, setFacts] = useState(query.data);
-  if (!facts && query.data) setFacts(query.data);
-  if (facts) return <PartyInputs facts={facts} startType={type} />;
+  const query = useFirstAnswer('partyFacts', id);
+  if (query.data) return <PartyInputs facts={query.data} startType={type} />;
   return <WaitingPage title={t(`ledger.${type}.edit`)} onBack={nav.goBack} query={query} />;
 }
 
@@ -45,7 +41,7 @@ function PartyInputs({ facts, startType }: { facts: PartyFacts | null; startType
   const { newId } = useDevice();
   const nav = useNav();
   const today = useToday();
-  const save = useWrite('saveParty');
+  const save = useWrite('saveParty', { saved: (party) => t('ledger.form.saved', { name: party.name }) });
   const [id] = useState(() => facts?.party.id ?? newId());
   const locked = facts?.locked ?? false;
   const { control, handleSubmit, setValue, formState } = useForm({
@@ -64,7 +60,6 @@ function PartyInputs({ facts, startType }: { facts: PartyFacts | null; startType
 
   const submit = handleSubmit(async (values) => {
     if (!(await save.run(partyDraftOf(id, values, locked)))) return;
-    toast(t('ledger.form.saved', { name: values.name }));
     release();
     nav.goBack();
   });

@@ -7,7 +7,7 @@ import { Page } from '@/components/templates/Page/Page';
 import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
 import { Text } from '@/components/ui/Text/Text';
 import { problemText, useTranslation } from '@/lib/i18n';
-import { useRead, useWrite } from '@/src/hooks/data';
+import { useFirstAnswer, useWrite } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
@@ -15,7 +15,6 @@ import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
 import { byId, sumOf } from '@/src/rules/collections';
 import { ONE } from '@/src/rules/money';
 import { PartyPicker } from '@/src/screen/ledger/PartyPicker';
-import { toast } from '@/src/store/toast';
 import type { Party } from '@/src/types/records';
 import { GoodsLineSheet } from './GoodsLineSheet';
 import { GoodsRow } from './GoodsRow';
@@ -34,21 +33,18 @@ export function PurchaseEditor() {
   const { t } = useTranslation();
   const nav = useNav();
   const { partyId, lines = [] } = useParams('PurchaseEditor') ?? {};
-  const parties = useRead('getParties', partyId ? [partyId] : []);
-  const products = useRead(
+  const parties = useFirstAnswer('getParties', partyId ? [partyId] : []);
+  const products = useFirstAnswer(
     'getProducts',
     lines.map((line) => line.productId),
   );
-  // Held in state: a covered screen's reads can be dropped from the cache, and the entry must outlive that.
-  const [start, setStart] = useState<Start | null>(null);
-  if (start) return <PurchaseEntry {...start} />;
   if (parties.data && products.data) {
     const known = byId(products.data);
     const firstLines = lines.flatMap(({ productId, qty }) => {
       const product = known.get(productId);
       return product ? [goodsLine(productId, product, qty)] : [];
     });
-    setStart({ firstSupplier: parties.data[0] ?? null, firstLines });
+    return <PurchaseEntry firstSupplier={parties.data[0] ?? null} firstLines={firstLines} />;
   }
   return (
     <WaitingPage title={t('purchase.new')} onBack={nav.goBack} query={parties.data ? products : parties} />
@@ -60,7 +56,7 @@ function PurchaseEntry({ firstSupplier, firstLines }: Start) {
   const nav = useNav();
   const { money, language } = useFormat();
   const { newId } = useDevice();
-  const write = useWrite('savePurchase');
+  const write = useWrite('savePurchase', { saved: t('purchase.saved') });
   const [id] = useState(newId);
   const [supplier, setSupplier] = useState(firstSupplier);
   const [choosing, setChoosing] = useState(false);
@@ -96,7 +92,6 @@ function PurchaseEntry({ firstSupplier, firstLines }: Start) {
     if (!saved) return;
     release();
     nav.goBack();
-    toast(t('purchase.saved'));
   }
 
   return (

@@ -8,7 +8,7 @@ import { Page } from '@/components/templates/Page/Page';
 import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
 import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
-import { useRead, useWrite } from '@/src/hooks/data';
+import { SKIP, useFirstAnswer, useWrite } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useDevice } from '@/src/hooks/useDevice';
@@ -31,7 +31,7 @@ export function ProductEditor() {
   const nav = useNav();
   const { language } = useFormat();
   const { id, copyOf, code = '', intoCart } = useParams('ProductEditor') ?? {};
-  const source = useRead('productFacts', id ?? copyOf ?? '');
+  const source = useFirstAnswer('productFacts', id ?? copyOf ?? SKIP);
 
   if (!id && !copyOf) return <Editor initial={{ ...BLANK_PRODUCT, code }} intoCart={intoCart} />;
   if (source.data) {
