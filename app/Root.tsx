@@ -7,17 +7,20 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import app from '@/app.json';
 import { clearSharedFiles } from '@/apis/platform/files';
 import { phoneLanguage } from '@/apis/platform/locale';
 import { i18n } from '@/lib/i18n';
 import { createQueryClient } from '@/lib/queryClient';
 import { ThemeContext, fonts, themedStyles, themes, useMaterialTheme } from '@/lib/theme';
+import { logError, startErrorLog } from '@/src/hooks/errorLog';
 import { Launch } from './Launch';
 
+startErrorLog(app.expo);
 void preventAutoHideAsync();
 void i18n.changeLanguage(phoneLanguage());
 // Leftover files must never keep the shop from opening.
-clearSharedFiles().catch(() => undefined);
+clearSharedFiles().catch((error: unknown) => logError('clearSharedFiles', error));
 
 export function Root() {
   const scheme = useColorScheme();

@@ -26,7 +26,6 @@ export const more = {
     repeatPin: 'New PIN again',
     pinWarning:
       'A forgotten PIN cannot be reset. The only way back in is to erase all data, so keep a backup.',
-    pinsDiffer: 'The two PINs are not the same',
     pinSaved: 'PIN saved',
     pinRemoved: 'PIN removed',
     wrongPin: 'Wrong PIN',
@@ -35,6 +34,17 @@ export const more = {
     enterPin: 'Enter your PIN',
     unlock: 'Unlock',
     forgotPin: 'I forgot my PIN',
+    unreadableTitle: 'The phone cannot read your PIN',
+    unreadableBody: 'Your records are safe. Turning the phone off and on often mends this.',
+    unreadableWait:
+      'Or leave this screen open while Tezgah keeps trying. When the time is up, you can remove the PIN.',
+    unreadableStill: 'It still cannot be read. You can remove the PIN, and set a new one in Settings.',
+    openWithoutPin: 'Remove PIN and open',
+    help: 'If something goes wrong',
+    shareErrors: 'Share error report',
+    errorsHint: 'It says only when and where the app failed. It holds no names, notes or amounts.',
+    errorReport: 'Tezgah error report',
+    noErrors: 'There have been no errors',
     erase: 'Erase all data',
     eraseWarning:
       'Every product, sale, customer and supplier on this phone is erased, and the PIN too. Only a backup file can bring them back.',
@@ -67,7 +77,6 @@ export const more = {
     newPin: 'Yeni PIN',
     repeatPin: 'Yeni PIN (tekrar)',
     pinWarning: 'Unutulan PIN sıfırlanamaz. Tek çare tüm verileri silmektir, bu yüzden yedek alın.',
-    pinsDiffer: 'İki PIN aynı değil',
     pinSaved: 'PIN kaydedildi',
     pinRemoved: 'PIN kaldırıldı',
     wrongPin: 'PIN yanlış',
@@ -76,6 +85,18 @@ export const more = {
     enterPin: "PIN'inizi girin",
     unlock: 'Kilidi aç',
     forgotPin: "PIN'imi unuttum",
+    unreadableTitle: "Telefon PIN'inizi okuyamıyor",
+    unreadableBody: 'Kayıtlarınız duruyor. Telefonu kapatıp açmak çoğu zaman sorunu çözer.',
+    unreadableWait:
+      "Ya da bu ekranı açık bırakın, Tezgah denemeye devam etsin. Süre dolunca PIN'i kaldırabilirsiniz.",
+    unreadableStill: "PIN hâlâ okunamıyor. PIN'i kaldırıp Ayarlar'dan yenisini belirleyebilirsiniz.",
+    openWithoutPin: "PIN'i kaldır ve aç",
+    help: 'Bir sorun çıkarsa',
+    shareErrors: 'Hata raporunu paylaş',
+    errorsHint:
+      'Yalnızca uygulamanın ne zaman, nerede hata verdiğini gösterir. İçinde isim, not ya da tutar yoktur.',
+    errorReport: 'Tezgah hata raporu',
+    noErrors: 'Hiç hata olmadı',
     erase: 'Tüm verileri sil',
     eraseWarning:
       'Bu telefondaki bütün ürünler, satışlar, müşteriler, toptancılar ve PIN silinir. Yalnızca bir yedek dosyasıyla geri gelir.',

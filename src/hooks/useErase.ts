@@ -4,6 +4,7 @@ import { clearSharedFiles } from '@/apis/platform/files';
 import { useCartStore } from '@/src/store/cart';
 import { useRepository } from './data';
 import { keys, nameIn } from './data/keys';
+import { clearErrorLog } from './errorLog';
 import { savePin } from './pin';
 
 /** Empties the phone of the shop. The PIN goes after the data, so an interruption never leaves data unlocked. */
@@ -13,7 +14,7 @@ export function useErase() {
   return useMutation({
     mutationFn: async () => {
       await repository.eraseAll();
-      await Promise.allSettled([deleteDatabasesSetAside(), clearSharedFiles()]);
+      await Promise.allSettled([deleteDatabasesSetAside(), clearSharedFiles(), clearErrorLog()]);
       useCartStore.setState({ restored: false, finished: null });
       client.setQueryData(keys.read('getSettings'), null);
       client.removeQueries({ predicate: ({ queryKey }) => nameIn(queryKey) !== 'getSettings' });

@@ -5,6 +5,7 @@ import { i18n, problemText } from '@/lib/i18n';
 import { Refusal } from '@/src/rules/refusal';
 import { toast } from '@/src/store/toast';
 import type { OutgoingFile } from '@/src/types/platform';
+import { logError } from './errorLog';
 import { useOneAtATime } from './useOneAtATime';
 
 /** The thing itself, or a function that makes it, and may read the repository to do so. */
@@ -14,6 +15,7 @@ const made = async <Thing extends string | object>(thing: Made<Thing>) =>
   typeof thing === 'function' ? thing() : thing;
 
 function failed(cause: unknown) {
+  logError('share', cause);
   toast(cause instanceof Refusal ? problemText(cause) : i18n.t('common.shareFailed'));
   return false;
 }

@@ -32,3 +32,10 @@ export interface Vault {
   set(key: string, value: string): Promise<void>;
   remove(key: string): Promise<void>;
 }
+
+/** Short texts that are no secret, kept apart from both the database and the vault, since either can fail. */
+export interface Memos {
+  get(name: string): string | null;
+  set(name: string, text: string): void;
+  remove(name: string): void;
+}

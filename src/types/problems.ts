@@ -45,6 +45,7 @@ export const PROBLEMS = [
   'notFound',
   'invalid',
   'badPin',
+  'pinsDiffer',
   'invalidBackup',
   'newerBackup',
   'backupTooBig',

@@ -1,9 +1,8 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import { createQueryClient } from '@/lib/queryClient';
-import { RepositoryContext, SKIP, useFirstAnswer, useList, useRead, useWrite } from '@/src/hooks/data';
+import { SKIP, useFirstAnswer, useList, useRead, useWrite } from '@/src/hooks/data';
 import { dismissToast, useToast } from '@/src/store/toast';
 import { openShop, productDraft } from '../node/support/shop';
+import { providersOf, wait } from './providers';
 
 beforeAll(() => jest.useFakeTimers());
 beforeEach(dismissToast);
@@ -11,22 +10,16 @@ beforeEach(dismissToast);
 async function shopWithTea() {
   const { shop } = await openShop();
   await shop.saveProduct(productDraft('tea'));
-  const client = createQueryClient();
-  const wrapper = ({ children }) => (
-    <QueryClientProvider client={client}>
-      <RepositoryContext value={shop}>{children}</RepositoryContext>
-    </QueryClientProvider>
-  );
+  const wrapper = providersOf(shop);
   const mount = (hook, initialProps) => renderHook(hook, { wrapper, initialProps });
   async function reprice(salePrice, options) {
     const write = await mount(() => useWrite('saveProduct', options));
     await act(() => write.result.current.run(productDraft('tea', { salePrice })));
-    await settle();
+    await wait();
   }
   return { shop, mount, reprice };
 }
 
-const settle = () => act(() => jest.advanceTimersByTimeAsync(10));
 const priceIn = (query) => query.data?.product.salePrice;
 
 describe('reading', () => {
@@ -41,19 +34,19 @@ describe('reading', () => {
   test('a screen that opens again never shows the answer from before a write', async () => {
     const { mount, reprice } = await shopWithTea();
     const earlier = await mount(() => useRead('productFacts', 'tea'));
-    await settle();
+    await wait();
     await earlier.unmount();
     await reprice(13000);
     const shown = new Set();
     await mount(() => shown.add(priceIn(useRead('productFacts', 'tea'))));
-    await settle();
+    await wait();
     expect([...shown]).toEqual([undefined, 13000]);
   });
 
   test('an outdated answer that turns out the same is shown', async () => {
     const { mount, reprice } = await shopWithTea();
     const earlier = await mount(() => useRead('getSettings'));
-    await settle();
+    await wait();
     await earlier.unmount();
     await reprice(13000);
     const again = await mount(() => useRead('getSettings').data?.shopName);
@@ -67,21 +60,21 @@ describe('reading', () => {
       ({ id }) => [useRead('productFacts', id ?? SKIP), useList('listProducts', id ? { text: id } : SKIP)],
       { id: null },
     );
-    await settle();
+    await wait();
     expect(result.current.map((query) => query.isPending)).toEqual([false, false]);
     expect(asked.map((spy) => spy.mock.calls.length)).toEqual([0, 0]);
     await rerender({ id: 'tea' });
-    await settle();
+    await wait();
     expect([priceIn(result.current[0]), result.current[1].items.length]).toEqual([12000, 1]);
   });
 
   test("a form's first answer ignores the cache, and outlasts writes", async () => {
     const { shop, mount, reprice } = await shopWithTea();
     await mount(() => [useRead('productFacts', 'tea'), useFirstAnswer('productFacts', 'tea')]);
-    await settle();
+    await wait();
     await shop.saveProduct(productDraft('tea', { salePrice: 12500 }));
     const form = await mount(() => priceIn(useFirstAnswer('productFacts', 'tea')));
-    await settle();
+    await wait();
     await reprice(13000);
     expect(form.result.current).toBe(12500);
   });
@@ -126,11 +119,11 @@ describe('a write that patches', () => {
     for (let count = 0; count < 120; count += 1) await shop.saveProduct(productDraft(`item ${count}`));
     const shelf = await mount(() => useList('listProducts', { sort: 'bestSellers' }));
     const page = await mount(() => [useRead('productFacts', 'tea'), useRead('getProducts', ['tea'])]);
-    await settle();
+    await wait();
     expect(shelf.result.current.outgrowsPage).toBe(true);
     while (shelf.result.current.items.length < 121) {
       shelf.result.current.loadMore();
-      await settle();
+      await wait();
     }
     const asked = ['listProducts', 'getProducts', 'productFacts'].map((name) => jest.spyOn(shop, name));
     await reprice(13000, { patch });
@@ -144,7 +137,7 @@ describe('a write that patches', () => {
     const { mount, reprice } = await shopWithTea();
     const useStock = () => useList('listProducts', { sort: 'name' });
     const earlier = await mount(useStock);
-    await settle();
+    await wait();
     await earlier.unmount();
     await reprice(13000, { patch });
     const stock = await mount(useStock);
@@ -154,7 +147,7 @@ describe('a write that patches', () => {
   test('is not undone by a read that was under way', async () => {
     const { shop, mount, reprice } = await shopWithTea();
     const shelf = await mount(() => useList('listProducts', { sort: 'bestSellers' }));
-    await settle();
+    await wait();
     const before = await shop.listProducts({ sort: 'bestSellers' });
     const late = new Promise((resolve) => setTimeout(resolve, 500, before));
     jest.spyOn(shop, 'listProducts').mockReturnValueOnce(late);
@@ -167,7 +160,7 @@ describe('a write that patches', () => {
   test('reads everything again if the patch fails', async () => {
     const { mount, reprice } = await shopWithTea();
     const shelf = await mount(() => useList('listProducts', { sort: 'bestSellers' }));
-    await settle();
+    await wait();
     await reprice(13000, { patch: () => Promise.reject(new Error('A fault in a patch')) });
     expect(teaIn(shelf)).toBe(13000);
   });

@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 import { CrashBoundary } from '@/app/CrashBoundary';
 import { Refusal } from '@/src/rules/refusal';
 import { failToOpen, launch, press, setUpShop, wasSetAside } from './app';
+import { providersOf } from './providers';
 
 test('a newer database is left alone', async () => {
   failToOpen(new Refusal('newerDatabase'));
@@ -31,6 +32,7 @@ test('a screen that crashes can be started again', async () => {
     <CrashBoundary>
       <Till />
     </CrashBoundary>,
+    { wrapper: providersOf({}) },
   );
   draw.mockReturnValue(<Text>The till</Text>);
   await press('Back to the shop');

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import type { Reads, Repository, Writes } from '@/src/service/repository';
+import { withErrorLog } from '../errorLog';
 
 type Name = keyof Repository;
 export type ReadName = keyof Reads;
@@ -21,7 +22,7 @@ export const RepositoryContext = createContext<Repository | null>(null);
 export function useRepository(): Repository {
   const repository = use(RepositoryContext);
   if (!repository) throw new Error('The repository is used before the database is open.');
-  return repository;
+  return withErrorLog(repository);
 }
 
 export const call = <Result>(repository: Repository, name: Name, args: readonly unknown[]) =>

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { i18n, problemText } from '@/lib/i18n';
 import { Refusal } from '@/src/rules/refusal';
 import { toast } from '@/src/store/toast';
+import { logError } from '../errorLog';
+import { useOneAtATime } from '../useOneAtATime';
 import { patchAnswers, type CachedAnswers } from './patch';
 import { call, useRepository, type Answer, type Args, type WriteName } from './repository';
-import { useOneAtATime } from '../useOneAtATime';
 
 interface Options<N extends WriteName> {
   /** `run` ends as soon as the change is saved, without waiting for the screens to show it. */
@@ -27,8 +28,11 @@ export function useWrite<N extends WriteName>(name: N, { hurry, saved, patch }: 
   const [failure, setFailure] = useState<{ cause: unknown } | null>(null);
 
   function refresh(value: Answer<N>, args: Args<N>) {
-    const readAll = () => client.invalidateQueries();
-    return patch ? patchAnswers(client, (cached) => patch(cached, value, ...args)).catch(readAll) : readAll();
+    if (!patch) return client.invalidateQueries();
+    return patchAnswers(client, (cached) => patch(cached, value, ...args)).catch((error: unknown) => {
+      logError('patchAnswers', error);
+      return client.invalidateQueries();
+    });
   }
 
   function failed(cause: unknown) {

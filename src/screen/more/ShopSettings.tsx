@@ -14,6 +14,7 @@ import { toast } from '@/src/store/toast';
 import { EraseDialog } from './EraseDialog';
 import { PinSheet, type PinTask } from './form/PinSheet';
 import { ShopFields, useShopForm } from './form/ShopFields';
+import { ShareErrors } from './ShareErrors';
 
 export function ShopSettings() {
   const { t } = useTranslation();
@@ -60,6 +61,8 @@ export function ShopSettings() {
           />
         )}
       </Panel>
+      <Heading>{t('more.help')}</Heading>
+      <ShareErrors />
       <Heading>{t('more.data')}</Heading>
       <Button kind="danger" icon="delete-outline" label={t('more.erase')} onPress={() => setErasing(true)} />
       {pinTask && <PinSheet task={pinTask} onClose={() => setPinTask(null)} />}

@@ -6,6 +6,7 @@ import { FormField } from '@/components/molecules/FormField/FormField';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
+import { logError } from '@/src/hooks/errorLog';
 import { savePin, usePinCheck } from '@/src/hooks/pin';
 import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import * as schemas from '@/src/rules/schemas';
@@ -30,7 +31,7 @@ export function PinSheet({ task, onClose }: Props) {
       pin: needsNew ? schemas.pin : z.string(),
       again: z.string(),
     })
-    .refine(({ pin, again }) => pin === again, { path: ['again'], error: t('more.pinsDiffer') });
+    .refine(({ pin, again }) => pin === again, { path: ['again'], ...schemas.says('pinsDiffer') });
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { old: '', pin: '', again: '' },
@@ -43,7 +44,10 @@ export function PinSheet({ task, onClose }: Props) {
         toast(t(needsNew ? 'more.pinSaved' : 'more.pinRemoved'));
         onClose();
       },
-      () => setError('root', { message: t('common.saveFailed') }),
+      (error: unknown) => {
+        logError('savePin', error);
+        setError('root', { message: t('common.saveFailed') });
+      },
     );
   });
 

@@ -114,6 +114,12 @@ class FileSystemFile extends Entry {
   async copy(destination) {
     fs.copyFileSync(this.path, destination.path, fs.constants.COPYFILE_EXCL);
   }
+  textSync() {
+    return fs.readFileSync(this.path, 'utf8');
+  }
+  writeSync(text) {
+    fs.writeFileSync(this.path, text);
+  }
   rename(name) {
     this.relocate(join(dirname(this.path), name));
   }
