@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { SheetHost } from '@/components/organisms/Sheet/SheetHost';
 import { layout } from '@/lib/theme';
-import { useLockAfterAbsence } from '@/src/hooks/pin';
+import { useLockAfterAbsence, useSwitcherCover } from '@/src/hooks/pin';
 import { Unlock } from '@/src/screen/setup/Unlock';
 import { useLock } from '@/src/store/lock';
 import { outOfReach } from './Scene';
@@ -15,6 +15,7 @@ export function LockCover({ children }: { children: ReactNode }) {
   const [entered, setEntered] = useState(!locked);
   if (!locked && !entered) setEntered(true);
   useLockAfterAbsence();
+  useSwitcherCover();
   return (
     <View style={layout.fill}>
       <View aria-hidden={locked} collapsable={false} style={[layout.fill, locked && hidden]}>

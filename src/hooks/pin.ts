@@ -1,29 +1,52 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { AppState, Keyboard } from 'react-native';
 import { newId, sha256 } from '@/apis/platform/crypto';
+import { memos } from '@/apis/platform/memos';
+import { coverInSwitcher } from '@/apis/platform/switcher';
 import { vault } from '@/apis/platform/vault';
 import { useTranslation } from '@/lib/i18n';
 import { createPinLock } from '@/src/service/pin';
 import { useLock } from '@/src/store/lock';
 import { keys } from './data/keys';
+import { logError } from './errorLog';
 
 /** Android reports a picker or share sheet as being away, so a short absence does not lock. */
 const GRACE_MS = 60_000;
 
-const pinLock = createPinLock({ vault, sha256, newId, now: () => Date.now() });
+const pinLock = createPinLock({ vault, memos, sha256, newId, now: () => Date.now() });
 
 /** Sets the PIN, or removes it when given null. */
 export async function savePin(pin: string | null): Promise<void> {
   await (pin === null ? pinLock.remove() : pinLock.set(pin));
-  useLock.setState({ hasPin: pin !== null, locked: false });
+  useLock.setState({ hasPin: pin !== null, locked: false, unreadable: false });
 }
 
+/** Never rejects: a PIN that cannot be read locks the shop too. */
+export const lockIfPinSet = (): Promise<void> =>
+  pinLock.isSet().then(
+    (hasPin) => useLock.setState({ hasPin, locked: hasPin, unreadable: false }),
+    (error: unknown) => {
+      if (!useLock.getState().unreadable) logError('readPin', error);
+      useLock.setState({ hasPin: true, locked: true, unreadable: true });
+    },
+  );
+
 /** The iOS keychain outlives an uninstall, so a database without a shop drops any PIN left there. */
-export async function lockAtLaunch(hasShop: boolean): Promise<void> {
-  if (!hasShop) return savePin(null);
-  const hasPin = await pinLock.isSet();
-  useLock.setState({ hasPin, locked: hasPin });
+export const lockAtLaunch = (hasShop: boolean): Promise<void> =>
+  hasShop ? lockIfPinSet() : savePin(null).catch((error: unknown) => logError('dropPin', error));
+
+/** With a PIN set, the app switcher does not show the shop. */
+export function useSwitcherCover(): void {
+  const hasPin = useLock((state) => state.hasPin);
+  const holder = useId();
+  useEffect(() => {
+    if (!hasPin) return;
+    const cover = (covered: boolean) =>
+      void coverInSwitcher(covered, holder).catch((error: unknown) => logError('coverInSwitcher', error));
+    cover(true);
+    return () => cover(false);
+  }, [hasPin, holder]);
 }
 
 export function useLockAfterAbsence(): void {

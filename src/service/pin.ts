@@ -1,8 +1,9 @@
-// A screen lock, not encryption. Everything about it lives in the vault, never in the database or a backup.
+// A screen lock, not encryption. Its hash, wrong tries and wait live in the vault, never in the database or a backup.
+// A memo says only whether there is a PIN, so that a shop without one never depends on the vault.
 import { createQueue } from '../rules/queue';
 import { checked } from '../rules/refusal';
 import * as schemas from '../rules/schemas';
-import type { Vault } from '../types/platform';
+import type { Memos, Vault } from '../types/platform';
 
 const KEY = 'pin';
 const MAX_TRIES = 5;
@@ -17,22 +18,44 @@ interface SavedPin {
 
 interface Dependencies {
   vault: Vault;
+  memos: Memos;
   sha256: (text: string) => Promise<string>;
   newId: () => string;
   now: () => number;
 }
 
-export function createPinLock({ vault, sha256, newId, now }: Dependencies) {
+const ignore = () => null;
+
+export function createPinLock({ vault, memos, sha256, newId, now }: Dependencies) {
   const inTurn = createQueue();
-  const store = (pin: SavedPin) => vault.set(KEY, JSON.stringify(pin));
+  /** Read once for each launch, so a vault that fails later locks nobody out, and wrong tries still count. */
+  let known: SavedPin | null | undefined;
+
+  const noted = async () => memos.get(KEY);
+
+  async function note(state: 'set' | 'none'): Promise<void> {
+    if ((await noted().catch(ignore)) !== state) memos.set(KEY, state);
+  }
+
+  async function read(): Promise<SavedPin | null> {
+    const state = await noted().catch(ignore);
+    if (state === 'none') return null;
+    const saved = JSON.parse((await vault.get(KEY)) ?? 'null') as SavedPin | null;
+    // One empty answer from the vault must not turn a PIN off for good.
+    if (state !== 'set') await note(saved ? 'set' : 'none').catch(ignore);
+    return saved;
+  }
+
+  async function keepTries(pin: SavedPin): Promise<void> {
+    known = pin;
+    await vault.set(KEY, JSON.stringify(pin)).catch(ignore);
+  }
 
   async function load(): Promise<SavedPin | null> {
-    const saved = JSON.parse((await vault.get(KEY)) ?? 'null') as SavedPin | null;
-    if (!saved || saved.waitUntil <= now() + WAIT_MS) return saved;
-    // The clock was set back, which must not lengthen the wait.
-    const shortened = { ...saved, waitUntil: now() + WAIT_MS };
-    await store(shortened);
-    return shortened;
+    if (known === undefined) known = await read();
+    // A clock that was set back must not lengthen the wait.
+    if (known && known.waitUntil > now() + WAIT_MS) await keepTries({ ...known, waitUntil: now() + WAIT_MS });
+    return known;
   }
 
   async function check(pin: string): Promise<boolean> {
@@ -41,7 +64,7 @@ export function createPinLock({ vault, sha256, newId, now }: Dependencies) {
     if (now() < saved.waitUntil) return false;
     const right = (await sha256(saved.salt + pin)) === saved.hash;
     const wrongTries = right ? 0 : saved.wrongTries + 1;
-    await store({
+    await keepTries({
       ...saved,
       wrongTries: wrongTries % MAX_TRIES,
       waitUntil: wrongTries === MAX_TRIES ? now() + WAIT_MS : 0,
@@ -51,16 +74,35 @@ export function createPinLock({ vault, sha256, newId, now }: Dependencies) {
 
   async function set(pin: string): Promise<void> {
     const salt = newId();
-    await store({ salt, hash: await sha256(salt + checked(schemas.pin, pin)), wrongTries: 0, waitUntil: 0 });
+    const saved = { salt, hash: await sha256(salt + checked(schemas.pin, pin)), wrongTries: 0, waitUntil: 0 };
+    await vault.set(KEY, JSON.stringify(saved));
+    // Deleting needs no free space, and without a memo the vault decides.
+    await note('set').catch(() => memos.remove(KEY));
+    known = saved;
+  }
+
+  /** Either step turns the PIN off, so it fails only if both do. */
+  async function remove(): Promise<void> {
+    await note('none').then(
+      () => vault.remove(KEY).catch(ignore),
+      () => vault.remove(KEY),
+    );
+    known = null;
+  }
+
+  async function isSet(): Promise<boolean> {
+    known = undefined;
+    return (await load()) !== null;
   }
 
   return {
-    isSet: () => inTurn(async () => (await load()) !== null),
+    /** Reads afresh. Rejects if there may be a PIN and the vault cannot be read. */
+    isSet: () => inTurn(isSet),
     /** Whole seconds until the next try is heard. */
     secondsToWait: () =>
       inTurn(async () => Math.max(0, Math.ceil((((await load())?.waitUntil ?? 0) - now()) / 1000))),
     check: (pin: string) => inTurn(() => check(pin)),
     set: (pin: string) => inTurn(() => set(pin)),
-    remove: () => inTurn(() => vault.remove(KEY)),
+    remove: () => inTurn(remove),
   };
 }

@@ -66,7 +66,7 @@ describe('Android', () => {
     expect(permissions(manifest('debug')).removed).toEqual([]);
   });
 
-  test('of all that the app and its libraries ask for, a release keeps only VIBRATE', () => {
+  test('of all that the app and its libraries ask for, a release keeps only two that need no consent', () => {
     const own = [manifest('main'), manifest('release')].map(permissions);
     const fromLibraries = libraryManifests().flatMap((xml) => permissions(xml).asked);
     expect(fromLibraries).toContain('INTERNET');
@@ -74,7 +74,24 @@ describe('Android', () => {
     const fromMaven = ['USE_BIOMETRIC', 'USE_FINGERPRINT'];
     const asked = new Set([...own.flatMap((each) => each.asked), ...fromLibraries, ...fromMaven]);
     const removed = own.flatMap((each) => each.removed);
-    expect([...asked].filter((name) => !removed.includes(name))).toEqual(['VIBRATE']);
+    expect([...asked].filter((name) => !removed.includes(name))).toEqual([
+      'VIBRATE',
+      'DETECT_SCREEN_CAPTURE',
+    ]);
+  });
+
+  test('covering the app switcher gives no access to pictures', () => {
+    const library = 'node_modules/expo-screen-capture/android/src/main';
+    const { asked } = permissions(read(`${library}/AndroidManifest.xml`));
+    const { removed } = permissions(manifest('main'));
+    expect(asked.filter((name) => removed.includes(name))).toEqual([
+      'READ_EXTERNAL_STORAGE',
+      'READ_MEDIA_IMAGES',
+    ]);
+    // While the library does this as it loads, blocking DETECT_SCREEN_CAPTURE crashes the launch on Android 14.
+    expect(read(`${library}/java/expo/modules/screencapture/ScreenCaptureModule.kt`)).toMatch(
+      /OnCreate \{(?:(?!AsyncFunction).)*registerCallback\(\)/s,
+    );
   });
 });
 

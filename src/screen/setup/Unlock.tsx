@@ -8,6 +8,7 @@ import { EraseDialog } from '@/src/screen/more/EraseDialog';
 import { pinInput } from '@/src/screen/more/form/pinInput';
 import { useLock } from '@/src/store/lock';
 import { Interruption } from './Interruption';
+import { UnreadablePin } from './UnreadablePin';
 
 /** Android's Back would otherwise reach the sheets and screens under the lock. */
 function leaveAppOnBack() {
@@ -20,11 +21,15 @@ function leaveAppOnBack() {
 }
 
 export function Unlock() {
+  useEffect(leaveAppOnBack, []);
+  return useLock((state) => state.unreadable) ? <UnreadablePin /> : <PinEntry />;
+}
+
+function PinEntry() {
   const { t } = useTranslation();
   const { check, waiting, error } = usePinCheck();
   const [pin, setPin] = useState('');
   const [erasing, setErasing] = useState(false);
-  useEffect(leaveAppOnBack, []);
 
   async function submit() {
     if (pin === '') return;
