@@ -6,6 +6,7 @@ import { lockAtLaunch } from '@/src/hooks/pin';
 import { Refusal } from '@/src/rules/refusal';
 import type { Trouble } from '@/src/screen/setup/CannotOpen';
 import { createRepository, type Repository } from '@/src/service/repository';
+import { upgradeShop } from '@/src/service/upgrade';
 import type { Storage } from '@/src/types/storage';
 
 export type Opening = { repository: Repository } | { trouble: Trouble };
@@ -22,7 +23,7 @@ async function open(afresh: boolean): Promise<Opening> {
   await opened?.close();
   opened = undefined;
   if (afresh) await setDatabaseAside();
-  const storage = await openSqliteStorage(await openDriver());
+  const storage = await openSqliteStorage(await openDriver(), upgradeShop);
   try {
     const repository = createRepository({ storage, now: () => new Date(), newId });
     const settings = await repository.getSettings();

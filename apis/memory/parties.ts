@@ -1,6 +1,8 @@
 import { balanceDelta } from '@/src/rules/balance';
 import { groupBy, sumOf } from '@/src/rules/collections';
 import { inRange } from '@/src/rules/days';
+import { lastDueOf } from '@/src/rules/dues';
+import { standing } from '@/src/rules/records';
 import { partySearchKey, sortKey } from '@/src/rules/text';
 import type { DayRange, Party } from '@/src/types/records';
 import type { PartyTables } from '@/src/types/storage';
@@ -33,9 +35,9 @@ export function partyTables(shop: MemoryShop): PartyTables {
       return slice(sorted(found, ...orders[query.sort]), query);
     },
     putParties: async (parties) => parties.forEach((party) => shop.parties.set(party.id, party)),
-    putStandings: async (parties) =>
-      parties.forEach(({ id, archived, balance, owedSince, lastDay, lastAt }) =>
-        patch(shop.parties, id, () => ({ archived, balance, owedSince, lastDay, lastAt })),
+    putAccounts: async (parties) =>
+      parties.forEach(({ id, archived, balance, owedSince, dues, lastDay, lastAt }) =>
+        patch(shop.parties, id, () => ({ archived, balance, owedSince, dues, lastDay, lastAt })),
       ),
     putOpenDebts: async (debts) => debts.forEach((open, id) => shop.openDebts.set(id, open)),
     async deleteParty(id) {
@@ -54,6 +56,45 @@ export function partyTables(shop: MemoryShop): PartyTables {
         days,
         falling((debt) => debt.day),
       ).slice(0, limit);
+    },
+    async debtRecords(partyId, limit) {
+      const records = recordsOf(partyId);
+      const debts = records
+        .filter((record) => balanceDelta(record) > 0)
+        .map((record) => {
+          const { id, day, due, instalments, place } = record;
+          const takenOff = (kind: 'payment' | 'return') =>
+            sumOf(standing(records, kind), (own) => (own.parentId === id ? 0 - balanceDelta(own) : 0));
+          return {
+            day,
+            due,
+            instalments,
+            place,
+            amount: balanceDelta(record),
+            paid: takenOff('payment'),
+            returned: takenOff('return'),
+          };
+        });
+      return sorted(
+        debts,
+        falling((debt) => lastDueOf(debt) ?? debt.day),
+      ).slice(0, limit);
+    },
+    partyActivity: async (ids) =>
+      ids.map((id) => {
+        const records = recordsOf(id).filter((record) => record.voidedAt === null);
+        const latest = sorted(
+          records,
+          rising((record) => record.day),
+        ).at(-1);
+        const hasDueDates = records.some((record) => record.due !== null);
+        return { id, lastDay: latest?.day ?? null, lastAt: latest?.createdAt ?? null, hasDueDates };
+      }),
+    async alignOpenings(ids) {
+      for (const records of ids.map(recordsOf)) {
+        const [day] = records.map((record) => record.day).sort();
+        for (const { id } of standing(records, 'opening')) patch(shop.records, id, () => ({ day }));
+      }
     },
     balanceChangeAfter: async (partyId, day) =>
       sumOf(recordsOf(partyId), (record) => (record.day > day ? balanceDelta(record) : 0)),

@@ -1,6 +1,6 @@
 import { groupBy, sumOf } from '@/src/rules/collections';
 import { isLow, stockValue } from '@/src/rules/stock';
-import { codeKey, productSearchKey, sortKey } from '@/src/rules/text';
+import { caseKey, codeKey, codesOf, productSearchKey, productSortKey } from '@/src/rules/text';
 import type { Product } from '@/src/types/records';
 import type { ProductTables } from '@/src/types/storage';
 import { falling, holds, patch, pick, rising, slice, sorted, type MemoryShop } from './shop';
@@ -15,14 +15,14 @@ export const productTables = (shop: MemoryShop): ProductTables => ({
     const found = [...shop.products.values()].filter(
       (product) =>
         (archived === undefined || product.archived === archived) &&
-        (category === undefined || product.category === category) &&
+        (category === undefined || caseKey(product.category ?? '') === caseKey(category)) &&
         (!query.trackedOnly || product.tracked) &&
         (lowAt === undefined || isLow(product, lowAt)) &&
         (!onlyIds || onlyIds.includes(product.id)) &&
         !exceptIds?.includes(product.id) &&
         holds(productSearchKey(product), query.words),
     );
-    const byName = rising<Product>((product) => sortKey(product.name, query.language));
+    const byName = rising<Product>((product) => productSortKey(product, query.language));
     const orders = {
       name: [byName],
       quantity: [falling<Product>((p) => Number(p.tracked)), rising<Product>((p) => p.quantity), byName],
@@ -31,12 +31,12 @@ export const productTables = (shop: MemoryShop): ProductTables => ({
     return slice(sorted(found, ...orders[query.sort]), query);
   },
   productsByCode: async (code) =>
-    activeProducts(shop).filter(
-      (product) => product.code !== null && codeKey(product.code) === codeKey(code),
-    ),
+    [...shop.products.values()].filter((product) => codesOf(product).map(codeKey).includes(codeKey(code))),
   putProducts: async (products) => products.forEach((product) => shop.products.set(product.id, product)),
   putStock: async (stock) =>
-    stock.forEach(({ id, quantity, costPrice }) => patch(shop.products, id, () => ({ quantity, costPrice }))),
+    stock.forEach(({ id, quantity, costPrice, counted }) =>
+      patch(shop.products, id, () => ({ quantity, costPrice, counted })),
+    ),
   deleteProduct: async (id) => void shop.products.delete(id),
   async stockSummary(defaultLowStock) {
     const active = activeProducts(shop);
@@ -48,7 +48,13 @@ export const productTables = (shop: MemoryShop): ProductTables => ({
     };
   },
   categories: async () =>
-    [...groupBy(activeProducts(shop), (product) => product.category)].flatMap(([name, products]) =>
-      name === null ? [] : [{ name, count: products.length }],
-    ),
+    [
+      ...groupBy(
+        activeProducts(shop).flatMap((product) => product.category ?? []),
+        caseKey,
+      ).values(),
+    ].map((names) => ({
+      name: names.sort()[0] ?? '',
+      count: names.length,
+    })),
 });

@@ -7,15 +7,22 @@ import { falling, holds, patch, pick, sorted, type MemoryShop } from './shop';
 
 const ofKind = (record: ShopRecord, kinds?: readonly RecordKind[]) => !kinds || kinds.includes(record.kind);
 
+/** The records that name a product, each with that product's lines alone. */
+export const historyOf = (shop: MemoryShop, productId: string): ShopRecord[] =>
+  [...shop.records.values()]
+    .filter((record) => record.lines.some((line) => line.productId === productId))
+    .map((record) => ({ ...record, lines: record.lines.filter((line) => line.productId === productId) }));
+
+const lastSeq = (shop: MemoryShop) =>
+  Math.max([...shop.records.values()].at(-1)?.seq ?? 0, shop.counters.reservedSeq);
+
 export function recordReads(shop: MemoryShop): RecordReads {
   const all = () => [...shop.records.values()];
-  const naming = (productId: string) =>
-    all().filter((record) => record.lines.some((line) => line.productId === productId));
-  const latest = (productId: string, kind: RecordKind) => standing(naming(productId), kind).at(-1);
+  const latest = (productId: string, kind: RecordKind) => standing(historyOf(shop, productId), kind).at(-1);
 
   return {
     lastNumbers: async () => ({
-      seq: all().at(-1)?.seq ?? 0,
+      seq: lastSeq(shop),
       saleNumber: all().reduce((last, record) => Math.max(last, record.number ?? 0), 0),
     }),
     getRecords: async (ids) => pick(shop.records, ids),
@@ -25,10 +32,12 @@ export function recordReads(shop: MemoryShop): RecordReads {
       all()
         .filter((record) => record.seq > seq)
         .slice(0, limit),
-    async findRecords({ kinds, range, partyId, before, limit }) {
+    async findRecords({ kinds, range, partyId, before, afterSeq = 0, standingOnly, headsOnly, limit }) {
       const found = all().filter(
         (record) =>
           ofKind(record, kinds) &&
+          record.seq > afterSeq &&
+          (!standingOnly || record.voidedAt === null) &&
           (!range || inRange(record.day, range)) &&
           (partyId === undefined || record.partyId === partyId) &&
           (!before || record.day < before.day || (record.day === before.day && record.seq < before.seq)),
@@ -36,7 +45,9 @@ export function recordReads(shop: MemoryShop): RecordReads {
       return sorted(
         found.reverse(),
         falling((record) => record.day),
-      ).slice(0, limit);
+      )
+        .slice(0, limit)
+        .map((record) => (headsOnly ? { ...record, lines: [] } : record));
     },
     async searchSales({ words, number, before = Infinity, limit }) {
       const matches = (sale: ShopRecord) =>
@@ -51,12 +62,25 @@ export function recordReads(shop: MemoryShop): RecordReads {
         .reverse()
         .slice(0, limit);
     },
-    async productHistory(productId, { kinds, before = Infinity, after, limit }) {
-      const found = naming(productId)
-        .filter((record) => ofKind(record, kinds) && record.seq > (after ?? 0) && record.seq < before)
-        .map((record) => ({ ...record, lines: record.lines.filter((line) => line.productId === productId) }));
+    async productHistory(productId, { kinds, before = Infinity, after, onlySeqs, limit }) {
+      const found = historyOf(shop, productId).filter(
+        (record) =>
+          ofKind(record, kinds) &&
+          record.seq > (after ?? 0) &&
+          record.seq < before &&
+          (!onlySeqs || onlySeqs.includes(record.seq)),
+      );
       return (after === undefined ? found.reverse() : found).slice(0, limit);
     },
+    productsWith: async (kinds, ids) => ids.filter((id) => kinds.some((kind) => latest(id, kind))),
+    lastCounts: async (ids) =>
+      [...shop.products.keys()].flatMap((productId) => {
+        const counts = standing(ids.includes(productId) ? historyOf(shop, productId) : [], 'adjust');
+        const last = counts.filter(({ reason, parentId }) => reason === 'count' && parentId === null).at(-1);
+        return last
+          ? { productId, day: last.day, turn: last.turn, baseline: last.lines.some((line) => line.baseline) }
+          : [];
+      }),
     lastSuppliers: async (ids) =>
       ids.flatMap((productId) => {
         const partyId = latest(productId, 'purchase')?.partyId;
@@ -72,12 +96,13 @@ export function recordReads(shop: MemoryShop): RecordReads {
 
 export const recordWrites = (shop: MemoryShop): RecordWrites => ({
   insertRecords: async (records) => records.forEach((record) => shop.records.set(record.id, record)),
-  markVoided: async (ids, voidedAt) => ids.forEach((id) => patch(shop.records, id, () => ({ voidedAt }))),
-  putLineCosts: async (records) =>
-    records.forEach(({ id, lines }) =>
-      patch(shop.records, id, (record) => ({
-        lines: record.lines.map((line) => lines.find(({ position }) => position === line.position) ?? line),
-      })),
+  amendRecords: async (records) =>
+    records.forEach(({ id, voidedAt, replaced, turn }) =>
+      patch(shop.records, id, () => ({ voidedAt, replaced, turn })),
     ),
-  deleteRecords: async (ids) => ids.forEach((id) => shop.records.delete(id)),
+  reserveSeq: async (seq) => void (shop.counters.reservedSeq = Math.max(seq, lastSeq(shop))),
+  async deleteRecords(ids) {
+    shop.counters.reservedSeq = lastSeq(shop);
+    for (const id of ids) shop.records.delete(id);
+  },
 });

@@ -1,11 +1,11 @@
 import { ascending } from '@/src/rules/collections';
-import type { Closing, Debt, Party, Product, ShopRecord } from '@/src/types/records';
-import type { Slice } from '@/src/types/storage';
+import type { Debt, Party, Product, ShopRecord } from '@/src/types/records';
+import type { Changes, Slice } from '@/src/types/storage';
 
 /** Maps keep entry order. Their values are replaced, never changed, so a copy of the maps is a snapshot. */
 export const copyShop = (shop?: MemoryShop): MemoryShop => ({
   state: new Map(shop?.state),
-  closings: new Map(shop?.closings),
+  counters: { revision: 0, unsavedSince: null, reservedSeq: 0, ...shop?.counters },
   undo: new Map(shop?.undo),
   products: new Map(shop?.products),
   parties: new Map(shop?.parties),
@@ -15,7 +15,7 @@ export const copyShop = (shop?: MemoryShop): MemoryShop => ({
 
 export interface MemoryShop {
   state: Map<string, string>;
-  closings: Map<string, Closing>;
+  counters: Changes & { reservedSeq: number };
   undo: Map<number, string[]>;
   products: Map<string, Product>;
   parties: Map<string, Party>;

@@ -2,23 +2,25 @@
 // the reference that the SQL is tested against.
 import { createQueue } from '@/src/rules/queue';
 import type { Job, StateTables, Storage, Tables } from '@/src/types/storage';
+import { costTables } from './costs';
 import { partyTables } from './parties';
 import { productTables } from './products';
 import { recordReads, recordWrites } from './records';
-import { copyShop, falling, sorted, type MemoryShop } from './shop';
+import { copyShop, type MemoryShop } from './shop';
 import { totalTables } from './totals';
 
 const stateTables = (shop: MemoryShop): StateTables => ({
   getState: async (key) => shop.state.get(key) ?? null,
-  putState: async (key, value) => void shop.state.set(key, value),
-  findClosings: async (upTo, limit) =>
-    sorted(
-      shop.closings.values(),
-      falling((closing) => closing.day),
-    )
-      .filter((closing) => closing.day <= upTo)
-      .slice(0, limit),
-  putClosings: async (closings) => closings.forEach((closing) => shop.closings.set(closing.day, closing)),
+  putState: async (key, value) => void (value === null ? shop.state.delete(key) : shop.state.set(key, value)),
+  getChanges: async () => ({ revision: shop.counters.revision, unsavedSince: shop.counters.unsavedSince }),
+  async noteChange(at) {
+    const { revision, unsavedSince } = shop.counters;
+    Object.assign(shop.counters, {
+      revision: revision + 1,
+      unsavedSince: [unsavedSince ?? at, at].sort()[0],
+    });
+  },
+  putUnsavedSince: async (at) => void (shop.counters.unsavedSince = at),
   clearShop: async () => void Object.assign(shop, copyShop(), { undo: shop.undo }),
   putUndoPiece: async (copy, position, text) =>
     void shop.undo.set(copy, [...(shop.undo.get(copy) ?? []).slice(0, position), text]),
@@ -33,6 +35,7 @@ const tablesOf = (shop: MemoryShop): Tables => ({
   ...partyTables(shop),
   ...recordReads(shop),
   ...recordWrites(shop),
+  ...costTables(shop),
   ...totalTables(shop),
 });
 

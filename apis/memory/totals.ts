@@ -1,8 +1,9 @@
 import { groupBy, sumOf } from '@/src/rules/collections';
 import { inRange } from '@/src/rules/days';
-import { figuresOf, lineCost, sumFigures } from '@/src/rules/figures';
+import { lineCost, uncostedNet } from '@/src/rules/figureParts';
+import { costedPart, figuresOf, sumFigures } from '@/src/rules/figures';
 import { standing } from '@/src/rules/records';
-import { isLow, stockValue } from '@/src/rules/stock';
+import { hasRealStock, isLow, stockValue } from '@/src/rules/stock';
 import { PRODUCT_SUMS } from '@/src/rules/tally';
 import type { DayRange, Line, ShopRecord } from '@/src/types/records';
 import type { ProductFigures } from '@/src/types/reports';
@@ -20,8 +21,11 @@ const RANK_BY = {
   qty: (row: ProductFigures) => row.qty,
   revenue: (row: ProductFigures) => row.revenue,
   sales: (row: ProductFigures) => row.sales,
-  profit: (row: ProductFigures) => row.revenue - row.cost,
-  margin: (row: ProductFigures) => (row.revenue > 0 ? (row.revenue - row.cost) / row.revenue : -Infinity),
+  profit: (row: ProductFigures) => costedPart(row)?.profit ?? -Infinity,
+  margin(row: ProductFigures) {
+    const { revenue = 0, profit = 0 } = costedPart(row) ?? {};
+    return revenue > 0 ? profit / revenue : -Infinity;
+  },
 };
 
 export function totalTables(shop: MemoryShop): TotalTables {
@@ -43,6 +47,7 @@ export function totalTables(shop: MemoryShop): TotalTables {
         qty: kept((line) => line.qty),
         revenue: kept((line) => line.net),
         cost: kept(lineCost),
+        uncosted: kept(uncostedNet),
         sales: sales.filter((sale) => own(sale).length > 0).length,
       };
     });
@@ -53,6 +58,7 @@ export function totalTables(shop: MemoryShop): TotalTables {
   return {
     // Nothing is kept: the answers below are added up from the records each time.
     addTally: async () => undefined,
+    clearTotals: async () => undefined,
     buckets: async (range, grain) =>
       sorted(
         [...groupBy(within(range), LABEL[grain])].map(([label, records]) => ({
@@ -84,23 +90,21 @@ export function totalTables(shop: MemoryShop): TotalTables {
       );
       return slice(sorted(unsold, falling(stockValue)), part);
     },
-    async runningOut(range, [part, whole], defaultLowStock) {
+    async scarceProducts(range, times, defaultLowStock) {
       const rows = productRowsById(range);
       return activeProducts(shop)
-        .filter((product) => product.tracked && product.warnLow)
+        .filter((product) => hasRealStock(product) && product.warnLow)
         .map((product) => ({ product, sold: rows.get(product.id)?.qty ?? 0 }))
-        .filter(
-          ({ product, sold }) =>
-            isLow(product, defaultLowStock) ||
-            (sold > 0 && product.quantity * (product.createdAt > range.from ? 1 : whole) <= sold * part),
-        );
+        .filter(({ product, sold }) => isLow(product, defaultLowStock) || product.quantity <= sold * times);
     },
     async volumes(range, type, part) {
       const trade = standing(within(range), type === 'customer' ? 'sale' : 'purchase');
+      const sentBack = type === 'customer' ? [] : standing(within(range), 'sendBack');
       const all = [...shop.parties.values()].flatMap(({ id, name }) => {
-        const own = trade.filter((record) => record.partyId === id);
-        const amount = sumOf(own, (record) => record.total);
-        return own.length > 0 ? [{ partyId: id, name, amount, count: own.length }] : [];
+        const own = (records: ShopRecord[]) => records.filter((record) => record.partyId === id);
+        const totalOf = (records: ShopRecord[]) => sumOf(own(records), (record) => record.total);
+        const [amount, count] = [totalOf(trade) - totalOf(sentBack), own(trade).length];
+        return amount !== 0 || count > 0 ? [{ partyId: id, name, amount, count }] : [];
       });
       const rows = slice(
         sorted(

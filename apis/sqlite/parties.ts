@@ -1,48 +1,88 @@
 import { ALL_TIME } from '@/src/rules/days';
-import { partySearchKey } from '@/src/rules/text';
+import { nextDueOf } from '@/src/rules/dues';
+import { partySearchKey, sortKey } from '@/src/rules/text';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
 import type { Debt, Party } from '@/src/types/records';
 import type { LedgerSide } from '@/src/types/reports';
-import type { PartyQuery, PartyTables } from '@/src/types/storage';
+import type { DebtRecord, PartyQuery, PartyTables } from '@/src/types/storage';
 import {
   LIST,
-  SORT_COLUMNS,
   allOf,
   firstRow,
+  forRows,
+  fromJson,
   holdsWords,
   keyOf,
   list,
-  marks,
   replacing,
-  rowWriter,
-  sortKeysOf,
-  valuesOf,
   type Stored,
 } from './sql';
 
-const STANDING = ['id', 'archived', 'balance', 'owedSince', 'lastDay', 'lastAt'] as const;
-const FIELDS = [...STANDING, 'type', 'name', 'phone', 'note', 'creditLimit', 'createdAt'] as const;
-const COLUMNS = [...FIELDS, 'search', ...SORT_COLUMNS];
+const ACCOUNT = ['id', 'archived', 'balance', 'owedSince', 'dues', 'lastDay', 'lastAt'] as const;
+const FIELDS = [
+  ...ACCOUNT,
+  'type',
+  'name',
+  'phone',
+  'note',
+  'creditLimit',
+  'wholesale',
+  'termDays',
+  'createdAt',
+] as const;
+const COLUMNS = [...FIELDS, 'nextDue', 'search', 'sort_en', 'sort_tr'] as const;
 
-const writeParties = rowWriter(
-  `INSERT INTO parties (${COLUMNS.join()})`,
-  marks(COLUMNS.length),
-  `ON CONFLICT (id) DO UPDATE SET ${replacing(COLUMNS.slice(1))}`,
+const accountRow = (party: Party) => ({ ...party, nextDue: nextDueOf(party) });
+
+const partyRow = (party: Party) => ({
+  ...accountRow(party),
+  search: partySearchKey(party),
+  sort_en: sortKey(party.name, 'en'),
+  sort_tr: sortKey(party.name, 'tr'),
+});
+
+const writeParties = forRows(
+  COLUMNS,
+  `INSERT INTO parties (${COLUMNS.join()}) SELECT ${COLUMNS.join()} FROM given WHERE true
+  ON CONFLICT (id) DO UPDATE SET ${replacing(COLUMNS.slice(1))}`,
 );
 
-const writeStandings = rowWriter(
-  `UPDATE parties SET archived = column2, balance = column3, owedSince = column4, lastDay = column5,
-    lastAt = column6 FROM (`,
-  marks(STANDING.length),
-  ') WHERE id = column1',
+const writeAccounts = forRows(
+  [...ACCOUNT, 'nextDue'],
+  `UPDATE parties SET archived = given.archived, balance = given.balance, owedSince = given.owedSince,
+    dues = given.dues, nextDue = given.nextDue, lastDay = given.lastDay, lastAt = given.lastAt
+  FROM given WHERE parties.id = given.id`,
 );
 
-const writeDebts = rowWriter('INSERT INTO open_debts', `${keyOf('parties')}, ?, ?`);
+const writeDebts = forRows(
+  ['partyId', 'day', 'amount'],
+  'INSERT INTO open_debts (party, day, amount) SELECT (SELECT key FROM parties WHERE id = partyId), day, amount FROM given',
+);
+
+/** What a debt's own records of a kind took off it. */
+const takenOffBy = (kind: 'payment' | 'return') =>
+  `(SELECT total(-balanceDelta) FROM records AS own WHERE own.parent = debts.seq AND +own.kind = '${kind}')`;
+
+const DEBT_RECORDS = `SELECT day, due, instalments, balanceDelta AS amount, coalesce(place, seq) AS place,
+    ${takenOffBy('payment')} AS paid, ${takenOffBy('return')} AS returned
+  FROM records AS debts WHERE seq IN (
+    SELECT * FROM (
+      SELECT seq FROM records INDEXED BY records_due
+      WHERE party = ${keyOf('parties')} AND lastDue IS NOT NULL AND balanceDelta > 0 ORDER BY lastDue DESC LIMIT ?
+    ) UNION ALL SELECT * FROM (
+      SELECT seq FROM records INDEXED BY records_party
+      WHERE party = ${keyOf('parties')} AND balanceDelta > 0 AND lastDue IS NULL ORDER BY day DESC LIMIT ?
+    )
+  ) ORDER BY coalesce(lastDue, day) DESC LIMIT ?`;
 
 export function partyTables(db: SqlDriver): PartyTables {
-  async function select(rest: string, params: SqlValue[]): Promise<Party[]> {
-    const rows = await db.all<Stored<Party>>(`SELECT ${FIELDS.join()} FROM parties ${rest}`, params);
-    return rows.map((row) => ({ ...row, archived: row.archived === 1 }));
+  async function select(sql: string, params: SqlValue[]): Promise<Party[]> {
+    return (await db.all<Stored<Party>>(sql, params)).map((row) => ({
+      ...row,
+      dues: fromJson(row.dues),
+      wholesale: row.wholesale === 1,
+      archived: row.archived === 1,
+    }));
   }
 
   function findParties({ type, archived, owingFrom, words, sort, language, limit, offset }: PartyQuery) {
@@ -63,7 +103,10 @@ export function partyTables(db: SqlDriver): PartyTables {
       ],
       ...holdsWords(words),
     );
-    return select(`WHERE ${where.sql} ORDER BY ${order} LIMIT ? OFFSET ?`, [...where.params, limit, offset]);
+    return select(
+      `SELECT ${FIELDS.join()} FROM parties WHERE ${where.sql} ORDER BY ${order} LIMIT ? OFFSET ?`,
+      [...where.params, limit, offset],
+    );
   }
 
   const dropDebts = (ids: string[]) =>
@@ -72,27 +115,15 @@ export function partyTables(db: SqlDriver): PartyTables {
     ]);
 
   return {
-    getParties: (ids) => select(`WHERE id IN ${LIST}`, [list(ids)]),
+    getParties: (ids) => select(`SELECT ${FIELDS.join()} FROM parties WHERE id IN ${LIST}`, [list(ids)]),
     findParties,
-    putParties: (parties) =>
-      writeParties(
-        db,
-        parties.map((party) => [
-          ...valuesOf(party, FIELDS),
-          partySearchKey(party),
-          ...sortKeysOf(party.name),
-        ]),
-      ),
-    putStandings: (parties) =>
-      writeStandings(
-        db,
-        parties.map((party) => valuesOf(party, STANDING)),
-      ),
+    putParties: (parties) => writeParties(db, parties.map(partyRow)),
+    putAccounts: (parties) => writeAccounts(db, parties.map(accountRow)),
     async putOpenDebts(debts) {
       await dropDebts([...debts.keys()]);
       await writeDebts(
         db,
-        [...debts].flatMap(([id, open]) => open.map(({ day, amount }) => [id, day, amount])),
+        [...debts].flatMap(([partyId, open]) => open.map((debt) => ({ ...debt, partyId }))),
       );
     },
     async deleteParty(id) {
@@ -105,6 +136,30 @@ export function partyTables(db: SqlDriver): PartyTables {
         WHERE party = ${keyOf('parties')} AND day < ? AND balanceDelta > 0
         GROUP BY day ORDER BY day DESC LIMIT ?`,
         [partyId, before ?? ALL_TIME.to, limit],
+      ),
+    debtRecords: (partyId, limit) =>
+      db.all<DebtRecord>(DEBT_RECORDS, [partyId, limit, partyId, limit, limit]),
+    async partyActivity(ids) {
+      const rows = await db.all<Pick<Party, 'id' | 'lastDay' | 'lastAt'> & { hasDueDates: number }>(
+        `SELECT parties.id, day AS lastDay, latest.createdAt AS lastAt, EXISTS (
+          SELECT 1 FROM records INDEXED BY records_due WHERE party = key AND lastDue IS NOT NULL AND balanceDelta > 0
+        ) AS hasDueDates
+        FROM parties LEFT JOIN records AS latest ON latest.seq = (
+          SELECT seq FROM records WHERE party = key AND voidedAt IS NULL ORDER BY day DESC, seq DESC LIMIT 1
+        ) WHERE parties.id IN ${LIST}`,
+        [list(ids)],
+      );
+      return rows.map((row) => ({ ...row, hasDueDates: row.hasDueDates === 1 }));
+    },
+    alignOpenings: (ids) =>
+      db.run(
+        `UPDATE records SET day = earliest.day FROM (
+          SELECT key, (SELECT min(day) FROM records WHERE party = key) AS day FROM parties WHERE id IN ${LIST}
+        ) AS earliest WHERE seq = (
+          SELECT seq FROM records AS opening INDEXED BY records_opening
+          WHERE opening.kind = 'opening' AND opening.party = earliest.key AND opening.day > earliest.day
+        )`,
+        [list(ids)],
       ),
     async balanceChangeAfter(partyId, day) {
       const sql = `SELECT total(balanceDelta) AS change FROM records WHERE party = ${keyOf('parties')} AND day > ?`;

@@ -1,68 +1,97 @@
+import { distinct } from '@/src/rules/collections';
 import { stockValue } from '@/src/rules/stock';
-import { codeKey, productSearchKey } from '@/src/rules/text';
+import { caseKey, codeKey, codesOf, productSearchKey, productSortKey } from '@/src/rules/text';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
 import type { Product } from '@/src/types/records';
 import type { StockSummary } from '@/src/types/reports';
 import type { ProductQuery, ProductTables } from '@/src/types/storage';
-import {
-  LIST,
-  SORT_COLUMNS,
-  allOf,
-  firstRow,
-  holdsWords,
-  list,
-  marks,
-  replacing,
-  rowWriter,
-  sortKeysOf,
-  valuesOf,
-  type Stored,
-} from './sql';
+import { LIST, allOf, firstRow, forRows, fromJson, holdsWords, list, replacing, type Stored } from './sql';
 
 const FIELDS = [
   'id',
   'name',
-  'code',
+  'codes',
   'unit',
   'salePrice',
+  'wholesalePrice',
+  'pack',
+  'family',
   'costPrice',
   'quantity',
   'lowStock',
   'warnLow',
   'tracked',
+  'counted',
+  'pinned',
   'category',
   'archived',
   'createdAt',
   'updatedAt',
 ] as const;
-const COLUMNS = [...FIELDS, 'stockValue', 'codeKey', 'search', ...SORT_COLUMNS];
+const COLUMNS = [...FIELDS, 'stockValue', 'familyId', 'categoryKey', 'search', 'sort_en', 'sort_tr'] as const;
 
 export const PRODUCT_FIELDS = FIELDS.join();
 
 /** `isLow` in SQL. It takes the default threshold. */
-export const IS_LOW = '(archived = 0 AND tracked AND warnLow AND quantity <= coalesce(lowStock, ?))';
+export const IS_LOW =
+  '(archived = 0 AND tracked AND counted AND warnLow AND quantity <= coalesce(lowStock, ?))';
 
 export const toProduct = (row: Stored<Product>): Product => ({
   ...row,
+  codes: fromJson(row.codes),
+  pack: fromJson(row.pack),
+  family: fromJson(row.family),
+  counted: row.counted === 1,
+  pinned: row.pinned === 1,
   warnLow: row.warnLow === 1,
   tracked: row.tracked === 1,
   archived: row.archived === 1,
 });
 
-export const selectProducts = async (db: SqlDriver, rest: string, params: SqlValue[]): Promise<Product[]> =>
-  (await db.all<Stored<Product>>(`SELECT ${PRODUCT_FIELDS} FROM products ${rest}`, params)).map(toProduct);
+const productRow = (product: Product) => ({
+  ...product,
+  stockValue: stockValue(product),
+  familyId: product.family?.id ?? null,
+  categoryKey: product.category && caseKey(product.category),
+  search: productSearchKey(product),
+  sort_en: productSortKey(product, 'en'),
+  sort_tr: productSortKey(product, 'tr'),
+});
 
-const writeProducts = rowWriter(
-  `INSERT INTO products (${COLUMNS.join()})`,
-  marks(COLUMNS.length),
-  `ON CONFLICT (id) DO UPDATE SET ${replacing(COLUMNS.slice(1))}`,
+export const selectProducts = async (db: SqlDriver, sql: string, params: SqlValue[]): Promise<Product[]> =>
+  (await db.all<Stored<Product>>(sql, params)).map(toProduct);
+
+const writeProducts = forRows(
+  COLUMNS,
+  `INSERT INTO products (${COLUMNS.join()}) SELECT ${COLUMNS.join()} FROM given WHERE true
+  ON CONFLICT (id) DO UPDATE SET ${replacing(COLUMNS.slice(1))}`,
 );
 
-const writeStock = rowWriter(
-  'UPDATE products SET quantity = column2, costPrice = column3, stockValue = column4 FROM (',
-  marks(4),
-  ') WHERE id = column1',
+const writeCodes = forRows(
+  ['codeKey', 'productId'],
+  'INSERT INTO codes (codeKey, product) SELECT codeKey, (SELECT key FROM products WHERE id = productId) FROM given',
 );
+
+const writeStock = forRows(
+  ['id', 'quantity', 'costPrice', 'counted', 'stockValue'],
+  `UPDATE products SET quantity = given.quantity, costPrice = given.costPrice, counted = given.counted,
+    stockValue = given.stockValue
+  FROM given WHERE products.id = given.id`,
+);
+
+async function putProducts(db: SqlDriver, products: Product[]) {
+  if (products.length === 0) return;
+  await writeProducts(db, products.map(productRow));
+  await db.run(`DELETE FROM codes WHERE product IN (SELECT key FROM products WHERE id IN ${LIST})`, [
+    list(products.map(({ id }) => id)),
+  ]);
+  await writeCodes(
+    db,
+    products.flatMap((product) =>
+      distinct(codesOf(product).map(codeKey)).map((key) => ({ codeKey: key, productId: product.id })),
+    ),
+  );
+}
 
 function findProducts(db: SqlDriver, query: ProductQuery) {
   const { sort, archived, category, lowAt, onlyIds, exceptIds } = query;
@@ -75,7 +104,7 @@ function findProducts(db: SqlDriver, query: ProductQuery) {
   const byNameIndex = sort === 'name' && lowAt === undefined && !onlyIds;
   const where = allOf(
     archived !== undefined && [byNameIndex ? 'archived = ?' : '+archived = ?', Number(archived)],
-    category !== undefined && ['+category = ?', category],
+    category !== undefined && ['+categoryKey = ?', caseKey(category)],
     query.trackedOnly && ['tracked'],
     lowAt !== undefined && [`+${IS_LOW}`, lowAt],
     onlyIds && [`id IN ${LIST}`, list(onlyIds)],
@@ -83,37 +112,28 @@ function findProducts(db: SqlDriver, query: ProductQuery) {
     ...holdsWords(query.words),
   );
   const page = `SELECT key FROM products WHERE ${where.sql} ORDER BY ${order} LIMIT ? OFFSET ?`;
-  return selectProducts(db, `WHERE key IN (${page}) ORDER BY ${order}`, [
-    ...where.params,
-    query.limit,
-    query.offset,
-  ]);
+  return selectProducts(
+    db,
+    `SELECT ${PRODUCT_FIELDS} FROM products WHERE key IN (${page}) ORDER BY ${order}`,
+    [...where.params, query.limit, query.offset],
+  );
 }
 
 export const productTables = (db: SqlDriver): ProductTables => ({
-  getProducts: (ids) => selectProducts(db, `WHERE id IN ${LIST}`, [list(ids)]),
+  getProducts: (ids) =>
+    selectProducts(db, `SELECT ${PRODUCT_FIELDS} FROM products WHERE id IN ${LIST}`, [list(ids)]),
   findProducts: (query) => findProducts(db, query),
   productsByCode: (code) =>
     selectProducts(
       db,
-      'INDEXED BY products_code WHERE codeKey = ? AND archived = 0 AND code IS NOT NULL ORDER BY key',
+      `SELECT ${PRODUCT_FIELDS} FROM codes CROSS JOIN products ON key = product WHERE codeKey = ? ORDER BY product`,
       [codeKey(code)],
     ),
-  putProducts: (products) =>
-    writeProducts(
-      db,
-      products.map((product) => [
-        ...valuesOf(product, FIELDS),
-        stockValue(product),
-        product.code === null ? null : codeKey(product.code),
-        productSearchKey(product),
-        ...sortKeysOf(product.name),
-      ]),
-    ),
+  putProducts: (products) => putProducts(db, products),
   putStock: (stock) =>
     writeStock(
       db,
-      stock.map((item) => [item.id, item.quantity, item.costPrice, stockValue(item)]),
+      stock.map((item) => ({ ...item, stockValue: stockValue(item) })),
     ),
   deleteProduct: (id) => db.run('DELETE FROM products WHERE id = ?', [id]),
   stockSummary: (defaultLowStock) =>
@@ -127,8 +147,8 @@ export const productTables = (db: SqlDriver): ProductTables => ({
     ),
   categories: () =>
     db.all(
-      `SELECT category AS name, count(*) AS count FROM products INDEXED BY products_category
-      WHERE archived = 0 AND category IS NOT NULL GROUP BY category`,
+      `SELECT min(category) AS name, count(*) AS count FROM products INDEXED BY products_category
+      WHERE archived = 0 AND categoryKey IS NOT NULL GROUP BY categoryKey`,
       [],
     ),
 });

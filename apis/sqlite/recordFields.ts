@@ -15,8 +15,13 @@ export const RECORD_FIELDS = [
   'cardPart',
   'tendered',
   'balanceBefore',
+  'due',
+  'instalments',
+  'fillsCosts',
+  'expected',
   'note',
   'voidedAt',
+  'replaced',
 ] as const;
 
 export const LINE_FIELDS = [
@@ -24,13 +29,17 @@ export const LINE_FIELDS = [
   'name',
   'unit',
   'qty',
+  'packSize',
   'unitPrice',
+  'listPrice',
+  'priceBefore',
   'total',
   'net',
   'unitCost',
+  'costBefore',
+  'filledAt',
   'tracked',
+  'baseline',
   'source',
   'returnedBefore',
-  'stockBefore',
-  'costBefore',
 ] as const;

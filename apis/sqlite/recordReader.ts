@@ -1,66 +1,89 @@
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
-import type { Line, RecordKind, ShopRecord } from '@/src/types/records';
+import type { Day, Line, RecordKind, ShopRecord } from '@/src/types/records';
 import type { HistoryQuery, RecordQuery, RecordReads, SaleSearch } from '@/src/types/storage';
 import { LINE_FIELDS, RECORD_FIELDS } from './recordFields';
-import { LIST, allOf, firstRow, holdsWords, keyOf, list, type Clause, type Stored } from './sql';
+import { LIST, allOf, firstRow, holdsWords, keyOf, kindIn, list, type Clause, type Stored } from './sql';
 
-const SELECT_RECORDS = `SELECT ${RECORD_FIELDS.join()},
+const RECORD_COLUMNS = `${RECORD_FIELDS.join()}, coalesce(place, seq) AS place, coalesce(turn, seq) AS turn,
   (SELECT id FROM parties WHERE key = records.party) AS partyId,
-  (SELECT id FROM records AS parents WHERE parents.seq = records.parent) AS parentId
-  FROM records`;
+  (SELECT id FROM records AS parents WHERE parents.seq = records.parent) AS parentId`;
 
-const SELECT_LINES = `SELECT record, ${LINE_FIELDS.join()},
-  (SELECT id FROM products WHERE key = product) AS productId
-  FROM lines WHERE record IN ${LIST}`;
-
-/** Spelled out, because SQLite uses a partial index only when it can read the condition. */
-const kindIn = (kinds: readonly RecordKind[]): Clause => [
-  kinds.length === 1 ? `kind = '${kinds[0]}'` : `kind IN (${kinds.map((kind) => `'${kind}'`).join()})`,
-];
+/** Without statistics, SQLite would go through all of a product's sales to find its few other records. */
+const movementsOf = (kinds?: readonly RecordKind[]) =>
+  kinds && !kinds.includes('sale') ? 'movements INDEXED BY movements_kind' : 'movements';
 
 /** Up to this many matching products or customers, a search follows each one's own index. */
 const FEW_MATCHES = 200;
 const NO_END = Number.MAX_SAFE_INTEGER;
 
 export function recordReader(db: SqlDriver): RecordReads {
-  async function select(rest: string, params: SqlValue[], productId?: string): Promise<ShopRecord[]> {
-    const rows = await db.all<Omit<ShopRecord, 'lines'>>(`${SELECT_RECORDS} ${rest}`, params);
-    if (rows.length === 0) return [];
-    const records = new Map(rows.map((row) => [row.seq, Object.assign(row, { lines: [] as Line[] })]));
-    const only = allOf(productId !== undefined && [`product = ${keyOf('products')}`, productId]);
+  async function selectHeads(sql: string, params: SqlValue[]): Promise<ShopRecord[]> {
+    return (await db.all<Stored<Omit<ShopRecord, 'lines'>>>(sql, params)).map(
+      (row) =>
+        Object.assign(row as object, {
+          fillsCosts: row.fillsCosts === 1,
+          replaced: row.replaced === 1,
+          lines: [] as Line[],
+        }) as ShopRecord,
+    );
+  }
+
+  async function select(sql: string, params: SqlValue[], productId?: string): Promise<ShopRecord[]> {
+    const records = new Map((await selectHeads(sql, params)).map((record) => [record.seq, record]));
+    if (records.size === 0) return [];
+    const where = allOf(
+      [`record IN ${LIST}`, list([...records.keys()])],
+      productId !== undefined && [`product = ${keyOf('products')}`, productId],
+    );
     const lines = await db.all<Stored<Line> & { record: number }>(
-      `${SELECT_LINES} AND ${only.sql} ORDER BY record, position`,
-      [list([...records.keys()]), ...only.params],
+      `SELECT record, ${LINE_FIELDS.join()}, (SELECT id FROM products WHERE key = product) AS productId
+      FROM lines WHERE ${where.sql} ORDER BY record, position`,
+      where.params,
     );
     for (const { record, ...line } of lines) {
-      records.get(record)?.lines.push(Object.assign(line, { tracked: line.tracked === 1 }));
+      records
+        .get(record)
+        ?.lines.push(Object.assign(line, { tracked: line.tracked === 1, baseline: line.baseline === 1 }));
     }
     return [...records.values()];
   }
 
-  function findRecords({ kinds, range, partyId, before, limit }: RecordQuery) {
+  function findRecords(query: RecordQuery) {
+    const { kinds, range, partyId, before, afterSeq, limit } = query;
     const to = before && (!range || before.day < range.to) ? before.day : range?.to;
     const where = allOf(
       partyId !== undefined && [`party = ${keyOf('parties')}`, partyId],
-      kinds && kindIn(kinds),
-      kinds && partyId === undefined && !kinds.includes('sale') && [`kind <> 'sale'`],
+      // A party's own index is the narrower.
+      kinds &&
+        (partyId === undefined || kinds.join() === 'opening'
+          ? [kindIn(kinds, 'records')]
+          : [`+kind IN ${LIST}`, list(kinds)]),
+      afterSeq !== undefined && ['+seq > ?', afterSeq],
+      query.standingOnly && ['voidedAt IS NULL'],
       range && ['day >= ?', range.from],
       to !== undefined && ['day <= ?', to],
       before && ['(+day < ? OR +seq < ?)', before.day, before.seq],
     );
-    return select(`WHERE ${where.sql} ORDER BY day DESC, seq DESC LIMIT ?`, [...where.params, limit]);
+    return (query.headsOnly ? selectHeads : select)(
+      `SELECT ${RECORD_COLUMNS} FROM records WHERE ${where.sql} ORDER BY day DESC, seq DESC LIMIT ?`,
+      [...where.params, limit],
+    );
   }
 
-  function productHistory(productId: string, { kinds, before, after, limit }: HistoryQuery) {
+  function productHistory(productId: string, { kinds, before, after, onlySeqs, limit }: HistoryQuery) {
     const direction = after === undefined ? 'DESC' : 'ASC';
     const where = allOf(
       [`product = ${keyOf('products')}`, productId],
       ['record > ? AND record < ?', after ?? 0, before ?? NO_END],
-      kinds && kindIn(kinds),
+      kinds && [kindIn(kinds, 'movements')],
+      onlySeqs && [`record IN ${LIST}`, list(onlySeqs)],
     );
-    const index = kinds?.join() === 'purchase' ? 'INDEXED BY movements_purchase' : '';
-    const page = `SELECT record FROM movements ${index} WHERE ${where.sql} ORDER BY record ${direction} LIMIT ?`;
-    return select(`WHERE seq IN (${page}) ORDER BY seq ${direction}`, [...where.params, limit], productId);
+    const page = `SELECT record FROM ${movementsOf(kinds)} WHERE ${where.sql} ORDER BY record ${direction} LIMIT ?`;
+    return select(
+      `SELECT ${RECORD_COLUMNS} FROM records WHERE seq IN (${page}) ORDER BY seq ${direction}`,
+      [...where.params, limit],
+      productId,
+    );
   }
 
   async function searchSales({ words, number, before = NO_END, limit }: SaleSearch) {
@@ -106,7 +129,7 @@ export function recordReader(db: SqlDriver): RecordReads {
           ],
     ];
     const found = sources.map(([sql]) => `SELECT * FROM (${sql})`).join(' UNION ');
-    return select(`WHERE seq IN (${found}) ORDER BY seq DESC LIMIT ?`, [
+    return select(`SELECT ${RECORD_COLUMNS} FROM records WHERE seq IN (${found}) ORDER BY seq DESC LIMIT ?`, [
       ...sources.flatMap(([, ...params]) => params),
       limit,
     ]);
@@ -115,26 +138,54 @@ export function recordReader(db: SqlDriver): RecordReads {
   /** For each product, a column of its latest standing record of a kind. */
   const latest = (kind: 'sale' | 'purchase', column: string, alias: string) =>
     `SELECT * FROM (SELECT id AS productId, (
-      SELECT ${column} FROM movements ${kind === 'purchase' ? 'INDEXED BY movements_purchase' : ''}
+      SELECT ${column} FROM ${movementsOf([kind])}
       CROSS JOIN records ON seq = record
-      WHERE product = products.key AND movements.kind = '${kind}' AND voidedAt IS NULL ORDER BY record DESC LIMIT 1
+      WHERE product = products.key AND ${kindIn([kind], 'movements')} AND voidedAt IS NULL ORDER BY record DESC LIMIT 1
     ) AS ${alias} FROM products WHERE id IN ${LIST}) WHERE ${alias} IS NOT NULL`;
 
   return {
     lastNumbers: () =>
       firstRow(
         db,
-        `SELECT coalesce((SELECT max(seq) FROM records), 0) AS seq,
-          coalesce((SELECT max(number) FROM records WHERE number IS NOT NULL), 0) AS saleNumber`,
+        `SELECT max(coalesce((SELECT max(seq) FROM records), 0), reservedSeq) AS seq,
+          coalesce((SELECT max(number) FROM records WHERE number IS NOT NULL), 0) AS saleNumber
+        FROM counters`,
       ),
-    getRecords: (ids) => select(`WHERE id IN ${LIST}`, [list(ids)]),
+    getRecords: (ids) => select(`SELECT ${RECORD_COLUMNS} FROM records WHERE id IN ${LIST}`, [list(ids)]),
     hasRecord: async (id) => (await db.all('SELECT 1 FROM records WHERE id = ?', [id])).length > 0,
     childRecords: (parentId) =>
-      select('WHERE parent = (SELECT seq FROM records WHERE id = ?) ORDER BY seq', [parentId]),
-    recordsAfter: (seq, limit) => select('WHERE seq > ? ORDER BY seq LIMIT ?', [seq, limit]),
+      select(
+        `SELECT ${RECORD_COLUMNS} FROM records WHERE parent = (SELECT seq FROM records WHERE id = ?) ORDER BY seq`,
+        [parentId],
+      ),
+    recordsAfter: (seq, limit) =>
+      select(`SELECT ${RECORD_COLUMNS} FROM records WHERE seq > ? ORDER BY seq LIMIT ?`, [seq, limit]),
     findRecords,
     searchSales,
     productHistory,
+    async productsWith(kinds, ids) {
+      const rows = await db.all<{ id: string }>(
+        `SELECT id FROM products WHERE id IN ${LIST} AND EXISTS (
+          SELECT 1 FROM ${movementsOf(kinds)} CROSS JOIN records ON seq = record
+          WHERE product = key AND ${kindIn(kinds, 'movements')} AND voidedAt IS NULL
+        )`,
+        [list(ids)],
+      );
+      return rows.map(({ id }) => id);
+    },
+    async lastCounts(ids) {
+      const rows = await db.all<{ productId: string; day: Day; turn: number; baseline: number }>(
+        `SELECT products.id AS productId, day, coalesce(turn, seq) AS turn, baseline
+        FROM products CROSS JOIN records ON seq = (
+          SELECT record FROM ${movementsOf(['adjust'])} CROSS JOIN records ON seq = record
+          WHERE product = key AND ${kindIn(['adjust'], 'movements')} AND reason = 'count' AND parent IS NULL
+            AND voidedAt IS NULL
+          ORDER BY record DESC LIMIT 1
+        ) CROSS JOIN lines ON record = seq AND product = key WHERE products.id IN ${LIST} ORDER BY key`,
+        [list(ids)],
+      );
+      return rows.map((row) => ({ ...row, baseline: row.baseline === 1 }));
+    },
     lastSuppliers: (ids) =>
       db.all(latest('purchase', '(SELECT id FROM parties WHERE key = party)', 'partyId'), [list(ids)]),
     lastSoldDays: (ids) => db.all(latest('sale', 'day', 'day'), [list(ids)]),

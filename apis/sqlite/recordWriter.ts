@@ -1,73 +1,81 @@
 import { balanceDelta } from '@/src/rules/balance';
 import { distinct } from '@/src/rules/collections';
+import { lastDueOf } from '@/src/rules/dues';
 import type { SqlDriver } from '@/src/types/platform';
 import type { ShopRecord } from '@/src/types/records';
 import type { RecordWrites } from '@/src/types/storage';
 import { LINE_FIELDS, RECORD_FIELDS } from './recordFields';
-import { LIST, keyOf, list, marks, rowWriter, valuesOf } from './sql';
+import { LIST, forRows, list } from './sql';
 
-const writeRecords = rowWriter(
-  `INSERT INTO records (party, balanceDelta, ${RECORD_FIELDS.join()})`,
-  `${keyOf('parties')}, ?, ${marks(RECORD_FIELDS.length)}`,
+const RECORD_COLUMNS = [...RECORD_FIELDS, 'place', 'turn', 'balanceDelta', 'lastDue'] as const;
+
+const recordRow = (record: ShopRecord) => ({
+  ...record,
+  place: record.place === record.seq ? null : record.place,
+  turn: record.turn === record.seq ? null : record.turn,
+  balanceDelta: balanceDelta(record),
+  lastDue: lastDueOf(record),
+});
+
+const writeRecords = forRows(
+  ['partyId', ...RECORD_COLUMNS],
+  `INSERT INTO records (party, ${RECORD_COLUMNS.join()})
+  SELECT (SELECT key FROM parties WHERE parties.id = partyId), ${RECORD_COLUMNS.join()} FROM given`,
 );
 // A parent may be among the rows of the same statement, so it is linked afterwards.
-const writeParents = rowWriter(
-  'UPDATE records SET parent = (SELECT seq FROM records AS parents WHERE parents.id = column2) FROM (',
-  marks(2),
-  ') WHERE seq = column1',
+const writeParents = forRows(
+  ['seq', 'parentId'],
+  `UPDATE records SET parent = (SELECT seq FROM records AS parents WHERE parents.id = parentId)
+  FROM given WHERE records.seq = given.seq`,
 );
-const writeMovements = rowWriter('INSERT INTO movements', `${keyOf('products')}, ?, ?`);
-const writeLines = rowWriter(
-  `INSERT INTO lines (record, product, ${LINE_FIELDS.join()})`,
-  `?, ${keyOf('products')}, ${marks(LINE_FIELDS.length)}`,
+const writeMovements = forRows(
+  ['productId', 'seq', 'kind'],
+  `INSERT INTO movements (product, record, kind)
+  SELECT (SELECT key FROM products WHERE id = productId), seq, kind FROM given`,
 );
-const writeLineCosts = rowWriter(
-  'UPDATE lines SET unitCost = column3, stockBefore = column4, costBefore = column5 FROM (',
-  marks(5),
-  ') WHERE record = column1 AND position = column2',
+const writeLines = forRows(
+  ['seq', 'productId', ...LINE_FIELDS],
+  `INSERT INTO lines (record, product, ${LINE_FIELDS.join()})
+  SELECT seq, (SELECT key FROM products WHERE id = productId), ${LINE_FIELDS.join()} FROM given`,
 );
-
-const SEQS_OF_IDS = `(SELECT seq FROM records WHERE id IN ${LIST})`;
+const writeMarks = forRows(
+  ['seq', 'voidedAt', 'replaced', 'turn', 'balanceDelta'],
+  `UPDATE records SET voidedAt = given.voidedAt, replaced = given.replaced, turn = given.turn,
+    balanceDelta = given.balanceDelta
+  FROM given WHERE records.seq = given.seq`,
+);
 
 export function recordWriter(db: SqlDriver): RecordWrites {
   async function insertRecords(records: ShopRecord[]) {
-    await writeRecords(
-      db,
-      records.map((record) => [record.partyId, balanceDelta(record), ...valuesOf(record, RECORD_FIELDS)]),
-    );
+    await writeRecords(db, records.map(recordRow));
     await writeParents(
       db,
-      records.flatMap(({ seq, parentId }) => (parentId === null ? [] : [[seq, parentId]])),
+      records.filter((record) => record.parentId !== null),
     );
     await writeMovements(
       db,
       records.flatMap(({ seq, kind, lines }) =>
-        distinct(lines.map((line) => line.productId)).map((productId) => [productId, seq, kind]),
+        distinct(lines.map((line) => line.productId)).map((productId) => ({ productId, seq, kind })),
       ),
     );
     await writeLines(
       db,
-      records.flatMap(({ seq, lines }) =>
-        lines.map((line) => [seq, line.productId, ...valuesOf(line, LINE_FIELDS)]),
-      ),
+      records.flatMap(({ seq, lines }) => lines.map((line) => ({ ...line, seq }))),
     );
   }
 
   return {
     insertRecords,
-    markVoided: (ids, at) =>
-      db.run(`UPDATE records SET voidedAt = ?, balanceDelta = 0 WHERE id IN ${LIST}`, [at, list(ids)]),
-    putLineCosts: (records) =>
-      writeLineCosts(
-        db,
-        records.flatMap(({ seq, lines }) =>
-          lines.map((line) => [seq, line.position, line.unitCost, line.stockBefore, line.costBefore]),
-        ),
-      ),
+    amendRecords: (records) => writeMarks(db, records.map(recordRow)),
+    reserveSeq: (seq) => db.run('UPDATE counters SET reservedSeq = ? WHERE reservedSeq < ?', [seq, seq]),
     async deleteRecords(ids) {
       const params = [list(ids)];
+      await db.run(
+        'UPDATE counters SET reservedSeq = max(reservedSeq, coalesce((SELECT max(seq) FROM records), 0))',
+        [],
+      );
       const moved = await db.all<{ product: number; record: number }>(
-        `DELETE FROM lines WHERE record IN ${SEQS_OF_IDS} RETURNING product, record`,
+        `DELETE FROM lines WHERE record IN (SELECT seq FROM records WHERE id IN ${LIST}) RETURNING product, record`,
         params,
       );
       for (const { product, record } of moved) {

@@ -1,8 +1,7 @@
 // Small helpers over the driver. Values are always bound; only the code's own constants are spliced into SQL.
 // iOS and better-sqlite3 bind every number as REAL, so no statement does arithmetic on a bound value.
-import { sortKey } from '@/src/rules/text';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
-import { LANGUAGES } from '@/src/types/records';
+import type { RecordKind } from '@/src/types/records';
 
 /** A piece of SQL with the values for its placeholders. */
 export type Clause = [sql: string, ...params: SqlValue[]];
@@ -18,13 +17,20 @@ export function allOf(...clauses: (Clause | false | undefined)[]): { sql: string
 
 /** Follows IN. One bound JSON array, so that a list of any length shares one prepared statement. */
 export const LIST = '(SELECT value FROM json_each(?))';
-export const list = (values: SqlValue[]): string => JSON.stringify(values);
+export const list = (values: readonly SqlValue[]): string => JSON.stringify(values);
 
 export const holdsWords = (words: string[] = []): Clause[] => words.map((word) => ['instr(search, ?)', word]);
 
 export const keyOf = (table: 'products' | 'parties'): string => `(SELECT key FROM ${table} WHERE id = ?)`;
 
-export const marks = (count: number): string => Array<string>(count).fill('?').join(', ');
+/**
+ * The indexes by kind leave sales out, and SQLite uses such an index only when it can read that in the condition.
+ */
+export function kindIn(kinds: readonly RecordKind[], table: 'records' | 'movements'): string {
+  const names = kinds.map((kind) => `'${kind}'`).join();
+  const among = kinds.length === 1 ? `${table}.kind = ${names}` : `${table}.kind IN (${names})`;
+  return kinds.includes('sale') ? among : `${among} AND ${table}.kind <> 'sale'`;
+}
 
 export const replacing = (columns: readonly string[]): string =>
   columns.map((column) => `${column} = excluded.${column}`).join(', ');
@@ -32,14 +38,21 @@ export const replacing = (columns: readonly string[]): string =>
 export const adding = (columns: readonly string[]): string =>
   columns.map((column) => `${column} = ${column} + excluded.${column}`).join(', ');
 
-/** SQLite has no booleans. */
-export type Stored<Row> = { [Field in keyof Row]: Row[Field] extends boolean ? number : Row[Field] };
+/** SQLite has no booleans, and lists and objects are kept as JSON. */
+export type Stored<Row> = {
+  [Field in keyof Row]: Row[Field] extends boolean
+    ? number
+    : Row[Field] extends SqlValue
+      ? Row[Field]
+      : string | null;
+};
 
-export const valuesOf = <Row>(row: Row, fields: readonly (keyof Row)[]): SqlValue[] =>
-  fields.map((field) => {
-    const value = row[field] as SqlValue | boolean;
-    return typeof value === 'boolean' ? Number(value) : value;
-  });
+export const fromJson = <Value>(text: string | null) => (text === null ? null : JSON.parse(text)) as Value;
+
+function stored(value: unknown): SqlValue {
+  if (typeof value === 'boolean') return Number(value);
+  return typeof value === 'object' && value !== null ? JSON.stringify(value) : (value as SqlValue);
+}
 
 /** Enough for a 30-line sale's totals, and well under SQLite's 32,766 parameters. */
 const MOST_ROWS = 128;
@@ -51,15 +64,18 @@ const MOST_ROWS = 128;
 const nextCount = (left: number, all: number) =>
   all <= MOST_ROWS ? left : Math.min(MOST_ROWS, 2 ** (31 - Math.clz32(left)));
 
-/** Builds a statement that writes many rows at once: `before VALUES (row), (row)… after`. */
-export function rowWriter(before: string, row: string, after = '') {
+/** Runs a statement for many rows at once. It reads these fields of theirs as the table `given`. */
+export function forRows<Field extends string>(fields: readonly Field[], statement: string) {
+  const marks = `(${fields.map(() => '?').join()})`;
   const texts: string[] = [];
-  return async (db: SqlDriver, rows: SqlValue[][]): Promise<void> => {
+  return async (db: SqlDriver, rows: Record<Field, unknown>[]): Promise<void> => {
     for (let done = 0; done < rows.length;) {
       const chunk = rows.slice(done, (done += nextCount(rows.length - done, rows.length)));
+      const params: SqlValue[] = [];
+      for (const row of chunk) for (const field of fields) params.push(stored(row[field]));
       const text = (texts[chunk.length] ??=
-        `${before} VALUES ${chunk.map(() => `(${row})`).join(', ')} ${after}`);
-      await db.run(text, ([] as SqlValue[]).concat(...chunk));
+        `WITH given (${fields.join()}) AS (VALUES ${chunk.map(() => marks).join()}) ${statement}`);
+      await db.run(text, params);
     }
   };
 }
@@ -69,6 +85,3 @@ export async function firstRow<Row>(db: SqlDriver, sql: string, params: SqlValue
   if (row === undefined) throw new Error(`No row from: ${sql}`);
   return row;
 }
-
-export const SORT_COLUMNS = LANGUAGES.map((language) => `sort_${language}`);
-export const sortKeysOf = (name: string): string[] => LANGUAGES.map((language) => sortKey(name, language));

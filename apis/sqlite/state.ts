@@ -1,10 +1,6 @@
 import type { SqlDriver } from '@/src/types/platform';
-import type { Closing } from '@/src/types/records';
 import type { StateTables } from '@/src/types/storage';
-import { firstRow, marks, rowWriter, valuesOf } from './sql';
-
-const CLOSING = ['day', 'openingFloat', 'putIn', 'takenOut', 'counted', 'cashChange', 'savedAt'] as const;
-const writeClosings = rowWriter(`REPLACE INTO closings (${CLOSING.join()})`, marks(CLOSING.length));
+import { firstRow } from './sql';
 
 /** Children before their parents. */
 const SHOP_TABLES = [
@@ -13,11 +9,11 @@ const SHOP_TABLES = [
   'records',
   'open_debts',
   'parties',
+  'codes',
   'products',
-  'hour_totals',
+  'figure_totals',
   'product_totals',
   'party_totals',
-  'closings',
   'state',
 ];
 
@@ -27,15 +23,20 @@ export function stateTables(db: SqlDriver): StateTables {
 
   return {
     getState: (key) => text('SELECT value AS text FROM state WHERE key = ?', [key]),
-    putState: (key, value) => db.run('REPLACE INTO state VALUES (?, ?)', [key, value]),
-    findClosings: (upTo, limit) =>
-      db.all<Closing>('SELECT * FROM closings WHERE day <= ? ORDER BY day DESC LIMIT ?', [upTo, limit]),
-    putClosings: (closings) =>
-      writeClosings(
-        db,
-        closings.map((closing) => valuesOf(closing, CLOSING)),
+    putState: (key, value) =>
+      value === null
+        ? db.run('DELETE FROM state WHERE key = ?', [key])
+        : db.run('REPLACE INTO state (key, value) VALUES (?, ?)', [key, value]),
+    getChanges: () => firstRow(db, 'SELECT revision, unsavedSince FROM counters'),
+    noteChange: (at) =>
+      db.run(
+        'UPDATE counters SET revision = revision + 1, unsavedSince = min(coalesce(unsavedSince, ?), ?)',
+        [at, at],
       ),
-    clearShop: () => db.exec(SHOP_TABLES.map((table) => `DELETE FROM ${table};`).join('')),
+    putUnsavedSince: (at) => db.run('UPDATE counters SET unsavedSince = ?', [at]),
+    clearShop: () =>
+      db.exec(`${SHOP_TABLES.map((table) => `DELETE FROM ${table};`).join('')}
+        UPDATE counters SET unsavedSince = NULL, reservedSeq = 0;`),
     putUndoPiece: (copy, position, piece) =>
       db.run('INSERT INTO undo_pieces VALUES (?, ?, ?)', [copy, position, piece]),
     getUndoPiece: (copy, position) =>

@@ -2,7 +2,8 @@ import { createQueue } from '@/src/rules/queue';
 import { Refusal, ensure } from '@/src/rules/refusal';
 import type { SqlDriver } from '@/src/types/platform';
 import type { Job, Storage, Tables } from '@/src/types/storage';
-import { MIGRATIONS } from './migrations';
+import { costTables } from './costs';
+import { MIGRATIONS, migrate } from './migrate';
 import { partyTables } from './parties';
 import { productTables } from './products';
 import { recordReader } from './recordReader';
@@ -11,6 +12,7 @@ import { firstRow } from './sql';
 import { stateTables } from './state';
 import { tallyWriter } from './tallyWriter';
 import { totalReader } from './totalReader';
+import { transaction } from './transaction';
 
 /** Neither driver sets any of these. With them, a commit that has returned survives a power cut. */
 export const DURABLE_SETTINGS = `
@@ -33,44 +35,33 @@ function rethrow(error: unknown): never {
   throw DAMAGE.test(String(error)) && !(error instanceof Refusal) ? new Refusal('damagedDatabase') : error;
 }
 
-async function transaction<Result>(db: SqlDriver, end: 'COMMIT' | 'ROLLBACK', job: () => Promise<Result>) {
-  await db.run('BEGIN IMMEDIATE', []);
-  try {
-    const result = await job();
-    await db.run(end, []);
-    return result;
-  } catch (error) {
-    // After a full disk or an I/O error SQLite has rolled back by itself, and then refuses to do it again.
-    await db.run('ROLLBACK', []).catch(() => undefined);
-    throw error;
-  }
-}
+/** Does the part of an upgrade that needs the app's rules. */
+export type Upgrade = (tables: Tables, fromVersion: number) => Promise<void>;
 
-async function prepare(db: SqlDriver) {
+async function prepare(db: SqlDriver, upgrade: (fromVersion: number) => Promise<void>) {
   const { user_version: version } = await firstRow<{ user_version: number }>(db, 'PRAGMA user_version');
   ensure(version <= MIGRATIONS.length, 'newerDatabase');
   await db.exec(PAGE_SIZE + DURABLE_SETTINGS + MEMORY_SETTINGS);
-  if (version === MIGRATIONS.length) return;
-  const script = `${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length};`;
-  await transaction(db, 'COMMIT', () => db.exec(script));
+  if (version < MIGRATIONS.length) await migrate(db, version, () => upgrade(version));
 }
 
 /** Takes the connection over, and closes it if the file cannot be used. */
-export async function openSqliteStorage(db: SqlDriver): Promise<Storage> {
-  await prepare(db).catch(async (error: unknown) => {
-    await db.close();
-    rethrow(error);
-  });
-
+export async function openSqliteStorage(db: SqlDriver, upgrade: Upgrade): Promise<Storage> {
   const tables: Tables = {
     ...stateTables(db),
     ...productTables(db),
     ...partyTables(db),
     ...recordReader(db),
     ...recordWriter(db),
+    ...costTables(db),
     ...totalReader(db),
     ...tallyWriter(db),
   };
+  await prepare(db, (version) => upgrade(tables, version)).catch(async (error: unknown) => {
+    await db.close();
+    rethrow(error);
+  });
+
   // Reads queue too: on one connection they would otherwise see half of a write.
   const enqueue = createQueue();
   const inTurn = <Result>(job: () => Promise<Result>) => enqueue(job).catch(rethrow);

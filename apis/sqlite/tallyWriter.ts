@@ -1,66 +1,73 @@
-import { obtain } from '@/src/rules/collections';
-import { PARTY_SUMS, PRODUCT_SUMS } from '@/src/rules/tally';
-import type { SqlDriver, SqlValue } from '@/src/types/platform';
-import { FIGURES } from '@/src/types/reports';
+import { PARTY_SUMS, PRODUCT_SUMS, addInto } from '@/src/rules/tally';
+import type { SqlDriver } from '@/src/types/platform';
+import type { Day } from '@/src/types/records';
 import type { TotalTables } from '@/src/types/storage';
-import { WHOLE_DAY, periodsOf } from './periods';
-import { adding, keyOf, marks, rowWriter } from './sql';
+import { hourPeriod, periodsOf } from './periods';
+import { adding, forRows } from './sql';
 
-/** Adds rows into a table of totals. Each row goes to several places, and rows that share one are summed first. */
-function adder<Field extends string>(table: string, placeMarks: string, fields: readonly Field[]) {
-  const write = rowWriter(
-    `INSERT INTO ${table}, ${fields.join()})`,
-    `${placeMarks}, ${marks(fields.length)}`,
-    `ON CONFLICT DO UPDATE SET ${adding(fields)}`,
-  );
-  return <Row>(
-    db: SqlDriver,
-    rows: Row[],
-    placesOf: (row: Row) => SqlValue[][],
-    sumsOf: (row: Row) => Partial<Record<Field, number>>,
-  ) => {
-    const merged = new Map<string, { place: SqlValue[]; sums: number[] }>();
-    for (const row of rows) {
-      const part = sumsOf(row);
-      for (const place of placesOf(row)) {
-        const { sums } = obtain(merged, place.join(), () => ({ place, sums: [] }));
-        fields.forEach((field, index) => (sums[index] = (sums[index] ?? 0) + (part[field] ?? 0)));
-      }
+const addFigures = forRows(
+  ['period', 'figure', 'amount'],
+  `INSERT INTO figure_totals (period, figure, amount) SELECT period, figure, amount FROM given WHERE amount <> 0
+  ON CONFLICT DO UPDATE SET amount = amount + excluded.amount`,
+);
+// Without a WHERE, SQLite would read ON as part of a join.
+const addProducts = forRows(
+  ['period', 'productId', ...PRODUCT_SUMS],
+  `INSERT INTO product_totals (period, product, ${PRODUCT_SUMS.join()})
+  SELECT period, coalesce((SELECT key FROM products WHERE id = productId), 0), ${PRODUCT_SUMS.join()} FROM given WHERE true
+  ON CONFLICT DO UPDATE SET ${adding(PRODUCT_SUMS)}`,
+);
+const addParties = forRows(
+  ['period', 'side', 'partyId', ...PARTY_SUMS],
+  `INSERT INTO party_totals (period, side, party, amount, count)
+  SELECT period, side, (SELECT key FROM parties WHERE id = partyId), amount, count FROM given WHERE true
+  ON CONFLICT DO UPDATE SET ${adding(PARTY_SUMS)}`,
+);
+
+/** Each row goes to several periods. Rows of one subject that share a period are summed. */
+function byPeriod<Field extends string, Row extends Record<Field, number>>(
+  rows: Row[],
+  sums: readonly Field[],
+  subjectOf: (row: Row) => string,
+  periodsFor: (row: Row) => number[],
+) {
+  const merged = new Map<string, Row & { period: number }>();
+  for (const row of rows) {
+    for (const period of periodsFor(row)) {
+      const key = `${period} ${subjectOf(row)}`;
+      const earlier = merged.get(key);
+      if (earlier) addInto<Field>(earlier, row, sums);
+      else merged.set(key, { ...row, period });
     }
-    return write(
-      db,
-      [...merged.values()].map(({ place, sums }) => place.concat(sums)),
-    );
-  };
+  }
+  return [...merged.values()];
 }
 
-const addHours = adder('hour_totals (day, hour', '?, ?', FIGURES);
-const addProducts = adder(
-  'product_totals (period, product',
-  `?, coalesce(${keyOf('products')}, 0)`,
-  PRODUCT_SUMS,
-);
-const addParties = adder('party_totals (period, side, party', `?, ?, ${keyOf('parties')}`, PARTY_SUMS);
+const dayToYear = ({ day }: { day: Day }) => Object.values(periodsOf(day));
 
-export const tallyWriter = (db: SqlDriver): Pick<TotalTables, 'addTally'> => ({
+function hourToMonth({ day, hour }: { day: Day; hour: number }) {
+  const periods = periodsOf(day);
+  return [hourPeriod(day, hour), periods.day, periods.month];
+}
+
+export const tallyWriter = (db: SqlDriver): Pick<TotalTables, 'addTally' | 'clearTotals'> => ({
   async addTally({ hours, products, parties }) {
-    await addHours(
+    const amounts = hours.flatMap(({ day, hour, figures }) =>
+      Object.entries(figures).map(([figure, amount]) => ({ day, hour, figure, amount })),
+    );
+    await addFigures(
       db,
-      hours,
-      ({ day, hour }) => [hour, WHOLE_DAY].map((part) => [day, part]),
-      (row) => row.figures,
+      byPeriod(amounts, ['amount'], (row) => row.figure, hourToMonth),
     );
     await addProducts(
       db,
-      products,
-      ({ day, productId }) => periodsOf(day).map((period) => [period, productId]),
-      (row) => row,
+      byPeriod(products, PRODUCT_SUMS, (row) => row.productId, dayToYear),
     );
     await addParties(
       db,
-      parties,
-      ({ day, side, partyId }) => periodsOf(day).map((period) => [period, side, partyId]),
-      (row) => row,
+      byPeriod(parties, PARTY_SUMS, (row) => row.partyId, dayToYear),
     );
   },
+  clearTotals: () =>
+    db.exec('DELETE FROM figure_totals; DELETE FROM product_totals; DELETE FROM party_totals;'),
 });

@@ -1,7 +1,8 @@
 // The rows of a receipt. The screen and the PDF show the same ones.
 import type { Wording } from '@/lib/format';
+import { balanceDelta } from '@/src/rules/balance';
 import { sumOf } from '@/src/rules/collections';
-import { cashDue } from '@/src/rules/sale';
+import { cashDue, changeDue } from '@/src/rules/sale';
 import type { NamedRecord, ShopRecord } from '@/src/types/records';
 import { a4Document, valueTable } from './html';
 import { dotted, lineDetail, lineName, methodName, recordMoment, recordTitle, voidNote } from './recordWords';
@@ -20,9 +21,10 @@ export function sumRows(record: ShopRecord, children: ShopRecord[], { t, format 
   add(t('history.total'), total, true);
   if (method !== null) add(methodName(record, t), cashDue(total, cardPart));
   if (cardPart > 0) add(t('methods.card'), cardPart);
-  if (tendered !== null) {
+  const change = changeDue(total, record);
+  if (tendered !== null && change !== null) {
     add(t('history.handedOver'), tendered);
-    add(t('history.change'), tendered - cashDue(total, cardPart), true);
+    add(t('history.change'), change, true);
   }
   // A part paid that was voided on its own no longer counts; one voided with the record is shown as it was.
   const paid = children.filter((child) => child.kind === 'payment' && child.voidedAt === record.voidedAt);
@@ -32,7 +34,11 @@ export function sumRows(record: ShopRecord, children: ShopRecord[], { t, format 
   if (paid.length > 0) add(t('history.leftOnAccount'), left);
   if (balanceBefore !== null) {
     add(t('history.balanceBefore'), balanceBefore);
-    add(t('history.balanceAfter'), balanceBefore + left, true);
+    add(
+      t('history.balanceAfter'),
+      balanceBefore + balanceDelta({ ...record, voidedAt: null }) - (total - left),
+      true,
+    );
   }
   return rows;
 }

@@ -1,20 +1,23 @@
 import type { Wording } from '@/lib/format';
 import { light } from '@/lib/theme/palettes';
-import { expectedInDrawer, type Results } from '@/src/rules/figures';
-import { cashSum, earningsSum, isCompared, type Drawer, type Report, type SumLine } from '@/src/rules/report';
+import { differenceOf, type Drawer } from '@/src/rules/drawer';
+import type { Results } from '@/src/rules/figures';
+import { cashSum, earningsSum, isCompared, type Report, type SumLine } from '@/src/rules/report';
 import type { Money } from '@/src/types/records';
 import { CHART, barName, highestBar, placeBars } from './chart';
 import { PAGE_WIDTH, a4Document, escapeHtml, valueTable, type PrintRow, type Section } from './html';
-import {
-  changeText,
-  closingNotes,
-  comparisonText,
-  differenceRow,
-  rangeText,
-  rankedLists,
-} from './reportWords';
+import { changeText, comparisonText, differenceRow, rangeText, rankedLists } from './reportWords';
 
-const TRADE = ['sales', 'cash', 'card', 'credit', 'collected', 'purchases', 'supplierPaid'] as const;
+const TRADE = [
+  'sales',
+  'cash',
+  'card',
+  'transfer',
+  'credit',
+  'collected',
+  'purchases',
+  'supplierPaid',
+] as const;
 const LIST_COLUMNS = [
   { label: '', share: 3 },
   { label: '', share: 2.4, numeric: true },
@@ -88,22 +91,21 @@ export function reportHtml(shopName: string, report: Report, wording: Wording): 
 
 function countSections(drawer: Drawer, wording: Wording): Section[] {
   const { t, format } = wording;
-  const { closing } = drawer;
-  if (!closing) return [{ note: t('reports.drawer.notCounted') }];
-  const expected = expectedInDrawer(closing, closing.cashChange);
+  if (drawer.counts.length === 0) return [{ note: t('reports.drawer.notCounted') }];
   const row = (label: string, amount: Money): PrintRow => ({ cells: [label, format.money(amount)] });
-  const { label, value } = differenceRow(closing.counted - expected, wording);
-  const rows: PrintRow[] = [
-    row(t('reports.drawer.openingFloat'), closing.openingFloat),
-    row(t('reports.figures.cashChange'), closing.cashChange),
-    row(t('reports.drawer.putIn'), closing.putIn),
-    row(t('reports.drawer.takenOut'), -closing.takenOut),
-    { ...row(t('reports.drawer.expected'), expected), look: 'strong' },
-    row(t('reports.drawer.counted'), closing.counted),
-    { cells: [label, value], look: 'strong' },
-  ];
-  const notes = Object.values(closingNotes(drawer, wording)).flatMap((note) => (note ? [{ note }] : []));
-  return [valueTable(rows, t('reports.drawer.count')), ...notes];
+  return drawer.counts.map((count) => {
+    const counted = row(t('reports.drawer.counted'), count.total);
+    const { label, value } = differenceRow(differenceOf(count) ?? 0, wording);
+    const rows: PrintRow[] =
+      count.expected === null
+        ? [counted]
+        : [
+            row(t('reports.drawer.expected'), count.expected),
+            counted,
+            { cells: [label, value], look: 'strong' },
+          ];
+    return valueTable(rows, t(`reasons.${count.reason}`));
+  });
 }
 
 export function endOfDayHtml(shopName: string, drawer: Drawer, wording: Wording): string {

@@ -1,7 +1,6 @@
 // A report's parts in words, for both the screen and the PDF.
 import type { Format, Wording } from '@/lib/format';
-import { expectedInDrawer } from '@/src/rules/figures';
-import type { Drawer, Report, Volumes } from '@/src/rules/report';
+import type { Report, Volumes } from '@/src/rules/report';
 import { stockValue } from '@/src/rules/stock';
 import type { DayRange, Money, PartyType } from '@/src/types/records';
 import type { SlowMover, Volume } from '@/src/types/reports';
@@ -82,17 +81,3 @@ export const differenceRow = (difference: Money, { t, format }: Wording) =>
     value: format.money(Math.abs(difference)),
     tone: difference === 0 ? 'green' : difference > 0 ? 'amber' : 'red',
   }) as const;
-
-export function closingNotes({ closing, figures }: Drawer, { t, format }: Wording) {
-  if (!closing) return { saved: null, changed: null };
-  const since = figures.cashChange - closing.cashChange;
-  return {
-    saved: t('reports.drawer.saved', { moment: format.moment(closing.savedAt) }),
-    changed: since
-      ? t('reports.drawer.changed', {
-          amount: format.money(since),
-          expected: format.money(expectedInDrawer(closing, closing.cashChange)),
-        })
-      : null,
-  };
-}

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import { createFormat, type Format } from '@/lib/format';
-import { DEFAULT_SETTINGS } from '@/src/service/settings';
+import { DEFAULT_SETTINGS } from '@/src/rules/blanks';
 
 export const FormatContext = createContext(
   createFormat(DEFAULT_SETTINGS.language, DEFAULT_SETTINGS.currency),

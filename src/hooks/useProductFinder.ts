@@ -51,8 +51,8 @@ export function useProductFinder() {
   );
 
   async function lookUp(code: string) {
-    const product = await repository.scan(code);
-    if (product) return addNow(product);
+    const product = (await repository.scan(code))?.product;
+    if (product && !product.archived) return addNow(product);
     const isName = /\D/.test(code) && (await repository.listProducts({ text: code })).items.length > 0;
     if (isName) setSearch({ text: code, entered: true });
     else setUnknownCode(code);

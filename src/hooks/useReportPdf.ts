@@ -1,7 +1,8 @@
 import { useTranslation } from '@/lib/i18n';
 import { endOfDayHtml, reportHtml } from '@/src/documents/report';
 import { rangeText } from '@/src/documents/reportWords';
-import type { Drawer, Report } from '@/src/rules/report';
+import type { Drawer } from '@/src/rules/drawer';
+import type { Report } from '@/src/rules/report';
 import { useFormat } from './useFormat';
 import { useSettings } from './useSettings';
 import { useShare } from './useShare';

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { DEFAULT_SETTINGS } from '@/src/service/settings';
+import { DEFAULT_SETTINGS } from '@/src/rules/blanks';
 import type { Settings } from '@/src/types/records';
 
 export const BEFORE_FIRST_RUN: Settings = { ...DEFAULT_SETTINGS, shopName: '', createdAt: '' };

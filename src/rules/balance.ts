@@ -1,38 +1,21 @@
-import type { Day, DayRange, Debt, Money, Party, ShopRecord, Standing } from '../types/records';
+import type { Account, Day, DayRange, Debt, Money, Party, ShopRecord } from '../types/records';
 import { ALL_TIME, addDays } from './days';
+import { kindOf } from './kinds';
 
-export const NO_STANDING: Standing = { balance: 0, owedSince: null, lastDay: null, lastAt: null };
+export const EMPTY_ACCOUNT: Account = { balance: 0, owedSince: null, dues: [], lastDay: null, lastAt: null };
 
 /** What a record adds to its party's balance. */
-export function balanceDelta(
-  record: Pick<ShopRecord, 'kind' | 'method' | 'reason' | 'total' | 'voidedAt'>,
-): Money {
-  const { kind, method, total } = record;
-  if (record.voidedAt !== null) return 0;
-  if (kind === 'entry' || kind === 'opening') return total;
-  if (kind === 'payment') return record.reason === 'refund' ? total : 0 - total;
-  if (method !== 'credit') return 0;
-  return kind === 'return' ? 0 - total : total;
-}
+export const balanceDelta = (record: ShopRecord): Money =>
+  record.voidedAt === null ? kindOf(record).balance(record) : 0;
 
-const later = (a: string | null, b: string) => (a !== null && a > b ? a : b);
-
-/** The party once a new record is counted; `owedSince` is settled apart. */
-export const withRecord = (party: Party, record: ShopRecord): Party => ({
-  ...party,
-  balance: party.balance + balanceDelta(record),
-  lastDay: later(party.lastDay, record.day),
-  lastAt: later(party.lastAt, record.createdAt),
-});
-
-/** Payments settle the oldest debt first, so what is still owed is the newest charges, up to the balance. */
-export function unsettled(balance: Money, chargesNewestFirst: Debt[]): Debt[] {
-  const debts: Debt[] = [];
+/** What is still owed is the debts that money reaches last, up to the balance. They are given in that order. */
+export function unsettled<Owed extends Debt>(balance: Money, lastSettledFirst: Owed[]): Owed[] {
+  const debts: Owed[] = [];
   let left = balance;
-  for (const { day, amount } of chargesNewestFirst) {
+  for (const debt of lastSettledFirst) {
     if (left <= 0) break;
-    debts.push({ day, amount: Math.min(amount, left) });
-    left -= amount;
+    if (debt.amount > 0) debts.push({ ...debt, amount: Math.min(debt.amount, left) });
+    left -= debt.amount;
   }
   return debts;
 }

@@ -1,10 +1,11 @@
 import type { Cart, CartLine, SaleLineDraft } from '../types/drafts';
-import type { Product, Quantity, SaleMethod } from '../types/records';
+import type { Method, Product, Quantity } from '../types/records';
 import { sumOf } from './collections';
 import { LIMITS } from './limits';
 import { ONE, isWeighed } from './money';
 import { ensure } from './refusal';
 import { checkedLine } from './sale';
+import { hasRealStock } from './stock';
 
 export const emptyCart = (id: string): Cart => ({
   id,
@@ -23,7 +24,9 @@ export const oneOf = ({ id, name, unit, salePrice }: Product): SaleLineDraft => 
   name,
   unit,
   qty: ONE,
+  packSize: null,
   unitPrice: salePrice,
+  listPrice: salePrice,
   amount: null,
 });
 
@@ -53,7 +56,7 @@ export function withOneMore(cart: Cart, product: Product): Cart {
 }
 
 /** Parts of the payment that belong to another method are dropped. */
-export const withMethod = (cart: Cart, method: SaleMethod): Cart =>
+export const withMethod = (cart: Cart, method: Method): Cart =>
   method === cart.method ? cart : { ...cart, method, cardPart: null, tendered: null, paidNow: null };
 
 export const quantityIn = ({ lines }: Cart, productId: string): Quantity =>
@@ -67,4 +70,4 @@ export const itemCount = ({ lines }: Cart): number =>
 export const shortages = (cart: Cart, products: Product[]): Product[] =>
   products
     .map((product) => ({ ...product, quantity: product.quantity - quantityIn(cart, product.id) }))
-    .filter((product) => product.tracked && !product.archived && product.quantity < 0);
+    .filter((product) => hasRealStock(product) && product.quantity < 0);

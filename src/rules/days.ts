@@ -7,7 +7,7 @@ const DAY_MS = 86_400_000;
 const calendar = (day: Day) => moment.utc(Date.parse(day));
 const dayAt = (utc: number): Day => new Date(utc).toISOString().slice(0, 10);
 
-export const ALL_TIME: DayRange = { from: '1900-01-01', to: '2199-12-31' };
+export const ALL_TIME: DayRange = { from: '1900-01-01', to: '2999-12-31' };
 
 export const inRange = (day: Day, { from, to }: DayRange): boolean => from <= day && day <= to;
 
@@ -23,6 +23,11 @@ export const stampOf = (time: Date): Stamp => ({
 });
 
 export const addDays = (day: Day, days: number): Day => dayAt(Date.parse(day) + days * DAY_MS);
+/** A short month ends on its last day. */
+export const addMonths = (day: Day, months: number): Day =>
+  months === 0 ? day : calendar(day).add(months, 'months').format(FORMAT);
+/** The moment at which a day began here. */
+export const startOfDay = (day: Day): string => moment(day, FORMAT).toISOString();
 export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 export const lengthOf = ({ from, to }: DayRange): number => daysBetween(from, to) + 1;
 

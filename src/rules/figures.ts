@@ -1,67 +1,41 @@
 // What each record adds to the reports, and the figures that follow from the sums.
-import type { DrawerCount, Line, Money, RecordKind, ShopRecord } from '../types/records';
-import { FIGURES, type Figure, type Figures } from '../types/reports';
+import type { Money, PayMethod, RecordKind, ShopRecord } from '../types/records';
+import { FIGURES, FLOWS, type Figure, type Figures, type Flow, type ProductSums } from '../types/reports';
 import { fromKeys, sumOf } from './collections';
-import { worth } from './money';
+import { kindOf, kindsWhere } from './kinds';
 
-/** On a return it is a difference of rounded running sums, like the refund. */
-export const lineCost = ({ qty, returnedBefore, unitCost }: Line): Money =>
-  worth(returnedBefore + Math.abs(qty), unitCost) - worth(returnedBefore, unitCost);
+const PARTS = fromKeys(
+  kindsWhere(() => true),
+  (kind) => {
+    const { figures, money } = kindOf({ kind });
+    return Object.entries({ ...figures, ...money }) as [Figure, (record: ShopRecord) => number][];
+  },
+);
 
-export const paysIn = ({ side, reason }: ShopRecord): boolean =>
-  (side === 'customer') !== (reason === 'refund');
-
+/** Leaves out the figures to which the record adds nothing. */
 export function figuresOf(record: ShopRecord): Partial<Figures> {
-  if (record.voidedAt !== null) return {};
-  const { total, method, lines, cardPart, reason, side } = record;
-  const inCash = method === 'cash' ? total : 0;
-  switch (record.kind) {
-    case 'sale':
-      return {
-        sales: total,
-        saleCount: 1,
-        cash: inCash - cardPart,
-        card: method === 'card' ? total : cardPart,
-        credit: method === 'credit' ? total : 0,
-        cost: sumOf(lines, lineCost),
-        uncosted: sumOf(lines, (line) => (line.unitCost === null ? line.net : 0)),
-      };
-    case 'return':
-      return { returns: total, returnedCost: sumOf(lines, lineCost), cashRefunds: inCash };
-    case 'purchase':
-      return { purchases: total, cashPurchases: inCash };
-    case 'payment':
-      return {
-        [side === 'customer' ? 'collected' : 'supplierPaid']: reason === 'refund' ? 0 : total,
-        [paysIn(record) ? 'cashPaymentsIn' : 'cashPaymentsOut']: inCash,
-      };
-    case 'expense':
-      return { expenses: total, cashExpenses: inCash };
-    case 'entry':
-      return { writeOffs: side === 'customer' && reason === 'writeOff' ? 0 - total : 0 };
-    case 'adjust':
-      return { losses: reason === 'count' ? 0 : sumOf(lines, lineCost) };
-    default:
-      return {};
+  const figures: Partial<Figures> = {};
+  if (record.voidedAt !== null) return figures;
+  for (const [figure, partOf] of PARTS[record.kind]) {
+    const amount = partOf(record);
+    if (amount !== 0) figures[figure] = amount;
   }
+  return figures;
 }
 
-/** The kind of record behind each figure. */
-export const KIND_BEHIND: Record<Figure, RecordKind> = {
-  ...fromKeys(['sales', 'saleCount', 'cash', 'card', 'credit', 'cost', 'uncosted'], () => 'sale' as const),
-  ...fromKeys(['returns', 'returnedCost', 'cashRefunds'], () => 'return' as const),
-  ...fromKeys(['collected', 'supplierPaid', 'cashPaymentsIn', 'cashPaymentsOut'], () => 'payment' as const),
-  ...fromKeys(['purchases', 'cashPurchases'], () => 'purchase' as const),
-  ...fromKeys(['expenses', 'cashExpenses'], () => 'expense' as const),
-  losses: 'adjust',
-  writeOffs: 'entry',
-};
+export const kindsBehind = (figure: Figure): RecordKind[] =>
+  kindsWhere(({ figures, money }) => figures[figure] ?? money[figure]);
+
+export const NO_FIGURES: Figures = fromKeys(FIGURES, () => 0);
 
 export const sumFigures = (parts: Partial<Figures>[]): Figures =>
   fromKeys(FIGURES, (figure) => sumOf(parts, (part) => part[figure] ?? 0));
 
 /** A sum in words: its figures, each added or taken away. */
 export type Terms = readonly (readonly [Figure, 1 | -1])[];
+
+export const sumTerms = (figures: Partial<Figures>, terms: Terms): Money =>
+  sumOf(terms, ([figure, sign]) => sign * (figures[figure] ?? 0));
 
 export const GROSS_TERMS: Terms = [
   ['sales', 1],
@@ -70,27 +44,48 @@ export const GROSS_TERMS: Terms = [
   ['returnedCost', 1],
 ];
 export const EXPENSE_TERMS: Terms = [['expenses', -1]];
-export const LOSS_TERMS: Terms = [
+/** What lies between net earnings and the result. */
+export const RESULT_TERMS: Terms = [
+  ['income', 1],
   ['losses', -1],
   ['writeOffs', -1],
+  ['sentBackGain', 1],
 ];
-export const CASH_TERMS: Terms = [
-  ['cash', 1],
-  ['cashPaymentsIn', 1],
-  ['cashPaymentsOut', -1],
-  ['cashRefunds', -1],
-  ['cashPurchases', -1],
-  ['cashExpenses', -1],
+
+const FLOW_SIGNS: Record<Flow, 1 | -1> = {
+  PaymentsIn: 1,
+  Income: 1,
+  SentBack: 1,
+  PaymentsOut: -1,
+  Refunds: -1,
+  Purchases: -1,
+  Expenses: -1,
+};
+
+/** All that came in and went out by one method. */
+export const methodTerms = (method: PayMethod): Terms => [
+  [method, 1],
+  ...FLOWS.map((flow) => [`${method}${flow}`, FLOW_SIGNS[flow]] as const),
+];
+
+export const CASH_TERMS = methodTerms('cash');
+export const OWN_CASH_TERMS: Terms = [
+  ['putIn', 1],
+  ['takenOut', -1],
 ];
 
 export function withResults(figures: Figures) {
-  const sum = (terms: Terms) => sumOf(terms, ([figure, sign]) => sign * figures[figure]);
-  const gross = sum(GROSS_TERMS);
-  const net = gross + sum(EXPENSE_TERMS);
-  return { ...figures, gross, net, afterLosses: net + sum(LOSS_TERMS), cashChange: sum(CASH_TERMS) };
+  const gross = sumTerms(figures, GROSS_TERMS);
+  const net = gross + sumTerms(figures, EXPENSE_TERMS);
+  const result = net + sumTerms(figures, RESULT_TERMS);
+  return { ...figures, gross, net, result, cashChange: sumTerms(figures, CASH_TERMS) };
 }
 
 export type Results = ReturnType<typeof withResults>;
 
-export const expectedInDrawer = (count: Omit<DrawerCount, 'day' | 'counted'>, cashChange: Money): Money =>
-  count.openingFloat + cashChange + count.putIn - count.takenOut;
+/** The revenue and profit of the lines whose cost is known, or null if there are none. Margins come from these. */
+export function costedPart({ revenue, uncosted, cost }: Pick<ProductSums, 'revenue' | 'uncosted' | 'cost'>) {
+  return revenue === uncosted && cost === 0
+    ? null
+    : { revenue: revenue - uncosted, profit: revenue - uncosted - cost };
+}

@@ -1,5 +1,5 @@
 // Products of two amounts pass 2^53 well within the limits, so every multiplication is done in BigInt.
-import type { Money, Quantity, Unit } from '../types/records';
+import type { Line, Money, Quantity, Unit } from '../types/records';
 import { ascending, sumOf } from './collections';
 
 /** One whole unit. */
@@ -20,6 +20,13 @@ export const share = (value: number, part: number, whole: number): number =>
 
 /** What a quantity comes to at a unit price. An unknown price counts as zero. */
 export const worth = (qty: Quantity, unitPrice: Money | null): Money => share(unitPrice ?? 0, qty, ONE);
+
+/** What a line comes to at its price, which is that of one pack on a line in packs. */
+export const priceOfLine = ({
+  qty,
+  packSize,
+  unitPrice,
+}: Pick<Line, 'qty' | 'packSize' | 'unitPrice'>): Money => share(unitPrice, qty, packSize ?? ONE);
 
 /** Spreads an amount in proportion to the weights, by largest remainder; a tie goes to the earlier one. */
 export function spread(amount: Money, weights: Money[]): Money[] {

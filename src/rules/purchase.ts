@@ -1,13 +1,18 @@
 import type { PurchaseLineDraft } from '../types/drafts';
 import type { Money } from '../types/records';
-import { ONE, share, worth } from './money';
+import { ONE, priceOfLine, share } from './money';
 
-/** A typed line total is what is owed, to the kuruş; the unit cost follows from it. */
-export function purchaseAmounts(line: Pick<PurchaseLineDraft, 'qty' | 'cost' | 'costIs'>): {
-  unitCost: Money;
-  total: Money;
-} {
-  return line.costIs === 'unit'
-    ? { unitCost: line.cost, total: worth(line.qty, line.cost) }
-    : { unitCost: share(line.cost, ONE, line.qty), total: line.cost };
+/** A typed line total is what is owed, to the kuruş; the price of one unit or pack, and the cost, follow from it. */
+export function purchaseAmounts({
+  qty,
+  packSize,
+  cost,
+  costIs,
+}: Pick<PurchaseLineDraft, 'qty' | 'packSize' | 'cost' | 'costIs'>): Record<
+  'unitPrice' | 'unitCost' | 'total',
+  Money
+> {
+  const unitPrice = costIs === 'unit' ? cost : share(cost, packSize ?? ONE, qty);
+  const total = costIs === 'unit' ? priceOfLine({ qty, packSize, unitPrice }) : cost;
+  return { unitPrice, total, unitCost: packSize === null ? unitPrice : share(total, ONE, qty) };
 }

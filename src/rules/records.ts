@@ -1,7 +1,13 @@
-import type { Line, Product, RecordKind, ShopRecord } from '../types/records';
+import type { Line, Product, RecordKind, RecordOf, ShopRecord } from '../types/records';
 import { groupBy } from './collections';
 
-/** What a record holds in the fields that its kind does not use. A backup leaves these values out. */
+/** The place and turn of a record that comes after all so far. Posting makes it the record's own `seq`. */
+export const LAST = Infinity;
+
+/** The turns that come before those of all that is entered on the day itself. */
+export const TURNS = { dayBegan: -1, backDated: 0 } as const;
+
+/** What a record holds in the fields that its kind does not use. */
 export const BLANK_RECORD = {
   number: null,
   partyId: null,
@@ -14,8 +20,13 @@ export const BLANK_RECORD = {
   cardPart: 0,
   tendered: null,
   balanceBefore: null,
+  due: null,
+  instalments: 1,
+  fillsCosts: false,
+  expected: null,
   note: null,
   voidedAt: null,
+  replaced: false,
 } satisfies Partial<ShopRecord>;
 
 export const BLANK_LINE = {
@@ -23,15 +34,19 @@ export const BLANK_LINE = {
   name: '',
   unit: 'piece',
   qty: 0,
+  packSize: null,
   unitPrice: 0,
+  listPrice: null,
+  priceBefore: null,
   total: 0,
   net: 0,
   unitCost: null,
+  costBefore: null,
+  filledAt: null,
   tracked: true,
+  baseline: false,
   source: null,
   returnedBefore: 0,
-  stockBefore: 0,
-  costBefore: null,
 } satisfies Partial<Line>;
 
 export const lineFor = (product: Product, position: number, fields: Partial<Line>): Line => ({
@@ -41,6 +56,14 @@ export const lineFor = (product: Product, position: number, fields: Partial<Line
   name: product.name,
   unit: product.unit,
   tracked: product.tracked,
+  ...fields,
+});
+
+/** An amount without a product. */
+export const openLine = (position: number, fields: Pick<Line, 'name' | 'qty' | 'total' | 'net'>): Line => ({
+  position,
+  ...BLANK_LINE,
+  tracked: false,
   ...fields,
 });
 
@@ -65,5 +88,11 @@ export function linesByProduct(lines: Line[]): Map<string, Line[]> {
   return groups;
 }
 
-export const standing = (records: ShopRecord[], kind: RecordKind): ShopRecord[] =>
-  records.filter((record) => record.kind === kind && record.voidedAt === null);
+export const isKind = <Kind extends RecordKind>(
+  record: ShopRecord,
+  kind: Kind,
+): record is ShopRecord & RecordOf<Kind> => record.kind === kind;
+
+/** The records of a kind that are not voided. */
+export const standing = <Kind extends RecordKind>(records: ShopRecord[], kind: Kind): RecordOf<Kind>[] =>
+  records.filter((record) => record.voidedAt === null).filter((record) => isKind(record, kind));

@@ -1,7 +1,7 @@
-// The shape of a report and of a day's drawer, which the screens and the PDFs share.
-import type { Closing, Day, DayRange, Money } from '../types/records';
+// The shape of a report, which the screens and the PDFs share.
+import type { DayRange, Money } from '../types/records';
 import type { Figure, Grain, Highlights, SlowMover, Volume } from '../types/reports';
-import { CASH_TERMS, EXPENSE_TERMS, GROSS_TERMS, LOSS_TERMS, type Results, type Terms } from './figures';
+import { CASH_TERMS, EXPENSE_TERMS, GROSS_TERMS, RESULT_TERMS, type Results, type Terms } from './figures';
 
 export interface Bar {
   label: string;
@@ -9,7 +9,7 @@ export interface Bar {
   saleCount: number;
 }
 
-/** The three parts add up to the range's sales or purchases. */
+/** The three parts add up to the range's sales, or to its purchases less goods sent back. */
 export interface Volumes {
   rows: Volume[];
   others: Money;
@@ -31,14 +31,6 @@ export interface Report extends Highlights {
 /** Nothing is compared with a span that had no sales. */
 export const isCompared = ({ before }: Report): boolean => before.saleCount > 0;
 
-export interface Drawer {
-  day: Day;
-  figures: Results;
-  closing: Closing | null;
-  /** What the last count before this day left in the drawer. */
-  proposedFloat: Money;
-}
-
 /** A line of a sum: a figure with its sign, or, without `figure`, the result so far. */
 export interface SumLine {
   name: keyof Results;
@@ -55,10 +47,10 @@ const linesOf = (figures: Results, terms: Terms): SumLine[] =>
 
 const resultOf = (figures: Results, name: keyof Results): SumLine => ({ name, amount: figures[name] });
 
-/** Empty when nothing was lost or written off. */
-export function lossSum(figures: Results): SumLine[] {
-  const losses = linesOf(figures, LOSS_TERMS);
-  return losses.length > 0 ? [...losses, resultOf(figures, 'afterLosses')] : [];
+/** Empty when the result has no parts beyond net earnings. */
+export function resultSum(figures: Results): SumLine[] {
+  const parts = linesOf(figures, RESULT_TERMS);
+  return parts.length > 0 ? [...parts, resultOf(figures, 'result')] : [];
 }
 
 export const earningsSum = (figures: Results): SumLine[] => [
@@ -66,7 +58,7 @@ export const earningsSum = (figures: Results): SumLine[] => [
   resultOf(figures, 'gross'),
   ...linesOf(figures, EXPENSE_TERMS),
   resultOf(figures, 'net'),
-  ...lossSum(figures),
+  ...resultSum(figures),
 ];
 
 export const cashSum = (figures: Results): SumLine[] => [

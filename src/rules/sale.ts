@@ -1,30 +1,43 @@
 // The cart's live total and the saved sale both come from here.
-import type { Discount, SaleDraft, SaleLineDraft } from '../types/drafts';
-import type { Line, Money, Quantity, ShopRecord } from '../types/records';
+import type { Discount, PaidNow, SaleDraft, SaleLineDraft } from '../types/drafts';
+import type { Line, Method, Money, Quantity, ShopRecord } from '../types/records';
 import { sumOf } from './collections';
 import { LIMITS } from './limits';
-import { HUNDRED_PERCENT, ONE, fitsUnit, isWeighed, share, spread, worth } from './money';
+import { HUNDRED_PERCENT, ONE, fitsUnit, isWeighed, priceOfLine, share, spread } from './money';
 import { lineAfter, standing } from './records';
 import { checked, ensure } from './refusal';
 import * as schemas from './schemas';
 
-export const lineTotal = (line: SaleLineDraft): Money => line.amount ?? worth(line.qty, line.unitPrice);
+export const lineTotal = (line: SaleLineDraft): Money => line.amount ?? priceOfLine(line);
+
+/** Refuses a part of a piece, a box or a pack. */
+export function ensureWhole({ qty, unit, packSize, name }: Pick<Line, 'qty' | 'unit' | 'packSize' | 'name'>) {
+  ensure(packSize === null || qty % packSize === 0, 'wholePacks', name);
+  ensure(fitsUnit(qty, unit), 'badCount', name);
+}
+
+/** For a sale or a purchase. */
+export function ensurePaidNowFits(paidNow: PaidNow | null, method: Method, total: Money): void {
+  if (paidNow === null) return;
+  ensure(method === 'credit', 'invalid');
+  ensure(paidNow.amount <= total, 'paidNowTooBig');
+}
 
 /** The line with its quantity settled, or a refusal. */
 export function checkedLine<Draft extends SaleLineDraft>(line: Draft): Draft {
   if (line.productId === null) {
     ensure(line.amount !== null, 'aboveZero');
-    return { ...line, unit: 'piece', qty: ONE, unitPrice: 0 };
+    return { ...line, unit: 'piece', qty: ONE, packSize: null, unitPrice: 0, listPrice: null };
   }
   let { qty } = line;
   if (line.amount !== null) {
-    ensure(isWeighed(line.unit), 'badCount', line.name);
+    ensure(isWeighed(line.unit) && line.packSize === null, 'badCount', line.name);
     ensure(line.unitPrice > 0, 'amountNeedsPrice', line.name);
     qty = share(line.amount, ONE, line.unitPrice);
     ensure(qty > 0, 'amountTooSmall', line.name);
   }
   checked(schemas.someQuantity, qty, line.name);
-  ensure(fitsUnit(qty, line.unit), 'badCount', line.name);
+  ensureWhole({ ...line, qty });
   ensure(lineTotal(line) <= LIMITS.total, 'totalTooBig', line.name);
   return { ...line, qty };
 }
@@ -38,20 +51,31 @@ export function saleTotals(lines: SaleLineDraft[], offer: Discount | null) {
 
 export const cashDue = (total: Money, cardPart: Money | null): Money => total - (cardPart ?? 0);
 
+/** What changes hands: in an exchange, only the difference. Below zero, it goes back to the customer. */
+export const amountDue = (total: Money, { exchange }: Pick<SaleDraft, 'exchange'>): Money =>
+  total - (exchange?.refund ?? 0);
+
+/** Null if no cash was handed over, and below zero if it was too little. */
+export const changeDue = (
+  due: Money,
+  { cardPart, tendered }: Pick<SaleDraft, 'cardPart' | 'tendered'>,
+): Money | null => (tendered === null ? null : tendered - cashDue(due, cardPart));
+
 /** Checks the sale as a whole and gives each line its share of the discount. */
 export function pricedSale(draft: SaleDraft) {
   const lines = draft.lines.map(checkedLine);
   const { subtotal, discount, total } = saleTotals(lines, draft.discount);
-  const { method, cardPart, tendered, paidNow } = draft;
+  const { method, cardPart } = draft;
+  const change = changeDue(amountDue(total, draft), draft);
   ensure(subtotal <= LIMITS.total, 'totalTooBig');
   ensure(discount <= subtotal, 'discountTooBig');
   ensure(method !== 'credit' || draft.partyId !== null, 'needsCustomer');
-  ensure(cardPart === null || (method === 'cash' && cardPart > 0 && cardPart < total), 'badCardPart');
   ensure(
-    tendered === null || (method === 'cash' && tendered >= cashDue(total, cardPart)),
-    'tenderedTooLittle',
+    cardPart === null || (method === 'cash' && cardPart > 0 && cardPart < amountDue(total, draft)),
+    'badCardPart',
   );
-  ensure(paidNow === null || method === 'credit', 'invalid');
+  ensure(change === null || (method === 'cash' && change >= 0), 'tenderedTooLittle');
+  ensurePaidNowFits(draft.paidNow, method, total);
 
   const shares = spread(discount, lines.map(lineTotal));
   return {
@@ -101,6 +125,7 @@ export function returnLines(
     const net = refundFor(sold, before, qty);
     return lineAfter(sold, index, {
       qty,
+      packSize: sold.packSize,
       unitPrice: sold.unitPrice,
       total: net,
       net,

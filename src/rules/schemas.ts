@@ -1,17 +1,8 @@
-// What each value may be. Forms, the repository, imports and backups all check with these.
+// What each value may be. Forms, the repository and imports all check with these.
 import { z } from 'zod';
 import type { Problem } from '../types/problems';
-import {
-  ADJUST_REASONS,
-  ENTRY_REASONS,
-  EXPENSE_CATEGORIES,
-  LANGUAGES,
-  METHODS,
-  PARTY_TYPES,
-  PAY_METHODS,
-  SALE_METHODS,
-  UNITS,
-} from '../types/records';
+import { CATEGORY_COLOURS, LABEL_READINGS, LANGUAGES, PARTY_TYPES, UNITS } from '../types/records';
+import { distinct } from './collections';
 import { ALL_TIME, inRange } from './days';
 import { LIMITS } from './limits';
 import { HUNDRED_PERCENT } from './money';
@@ -19,9 +10,19 @@ import { HUNDRED_PERCENT } from './money';
 /** Names the problem that a failed check reports. */
 export const says = (problem: Problem) => ({ error: problem });
 
+/** Half of an emoji, left by a cut, is not text that a database can keep. */
+const wholeLetters = (text: string) =>
+  text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g, '$1');
+
 // Control characters go: a NUL cuts a string short on iOS and the web.
-const oneLine = (text: string) => text.replace(/[\s\u0000-\u001f]+/g, ' ').trim();
-const manyLines = (text: string) => text.replace(/[\u0000-\u0009\u000b-\u001f]/g, ' ').trim();
+const oneLine = (text: string) =>
+  wholeLetters(text)
+    .replace(/[\s\u0000-\u001f]+/g, ' ')
+    .trim();
+const manyLines = (text: string) =>
+  wholeLetters(text)
+    .replace(/[\u0000-\u0009\u000b-\u001f]/g, ' ')
+    .trim();
 
 const optionalText = (tidy: (text: string) => string, most: number, problem: Problem) =>
   z
@@ -56,8 +57,8 @@ const signed = (size: z.ZodNumber) =>
 
 export const signedTotal = signed(total);
 
-const lines = <Item extends z.ZodType>(item: Item) =>
-  z.array(item).min(1, says('noLines')).max(LIMITS.lines, says('tooManyLines'));
+export const instalments = upTo(LIMITS.instalments, 'badInstalments').min(1, says('badInstalments'));
+export const termDays = upTo(LIMITS.termDays, 'badTerm');
 
 export const settings = z.object({
   shopName: name,
@@ -68,23 +69,36 @@ export const settings = z.object({
     .max(LIMITS.currency, says('currencyTooLong')),
   defaultLowStock: quantity,
   language: z.enum(LANGUAGES),
+  shopDetails: note,
+  scaleLabels: z.enum(LABEL_READINGS).nullable(),
+  categoryColours: z.array(z.object({ category: name, colour: z.enum(CATEGORY_COLOURS) })),
 });
+
+export const codes = z
+  .array(shortText)
+  .transform((texts) => distinct(texts))
+  .pipe(z.array(z.string()).max(LIMITS.codes, says('tooManyCodes')));
 
 export const productDetails = z.object({
   name,
-  code: shortText,
+  codes,
   unit: z.enum(UNITS),
   salePrice: price,
+  wholesalePrice: price.nullable(),
+  pack: z.object({ size: someQuantity, price: price.nullable(), code: shortText }).nullable(),
+  family: z.object({ id, name, size: shortText, colour: shortText, position: z.int().min(0) }).nullable(),
   lowStock: quantity.nullable(),
   warnLow: z.boolean(),
   tracked: z.boolean(),
+  pinned: z.boolean(),
   category: shortText,
 });
 
+export const costDraft = z.object({ id, costPrice: price.nullable(), costSince: day.optional() });
+
 export const productDraft = productDetails.extend({
-  id,
-  costPrice: price.nullable().optional(),
-  startingQuantity: signed(quantity).optional(),
+  ...costDraft.partial({ costPrice: true }).shape,
+  startingQuantity: signed(quantity).nullish(),
 });
 
 export const partyDetails = z.object({
@@ -94,78 +108,12 @@ export const partyDetails = z.object({
   phone: shortText,
   note,
   creditLimit: total.nullable(),
+  wholesale: z.boolean(),
+  termDays: termDays.nullable(),
 });
 
 export const partyDraft = partyDetails.extend({
   opening: z.object({ amount: signedTotal, day: day.optional() }).optional(),
-});
-
-const paidNow = z.object({ amount, method: z.enum(PAY_METHODS) }).nullable();
-
-export const saleDraft = z.object({
-  id,
-  lines: lines(
-    z.object({
-      productId: id.nullable(),
-      name: label,
-      unit: z.enum(UNITS),
-      qty: quantity,
-      unitPrice: price,
-      amount: amount.nullable(),
-    }),
-  ),
-  discount: z.object({ kind: z.enum(['amount', 'percent']), value: total }).nullable(),
-  method: z.enum(SALE_METHODS),
-  partyId: id.nullable(),
-  cardPart: total.nullable(),
-  tendered: total.nullable(),
-  paidNow,
-});
-
-export const returnDraft = z.object({
-  id,
-  saleId: id,
-  method: z.enum(SALE_METHODS),
-  lines: lines(z.object({ position: z.int(), qty: someQuantity })),
-});
-
-export const purchaseDraft = z.object({
-  id,
-  partyId: id.nullable(),
-  method: z.enum(METHODS),
-  paidNow,
-  lines: lines(
-    z.object({
-      productId: id,
-      qty: someQuantity,
-      costIs: z.enum(['unit', 'total']),
-      cost: total,
-      newSalePrice: price.nullable(),
-    }),
-  ),
-});
-
-const dated = z.object({ id, amount, day: day.optional(), note });
-
-export const paymentDraft = dated.extend({ partyId: id, method: z.enum(PAY_METHODS), refund: z.boolean() });
-export const entryDraft = dated.extend({ partyId: id, reason: z.enum(ENTRY_REASONS) });
-export const expenseDraft = dated.extend({
-  category: z.enum(EXPENSE_CATEGORIES),
-  method: z.enum(PAY_METHODS),
-});
-
-export const adjustmentDraft = z.object({
-  id,
-  reason: z.enum(ADJUST_REASONS),
-  lines: z.array(z.object({ productId: id, quantity })).min(1, says('noLines')),
-});
-
-export const drawerCount = z.object({
-  day,
-  openingFloat: total,
-  putIn: total,
-  takenOut: total,
-  counted: total,
 });
 
 export const pin = z.string().regex(/^\d{4,6}$/, says('badPin'));

@@ -1,21 +1,34 @@
-import type { Line, Money, Product, Quantity, ShopRecord, Stock } from '../types/records';
+import type { Costing, Goods } from '../types/kinds';
+import type { Line, Money, Product, Quantity, ShopRecord, Stock, VoidableKind } from '../types/records';
+import type { CostLine } from '../types/storage';
 import { sumOf } from './collections';
+import { KINDS } from './kinds';
+import { LIMITS } from './limits';
 import { roundedQuotient, worth } from './money';
+import { ensure } from './refusal';
 
 type Event = Pick<ShopRecord, 'kind' | 'reason'>;
+export type Holding = Pick<Stock, 'quantity' | 'costPrice'>;
 
-/** Whether the record's goods come in at a cost of their own. */
-const bringsGoods = ({ kind, reason }: Event) =>
-  kind === 'purchase' || kind === 'return' || (kind === 'void' && reason === 'sale');
+/** What a record does with its lines. */
+export function goodsOf({ kind, reason }: Event): Goods {
+  const { goods } = KINDS[kind];
+  if (goods !== 'reversed') return goods ?? { moves: 0, costing: 'follows' };
+  const parent = reason as VoidableKind;
+  return {
+    moves: (0 - goodsOf({ kind: parent, reason: null }).moves) as Goods['moves'],
+    costing: KINDS[parent].voided === 'returns' ? 'returns' : 'follows',
+  };
+}
 
 /** How these lines of a record move stock. A voided record keeps its movement; its void reverses it. */
-export function stockDelta(event: Event, lines: Line[]): Quantity {
-  const qty = sumOf(lines, (line) => (line.tracked ? line.qty : 0));
-  return bringsGoods(event) || event.kind === 'adjust' || event.kind === 'start' ? qty : 0 - qty;
+export function stockDelta(event: Event, lines: Pick<Line, 'qty' | 'tracked'>[]): Quantity {
+  const { moves } = goodsOf(event);
+  return sumOf(lines, (line) => (line.tracked ? moves * line.qty : 0));
 }
 
 /** The weighted average. Stock at or below zero, or of unknown cost, has no weight. */
-function averageCost({ quantity, costPrice }: Stock, lines: Line[]): Money | null {
+function averageCost({ quantity, costPrice }: Holding, lines: CostLine[]): Money | null {
   const incoming = lines.filter((line) => line.tracked && line.unitCost !== null);
   if (incoming.length === 0) return costPrice;
   const held = quantity > 0 && costPrice !== null ? [{ qty: quantity, unitCost: costPrice }] : [];
@@ -24,24 +37,55 @@ function averageCost({ quantity, costPrice }: Stock, lines: Line[]): Money | nul
   return roundedQuotient(value, BigInt(sumOf(lots, (lot) => lot.qty)));
 }
 
-/** A line with what it takes from the stock that it meets. */
-export function costedLine({ kind }: Event, line: Line, stock: Stock): Line {
-  if (kind === 'sale' || kind === 'adjust') return { ...line, unitCost: stock.costPrice };
-  if (kind === 'purchase') return { ...line, stockBefore: stock.quantity, costBefore: stock.costPrice };
-  return line;
+const unchanged = ({ costPrice }: Holding) => costPrice;
+
+interface CostingRule {
+  /** The field in which a line keeps the product's cost as it met it. Null if it follows its parent's line. */
+  keeps: 'unitCost' | 'costBefore' | null;
+  /** Whether a later cost fills in its lines of unknown cost. */
+  waits: boolean;
+  costAfter: (stock: Holding, lines: CostLine[]) => Money | null;
 }
 
-/** One product's stock after its lines of one record. Saving and cost repair both step through this. */
-export function stockAfter(event: Event, lines: Line[], stock: Stock): Stock {
+const COSTINGS: Record<Costing, CostingRule> = {
+  takes: { keeps: 'unitCost', waits: true, costAfter: unchanged },
+  notes: { keeps: 'unitCost', waits: false, costAfter: unchanged },
+  follows: { keeps: null, waits: true, costAfter: unchanged },
+  returns: { keeps: null, waits: true, costAfter: averageCost },
+  brings: { keeps: 'costBefore', waits: false, costAfter: averageCost },
+  sets: { keeps: 'costBefore', waits: false, costAfter: (_, lines) => lines[0]?.unitCost ?? null },
+};
+
+export const costingOf = (event: Event): CostingRule => COSTINGS[goodsOf(event).costing];
+
+/**
+ * One product's lines of a record meet its stock. Gives the lines with what they take from it, and the stock
+ * after them. Saving a record and going through a history again both step through this.
+ */
+export function meet<Own extends CostLine>(event: Event, given: Own[], stock: Holding) {
+  const { keeps, costAfter } = costingOf(event);
+  const lines = keeps ? given.map((line): Own => ({ ...line, [keeps]: stock.costPrice })) : given;
   const quantity = stock.quantity + stockDelta(event, lines);
-  if (event.kind === 'cost') return { quantity, costPrice: lines[0]?.unitCost ?? null };
-  return { quantity, costPrice: bringsGoods(event) ? averageCost(stock, lines) : stock.costPrice };
+  return { lines, stock: { quantity, costPrice: costAfter(stock, lines) } };
 }
 
-export const stockValue = ({ quantity, costPrice }: Stock): Money => worth(Math.max(quantity, 0), costPrice);
+/** Whether a record that leaves this quantity makes a blank one real. */
+export const makesReal = (event: Event, quantity: Quantity): boolean =>
+  event.reason === 'count' || (goodsOf(event).costing === 'brings' && quantity > 0);
+
+/** Refuses goods that would be valued at more than any total may be. */
+export function ensureValueFits(event: Event, lines: CostLine[], name: string): void {
+  if (goodsOf(event).costing !== 'takes') return;
+  for (const { qty, unitCost } of lines)
+    ensure(worth(Math.abs(qty), unitCost) <= LIMITS.total, 'totalTooBig', name);
+}
+
+export const stockValue = ({ quantity, costPrice }: Holding): Money =>
+  worth(Math.max(quantity, 0), costPrice);
+
+/** Whether the quantity is one to go by. */
+export const hasRealStock = ({ tracked, counted, archived }: Product): boolean =>
+  tracked && counted && !archived;
 
 export const isLow = (product: Product, defaultLowStock: Quantity): boolean =>
-  product.tracked &&
-  product.warnLow &&
-  !product.archived &&
-  product.quantity <= (product.lowStock ?? defaultLowStock);
+  hasRealStock(product) && product.warnLow && product.quantity <= (product.lowStock ?? defaultLowStock);

@@ -1,10 +1,12 @@
-import type { PartyType, ShopRecord } from '../types/records';
+import type { ShopRecord } from '../types/records';
 import type { Figure, ProductSums } from '../types/reports';
 import type { Tally } from '../types/storage';
 import { groupBy, obtain, sumOf } from './collections';
-import { figuresOf, lineCost } from './figures';
+import { lineCost, uncostedNet } from './figureParts';
+import { figuresOf } from './figures';
+import { kindOf } from './kinds';
 
-export const NO_PRODUCT_SUMS: ProductSums = { qty: 0, revenue: 0, cost: 0, sales: 0 };
+export const NO_PRODUCT_SUMS: ProductSums = { qty: 0, revenue: 0, cost: 0, uncosted: 0, sales: 0 };
 
 /** Adds each of `part`'s numbers to the same field of `sums`. */
 export function addInto<Field extends string>(
@@ -16,7 +18,7 @@ export function addInto<Field extends string>(
   for (const field of fields) sums[field] = (sums[field] ?? 0) + sign * (part[field] ?? 0);
 }
 
-export const PRODUCT_SUMS = ['qty', 'revenue', 'cost', 'sales'] as const;
+export const PRODUCT_SUMS = ['qty', 'revenue', 'cost', 'uncosted', 'sales'] as const;
 export const PARTY_SUMS = ['amount', 'count'] as const;
 
 /** How the report totals change when some records come and others go. */
@@ -26,27 +28,28 @@ export function tallyOf(added: ShopRecord[], removed: ShopRecord[] = []): Tally 
   const parties = new Map<string, Tally['parties'][number]>();
 
   function count(record: ShopRecord, sign: 1 | -1) {
-    const { day, hour, kind, partyId } = record;
+    if (record.voidedAt !== null) return;
+    const { day, hour, partyId } = record;
+    const { party: side, volume, sold } = kindOf(record);
     const figures = figuresOf(record);
-    const fields = Object.keys(figures) as Figure[];
-    if (fields.length === 0) return;
-    addInto(obtain(hours, day + hour, () => ({ day, hour, figures: {} })).figures, figures, fields, sign);
+    const sums = obtain(hours, day + hour, () => ({ day, hour, figures: {} })).figures;
+    addInto(sums, figures, Object.keys(figures) as Figure[], sign);
 
-    if (partyId !== null && (kind === 'sale' || kind === 'purchase')) {
-      const side: PartyType = kind === 'sale' ? 'customer' : 'supplier';
+    if (volume !== 0 && partyId !== null && side !== null && side !== 'stated') {
       const row = obtain(parties, day + partyId, () => ({ day, partyId, side, amount: 0, count: 0 }));
-      addInto(row, { amount: record.total, count: 1 }, PARTY_SUMS, sign);
+      addInto(row, { amount: volume * record.total, count: Math.max(volume, 0) }, PARTY_SUMS, sign);
     }
-    if (kind !== 'sale' && kind !== 'return') return;
+    if (sold === 0) return;
     for (const [productId, lines] of groupBy(record.lines, (line) => line.productId ?? '')) {
-      const sums = {
+      const part = {
         qty: sumOf(lines, (line) => line.qty),
         revenue: sumOf(lines, (line) => line.net),
         cost: sumOf(lines, lineCost),
-        sales: kind === 'sale' ? 1 : 0,
+        uncosted: sumOf(lines, uncostedNet),
+        sales: Math.max(sold, 0),
       };
       const row = obtain(products, day + productId, () => ({ day, productId, ...NO_PRODUCT_SUMS }));
-      addInto(row, sums, PRODUCT_SUMS, kind === 'sale' ? sign : -sign);
+      addInto(row, part, PRODUCT_SUMS, sold * sign);
     }
   }
 

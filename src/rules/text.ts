@@ -15,7 +15,18 @@ const MOST_WORDS = 20;
 export const searchWords = (text: string): string[] =>
   fold(text).split(/\s+/).filter(Boolean).slice(0, MOST_WORDS);
 
-export const productSearchKey = ({ name, code }: Product): string => fold(`${name} ${code ?? ''}`);
+/** Without case, but with accents: "Drinks" is "drinks", and "Şeker" is not "Seker". */
+export const caseKey = (text: string): string => text.normalize('NFC').replace(/[İı]/g, 'i').toLowerCase();
+
+/** Two phone numbers are the same if their last ten digits are. */
+export const phoneKey = (phone: string): string => phone.replace(/\D/g, '').slice(-10);
+
+/** The product's codes and its pack's. */
+export const codesOf = ({ codes, pack }: Pick<Product, 'codes' | 'pack'>): string[] =>
+  pack?.code ? [...codes, pack.code] : codes;
+
+export const productSearchKey = (product: Product): string =>
+  fold([product.name, ...codesOf(product)].join(' '));
 
 export const partySearchKey = ({ name, phone }: Party): string =>
   fold(`${name} ${phone ?? ''} ${phone?.replace(/\D/g, '') ?? ''}`);
@@ -28,6 +39,12 @@ export function sortKey(name: string, language: Language): string {
   const lower = name.normalize('NFC').replace(/I/g, 'ı').toLowerCase();
   return fold(lower.replace(/[çğıöşü]/g, (letter) => TURKISH_PLACE[letter] ?? letter));
 }
+
+/** The sizes and colours of a family stay together, in the order given. */
+export const productSortKey = ({ name, family }: Product, language: Language): string =>
+  family
+    ? `${sortKey(family.name, language)}\t${family.id}\t${String(family.position).padStart(6, '0')}`
+    : sortKey(name, language);
 
 /** Scanners disagree about the leading zeros of a barcode. */
 export const codeKey = (code: string): string => (/^\d+$/.test(code) ? code.replace(/^0+/, '') : code);

@@ -1,9 +1,11 @@
 // Finding products.
+import { z } from 'zod';
 import { ascending, byId, distinct } from '../rules/collections';
 import { lastDays } from '../rules/days';
+import { matchCode, scaleLabel, type Scan } from '../rules/scan';
 import { searchWords, sortKey } from '../rules/text';
 import type { Product } from '../types/records';
-import { pageAt, type Context, type Page } from './context';
+import { pageAt, type Context, type Paged } from './context';
 import { preferences, readState, writeState } from './settings';
 import { EVERY_ROW } from './walk';
 
@@ -17,6 +19,7 @@ export interface ProductFilter {
 }
 
 const BEST_SELLERS = { key: 'bestSellers', days: 14, count: 60 };
+const storedIds = z.array(z.string());
 
 async function queryFor(context: Context, filter: ProductFilter) {
   const { language, defaultLowStock } = await preferences(context);
@@ -35,10 +38,10 @@ export async function listProducts(
   context: Context,
   filter: ProductFilter,
   cursor?: number,
-): Promise<Page<Product, number>> {
+): Promise<Paged<Product, number>> {
   const { tables } = context;
   const query = await queryFor(context, filter);
-  const best = filter.sort === 'bestSellers' ? await readState<string[]>(tables, BEST_SELLERS.key) : null;
+  const best = filter.sort === 'bestSellers' ? await readState(tables, BEST_SELLERS.key, storedIds) : null;
   const page = await pageAt(cursor ?? 0, (slice) =>
     tables.findProducts({ ...query, ...slice, exceptIds: best ?? undefined }),
   );
@@ -60,10 +63,25 @@ export async function rankBestSellers({ tables, stamp }: Context) {
 
 export const getProducts = ({ tables }: Context, ids: string[]) => tables.getProducts(ids);
 
-export async function scan({ tables }: Context, text: string): Promise<Product | null> {
-  const code = text.trim();
-  const near = code === '' ? [] : await tables.productsByCode(code);
-  return near.find((product) => product.code === code) ?? near[0] ?? null;
+/** A product's own code comes before a scale's label, and an active product before an archived one. */
+export async function scan({ tables }: Context, text: string): Promise<Scan | null> {
+  const whole = text.trim();
+  const label = scaleLabel(whole);
+  let archived: Scan | null = null;
+  for (const code of distinct([whole || null, ...(label?.codes ?? [])])) {
+    const near = await tables.productsByCode(code);
+    const among = (gone: boolean) => {
+      const match = matchCode(
+        code,
+        near.filter((product) => product.archived === gone),
+      );
+      return match && { ...match, labelValue: code === whole ? null : (label?.value ?? null) };
+    };
+    const active = among(false);
+    if (active) return active;
+    archived ??= among(true);
+  }
+  return archived;
 }
 
 export const stockSummary = async (context: Context) =>

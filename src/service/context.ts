@@ -1,16 +1,7 @@
 import { byId, distinct } from '../rules/collections';
-import { BLANK_RECORD } from '../rules/records';
+import { BLANK_RECORD, LAST } from '../rules/records';
 import { ensure } from '../rules/refusal';
-import type {
-  Day,
-  NamedRecord,
-  Party,
-  PartyType,
-  Product,
-  RecordKind,
-  ShopRecord,
-  Stamp,
-} from '../types/records';
+import type { Day, NamedRecord, Product, RecordKind, RecordOf, ShopRecord, Stamp } from '../types/records';
 import type { Slice, Tables } from '../types/storage';
 
 /** What an action works with. Its stamp is taken once, so all that it saves shares one moment. */
@@ -20,7 +11,7 @@ export interface Context {
   newId: () => string;
 }
 
-export interface Page<Item, Cursor> {
+export interface Paged<Item, Cursor> {
   items: Item[];
   next: Cursor | null;
 }
@@ -30,7 +21,7 @@ export const PAGE_SIZE = 40;
 export async function pageAt<Item>(
   offset: number,
   fetchSlice: (slice: Slice) => Promise<Item[]>,
-): Promise<Page<Item, number>> {
+): Promise<Paged<Item, number>> {
   const items = await fetchSlice({ offset, limit: PAGE_SIZE });
   return { items, next: items.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
 }
@@ -41,20 +32,22 @@ export function placeAfter(records: ShopRecord[]) {
   return last ? { day: last.day, seq: last.seq } : null;
 }
 
-/** A record of this moment. Posting gives it its place in entry order. */
-export const newRecord = (
-  { stamp, newId }: Context,
-  kind: RecordKind,
-  fields: Partial<ShopRecord>,
-): ShopRecord => ({
-  seq: 0,
-  kind,
-  lines: [],
-  ...BLANK_RECORD,
-  ...stamp,
-  ...fields,
-  id: fields.id ?? newId(),
-});
+/** The fields that a kind must be given, because null will not do for them. */
+type Stated<Own> = {
+  [Field in keyof Own]: null extends Own[Field] ? never : Field;
+}[keyof Own & ('partyId' | 'side' | 'parentId' | 'method' | 'reason')];
+type NewFields<Own> = Partial<Own> & Pick<Own, Stated<Own>>;
+
+/** A record of this moment. Posting numbers it, and gives it its place in entry order. */
+export function newRecord<Kind extends RecordKind>(
+  context: Context,
+  kind: Kind,
+  fields: NoInfer<NewFields<RecordOf<Kind>>>,
+): RecordOf<Kind>;
+export function newRecord({ stamp, newId }: Context, kind: RecordKind, fields: { id?: string }): unknown {
+  const unplaced = { seq: 0, place: LAST, turn: LAST };
+  return { ...unplaced, kind, lines: [], ...BLANK_RECORD, ...stamp, ...fields, id: fields.id ?? newId() };
+}
 
 export function chosenDay({ stamp }: Context, day: Day = stamp.day): Day {
   ensure(day <= stamp.day, 'futureDay');
@@ -70,13 +63,6 @@ export function activeProduct(products: Map<string, Product>, id: string, name?:
   const product = products.get(id);
   ensure(product && !product.archived, 'productGone', product?.name ?? name);
   return product;
-}
-
-export async function activeParty(tables: Tables, id: string, type?: PartyType): Promise<Party> {
-  const [party] = await tables.getParties([id]);
-  ensure(party && !party.archived, 'partyGone', party?.name);
-  ensure(!type || party.type === type, type === 'customer' ? 'needsCustomer' : 'needsSupplier');
-  return party;
 }
 
 export async function one<Item>(found: Promise<Item[]>): Promise<Item> {

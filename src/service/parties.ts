@@ -1,4 +1,4 @@
-import { NO_STANDING, bandRanges } from '../rules/balance';
+import { EMPTY_ACCOUNT, bandRanges } from '../rules/balance';
 import { byId } from '../rules/collections';
 import { checked, ensure } from '../rules/refusal';
 import * as schemas from '../rules/schemas';
@@ -47,8 +47,8 @@ export async function storeParties(context: Context, drafts: PartyDraft[]): Prom
     const restarts = old && (typed !== undefined || old.type !== type);
     if (restarts) ensure(!(await isLocked(tables, id)), 'partyLocked', old.name);
     const earlier = restarts ? await dropOpening(tables, id) : undefined;
-    const base = old ?? { ...NO_STANDING, archived: false, createdAt: stamp.createdAt };
-    parties.set(id, { ...base, ...(restarts ? NO_STANDING : {}), ...details });
+    const base = old ?? { ...EMPTY_ACCOUNT, archived: false, createdAt: stamp.createdAt };
+    parties.set(id, { ...base, ...(restarts ? EMPTY_ACCOUNT : {}), ...details });
 
     const opening = typed ?? earlier;
     if (!opening || opening.amount === 0) continue;
@@ -67,7 +67,7 @@ export async function saveParty(context: Context, draft: PartyDraft): Promise<Pa
 export async function setPartyArchived({ tables }: Context, id: string, archived: boolean) {
   const party = await one(tables.getParties([id]));
   ensure(!archived || party.balance === 0, 'hasBalance');
-  await tables.putStandings([{ ...party, archived }]);
+  await tables.putAccounts([{ ...party, archived }]);
 }
 
 export async function deleteParty({ tables }: Context, id: string) {

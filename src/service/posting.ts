@@ -1,92 +1,87 @@
-// The one way in which records reach the books, so that stock, balances and totals move together.
-import { balanceDelta, unsettled, withRecord } from '../rules/balance';
-import { byId, distinct, sumOf } from '../rules/collections';
+// The one way in which records reach the books, so that stock, costs, balances and totals move together.
+import { balanceDelta } from '../rules/balance';
+import { byId, distinct } from '../rules/collections';
+import { kindOf } from '../rules/kinds';
 import { linesByProduct } from '../rules/records';
-import { costedLine, stockAfter } from '../rules/stock';
+import { ensureValueFits, makesReal, meet } from '../rules/stock';
 import { tallyOf } from '../rules/tally';
-import type { Debt, Party, Product, ShopRecord } from '../types/records';
+import type { Line, Party, Product, ShopRecord } from '../types/records';
 import type { Tables } from '../types/storage';
+import { settleAccounts } from './accounts';
 import { productsById } from './context';
+import { reviseCosts, type Amendment } from './costs';
 
-async function openDebts(tables: Tables, { id, balance }: Party): Promise<Debt[]> {
-  let charges: Debt[] = [];
-  for (let limit = 16; sumOf(charges, (charge) => charge.amount) < balance; limit *= 4) {
-    const older = await tables.chargesByDay(id, charges.at(-1)?.day ?? null, limit);
-    if (older.length === 0) break;
-    charges = charges.concat(older);
+/** Moves each product's stock in `stock`, and gives the lines with what they took from it. */
+function moveGoods(record: ShopRecord, stock: Map<string, Product>): Line[] {
+  const lines = [...record.lines];
+  for (const [id, own] of linesByProduct(lines)) {
+    const product = stock.get(id);
+    if (!product) continue;
+    const met = meet(record, own, product);
+    ensureValueFits(record, met.lines, product.name);
+    const baseline = !product.counted && makesReal(record, met.stock.quantity);
+    for (const line of met.lines) lines[line.position] = baseline ? { ...line, baseline } : line;
+    stock.set(id, { ...product, ...met.stock, counted: product.counted || baseline });
   }
-  return unsettled(balance, charges);
+  return lines;
 }
 
-/** Saves the parties' standings with their unsettled debts worked out afresh. A balance ends being archived. */
-export async function settleDebts(tables: Tables, parties: Party[]): Promise<void> {
-  const debts = new Map<string, Debt[]>();
-  for (const party of parties) debts.set(party.id, await openDebts(tables, party));
-  await tables.putOpenDebts(debts);
-  await tables.putStandings(
-    parties.map((party) => ({
-      ...party,
-      owedSince: debts.get(party.id)?.at(-1)?.day ?? null,
-      archived: party.archived && party.balance === 0,
-    })),
-  );
-}
-
-async function postToParties(tables: Tables, added: ShopRecord[], voided: ShopRecord[]) {
-  const records = [...added, ...voided];
-  const ids = distinct(records.map((record) => record.partyId));
-  if (ids.length === 0) return;
-  const parties = byId(await tables.getParties(ids));
-  const change = ({ partyId }: ShopRecord, next: (party: Party) => Party) => {
-    const party = parties.get(partyId ?? '');
-    if (party) parties.set(party.id, next(party));
-  };
-  for (const record of added) change(record, (party) => withRecord(party, record));
-  for (const record of voided)
-    change(record, (party) => ({ ...party, balance: party.balance - balanceDelta(record) }));
-  if (records.some((record) => balanceDelta(record) !== 0)) await settleDebts(tables, [...parties.values()]);
-  else await tables.putStandings([...parties.values()]);
+/** Moves the party's balance in `parties`, and gives what it was if it moved. */
+function charge(record: ShopRecord, parties: Map<string, Party>, sign = 1) {
+  const party = parties.get(record.partyId ?? '');
+  const delta = sign * balanceDelta(record);
+  if (!party || delta === 0) return null;
+  parties.set(party.id, { ...party, balance: party.balance + delta });
+  return party.balance;
 }
 
 interface Posting {
-  /** The records' products, if the caller has read them already. */
+  /** Products that the caller has read already. */
   products?: Map<string, Product>;
-  /** Records that were just marked as voided, as they were before. */
-  voided?: ShopRecord[];
+  /** Saved records that change along with the new ones. */
+  amended?: Amendment[];
 }
 
 /** Numbers, costs and saves new records. Returns them as saved. */
 export async function post(
   tables: Tables,
   drafts: ShopRecord[],
-  posting: Posting = {},
+  { products = new Map(), amended = [] }: Posting = {},
 ): Promise<ShopRecord[]> {
-  const { voided = [] } = posting;
-  const products =
-    posting.products ??
-    (await productsById(
-      tables,
-      drafts.flatMap((draft) => draft.lines.map((line) => line.productId)),
-    ));
-  const moved = new Map<string, Product>();
-  const current = (id: string | null) => moved.get(id ?? '') ?? products.get(id ?? '');
+  const [before, after] = [amended.map((item) => item.before), amended.map((item) => item.after)];
+  const named = distinct(
+    [...drafts, ...after].flatMap((record) => record.lines.map((line) => line.productId)),
+  );
+  const unread = await productsById(
+    tables,
+    named.filter((id) => !products.has(id)),
+  );
+  const met = byId(named.flatMap((id) => products.get(id) ?? unread.get(id) ?? []));
+  const stock = new Map(met);
+  const partyIds = distinct([...drafts, ...after].map((record) => record.partyId));
+  const parties = byId(partyIds.length > 0 ? await tables.getParties(partyIds) : []);
   let { seq, saleNumber } = await tables.lastNumbers();
 
+  for (const record of before) charge(record, parties, -1);
+  for (const record of after) charge(record, parties);
   const records = drafts.map((draft) => {
-    const lines = draft.lines.map((line) => {
-      const product = current(line.productId);
-      return product ? costedLine(draft, line, product) : line;
-    });
-    for (const [id, own] of linesByProduct(lines)) {
-      const product = current(id);
-      if (product) moved.set(id, { ...product, ...stockAfter(draft, own, product) });
-    }
-    return { ...draft, lines, seq: ++seq, number: draft.kind === 'sale' ? ++saleNumber : null };
+    const balance = charge(draft, parties);
+    return {
+      ...draft,
+      seq: ++seq,
+      place: Math.min(draft.place, seq),
+      turn: Math.min(draft.turn, seq),
+      number: kindOf(draft).sold > 0 ? ++saleNumber : null,
+      balanceBefore: balance === null ? null : (draft.balanceBefore ?? balance),
+      lines: moveGoods(draft, stock),
+    } as ShopRecord;
   });
 
+  await tables.amendRecords(after);
   await tables.insertRecords(records);
-  await tables.putStock([...moved.values()]);
-  await tables.addTally(tallyOf(records, voided));
-  await postToParties(tables, records, voided);
+  await tables.addTally(tallyOf([...records, ...after], before));
+  const revised = await reviseCosts(tables, { records, amended, met, stock });
+  await tables.putStock([...byId([...stock.values(), ...revised]).values()]);
+  await settleAccounts(tables, [...parties.values()]);
   return records;
 }

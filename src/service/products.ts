@@ -1,18 +1,34 @@
+import { startOfDay } from '../rules/days';
+import { kindsWhere } from '../rules/kinds';
 import { fitsUnit } from '../rules/money';
 import { lineFor } from '../rules/records';
-import { checked, ensure } from '../rules/refusal';
+import { Refusal, checked, ensure } from '../rules/refusal';
 import * as schemas from '../rules/schemas';
-import type { ProductDraft } from '../types/drafts';
-import type { Money, Product, ShopRecord } from '../types/records';
+import { codesOf } from '../rules/text';
+import type { CostDraft, ProductDraft } from '../types/drafts';
+import type { Money, Product, RecordKind, ShopRecord, Unit } from '../types/records';
 import type { Tables } from '../types/storage';
-import { activeProduct, newRecord, one, productsById, type Context } from './context';
+import { activeProduct, chosenDay, newRecord, one, productsById, type Context } from './context';
+import type { Amendment } from './costs';
 import { post } from './posting';
+import { EVERY_ROW } from './walk';
 
-const hasAny = async (tables: Tables, id: string, kinds: ShopRecord['kind'][]) =>
+const TRADE_KINDS = kindsWhere(({ total }) => total === 'lines');
+const HISTORY_KINDS = kindsWhere(({ voided }) => voided !== null);
+
+const hasAny = async (tables: Tables, id: string, kinds: RecordKind[]) =>
   (await tables.productHistory(id, { kinds, limit: 1 })).length > 0;
 
-export const isUnitLocked = (tables: Tables, id: string) => hasAny(tables, id, ['sale', 'purchase']);
-const hasHistory = (tables: Tables, id: string) => hasAny(tables, id, ['sale', 'purchase', 'adjust']);
+export const isUnitLocked = (tables: Tables, id: string) => hasAny(tables, id, TRADE_KINDS);
+const hasHistory = (tables: Tables, id: string) => hasAny(tables, id, HISTORY_KINDS);
+
+/** Why the product cannot change to this unit, if it cannot. Every movement so far must be whole in it. */
+export async function unitProblem(tables: Tables, product: Product, unit: Unit) {
+  if (unit === product.unit) return null;
+  if (await isUnitLocked(tables, product.id)) return 'unitLocked';
+  const lines = (await tables.productHistory(product.id, EVERY_ROW)).flatMap((record) => record.lines);
+  return lines.every((line) => fitsUnit(line.qty, unit)) ? null : 'unitNeedsWhole';
+}
 
 export async function productFacts({ tables }: Context, id: string) {
   const [product] = await tables.getProducts([id]);
@@ -20,13 +36,36 @@ export async function productFacts({ tables }: Context, id: string) {
   return { product, unitLocked: await isUnitLocked(tables, id), deletable: !(await hasHistory(tables, id)) };
 }
 
-async function ensureCodeFree(tables: Tables, { id, code }: Pick<Product, 'id' | 'code'>) {
-  if (code === null) return;
-  const holder = (await tables.productsByCode(code)).find((other) => other.code === code && other.id !== id);
-  ensure(!holder, 'codeTaken', holder?.name);
+async function ensureCodesFree(tables: Tables, product: Product) {
+  for (const code of product.archived ? [] : codesOf(product)) {
+    const holder = (await tables.productsByCode(code)).find(
+      (other) => other.id !== product.id && !other.archived && codesOf(other).includes(code),
+    );
+    ensure(!holder, 'codeTaken', holder?.name);
+  }
 }
 
-/** Creates or updates many products at once. The caller has made sure that their codes are free. */
+/** A cost that was wrong since some day goes before all that was entered from then on, and replaces those typed since. */
+async function typedCost(
+  context: Context,
+  product: Product,
+  { costPrice, costSince }: Omit<CostDraft, 'id'>,
+) {
+  const { tables } = context;
+  const fields = { fillsCosts: true, lines: [lineFor(product, 0, { unitCost: costPrice })] };
+  if (costSince === undefined) return { record: newRecord(context, 'cost', fields), amended: [] };
+  const day = chosenDay(context, costSince);
+  const after = await tables.lastPlaceBefore(product.id, day, startOfDay(day));
+  const typed = await tables.productHistory(product.id, { kinds: ['cost'], after, ...EVERY_ROW });
+  return {
+    record: newRecord(context, 'cost', { ...fields, day, place: after + 1 }),
+    amended: typed
+      .filter((record) => !record.replaced && record.day >= day)
+      .map((before) => ({ before, after: { ...before, replaced: true } })),
+  };
+}
+
+/** Creates or updates many products at once. The caller makes sure that their codes are free. */
 export async function storeProducts(context: Context, drafts: ProductDraft[]): Promise<void> {
   const { tables, stamp } = context;
   const products = await productsById(
@@ -34,49 +73,74 @@ export async function storeProducts(context: Context, drafts: ProductDraft[]): P
     drafts.map((draft) => draft.id),
   );
   const records: ShopRecord[] = [];
+  const amended: Amendment[] = [];
   for (const draft of drafts) {
-    const { costPrice, startingQuantity = 0, ...details } = checked(schemas.productDraft, draft, draft.name);
+    const {
+      costPrice,
+      costSince,
+      startingQuantity = null,
+      ...details
+    } = checked(schemas.productDraft, draft, draft.name);
     const old = products.get(details.id);
     const base = old ?? {
       quantity: 0,
       costPrice: costPrice ?? null,
+      counted: details.tracked && startingQuantity !== null,
       archived: false,
       createdAt: stamp.createdAt,
     };
     const product: Product = { ...base, ...details, updatedAt: stamp.createdAt };
-    if (old && old.unit !== product.unit) {
-      ensure(!(await isUnitLocked(tables, old.id)), 'unitLocked', old.name);
-      ensure(fitsUnit(old.quantity, product.unit), 'unitNeedsWhole', old.name);
-    }
+    const { name, unit, pack, codes } = product;
+    const problem = old && (await unitProblem(tables, old, unit));
+    if (problem) throw new Refusal(problem, old.name);
+    ensure(!pack || fitsUnit(pack.size, unit), 'badCount', name);
+    ensure(!pack?.code || !codes.includes(pack.code), 'packCodeTaken', name);
     if (old && costPrice !== undefined) {
-      records.push(newRecord(context, 'cost', { lines: [lineFor(product, 0, { unitCost: costPrice })] }));
+      const typed = await typedCost(context, product, { costPrice, costSince });
+      records.push(typed.record);
+      amended.push(...typed.amended);
     }
-    if (!old && product.tracked && startingQuantity !== 0) {
-      ensure(fitsUnit(startingQuantity, product.unit), 'badCount', product.name);
-      const line = lineFor(product, 0, { qty: startingQuantity, unitCost: product.costPrice });
-      records.push(newRecord(context, 'start', { lines: [line] }));
+    if (!old && product.tracked && startingQuantity) {
+      ensure(fitsUnit(startingQuantity, unit), 'badCount', name);
+      records.push(newRecord(context, 'start', { lines: [lineFor(product, 0, { qty: startingQuantity })] }));
     }
     products.set(product.id, product);
   }
   await tables.putProducts([...products.values()]);
-  await post(tables, records, { products });
+  await post(tables, records, { products, amended });
 }
 
-export async function saveProduct(context: Context, draft: ProductDraft): Promise<Product> {
-  await ensureCodeFree(context.tables, checked(schemas.productDraft, draft));
-  await storeProducts(context, [draft]);
-  return one(context.tables.getProducts([draft.id]));
+export async function saveProducts(context: Context, drafts: ProductDraft[]): Promise<Product[]> {
+  await storeProducts(context, drafts);
+  const saved = await context.tables.getProducts(drafts.map((draft) => draft.id));
+  for (const product of saved) await ensureCodesFree(context.tables, product);
+  return saved;
+}
+
+export const saveProduct = (context: Context, draft: ProductDraft) => one(saveProducts(context, [draft]));
+
+export async function saveCosts(context: Context, costs: CostDraft[]): Promise<void> {
+  const products = await productsById(
+    context.tables,
+    costs.map(({ id }) => id),
+  );
+  const drafts = costs.map((cost) => {
+    const product = products.get(cost.id);
+    ensure(product, 'productGone');
+    return { ...product, ...cost };
+  });
+  await storeProducts(context, drafts);
 }
 
 export async function setProductArchived({ tables, stamp }: Context, id: string, archived: boolean) {
   const product = await one(tables.getProducts([id]));
-  if (!archived) await ensureCodeFree(tables, product);
+  await ensureCodesFree(tables, { ...product, archived });
   await tables.putProducts([{ ...product, archived, updatedAt: stamp.createdAt }]);
 }
 
 export async function deleteProduct({ tables }: Context, id: string) {
   ensure(!(await hasHistory(tables, id)), 'hasHistory');
-  const records = await tables.productHistory(id, { limit: Number.MAX_SAFE_INTEGER });
+  const records = await tables.productHistory(id, EVERY_ROW);
   await tables.deleteRecords(records.map((record) => record.id));
   await tables.deleteProduct(id);
 }

@@ -1,7 +1,7 @@
 // Reports read the totals that each write keeps up to date, never the sales themselves.
 import { sumOf } from '../rules/collections';
 import { addDays, comparisonRange, lengthOf, oneDay, spanOf } from '../rules/days';
-import { KIND_BEHIND, figuresOf, sumFigures, withResults } from '../rules/figures';
+import { figuresOf, kindsBehind, sumFigures, withResults } from '../rules/figures';
 import type { Bar, Report } from '../rules/report';
 import type { Day, DayRange, Money, PartyType, ShopRecord } from '../types/records';
 import type { Figure, Grain, PerformanceSort, SlowMover } from '../types/reports';
@@ -30,7 +30,7 @@ function barLabels(range: DayRange, grain: Grain): string[] {
 }
 
 export const resultsIn = async (tables: Tables, range: DayRange) =>
-  withResults(sumFigures(await tables.buckets(range, grainOf(range))));
+  withResults(sumFigures(await tables.buckets(range, 'month')));
 
 /** Today is unfinished, so it is compared with the earlier day up to the same hour. */
 async function resultsBefore({ tables, stamp }: Context, range: DayRange): Promise<Report['before']> {
@@ -77,7 +77,7 @@ export async function report(context: Context, range: DayRange): Promise<Report>
     ...(await tables.highlights(range, TOP.limit)),
     slowMovers: await unsold(tables, range, TOP),
     customers: await volumes(tables, range, 'customer', figures.sales),
-    suppliers: await volumes(tables, range, 'supplier', figures.purchases),
+    suppliers: await volumes(tables, range, 'supplier', figures.purchases - figures.sentBack),
   };
 }
 
@@ -102,7 +102,7 @@ export async function recordsBehind(
   let place = cursor;
   let day = await dayUpTo(cursor?.day ?? range.to);
   while (day && found.length < PAGE_SIZE / 2) {
-    const query = { kinds: [KIND_BEHIND[figure]], range: oneDay(day), before: place, limit: PAGE_SIZE };
+    const query = { kinds: kindsBehind(figure), range: oneDay(day), before: place, limit: PAGE_SIZE };
     const records = await tables.findRecords(query);
     found.push(...records.filter((record) => figuresOf(record)[figure]));
     place = records.at(-1) ?? place;

@@ -1,18 +1,21 @@
 // The app's one door to its data. Each action runs in its turn, and each write in one transaction.
-import { stampOf } from '../rules/days';
+import { ALL_TIME, inRange, stampOf } from '../rules/days';
+import { ensure } from '../rules/refusal';
 import type { Storage } from '../types/storage';
-import { audit } from './audit';
+import { audit } from './audit/audit';
 import { checkBackup, eraseAll, restoreBackup, undoRestore } from './backup/restore';
 import { backupStatus, markBackedUp } from './backup/status';
 import { writeBackup } from './backup/write';
+import * as carts from './carts';
 import * as catalogue from './catalogue';
+import { clockDoubt } from './clock';
 import type { Context } from './context';
-import { salesRecostedBy } from './costRepair';
-import { drawer, saveClosing } from './drawer';
+import { salesRecostedBy } from './costs';
+import { countDrawer, drawer } from './drawer';
 import * as parties from './parties';
 import * as payments from './payments';
 import * as products from './products';
-import { savePurchase } from './purchases';
+import { savePurchase, saveSendBack } from './purchases';
 import * as records from './records';
 import * as reports from './reports';
 import * as sales from './sales';
@@ -20,6 +23,7 @@ import { getSettings, saveSettings } from './settings';
 import * as stock from './stock';
 import * as history from './timeline';
 import * as transfer from './transfer';
+import { pricesSetBy, voidRecord } from './voids';
 
 interface Dependencies {
   storage: Storage;
@@ -34,7 +38,14 @@ function actionsOn({ storage, now, newId }: Dependencies) {
     (...args: Args): Promise<Result> =>
       storage[mode]((tables) => action({ tables, stamp: stampOf(now()), newId }, ...args));
   const read = through('read');
-  const write = through('write');
+  /** A write that leaves the shop's books as they are, so that no backup is due for it. */
+  const keep = through('write');
+  const write: typeof keep = (action) =>
+    keep(async (context, ...args) => {
+      ensure(inRange(context.stamp.day, ALL_TIME), 'badClock');
+      await context.tables.noteChange(context.stamp.createdAt);
+      return action(context, ...args);
+    });
 
   const reads = {
     getSettings: read(getSettings),
@@ -51,9 +62,11 @@ function actionsOn({ storage, now, newId }: Dependencies) {
     productSuppliers: read(stock.productSuppliers),
     reorderList: read(stock.reorderList),
 
-    loadCarts: read(sales.loadCarts),
+    loadCarts: read(carts.loadCarts),
     getRecord: read(records.getRecord),
     listRecords: read(records.listRecords),
+    pricesSetBy: read(pricesSetBy),
+    clockDoubt: read(clockDoubt),
     salesRecostedBy: read(salesRecostedBy),
 
     partyFacts: read(parties.partyFacts),
@@ -85,31 +98,36 @@ function actionsOn({ storage, now, newId }: Dependencies) {
     saveSettings: write(saveSettings),
 
     saveProduct: write(products.saveProduct),
+    saveProducts: write(products.saveProducts),
+    saveCosts: write(products.saveCosts),
     setProductArchived: write(products.setProductArchived),
     deleteProduct: write(products.deleteProduct),
     changePrices: write(products.changePrices),
-    rankBestSellers: write(catalogue.rankBestSellers),
+    rankBestSellers: keep(catalogue.rankBestSellers),
 
     adjustStock: write(stock.adjustStock),
 
     saveSale: write(sales.saveSale),
     saveReturn: write(sales.saveReturn),
-    saveCarts: write(sales.saveCarts),
+    saveCarts: keep(carts.saveCarts),
     savePurchase: write(savePurchase),
+    saveSendBack: write(saveSendBack),
     recordPayment: write(payments.recordPayment),
     recordEntry: write(payments.recordEntry),
     recordExpense: write(payments.recordExpense),
-    voidRecord: write(records.voidRecord),
+    recordIncome: write(payments.recordIncome),
+    recordOwnCash: write(payments.recordOwnCash),
+    voidRecord: write(voidRecord),
 
     saveParty: write(parties.saveParty),
     setPartyArchived: write(parties.setPartyArchived),
     deleteParty: write(parties.deleteParty),
 
-    saveClosing: write(saveClosing),
+    countDrawer: write(countDrawer),
 
     runImport: write(transfer.runImport),
 
-    markBackedUp: write(markBackedUp),
+    markBackedUp: keep(markBackedUp),
     checkBackup: through('rehearse')(checkBackup),
     restoreBackup: through('replace')(restoreBackup),
     undoRestore: through('replace')(undoRestore),

@@ -1,21 +1,52 @@
-import { ONE } from '../rules/money';
+import { z } from 'zod';
+import { DEFAULT_SETTINGS } from '../rules/blanks';
 import { checked } from '../rules/refusal';
 import * as schemas from '../rules/schemas';
 import type { Settings } from '../types/records';
 import type { Tables } from '../types/storage';
 import type { Context } from './context';
 
-export const DEFAULT_SETTINGS = { currency: '₺', defaultLowStock: 5 * ONE, language: 'en' } as const;
+function parsed(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
 
-export async function readState<Value>(tables: Tables, key: string): Promise<Value | null> {
-  return JSON.parse((await tables.getState(key)) ?? 'null') as Value | null;
+/** Null if nothing is stored, or nothing that fits the schema. */
+export async function readState<Value>(
+  tables: Tables,
+  key: string,
+  schema: z.ZodType<Value>,
+): Promise<Value | null> {
+  const text = await tables.getState(key);
+  return text === null ? null : (schema.safeParse(parsed(text)).data ?? null);
 }
 
 export const writeState = (tables: Tables, key: string, value: unknown) =>
-  tables.putState(key, JSON.stringify(value));
+  tables.putState(key, value === null ? null : JSON.stringify(value));
+
+const { shape } = schemas.settings;
+
+/** A setting that is missing or unreadable falls back by itself, so a shop never looks like a new one. */
+const storedSettings: z.ZodType<Settings> = z.preprocess(
+  (value) => ({ ...(value as object) }),
+  z.object({
+    shopName: shape.shopName.catch('?'),
+    currency: shape.currency.catch(DEFAULT_SETTINGS.currency),
+    defaultLowStock: shape.defaultLowStock.catch(DEFAULT_SETTINGS.defaultLowStock),
+    language: shape.language.catch(DEFAULT_SETTINGS.language),
+    shopDetails: shape.shopDetails.catch(DEFAULT_SETTINGS.shopDetails),
+    scaleLabels: shape.scaleLabels.catch(DEFAULT_SETTINGS.scaleLabels),
+    categoryColours: shape.categoryColours.catch(DEFAULT_SETTINGS.categoryColours),
+    createdAt: z.iso.datetime().catch(new Date(0).toISOString()),
+  }),
+);
 
 /** Null until the first run is done. */
-export const getSettings = ({ tables }: Pick<Context, 'tables'>) => readState<Settings>(tables, 'settings');
+export const getSettings = ({ tables }: Pick<Context, 'tables'>) =>
+  readState(tables, 'settings', storedSettings);
 
 export const putSettings = (tables: Tables, settings: Settings) => writeState(tables, 'settings', settings);
 

@@ -1,11 +1,11 @@
 import { byId, distinct, groupBy, inChunks } from '../rules/collections';
 import { lastDays } from '../rules/days';
+import { adjustmentDraft } from '../rules/draftSchemas';
 import { LIMITS } from '../rules/limits';
 import { fitsUnit } from '../rules/money';
 import { lineFor, standing } from '../rules/records';
 import { checked, ensure } from '../rules/refusal';
 import { PACE_DAYS, WARNING_DAYS, outlookOf } from '../rules/reorder';
-import * as schemas from '../rules/schemas';
 import { stockDelta } from '../rules/stock';
 import type { AdjustmentDraft } from '../types/drafts';
 import type { Quantity } from '../types/records';
@@ -15,17 +15,20 @@ import { preferences } from './settings';
 
 export async function adjustStock(context: Context, draft: AdjustmentDraft): Promise<void> {
   const { tables } = context;
-  const { id, reason, lines } = checked(schemas.adjustmentDraft, draft);
+  const { id, reason, lines } = checked(adjustmentDraft, draft);
   if (await tables.hasRecord(id)) return;
-  const counted = new Map(lines.map((line) => [line.productId, line.quantity]));
-  const products = await productsById(tables, [...counted.keys()]);
-  const changes = [...counted].flatMap(([productId, quantity]) => {
+  const typed = new Map(lines.map((line) => [line.productId, line]));
+  const products = await productsById(tables, [...typed.keys()]);
+  // A count that finds no difference is kept too: it still says that the product was counted.
+  const changes = [...typed.values()].map(({ productId, quantity, seen, lost }) => {
     const product = activeProduct(products, productId);
-    const qty = quantity - product.quantity;
+    const given = lost ?? quantity;
+    ensure(given !== undefined, 'required', product.name);
+    const qty = lost === undefined ? given - (seen ?? product.quantity) : -lost;
     ensure(product.tracked, 'productUntracked', product.name);
-    ensure(fitsUnit(quantity, product.unit), 'badCount', product.name);
+    ensure(fitsUnit(given, product.unit), 'badCount', product.name);
     ensure(reason === 'count' || qty < 0, 'lossRaisesStock', product.name);
-    return qty === 0 ? [] : [{ product, qty }];
+    return { product, qty };
   });
   const records = inChunks(changes, LIMITS.lines).map((chunk, index) =>
     newRecord(context, 'adjust', {
@@ -76,18 +79,15 @@ export async function productSuppliers({ tables }: Context, id: string) {
 export async function reorderList(context: Context) {
   const { tables, stamp } = context;
   const { defaultLowStock } = await preferences(context);
-  const rows = await tables.runningOut(
-    lastDays(stamp.day, PACE_DAYS),
-    [WARNING_DAYS, PACE_DAYS],
-    defaultLowStock,
-  );
-  const last = await tables.lastSuppliers(rows.map((row) => row.product.id));
-  const suppliers = byId(await tables.getParties(distinct(last.map((row) => row.partyId))));
-  const supplierOf = new Map(last.map((row) => [row.productId, suppliers.get(row.partyId)]));
+  // A new product may have sold all of that in one day.
+  const rows = await tables.scarceProducts(lastDays(stamp.day, PACE_DAYS), WARNING_DAYS, defaultLowStock);
   const items = rows
     .map(({ product, sold }) => ({ product, ...outlookOf(product, sold, stamp.day, defaultLowStock) }))
     .filter(({ due }) => due)
     .sort((a, b) => (a.daysLeft ?? Number.MAX_SAFE_INTEGER) - (b.daysLeft ?? Number.MAX_SAFE_INTEGER));
+  const last = await tables.lastSuppliers(items.map((item) => item.product.id));
+  const suppliers = byId(await tables.getParties(distinct(last.map((row) => row.partyId))));
+  const supplierOf = new Map(last.map((row) => [row.productId, suppliers.get(row.partyId)]));
   return [...groupBy(items, (item) => supplierOf.get(item.product.id) ?? null)].map(([supplier, own]) => ({
     supplier,
     items: own,

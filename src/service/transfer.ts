@@ -36,12 +36,12 @@ const activeProducts = async ({ tables }: Context) =>
 type Unsaved<Draft> = Omit<Draft, 'id'> & { id?: string };
 
 function updateOf(old: Product, { stated }: ProductRow): ProductDraft {
-  const { code = old.code, costPrice } = stated;
+  const { codes = [], costPrice } = stated;
   return {
     ...old,
     ...stated,
     // A spreadsheet drops a barcode's leading zeros, so the saved spelling stays.
-    code: code !== null && old.code !== null && codeKey(code) === codeKey(old.code) ? old.code : code,
+    codes: [...old.codes, ...codes.filter((code) => !old.codes.map(codeKey).includes(codeKey(code)))],
     costPrice: costPrice === old.costPrice ? undefined : costPrice,
   };
 }

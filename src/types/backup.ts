@@ -1,7 +1,7 @@
-/** The moment and the last record that a backup holds. */
+/** The moment and the last change that a backup holds. */
 export interface BackupMark {
   savedAt: string;
-  seq: number;
+  revision: number;
 }
 
 /** What the owner is shown of a file before it replaces the shop. */
@@ -16,7 +16,7 @@ export interface BackupSummary {
 
 export interface BackupStatus {
   savedAt: string | null;
-  /** When the oldest record that no backup holds was entered. */
+  /** When the oldest change that no backup holds was made. */
   unsavedSince: string | null;
   remind: boolean;
   canUndo: boolean;

@@ -6,30 +6,58 @@ import type {
   ExpenseCategory,
   Method,
   Money,
+  OwnCashReason,
   Party,
   PayMethod,
   Product,
   Quantity,
-  SaleMethod,
+  Stock,
   Unit,
 } from './records';
 
-export type ProductDetails = Pick<
-  Product,
-  'name' | 'code' | 'unit' | 'salePrice' | 'lowStock' | 'warnLow' | 'tracked' | 'category'
->;
+export type ProductDetails = Omit<Product, keyof Stock | 'id' | 'archived' | 'createdAt' | 'updatedAt'>;
 
-export interface ProductDraft extends ProductDetails {
+export interface CostDraft {
   id: string;
-  /** Left out, the cost stays as it is. */
-  costPrice?: Money | null;
-  /** Read only when the product is new. */
-  startingQuantity?: Quantity;
+  costPrice: Money | null;
+  /** The day since which the old cost was wrong. Left out, the cost applies from now on. */
+  costSince?: Day;
 }
 
-export interface PartyDraft extends Pick<Party, 'id' | 'type' | 'name' | 'phone' | 'note' | 'creditLimit'> {
+/** Without `costPrice`, the cost stays as it is. */
+export interface ProductDraft extends ProductDetails, Partial<CostDraft> {
+  id: string;
+  /** Read only when the product is new. A blank one is not a real 0. */
+  startingQuantity?: Quantity | null;
+}
+
+export type PartyDetails = Pick<
+  Party,
+  'id' | 'type' | 'name' | 'phone' | 'note' | 'creditLimit' | 'wholesale' | 'termDays'
+>;
+
+export interface PartyDraft extends PartyDetails {
   /** Left out, the opening balance stays as it is. */
   opening?: { amount: Money; day?: Day };
+}
+
+/** What every record with a chosen date starts from. */
+export interface RecordDraft {
+  id: string;
+  /** Left out, it is today, or the day of the record that is corrected. */
+  day?: Day;
+  note?: string | null;
+  /** The id of the record that this one replaces. */
+  corrects?: string;
+  /** Whether stock counts made since stand. Left out, the save is refused as `countedSince` if there are any. */
+  keepCounts?: boolean;
+}
+
+/** Read only when the record is a debt. */
+export interface DueDraft {
+  /** Left out, it follows the party's usual term. Null is no due date. */
+  due?: Day | null;
+  instalments?: number;
 }
 
 export interface PaidNow {
@@ -41,8 +69,13 @@ export interface SaleLineDraft {
   productId: string | null;
   name: string;
   unit: Unit;
+  /** In the product's unit, on a line in packs too. */
   qty: Quantity;
+  /** Set on a line in packs, whose prices are those of one pack. */
+  packSize: Quantity | null;
   unitPrice: Money;
+  /** What this customer would pay if no price were typed. */
+  listPrice: Money | null;
   /** Set when the line charges a typed amount; the quantity then follows from it. */
   amount: Money | null;
 }
@@ -53,70 +86,101 @@ export interface Discount {
   value: number;
 }
 
-export interface SaleDraft {
+export interface ReturnDraft {
   id: string;
+  saleId: string;
+  method: Method;
+  lines: { position: number; qty: Quantity }[];
+}
+
+/** The goods that come back in an exchange. They are refunded by the sale's method. */
+export interface Exchange extends Omit<ReturnDraft, 'method'> {
+  /** What the owner was shown. If the return comes to anything else by then, it is refused. */
+  refund: Money;
+}
+
+export interface SaleDraft extends RecordDraft, DueDraft {
   lines: SaleLineDraft[];
   discount: Discount | null;
-  method: SaleMethod;
+  method: Method;
   partyId: string | null;
   cardPart: Money | null;
   tendered: Money | null;
   paidNow: PaidNow | null;
-}
-
-export interface ReturnDraft {
-  id: string;
-  saleId: string;
-  method: SaleMethod;
-  lines: { position: number; qty: Quantity }[];
+  exchange?: Exchange;
 }
 
 export interface PurchaseLineDraft {
-  productId: string;
+  /** Null on an open line, whose `cost` is its amount. */
+  productId: string | null;
+  /** An open line's label. */
+  name?: string;
+  /** In the product's unit, on a line in packs too. */
   qty: Quantity;
-  /** Whether `cost` is that of one unit or of the whole line. */
+  packSize: Quantity | null;
+  /** Whether `cost` is that of one unit or pack, or of the whole line. */
   costIs: 'unit' | 'total';
   cost: Money;
   newSalePrice: Money | null;
 }
 
-export interface PurchaseDraft {
-  id: string;
+export interface SendBackDraft extends RecordDraft {
   partyId: string | null;
   method: Method;
+  lines: Omit<PurchaseLineDraft, 'newSalePrice'>[];
+}
+
+export interface PurchaseDraft extends SendBackDraft, DueDraft {
   paidNow: PaidNow | null;
   lines: PurchaseLineDraft[];
 }
 
-interface DatedDraft {
-  id: string;
+interface AmountDraft extends RecordDraft {
   amount: Money;
-  /** Today, if left out. */
-  day?: Day;
-  note: string | null;
 }
 
-export interface PaymentDraft extends DatedDraft {
+export interface PaymentDraft extends AmountDraft {
   partyId: string;
   method: PayMethod;
   refund: boolean;
 }
 
-export interface EntryDraft extends DatedDraft {
+export interface EntryDraft extends AmountDraft, DueDraft {
   partyId: string;
   reason: EntryReason;
 }
 
-export interface ExpenseDraft extends DatedDraft {
-  category: ExpenseCategory;
+export interface IncomeDraft extends AmountDraft {
   method: PayMethod;
 }
+
+export interface ExpenseDraft extends IncomeDraft {
+  category: ExpenseCategory;
+}
+
+export interface OwnCashDraft extends AmountDraft {
+  reason: OwnCashReason;
+}
+
+export interface DrawerDraft {
+  id: string;
+  counted: Money;
+  /** Whether this is what today began with. */
+  dayBegan?: boolean;
+  /** Whether the owner took what is missing, so that it is no shortage. */
+  tookShortage?: boolean;
+  /** What stays in the drawer. The rest is saved as taken out. Left out, all of it stays. */
+  left?: Money;
+}
+
+export type AdjustmentLine =
+  /** The new quantity. `seen` is the stock when that was typed, so that sales made since are not undone. */
+  { productId: string; quantity: Quantity; seen?: Quantity } | { productId: string; lost: Quantity };
 
 export interface AdjustmentDraft {
   id: string;
   reason: AdjustReason;
-  /** Each product's new quantity. */
-  lines: { productId: string; quantity: Quantity }[];
+  lines: AdjustmentLine[];
 }
 
 export interface CartLine extends SaleLineDraft {

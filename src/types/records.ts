@@ -16,37 +16,40 @@ export const UNITS = ['piece', 'kg', 'litre', 'metre', 'box'] as const;
 export const PARTY_TYPES = ['customer', 'supplier'] as const;
 export const PAY_METHODS = ['cash', 'card', 'transfer'] as const;
 /** `credit` means on the party's account, for purchases and returns too. */
-export const SALE_METHODS = ['cash', 'card', 'credit'] as const;
 export const METHODS = [...PAY_METHODS, 'credit'] as const;
 export const EXPENSE_CATEGORIES = ['rent', 'wages', 'utilities', 'transport', 'other'] as const;
-export const ADJUST_REASONS = ['count', 'loss', 'damage'] as const;
+export const ADJUST_REASONS = ['count', 'loss', 'damage', 'own'] as const;
 export const ENTRY_REASONS = ['charge', 'writeOff', 'correction'] as const;
+/** A refund is any payment the other way, cash lent included. */
 export const PAYMENT_REASONS = ['settlement', 'refund'] as const;
-export const VOIDABLE_KINDS = ['sale', 'return', 'purchase', 'payment', 'entry', 'expense'] as const;
-export const RECORD_KINDS = [...VOIDABLE_KINDS, 'opening', 'start', 'adjust', 'cost', 'void'] as const;
+export const OWN_CASH_REASONS = ['putIn', 'takenOut'] as const;
+export const DRAWER_REASONS = ['dayBegan', 'counted'] as const;
+export const LABEL_READINGS = ['weight', 'price'] as const;
+export const CATEGORY_COLOURS = ['green', 'amber', 'red', 'blue', 'teal', 'stone', 'accent'] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 export type Unit = (typeof UNITS)[number];
 export type PartyType = (typeof PARTY_TYPES)[number];
 export type PayMethod = (typeof PAY_METHODS)[number];
-export type SaleMethod = (typeof SALE_METHODS)[number];
 export type Method = (typeof METHODS)[number];
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 export type AdjustReason = (typeof ADJUST_REASONS)[number];
 export type EntryReason = (typeof ENTRY_REASONS)[number];
-export type RecordKind = (typeof RECORD_KINDS)[number];
-export type Reason =
-  | ExpenseCategory
-  | AdjustReason
-  | EntryReason
-  | (typeof PAYMENT_REASONS)[number]
-  | (typeof VOIDABLE_KINDS)[number];
+export type OwnCashReason = (typeof OWN_CASH_REASONS)[number];
+export type LabelReading = (typeof LABEL_READINGS)[number];
+export type CategoryColour = (typeof CATEGORY_COLOURS)[number];
 
 export interface Settings {
   shopName: string;
   currency: string;
   defaultLowStock: Quantity;
   language: Language;
+  /** Address, phone or IBAN, for receipts, statements and reminders. */
+  shopDetails: string | null;
+  /** What a scale's label holds. Null until the owner has said. */
+  scaleLabels: LabelReading | null;
+  /** By each category's `caseKey`. */
+  categoryColours: { category: string; colour: CategoryColour }[];
   createdAt: string;
 }
 
@@ -54,47 +57,76 @@ export interface Stock {
   quantity: Quantity;
   /** Null is unknown, which is not zero. */
   costPrice: Money | null;
+  /** False from a blank starting quantity until a count or a purchase makes the quantity real. */
+  counted: boolean;
+}
+
+export interface Pack {
+  size: Quantity;
+  /** Null is the size times the unit price. */
+  price: Money | null;
+  code: string | null;
+}
+
+/** A product's place among the sizes and colours of one style. */
+export interface FamilyMember {
+  /** The family's id and name. */
+  id: string;
+  name: string;
+  size: string | null;
+  colour: string | null;
+  position: number;
 }
 
 export interface Product extends Stock {
   id: string;
   name: string;
-  code: string | null;
+  codes: string[];
   unit: Unit;
   salePrice: Money;
+  wholesalePrice: Money | null;
+  pack: Pack | null;
+  family: FamilyMember | null;
   /** Null follows the shop's default. */
   lowStock: Quantity | null;
   warnLow: boolean;
   tracked: boolean;
+  pinned: boolean;
   category: string | null;
   archived: boolean;
   createdAt: string;
   updatedAt: string;
 }
 
+export interface Debt {
+  day: Day;
+  amount: Money;
+}
+
 /** What a party's records add up to. */
-export interface Standing {
+export interface Account {
   /** Positive is owed: by a customer, or to a supplier. */
   balance: Money;
   owedSince: Day | null;
+  /** What is unsettled on each due date, earliest first. */
+  dues: Debt[];
+  /** The latest standing record's day, and when it was entered. */
   lastDay: Day | null;
   lastAt: string | null;
 }
 
-export interface Party extends Standing {
+export interface Party extends Account {
   id: string;
   type: PartyType;
   name: string;
   phone: string | null;
   note: string | null;
   creditLimit: Money | null;
+  wholesale: boolean;
+  /** How many days after its own day a debt usually falls due. */
+  termDays: number | null;
   archived: boolean;
   createdAt: string;
-}
-
-export interface Debt {
-  day: Day;
-  amount: Money;
 }
 
 export interface Line {
@@ -103,22 +135,31 @@ export interface Line {
   productId: string | null;
   name: string;
   unit: Unit;
-  /** Signed on `start` and `adjust` records, positive elsewhere. */
+  /** In the product's unit, on a line in packs too. Signed on `start` and `adjust` records. */
   qty: Quantity;
+  /** Set on a line in packs, whose prices are those of one pack. */
+  packSize: Quantity | null;
   unitPrice: Money;
+  /** On a sale: the list price, if the line was sold under it. On a purchase: the sale price that it set. */
+  listPrice: Money | null;
+  /** On a purchase that set a sale price: the one that it replaced. */
+  priceBefore: Money | null;
   total: Money;
   /** The total less this line's share of the discount. */
   net: Money;
   unitCost: Money | null;
+  /** On a purchase or a typed cost: the cost that it met. */
+  costBefore: Money | null;
+  /** If the cost was unknown at first: the place of the record that filled it in. */
+  filledAt: number | null;
   /** Whether this line moved stock. */
   tracked: boolean;
+  /** Whether this line made a blank quantity real. Such a count has no value. */
+  baseline: boolean;
   /** On a return or a void: the position of the parent's line. */
   source: number | null;
   /** On a return: how much of the sale's line had come back already. */
   returnedBefore: Quantity;
-  /** On a purchase: the stock it met, which is where a cost repair starts. */
-  stockBefore: Quantity;
-  costBefore: Money | null;
 }
 
 export interface Stamp {
@@ -127,49 +168,112 @@ export interface Stamp {
   hour: number;
 }
 
-/** Anything that happened in the shop. Quantities, balances and reports all follow from these. */
-export interface ShopRecord extends Stamp {
+interface EveryRecord extends Stamp {
   id: string;
   /** Entry order. */
   seq: number;
-  kind: RecordKind;
-  /** A sale's number. */
-  number: number | null;
-  partyId: string | null;
-  /** The side of the ledger that a payment, entry or opening balance is on. */
-  side: PartyType | null;
-  /** A return's sale, the sale or purchase that a payment came with, or what a void voids. */
-  parentId: string | null;
-  method: Method | null;
-  /** An expense's category, why an adjustment, entry or payment was made, or the kind that a void voids. */
-  reason: Reason | null;
-  /** Signed on entries and opening balances. */
+  /** Where it stands in the history of costs: its own `seq`, or the place of what it corrects. */
+  place: number;
+  /** Where it stands among its day's counts: its own `seq`, or as `TURNS` says. */
+  turn: number;
   total: Money;
-  discount: Money;
-  cardPart: Money;
-  /** Cash handed over. Printed, never counted. */
-  tendered: Money | null;
-  /** What a credit sale's receipt printed as the earlier balance. */
+  /** The party's balance when it was entered, if it changed that balance. Receipts print it. */
   balanceBefore: Money | null;
   note: string | null;
   voidedAt: string | null;
+  /** A correction took its place. Its void is marked too. */
+  replaced: boolean;
   lines: Line[];
 }
 
-export interface NamedRecord extends ShopRecord {
-  partyName: string | null;
+/** What a record holds in the fields that its kind does not use. */
+interface Unused {
+  number: null;
+  partyId: null;
+  side: null;
+  parentId: null;
+  method: null;
+  reason: null;
+  discount: 0;
+  cardPart: 0;
+  tendered: null;
+  due: null;
+  instalments: 1;
+  fillsCosts: false;
+  expected: null;
 }
 
-export interface DrawerCount {
-  day: Day;
-  openingFloat: Money;
-  putIn: Money;
-  takenOut: Money;
-  counted: Money;
+interface Traded {
+  partyId: string | null;
+  method: Method;
 }
 
-export interface Closing extends DrawerCount {
-  /** The day's cash change when the drawer was counted. */
-  cashChange: Money;
-  savedAt: string;
+interface InLedger {
+  partyId: string;
+  side: PartyType;
 }
+
+export interface DueTerms {
+  due: Day | null;
+  /** Monthly, from the due date. */
+  instalments: number;
+}
+
+interface SetsCost {
+  /** Whether earlier lines of unknown cost take its cost. Those entered in format 1 never did. */
+  fillsCosts: boolean;
+}
+
+interface VoidableHoldings {
+  sale: Traded &
+    DueTerms & {
+      number: number;
+      /** In an exchange: its return. */
+      parentId: string | null;
+      discount: Money;
+      cardPart: Money;
+      /** Cash handed over. Printed, never counted. */
+      tendered: Money | null;
+    };
+  return: Traded & { parentId: string };
+  purchase: Traded & DueTerms & SetsCost;
+  sendBack: Traded;
+  /** Its parent is the sale or purchase with which it was paid. */
+  payment: InLedger & {
+    parentId: string | null;
+    method: PayMethod;
+    reason: (typeof PAYMENT_REASONS)[number];
+  };
+  entry: InLedger & DueTerms & { reason: EntryReason };
+  expense: { method: PayMethod; reason: ExpenseCategory };
+  income: { method: PayMethod };
+  /** Its parent is the count with which it was saved. */
+  ownCash: { parentId: string | null; reason: OwnCashReason };
+  /** The total is what was counted. Nothing is expected of the first count. */
+  drawer: { reason: (typeof DRAWER_REASONS)[number]; expected: Money | null };
+  /** Its parent is the back-dated record that it offsets, so that a count stands. */
+  adjust: { parentId: string | null; reason: AdjustReason };
+}
+
+export type VoidableKind = keyof VoidableHoldings;
+
+/** What each kind holds. `KINDS` in the rules says what it does. */
+interface Holdings extends VoidableHoldings {
+  opening: InLedger;
+  start: object;
+  cost: SetsCost;
+  void: { parentId: string; reason: VoidableKind };
+}
+
+export type RecordKind = keyof Holdings;
+
+export type RecordOf<Kind extends RecordKind> = {
+  [Each in Kind]: EveryRecord & { kind: Each } & Omit<Unused, keyof Holdings[Each]> & Holdings[Each];
+}[Kind];
+
+/** Anything that happened in the shop. Quantities, balances and reports all follow from these. */
+export type ShopRecord = RecordOf<RecordKind>;
+
+export type Reason = NonNullable<ShopRecord['reason']>;
+
+export type NamedRecord = ShopRecord & { partyName: string | null };

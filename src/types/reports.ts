@@ -1,12 +1,32 @@
-import type { Day, Money, Product, Quantity, Unit } from './records';
+import {
+  EXPENSE_CATEGORIES,
+  METHODS,
+  OWN_CASH_REASONS,
+  PAY_METHODS,
+  type Day,
+  type Money,
+  type Product,
+  type Quantity,
+  type Unit,
+} from './records';
+
+/** The ways, beside sales, in which money comes in or goes out. */
+export const FLOWS = [
+  'PaymentsIn',
+  'Income',
+  'SentBack',
+  'PaymentsOut',
+  'Refunds',
+  'Purchases',
+  'Expenses',
+] as const;
+export type Flow = (typeof FLOWS)[number];
 
 /** The sums kept for every hour. Each report figure is one of these or follows from them. */
 export const FIGURES = [
   'sales',
   'saleCount',
-  'cash',
-  'card',
-  'credit',
+  ...METHODS,
   'cost',
   'uncosted',
   'returns',
@@ -14,14 +34,18 @@ export const FIGURES = [
   'collected',
   'supplierPaid',
   'purchases',
+  'sentBack',
+  'sentBackGain',
   'expenses',
+  'income',
   'losses',
+  'ownUse',
+  'countShort',
+  'countOver',
   'writeOffs',
-  'cashPaymentsIn',
-  'cashPaymentsOut',
-  'cashRefunds',
-  'cashPurchases',
-  'cashExpenses',
+  ...OWN_CASH_REASONS,
+  ...EXPENSE_CATEGORIES.map((category) => `${category}Spent` as const),
+  ...PAY_METHODS.flatMap((method) => FLOWS.map((flow) => `${method}${flow}` as const)),
 ] as const;
 
 export type Figure = (typeof FIGURES)[number];
@@ -38,6 +62,8 @@ export interface ProductSums {
   qty: Quantity;
   revenue: Money;
   cost: Money;
+  /** The part of the revenue whose cost is unknown. */
+  uncosted: Money;
   /** How many sales held the product. */
   sales: number;
 }

@@ -15,12 +15,22 @@ export type StackRoutes = {
   SalesHistory: undefined;
   Record: { id: string };
   SaleReturn: { saleId: string };
-  ProductEditor: { id?: string; copyOf?: string; code?: string; intoCart?: boolean } | undefined;
+  ProductEditor:
+    { id?: string; copyOf?: string; code?: string; name?: string; intoCart?: boolean } | undefined;
   ProductPage: { id: string };
   StockCount: undefined;
   PriceChange: undefined;
   Reorder: undefined;
-  PurchaseEditor: { partyId?: string; lines?: { productId: string; qty: Quantity }[] } | undefined;
+  PurchaseEditor:
+    | {
+        partyId?: string;
+        lines?: { productId: string; qty: Quantity }[];
+        /** The purchase, or the goods sent back, to replace. */
+        corrects?: string;
+        /** Sends goods back instead, starting from a purchase's lines or from one product if either is given. */
+        sendBack?: { purchaseId?: string; productId?: string };
+      }
+    | undefined;
   Purchases: undefined;
   PartyEditor: { id?: string; type: PartyType };
   PartyPage: { id: string };

@@ -1,8 +1,10 @@
 import type {
-  Closing,
   Day,
   DayRange,
+  Account,
   Debt,
+  DueTerms,
+  Line,
   Language,
   Money,
   Party,
@@ -65,6 +67,10 @@ export interface RecordQuery {
   range?: DayRange;
   partyId?: string;
   before?: Pick<ShopRecord, 'day' | 'seq'>;
+  afterSeq?: number;
+  standingOnly?: boolean;
+  /** Leaves the lines unread. */
+  headsOnly?: boolean;
   limit: number;
 }
 
@@ -73,7 +79,33 @@ export interface HistoryQuery {
   kinds?: readonly RecordKind[];
   before?: number;
   after?: number;
+  onlySeqs?: number[];
   limit: number;
+}
+
+export type CostLine = Pick<Line, 'position' | 'qty' | 'tracked' | 'unitCost' | 'costBefore' | 'filledAt'>;
+
+/** As much of a record as one product's history of costs needs. */
+export interface CostStep extends Pick<
+  ShopRecord,
+  'seq' | 'place' | 'kind' | 'reason' | 'voidedAt' | 'replaced' | 'fillsCosts'
+> {
+  parentPlace: number | null;
+  lines: CostLine[];
+}
+
+/** A standing record that raised a balance, with what its own payments and returns took off. */
+export interface DebtRecord extends Debt, DueTerms {
+  place: number;
+  paid: Money;
+  returned: Money;
+}
+
+export interface Changes {
+  /** Rises with every change to the shop. */
+  revision: number;
+  /** When the oldest change that no backup holds was made. */
+  unsavedSince: string | null;
 }
 
 export interface SaleSearch {
@@ -92,10 +124,11 @@ export interface Tally {
 
 export interface StateTables {
   getState(key: string): Promise<string | null>;
-  putState(key: string, value: string): Promise<void>;
-  /** Newest first, from `upTo` back. */
-  findClosings(upTo: Day, limit: number): Promise<Closing[]>;
-  putClosings(closings: Closing[]): Promise<void>;
+  /** Null removes it. */
+  putState(key: string, value: string | null): Promise<void>;
+  getChanges(): Promise<Changes>;
+  noteChange(at: string): Promise<void>;
+  putUnsavedSince(at: string | null): Promise<void>;
   /** Empties everything but the undo copies. */
   clearShop(): Promise<void>;
   putUndoPiece(copy: number, position: number, text: string): Promise<void>;
@@ -108,12 +141,13 @@ export interface StateTables {
 export interface ProductTables {
   getProducts(ids: string[]): Promise<Product[]>;
   findProducts(query: ProductQuery): Promise<Product[]>;
-  /** Active products whose code is this one but for leading zeros, in entry order. */
+  /** Products, archived too, with this code but for leading zeros, in entry order. */
   productsByCode(code: string): Promise<Product[]>;
   putProducts(products: Product[]): Promise<void>;
   putStock(stock: (Stock & { id: string })[]): Promise<void>;
   deleteProduct(id: string): Promise<void>;
   stockSummary(defaultLowStock: Quantity): Promise<StockSummary>;
+  /** Spellings that differ only in case are one. */
   categories(): Promise<{ name: string; count: number }[]>;
 }
 
@@ -121,18 +155,27 @@ export interface PartyTables {
   getParties(ids: string[]): Promise<Party[]>;
   findParties(query: PartyQuery): Promise<Party[]>;
   putParties(parties: Party[]): Promise<void>;
-  /** Writes the standing and the archived flag alone. */
-  putStandings(parties: Party[]): Promise<void>;
+  /** Writes the account and the archived flag alone. */
+  putAccounts(parties: Party[]): Promise<void>;
   /** Replaces each party's unsettled debts. */
   putOpenDebts(debts: Map<string, Debt[]>): Promise<void>;
   deleteParty(id: string): Promise<void>;
   /** All that was ever charged to the party, by day, newest first. */
   chargesByDay(partyId: string, before: Day | null, limit: number): Promise<Debt[]>;
+  /** By the day of the last part, latest first. */
+  debtRecords(partyId: string, limit: number): Promise<DebtRecord[]>;
+  /** What the parties' standing records show. */
+  partyActivity(
+    ids: string[],
+  ): Promise<(Pick<Account, 'lastDay' | 'lastAt'> & { id: string; hasDueDates: boolean })[]>;
+  /** Dates each party's opening balance back to its earliest record, if that is earlier. */
+  alignOpenings(ids: string[]): Promise<void>;
   balanceChangeAfter(partyId: string, day: Day): Promise<Money>;
   ledgerSide(type: PartyType, bands: DayRange[]): Promise<LedgerSide>;
 }
 
 export interface RecordReads {
+  /** The highest ever given out, even if that record was deleted. */
   lastNumbers(): Promise<{ seq: number; saleNumber: number }>;
   getRecords(ids: string[]): Promise<ShopRecord[]>;
   hasRecord(id: string): Promise<boolean>;
@@ -144,6 +187,12 @@ export interface RecordReads {
   searchSales(search: SaleSearch): Promise<ShopRecord[]>;
   /** The records that name a product, each with that product's lines alone. */
   productHistory(productId: string, query: HistoryQuery): Promise<ShopRecord[]>;
+  /** Those of the products that a standing record of these kinds names. */
+  productsWith(kinds: readonly RecordKind[], productIds: string[]): Promise<string[]>;
+  /** Each product's latest standing count by the owner. */
+  lastCounts(
+    productIds: string[],
+  ): Promise<(Pick<ShopRecord, 'day' | 'turn'> & { productId: string; baseline: boolean })[]>;
   /** The supplier of each product's latest standing purchase, where it had one. */
   lastSuppliers(productIds: string[]): Promise<{ productId: string; partyId: string }[]>;
   lastSoldDays(productIds: string[]): Promise<{ productId: string; day: Day }[]>;
@@ -151,14 +200,28 @@ export interface RecordReads {
 
 export interface RecordWrites {
   insertRecords(records: ShopRecord[]): Promise<void>;
-  markVoided(ids: string[], at: string): Promise<void>;
-  /** Writes the costs and stock checkpoints of the lines given. */
-  putLineCosts(records: ShopRecord[]): Promise<void>;
+  /** Writes whether each is voided or replaced, and its turn. */
+  amendRecords(records: ShopRecord[]): Promise<void>;
   deleteRecords(ids: string[]): Promise<void>;
+  /** Keeps the numbers up to this one from being given out. */
+  reserveSeq(seq: number): Promise<void>;
+}
+
+export interface CostTables {
+  /** The product's steps from a place on, in entry order. */
+  costSteps(productId: string, from: number): Promise<CostStep[]>;
+  /** Its steps before that place whose cost was still unknown there, in entry order. */
+  uncostedSteps(productId: string, at: number): Promise<CostStep[]>;
+  /** Those of the products that have a line of unknown cost in a record of these kinds. */
+  uncostedProducts(kinds: readonly RecordKind[], productIds: string[]): Promise<string[]>;
+  /** The place of the product's last record that was entered before a day, which began at `dayStart`. Otherwise 0. */
+  lastPlaceBefore(productId: string, day: Day, dayStart: string): Promise<number>;
+  putLineCosts(steps: CostStep[]): Promise<void>;
 }
 
 export interface TotalTables {
   addTally(tally: Tally): Promise<void>;
+  clearTotals(): Promise<void>;
   /** In order. Buckets without records may be left out. */
   buckets(range: DayRange, grain: Grain): Promise<Bucket[]>;
   /** The range's last day on which the figure is not zero. */
@@ -168,20 +231,23 @@ export interface TotalTables {
   highlights(range: DayRange, limit: number): Promise<Highlights>;
   /** In stock and unsold in the range, by money tied up. */
   unsoldProducts(range: DayRange, slice: Slice): Promise<Product[]>;
-  /**
-   * Products with the warning on that are low, or whose stock is no more than part / whole of what the range sold.
-   * For a product added within the range, all of that may be one day's sales, so `whole` is taken as 1.
-   */
-  runningOut(
+  /** Products that can be low, and are, or that hold no more than `times` what the range sold. */
+  scarceProducts(
     range: DayRange,
-    share: [part: number, whole: number],
+    times: number,
     defaultLowStock: Quantity,
   ): Promise<{ product: Product; sold: Quantity }[]>;
   /** Named parties, highest first, and, unless the slice is empty, what all of them add up to. */
   volumes(range: DayRange, type: PartyType, slice: Slice): Promise<{ rows: Volume[]; named: Money }>;
 }
 
-export type Tables = StateTables & ProductTables & PartyTables & RecordReads & RecordWrites & TotalTables;
+export type Tables = StateTables &
+  ProductTables &
+  PartyTables &
+  RecordReads &
+  RecordWrites &
+  CostTables &
+  TotalTables;
 
 export type Job<Result> = (tables: Tables) => Promise<Result>;
 

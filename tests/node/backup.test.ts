@@ -25,22 +25,20 @@ const contents = (storage) =>
     products: await everyProduct(tables),
     parties: await everyParty(tables),
     records: await tables.recordsAfter(0, EVERY_ROW.limit),
-    closings: await tables.findClosings(ALL_TIME.to, EVERY_ROW.limit),
     sold: await tables.productFigures(ALL_TIME, 'revenue', EVERY_ROW),
   }));
 
 async function tradingShop(open) {
   const opened = await openShop(open);
-  const { shop, storage, clock } = opened;
+  const { shop, storage } = opened;
   await stockShop(shop);
-  await shop.saveProduct(productDraft('Simit 🥯', { code: '0042' }));
+  await shop.saveProduct(productDraft('Simit 🥯', { codes: ['0042'] }));
   const credit = { method: 'credit', paidNow: { amount: 100, method: 'cash' } };
   await shop.saveSale(saleDraft('sale', [['Çay', 2500]], { ...credit, partyId: 'cafe' }));
   await shop.saveReturn({ id: 'return', saleId: 'sale', method: 'cash', lines: [{ position: 0, qty: 500 }] });
   await shop.savePurchase(purchaseDraft('purchase', [['Un', 1000, 500]], { ...credit, partyId: 'mill' }));
   await shop.voidRecord('purchase');
-  const count = { day: '2026-03-01', openingFloat: 1, putIn: 2, takenOut: 3, counted: 4, cashChange: -5 };
-  await storage.write((tables) => tables.putClosings([{ ...count, savedAt: clock.now.toISOString() }]));
+  await shop.countDrawer({ id: 'count', counted: 400, left: 100 });
   return { ...opened, text: await backupOf(shop), before: await contents(storage) };
 }
 
@@ -57,11 +55,11 @@ const DAMAGE = {
   'a day that does not exist': (file) => (record(file, 'sale').day = '2026-02-30'),
   'a void of a standing record': (file) => delete record(file, 'purchase').voidedAt,
   'a repeated record id': (file) => (file.records[1].id = file.records[0].id),
-  'a repeated code': (file) => (file.products[0].code = '0042'),
+  'a repeated code': (file) => (file.products[0].codes = ['0042']),
   'a repeated party': (file) => (file.parties[1].id = 'cafe'),
   'records out of order': (file) => file.records.reverse(),
   'a missing record': (file) => file.records.shift(),
-  'a missing list': (file) => delete file.closings,
+  'a missing list': (file) => delete file.parties,
   'a wrong next sale number': (file) => (file.shop.nextSaleNumber = 1),
   'deep nesting': (file) => (file.records[0].note = [[[[[[[[[]]]]]]]]]),
 };
@@ -104,8 +102,8 @@ describe.each(Object.entries(STORAGES))('backups on %s', (_, open) => {
 
   test('any field of the wrong type is refused', async () => {
     const { shop, storage, text, before } = await tradingShop(open);
-    const itemsOf = ({ products, parties, closings, records }) =>
-      [products, parties, closings, records, records.flatMap((item) => item.lines ?? [])].flat();
+    const itemsOf = ({ products, parties, records }) =>
+      [products, parties, records, records.flatMap((item) => item.lines ?? [])].flat();
     for (const [index, item] of itemsOf(JSON.parse(text)).entries()) {
       for (const field of Object.keys(item)) {
         const file = JSON.parse(text);
@@ -154,7 +152,7 @@ test('a video is refused from its first bytes', async () => {
 
 test('newer, oversized and other files are each refused for their own reason', async () => {
   const { shop, text } = await tradingShop();
-  await refused(shop.checkBackup(fileOf('{"format":"tezgah-backup","version":2,"new":1}')), 'newerBackup');
+  await refused(shop.checkBackup(fileOf('{"format":"tezgah-backup","version":3,"new":1}')), 'newerBackup');
   await refused(shop.checkBackup({ ...fileOf(text), size: LIMITS.backupBytes + 1 }), 'backupTooBig');
   const endless = `{"format":"${'x'.repeat(2 * LIMITS.backupItemBytes)}`;
   for (const other of ['[]', '{}', '42', '{"name":"x"}', `${text}{}`, endless]) {
@@ -178,8 +176,8 @@ test('the reminder comes after seven days of unsaved records, until a backup is 
 test('the audit finds a wrong quantity, balance and report total', async () => {
   const { shop, storage, before } = await tradingShop();
   await storage.write(async (tables) => {
-    await tables.putStock([{ id: 'Un', quantity: 1, costPrice: null }]);
-    await tables.putStandings([{ ...before.parties[0], balance: 1 }]);
+    await tables.putStock([{ id: 'Un', quantity: 1, costPrice: null, counted: true }]);
+    await tables.putAccounts([{ ...before.parties[0], balance: 1 }]);
     await tables.addTally({
       hours: [{ day: '2026-03-02', hour: 9, figures: { cash: 1 } }],
       products: [],

@@ -85,7 +85,7 @@ describe('reading a file', () => {
         'TOTAL,,,,9,9',
       ].join('\n'),
     );
-    expect(rows).toMatchObject([{ line: 2, fresh: { name: 'Two lines', code: '501' } }]);
+    expect(rows).toMatchObject([{ line: 2, fresh: { name: 'Two lines', codes: ['501'] } }]);
     expect(problems.map(({ line, problem }) => `${line} ${problem}`).join(', ')).toBe(
       '4 repeatedCode, 5 repeatedCode, 6 ruinedCode, 7 noPrice, 8 badCount, 9 badUnit, 10 extraCells, 11 notNegative, 12 totalRow',
     );
@@ -252,7 +252,7 @@ describe.each(Object.entries(STORAGES))('on %s', (_, storage) => {
     expect(await shop.runImport(products(first))).toMatchObject({ added: 0, updated: 3 });
     await shop.runImport(products('Name,Barcode,Price,Qty\nAyran 200 ml,42,11,99'));
     expect(await listed(shop)).toMatchObject([
-      { name: 'Ayran 200 ml', code: '0042', salePrice: 1100, costPrice: 700, quantity: 5000 },
+      { name: 'Ayran 200 ml', codes: ['0042'], salePrice: 1100, costPrice: 700, quantity: 5000 },
       { salePrice: 1200, quantity: 3000 },
       { salePrice: 1500, quantity: 4000 },
     ]);
@@ -282,12 +282,14 @@ describe.each(Object.entries(STORAGES))('on %s', (_, storage) => {
     const [{ shop }, { shop: other }] = [await openShop(storage), await openShop(storage)];
     await shop.saveSettings({ language });
     await shop.saveProduct(
-      productDraft('=1+1', { code: '0012345678901', unit: 'kg', startingQuantity: 1125 }),
+      productDraft('=1+1', { codes: ['0012345678901'], unit: 'kg', startingQuantity: 1125 }),
     );
     await shop.saveProduct(
       productDraft('Vida 3"; uzun, ince', { costPrice: null, lowStock: 0, category: '@ev' }),
     );
-    await shop.saveProduct(productDraft("'=x", { tracked: false, warnLow: false, code: "'12", unit: 'box' }));
+    await shop.saveProduct(
+      productDraft("'=x", { tracked: false, warnLow: false, codes: ["'12"], unit: 'box' }),
+    );
     await shop.saveProduct(productDraft('Total', { startingQuantity: -2000 }));
     const text = await textOf(shop.exportProducts);
     expect(text).toContain("\r\n'=1+1");

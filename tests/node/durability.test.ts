@@ -5,15 +5,14 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, test } from '@jest/globals';
 import fc from 'fast-check';
-import { openSqliteStorage } from '@/apis/sqlite/storage';
 import { nodeDriver } from '@/tools/nodeDriver';
-import { openShop, partyDraft, productDraft, saleDraft } from './support/shop';
+import { STORAGES, openShop, partyDraft, productDraft, saleDraft } from './support/shop';
 
 const folder = mkdtempSync(join(tmpdir(), 'tezgah-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
 async function shopOn(driver) {
-  const opened = await openShop(() => openSqliteStorage(driver));
+  const opened = await openShop(() => STORAGES.sqlite(driver));
   await opened.shop.saveProduct(productDraft('tea'));
   await opened.shop.saveParty(partyDraft('cafe'));
   return opened;
@@ -88,7 +87,7 @@ test('a newer or damaged database is refused untouched', async () => {
     [damaged, 'damagedDatabase'],
   ]) {
     const bytes = readFileSync(path);
-    await expect(openSqliteStorage(nodeDriver(path))).rejects.toMatchObject({ problem });
+    await expect(STORAGES.sqlite(nodeDriver(path))).rejects.toMatchObject({ problem });
     expect(readFileSync(path).equals(bytes)).toBe(true);
   }
 });
@@ -108,7 +107,7 @@ test(
       expect(await once(child, 'close')).toEqual([null, 'SIGKILL']);
 
       const confirmed = printed.split('\n').slice(0, -1);
-      const { shop, storage } = await openShop(() => openSqliteStorage(nodeDriver(path)));
+      const { shop, storage } = await openShop(() => STORAGES.sqlite(nodeDriver(path)));
       expect(await storage.read((tables) => tables.getRecords(confirmed))).toHaveLength(confirmed.length);
       expect(await shop.audit()).toEqual([]);
       await storage.close();

@@ -3,9 +3,8 @@ import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, test } from '@jest/globals';
-import { openSqliteStorage } from '@/apis/sqlite/storage';
 import { nodeDriver } from '@/tools/nodeDriver';
-import { openShop } from './support/shop';
+import { STORAGES, openShop } from './support/shop';
 
 const folder = mkdtempSync(join(tmpdir(), 'tezgah-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -38,7 +37,7 @@ async function expectFormat1Shop(shop) {
 test('opens a database of format 1', async () => {
   const path = join(folder, 'shop.db');
   copyFileSync('tests/fixtures/format-1.db', path);
-  await expectFormat1Shop((await openShop(() => openSqliteStorage(nodeDriver(path)))).shop);
+  await expectFormat1Shop((await openShop(() => STORAGES.sqlite(nodeDriver(path)))).shop);
 });
 
 test('restores a backup of format 1', async () => {

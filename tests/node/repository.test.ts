@@ -1,4 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
+import { emptyCart, withLine } from '@/src/rules/cart';
 import { STORAGES, openShop, partyDraft, productDraft, purchaseDraft, saleDraft } from './support/shop';
 
 const TODAY = { from: '2026-03-02', to: '2026-03-02' };
@@ -7,7 +8,7 @@ const refused = (promise, problem) => expect(promise).rejects.toMatchObject({ pr
 describe.each(Object.entries(STORAGES))('on %s', (_name, open) => {
   async function teaShop() {
     const { shop } = await openShop(open);
-    await shop.saveProduct(productDraft('tea', { lowStock: 3000, code: '036000291452' }));
+    await shop.saveProduct(productDraft('tea', { lowStock: 3000, codes: ['036000291452'] }));
     await shop.saveParty(partyDraft('cafe'));
     await shop.saveParty(partyDraft('mill', 'supplier'));
     const tea = async () => (await shop.getProducts(['tea']))[0];
@@ -97,7 +98,7 @@ describe.each(Object.entries(STORAGES))('on %s', (_name, open) => {
     expect(await names({})).toEqual(sorted);
     expect(await names({ text: 'sut ICIM' })).toEqual(['İçim Süt']);
     expect(await names({ text: '%' })).toEqual(['Süt %3']);
-    expect((await shop.scan('0036000291452')).id).toBe('tea');
+    expect((await shop.scan('0036000291452')).product.id).toBe('tea');
     expect(await shop.scan('0360002')).toBeNull();
     await shop.saveSale(saleDraft('s', [['tea', 1000]]));
     expect(await names({ sort: 'bestSellers' })).toEqual(sorted);
@@ -107,7 +108,9 @@ describe.each(Object.entries(STORAGES))('on %s', (_name, open) => {
 
   test('a cart whose sale was saved never comes back', async () => {
     const { shop } = await teaShop();
-    const [sold, parked] = ['s', 'p'].map((id) => saleDraft(id, [['tea', 1000]]));
+    const [sold, parked] = ['s', 'p'].map((id) =>
+      withLine(emptyCart(id), saleDraft(id, [['tea', 1000]]).lines[0]),
+    );
     await shop.saveCarts({ open: sold, parked: [parked] });
     await shop.saveSale(sold);
     expect(await shop.loadCarts()).toEqual({ open: null, parked: [parked] });

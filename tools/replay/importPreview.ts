@@ -30,7 +30,7 @@ export async function importPreview({ kind, file, letters }: ImportStep) {
     }
     return answer(previewProducts(sheet), ({ fresh }) => ({
       name: fresh.name,
-      code: fresh.code,
+      code: fresh.codes[0] ?? null,
       unit: fresh.unit,
       price: fresh.salePrice,
       cost: fresh.costPrice,

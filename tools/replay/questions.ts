@@ -1,16 +1,19 @@
+import { DEFAULT_SETTINGS } from '@/src/rules/blanks';
+import { differenceOf } from '@/src/rules/drawer';
+import { nextDueOf, overdueOf } from '@/src/rules/dues';
 import { peek, requiredNumber } from '@/src/rules/fields';
 import type { NumberKind } from '@/src/rules/numbers';
+import { measureOf } from '@/src/rules/scan';
 import * as schemas from '@/src/rules/schemas';
 import { isLow } from '@/src/rules/stock';
 import { one } from '@/src/service/context';
 import type { Repository } from '@/src/service/repository';
-import { DEFAULT_SETTINGS } from '@/src/service/settings';
-import type { Language } from '@/src/types/records';
+import type { Day, Language } from '@/src/types/records';
 import { importPreview } from './importPreview';
 
 export type Question =
   | { show: 'product' | 'sale' | 'party'; id: string }
-  | { show: 'ledger' }
+  | { show: 'ledger' | 'drawer' }
   | { show: 'report'; from: string; to: string }
   | { show: 'typed'; text: string; language: Language; as: NumberKind }
   | { show: 'search' | 'scan'; text: string }
@@ -24,7 +27,7 @@ async function namesFound(shop: Repository, text: string, cursor?: number): Prom
   ];
 }
 
-export async function answer(shop: Repository, step: Question): Promise<unknown> {
+export async function answer(shop: Repository, step: Question, today: Day): Promise<unknown> {
   switch (step.show) {
     case 'product': {
       const product = await one(shop.getProducts([step.id]));
@@ -37,8 +40,13 @@ export async function answer(shop: Repository, step: Question): Promise<unknown>
       return { total: record.total, lineNets: record.lines.map((line) => line.net) };
     }
     case 'party': {
-      const { balance, owedSince } = await one(shop.getParties([step.id]));
-      return { balance, owedSince };
+      const party = await one(shop.getParties([step.id]));
+      const { balance, owedSince } = party;
+      return { balance, owedSince, overdue: overdueOf(party, today), nextDue: nextDueOf(party) };
+    }
+    case 'drawer': {
+      const { expected, latest } = await shop.drawer(today);
+      return { expected, difference: latest && differenceOf(latest) };
     }
     case 'ledger': {
       const { customer, supplier } = await shop.ledgerSummary();
@@ -54,8 +62,10 @@ export async function answer(shop: Repository, step: Question): Promise<unknown>
     }
     case 'search':
       return { names: await namesFound(shop, step.text) };
-    case 'scan':
-      return { name: (await shop.scan(step.text))?.name ?? null };
+    case 'scan': {
+      const scan = await shop.scan(step.text);
+      return { name: scan?.product.name ?? null, qty: null, ...(scan && measureOf(scan, 'weight')) };
+    }
     case 'import':
       return importPreview(step);
   }

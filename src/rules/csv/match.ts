@@ -21,13 +21,13 @@ function pairUp<Item>(rows: Item[], saved: Item[], keys: ((item: Item) => string
 }
 
 export const matchProducts = (rows: ProductRow[], saved: Product[]): (Product | undefined)[] =>
-  pairUp<Pick<Product, 'name' | 'code'>>(
+  pairUp<Pick<Product, 'name' | 'codes'>>(
     rows.map((row) => row.fresh),
     saved,
     [
-      ({ code }) => code,
-      ({ code }) => code && codeKey(code),
-      ({ code, name }) => (code === null ? name : null),
+      ({ codes: [code = null] }) => code,
+      ({ codes: [code = null] }) => code && codeKey(code),
+      ({ codes: [code = null], name }) => (code === null ? name : null),
       ({ name }) => fold(name),
     ],
   ).map((index) => saved[index ?? -1]);

@@ -152,7 +152,7 @@ export function previewProducts(sheet: Sheet, choices: Choices = {}): Preview<Pr
   const skus = new Set<string>();
   return preview(sheet, choices, ['name', 'price'], (cell, mark) => {
     const row = productRow(cell, mark);
-    const [{ code }, sku] = [row.fresh, cell('sku')];
+    const [code, sku] = [row.fresh.codes[0] ?? null, cell('sku')];
     ensure(code === null || !codes.has(code), 'repeatedCode', code ?? '');
     ensure(!/[a-z\d]/i.test(sku) || !skus.has(sku), 'repeatedCode', sku);
     codes.add(code);

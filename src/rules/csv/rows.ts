@@ -1,6 +1,7 @@
 // One row of cells as a product or a party. A row that cannot be one is refused.
 import type { PartyDraft, ProductDraft } from '../../types/drafts';
 import type { Money, PartyType } from '../../types/records';
+import { PLAIN_PARTY, PLAIN_PRODUCT } from '../blanks';
 import { ONE, fitsUnit } from '../money';
 import type { Mark } from '../numbers';
 import { checked, ensure } from '../refusal';
@@ -59,10 +60,11 @@ export function productRow(cell: Cells, mark: Mark): ProductRow {
   const quantity = numberIn(figure, mark, 3) ?? 0;
   const unit = read(cell('unit'), unitOf, 'badUnit') ?? (answerIn(cell('weighed')) ? 'kg' : countedIn);
   ensure(countedIn === undefined || countedIn === unit, 'otherUnit', cell('quantity'));
+  const code = codeIn(cell('barcode')) ?? codeIn(cell('sku'));
   const values: Partial<ProductDraft> = {
     name,
     salePrice,
-    code: codeIn(cell('barcode')) ?? codeIn(cell('sku')),
+    codes: code === undefined ? undefined : [code],
     unit,
     costPrice: numberIn(cell('cost'), mark, 2),
     lowStock: numberIn(cell('lowStock'), mark, 3),
@@ -72,7 +74,7 @@ export function productRow(cell: Cells, mark: Mark): ProductRow {
   };
   const stated = Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
   const fresh = checked(freshProduct, {
-    code: null,
+    ...PLAIN_PRODUCT,
     unit: quantity % ONE === 0 ? 'piece' : 'kg',
     costPrice: null,
     lowStock: null,
@@ -90,6 +92,7 @@ export function partyRow(cell: Cells, mark: Mark, usualType: PartyType, columns:
   const name = nameIn(cell);
   const type = read(cell('type'), typeOf, 'badPartyType') ?? usualType;
   return checked(freshParty, {
+    ...PLAIN_PARTY,
     name,
     type,
     phone: codeIn(cell('phone')) ?? null,

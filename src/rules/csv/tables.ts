@@ -43,7 +43,7 @@ const answer = (yes: boolean, language: Language) => wordFor(ANSWER_WORDS, yes ?
 export const productsTable = (language: Language): CsvTable<Product> =>
   table(PRODUCT_TITLES, language, {
     name: ({ name }) => guarded(name),
-    barcode: ({ code }) => guarded(code),
+    barcode: ({ codes }) => guarded(codes[0] ?? null),
     unit: ({ unit }) => wordFor(UNIT_WORDS, unit, language),
     price: ({ salePrice }) => money(salePrice, language),
     cost: ({ costPrice }) => money(costPrice, language),

@@ -10,8 +10,8 @@ import { useRead } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useReceipt } from '@/src/hooks/useReceipt';
+import { isVoidable } from '@/src/rules/kinds';
 import { standing } from '@/src/rules/records';
-import { VOIDABLE_KINDS } from '@/src/types/records';
 import { RecordDetails } from './RecordDetails';
 import { VoidDialog } from './VoidDialog';
 
@@ -63,7 +63,7 @@ export function RecordPage() {
           onPress={() => nav.push('SaleReturn', { saleId: id })}
         />
       )}
-      {stands && VOIDABLE_KINDS.some((kind) => kind === record.kind) && (
+      {stands && isVoidable(record) && (
         <Button kind="danger" label={t('history.void')} onPress={() => setVoiding(true)} />
       )}
       {voiding && record && (

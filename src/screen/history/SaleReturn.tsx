@@ -18,13 +18,7 @@ import { sumOf } from '@/src/rules/collections';
 import { kindOfUnit, optionalNumber } from '@/src/rules/fields';
 import { refundFor, returnedQuantities } from '@/src/rules/sale';
 import * as schemas from '@/src/rules/schemas';
-import {
-  SALE_METHODS,
-  type Line,
-  type Quantity,
-  type SaleMethod,
-  type ShopRecord,
-} from '@/src/types/records';
+import { METHODS, type Line, type Quantity, type Method, type ShopRecord } from '@/src/types/records';
 
 function ReturnForm({ sale, earlier }: { sale: ShopRecord; earlier: ShopRecord[] }) {
   const { t } = useTranslation();
@@ -33,10 +27,8 @@ function ReturnForm({ sale, earlier }: { sale: ShopRecord; earlier: ShopRecord[]
   const { newId } = useDevice();
   const [id] = useState(newId);
   const [typed, setTyped] = useState<Record<number, string>>({});
-  const methods = SALE_METHODS.filter((method) => method !== 'credit' || sale.partyId !== null);
-  const [method, setMethod] = useState<SaleMethod>(
-    methods.find((option) => option === sale.method) ?? 'cash',
-  );
+  const methods = METHODS.filter((method) => method !== 'credit' || sale.partyId !== null);
+  const [method, setMethod] = useState<Method>(methods.find((option) => option === sale.method) ?? 'cash');
   const save = useWrite('saveReturn');
   const release = useLeaveGuard(Object.values(typed).some(Boolean));
 

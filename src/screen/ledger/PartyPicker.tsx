@@ -11,6 +11,7 @@ import { space } from '@/lib/theme';
 import { useList, useWrite } from '@/src/hooks/data';
 import { useDevice } from '@/src/hooks/useDevice';
 import { fold } from '@/src/rules/text';
+import { PLAIN_PARTY } from '@/src/rules/blanks';
 import type { Party, PartyType } from '@/src/types/records';
 import { PartyRow } from './PartyRow';
 
@@ -38,7 +39,7 @@ function OpenPicker({ type, onPick, onClose }: Omit<Props, 'visible'>) {
   const isNew = name !== '' && !list.items.some((party) => fold(party.name) === fold(name));
 
   async function add() {
-    const saved = await save.run({ id, type, name, phone: null, note: null, creditLimit: null });
+    const saved = await save.run({ id, type, name, ...PLAIN_PARTY });
     if (saved) onPick(saved.value);
   }
 

@@ -9,7 +9,7 @@ import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
 import { changeText, comparisonText } from '@/src/documents/reportWords';
 import { useFormat } from '@/src/hooks/useFormat';
-import { cashSum, earningsSum, isCompared, lossSum, type Report } from '@/src/rules/report';
+import { cashSum, earningsSum, isCompared, resultSum, type Report } from '@/src/rules/report';
 import type { Figure } from '@/src/types/reports';
 import { DrawerPanel } from './DrawerPanel';
 import { SumRows } from './SumRows';
@@ -27,7 +27,7 @@ export function Headline({ report, onOpen }: Props) {
   const { figures, before, range } = report;
   const wording = { t, format };
   const compared = isCompared(report);
-  const losses = lossSum(figures);
+  const losses = resultSum(figures);
 
   function open(figure: Figure) {
     setSum(null);

@@ -9,7 +9,7 @@ import { useFormat } from '@/src/hooks/useFormat';
 import { inChunks } from '@/src/rules/collections';
 import type { Results } from '@/src/rules/figures';
 import { occasionalFigures } from '@/src/rules/report';
-import { SALE_METHODS, type SaleMethod } from '@/src/types/records';
+import { METHODS, type Method } from '@/src/types/records';
 import type { Figure } from '@/src/types/reports';
 
 const ALWAYS: Figure[] = ['saleCount', 'collected', 'purchases', 'expenses'];
@@ -24,7 +24,7 @@ export function TradeFigures({ figures, onOpen }: Props) {
   const { methodFills } = useTheme();
   const { t } = useTranslation();
   const { money } = useFormat();
-  const fillOf = (method: SaleMethod) => ({ backgroundColor: methodFills[method] });
+  const fillOf = (method: Method) => ({ backgroundColor: methodFills[method] });
   const shown = (figure: Figure) => ({
     label: t(`reports.figures.${figure}`),
     value: figure === 'saleCount' ? String(figures.saleCount) : money(figures[figure]),
@@ -36,11 +36,11 @@ export function TradeFigures({ figures, onOpen }: Props) {
       <Heading>{t('reports.trade')}</Heading>
       <Panel style={styles.split}>
         <View style={styles.bar}>
-          {SALE_METHODS.map((method) => (
+          {METHODS.map((method) => (
             <View key={method} style={[fillOf(method), { flexGrow: figures[method] }]} />
           ))}
         </View>
-        {SALE_METHODS.map((method) => (
+        {METHODS.map((method) => (
           <View key={method} style={layout.row}>
             <View style={[styles.key, fillOf(method)]} />
             <View style={layout.fill}>

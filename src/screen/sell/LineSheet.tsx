@@ -30,6 +30,8 @@ export const OPEN_LINE: EditedLine = {
   name: '',
   unit: 'piece',
   qty: ONE,
+  packSize: null,
+  listPrice: null,
   unitPrice: 0,
   amount: null,
 };

@@ -9,7 +9,7 @@ import { useFormat } from '@/src/hooks/useFormat';
 import { itemCount, withMethod } from '@/src/rules/cart';
 import { cashDue, saleTotals } from '@/src/rules/sale';
 import { changeCart, useCartStore } from '@/src/store/cart';
-import { SALE_METHODS, type SaleMethod } from '@/src/types/records';
+import { METHODS, type Method } from '@/src/types/records';
 import { ChangeDue } from './ChangeDue';
 import { ChosenCustomer } from './ChosenCustomer';
 
@@ -35,7 +35,7 @@ export function PayBar({ checkout, onCustomer, onExpand }: Props) {
         ? t('problems.tenderedTooLittle')
         : null;
 
-  function choose(next: SaleMethod) {
+  function choose(next: Method) {
     changeCart((open) => withMethod(open, next));
     if (next === 'credit' && partyId === null) onCustomer();
   }
@@ -61,7 +61,7 @@ export function PayBar({ checkout, onCustomer, onExpand }: Props) {
       <Segments
         value={method}
         onChange={choose}
-        options={SALE_METHODS.map((each) => ({ value: each, label: t(`methods.${each}`) }))}
+        options={METHODS.map((each) => ({ value: each, label: t(`methods.${each}`) }))}
       />
       <View style={layout.columns}>
         {onExpand && (

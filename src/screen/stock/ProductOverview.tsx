@@ -95,7 +95,7 @@ function Particulars({ product }: Props) {
     ['page.margin', percent !== null && t('stock.page.percent', { percent })],
     ['value', tracked && costPrice !== null && money(stockValue(product))],
     ['editor.lowStock', tracked && (product.warnLow ? threshold : t('stock.page.warningOff'))],
-    ['editor.code', product.code],
+    ['editor.code', product.codes.join(', ')],
     ['editor.category', product.category],
   ] as const;
   return (

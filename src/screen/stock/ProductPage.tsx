@@ -9,7 +9,8 @@ import { dotted, recordMoment, recordTitle } from '@/src/documents/recordWords';
 import { useList, useRead } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
-import { VOIDABLE_KINDS, type NamedRecord, type Quantity, type Unit } from '@/src/types/records';
+import { isVoidable } from '@/src/rules/kinds';
+import { type NamedRecord, type Quantity, type Unit } from '@/src/types/records';
 import { ProductOverview } from './ProductOverview';
 import { useStockWords } from './useStockWords';
 
@@ -70,7 +71,7 @@ function MovementRow({ record, delta, after, unit }: MovementProps) {
   const format = useFormat();
   const change = useStockWords().change(delta, unit);
   const { kind, partyName, voidedAt, lines } = record;
-  const opens = kind === 'void' ? record.parentId : VOIDABLE_KINDS.some((one) => one === kind) && record.id;
+  const opens = kind === 'void' ? record.parentId : isVoidable(record) && record.id;
 
   const cost = lines[0]?.unitCost ?? null;
   const figures =

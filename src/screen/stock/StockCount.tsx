@@ -46,7 +46,7 @@ export function StockCount() {
   const release = useLeaveGuard(filled.length > 0);
 
   async function find(code: string) {
-    const product = await repository.scan(code).catch(() => null);
+    const product = (await repository.scan(code).catch(() => null))?.product;
     if (product?.tracked) setScanned(product);
     else toast(t('stock.count.unknownCode', { code }));
   }

@@ -86,12 +86,10 @@ export function ImportedRows({ review }: { review: Reviewed }) {
       </RowSection>
       {review.kind === 'products' ? (
         <RowSection title={t('transfer.readRows')} rows={review.rows}>
-          {({
-            fresh: { name, code, category, salePrice, costPrice, tracked, startingQuantity = 0, unit },
-          }) => (
+          {({ fresh: { name, codes, category, salePrice, costPrice, tracked, startingQuantity, unit } }) => (
             <ListRow
               title={name}
-              subtitle={dotted(tracked && qty(startingQuantity, unit), code, category)}
+              subtitle={dotted(tracked && qty(startingQuantity ?? 0, unit), ...codes, category)}
               value={money(salePrice)}
               caption={
                 typeof costPrice === 'number' ? t('transfer.cost', { amount: money(costPrice) }) : null

@@ -5,7 +5,7 @@ import { LIMITS } from '../../rules/limits';
 import { Refusal, ensure } from '../../rules/refusal';
 import type { ByteSource } from '../../types/platform';
 import type { Progress } from '../../types/reports';
-import { FORMAT, LISTS, SECTIONS, VERSION, ensureValid, invalidBackup, type Section } from './format';
+import { FORMAT, ensureValid, formatOf, invalidBackup, sectionsOf, type Section } from './format';
 
 const FIRST_CHUNK_BYTES = 4096;
 const CHUNK_BYTES = 256 * 1024;
@@ -36,11 +36,14 @@ function parsing(step: () => void) {
   }
 }
 
-const isList = (section: Section) => LISTS.some((list) => list === section);
+/** The first format has every section that any has. */
+const WIDEST = formatOf(1);
+const isList = (section: Section) => WIDEST.lists.some((list) => list === section);
 
 export async function readBackup(feed: Feed, visit: (section: Section, items: unknown[]) => Promise<void>) {
+  let sections = sectionsOf(WIDEST);
   const parser = new JSONParser({
-    paths: SECTIONS.map((section) => (isList(section) ? `$.${section}.*` : `$.${section}`)),
+    paths: sections.map((section) => (isList(section) ? `$.${section}.*` : `$.${section}`)),
     keepStack: false,
   });
   const runs = new Map<Section, unknown[]>();
@@ -51,18 +54,16 @@ export async function readBackup(feed: Feed, visit: (section: Section, items: un
 
   parser.onToken = ({ token, value }) => {
     ensureValid(depth > 0 || token === TokenType.LEFT_BRACE, 'not an object');
-    if (keyIsNext) ensureValid(value === SECTIONS[++place], 'unexpected key');
+    if (keyIsNext) ensureValid(value === sections[++place], 'unexpected key');
     if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) depth += 1;
     if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) depth -= 1;
     ensureValid(depth <= LIMITS.backupDepth, 'nested too deeply');
     keyIsNext = depth === 1 && (token === TokenType.LEFT_BRACE || token === TokenType.COMMA);
   };
   parser.onValue = ({ value }) => {
-    const section = SECTIONS[place] ?? 'format';
+    const section = sections[place] ?? 'format';
     if (section === 'format') ensureValid(value === FORMAT, 'another format');
-    if (section === 'version' && value !== VERSION) {
-      throw new Refusal(typeof value === 'number' && value > VERSION ? 'newerBackup' : 'invalidBackup');
-    }
+    if (section === 'version') sections = sectionsOf(formatOf(value));
     obtain(runs, section, () => []).push(value);
     bytesSinceItem = 0;
   };
@@ -74,5 +75,5 @@ export async function readBackup(feed: Feed, visit: (section: Section, items: un
     for (const [section, items] of runs) await visit(section, items);
     runs.clear();
   });
-  ensureValid(parser.isEnded && place === SECTIONS.length - 1, 'cut off');
+  ensureValid(parser.isEnded && place === sections.length - 1, 'cut off');
 }

@@ -32,8 +32,8 @@ export const checkBackup = (
 
 export async function restoreBackup(context: Context, source: ByteSource, progress?: Progress) {
   const summary = await replaceShop(context, fileFeed(source, progress));
-  const { seq } = await context.tables.lastNumbers();
-  await markBackedUp(context, { savedAt: summary.savedAt, seq });
+  const { revision } = await context.tables.getChanges();
+  await markBackedUp(context, { savedAt: summary.savedAt, revision });
   return summary;
 }
 

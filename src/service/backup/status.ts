@@ -1,21 +1,28 @@
+import { z } from 'zod';
 import { dayOf, daysBetween } from '../../rules/days';
 import type { BackupMark, BackupStatus } from '../../types/backup';
 import type { Context } from '../context';
 import { readState, writeState } from '../settings';
 
 const MARK = 'backupMark';
+const storedMark = z.object({ savedAt: z.iso.datetime() });
 const REMIND_AFTER_DAYS = 7;
 
-export const markBackedUp = ({ tables }: Context, mark: BackupMark): Promise<void> =>
-  writeState(tables, MARK, mark);
+/** What changed while the backup was being written is not in it. */
+export async function markBackedUp({ tables }: Context, { savedAt, revision }: BackupMark): Promise<void> {
+  await writeState(tables, MARK, { savedAt });
+  await tables.putUnsavedSince((await tables.getChanges()).revision === revision ? null : savedAt);
+}
 
 export async function backupStatus({ tables, stamp }: Context): Promise<BackupStatus> {
-  const mark = await readState<BackupMark>(tables, MARK);
-  const unsavedSince = (await tables.recordsAfter(mark?.seq ?? 0, 1))[0]?.createdAt ?? null;
+  const mark = await readState(tables, MARK, storedMark);
+  const { unsavedSince } = await tables.getChanges();
   return {
     savedAt: mark?.savedAt ?? null,
     unsavedSince,
-    remind: unsavedSince !== null && daysBetween(dayOf(unsavedSince), stamp.day) >= REMIND_AFTER_DAYS,
+    // A change stamped by a clock that was far ahead is of unknown age.
+    remind:
+      unsavedSince !== null && Math.abs(daysBetween(dayOf(unsavedSince), stamp.day)) >= REMIND_AFTER_DAYS,
     canUndo: (await tables.newestUndoCopy()) !== null,
   };
 }

@@ -1,12 +1,13 @@
 import { fromKeys, inChunks } from '../../rules/collections';
-import { ALL_TIME } from '../../rules/days';
 import { ensure } from '../../rules/refusal';
 import type { BackupMark } from '../../types/backup';
 import type { Progress } from '../../types/reports';
 import type { Context } from '../context';
 import { getSettings } from '../settings';
-import { EVERY_ROW, everyParty, everyProduct, walkRecords } from '../walk';
-import { FORMAT, LISTS, VERSION, partyEntry, productEntry, recordEntry, type List } from './format';
+import { everyParty, everyProduct, walkRecords } from '../walk';
+import { FORMAT, LISTS, VERSION, partyEntry, productEntry, recordEntry } from './format';
+
+type List = (typeof LISTS)[number];
 
 const ITEMS_A_PIECE = 500;
 
@@ -21,7 +22,7 @@ export async function writeBackup(
   const settings = await getSettings(context);
   ensure(settings, 'notFound');
   const savedAt = stamp.createdAt;
-  const shop = { savedAt, nextSaleNumber: saleNumber + 1, settings };
+  const shop = { savedAt, nextSaleNumber: saleNumber + 1, nextSeq: seq + 1, settings };
   const counts = fromKeys(LISTS, () => 0);
 
   async function writeItems(list: List, items: object[]) {
@@ -36,7 +37,6 @@ export async function writeBackup(
   const writers: Record<List, () => Promise<void>> = {
     products: async () => writeItems('products', (await everyProduct(tables)).map(productEntry)),
     parties: async () => writeItems('parties', (await everyParty(tables)).map(partyEntry)),
-    closings: async () => writeItems('closings', await tables.findClosings(ALL_TIME.to, EVERY_ROW.limit)),
     records: () =>
       walkRecords(tables, async (batch, lastSeq) => {
         await writeItems('records', batch.map(recordEntry));
@@ -51,5 +51,5 @@ export async function writeBackup(
     await append('],\n');
   }
   await append(`"counts":${JSON.stringify(counts)}}`);
-  return { savedAt, seq };
+  return { savedAt, revision: (await tables.getChanges()).revision };
 }

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { createMemoryStorage } from '@/apis/memory/storage';
 import { openSqliteStorage } from '@/apis/sqlite/storage';
+import { PLAIN_PARTY, PLAIN_PRODUCT } from '@/src/rules/blanks';
 import { emptyCart } from '@/src/rules/cart';
 import { createRepository } from '@/src/service/repository';
+import { upgradeShop } from '@/src/service/upgrade';
 import { nodeDriver } from '@/tools/nodeDriver';
 
 export const STORAGES = {
-  sqlite: () => openSqliteStorage(nodeDriver()),
+  sqlite: (db = nodeDriver()) => openSqliteStorage(db, upgradeShop),
   memory: async () => createMemoryStorage(),
 };
 
@@ -20,27 +22,20 @@ export async function openShop(open = STORAGES.sqlite, newId = randomUUID) {
 }
 
 export const productDraft = (id, fields = {}) => ({
+  ...PLAIN_PRODUCT,
   id,
   name: id,
-  code: null,
-  unit: 'piece',
   salePrice: 12000,
   costPrice: 9000,
   startingQuantity: 10000,
-  lowStock: null,
-  warnLow: true,
-  tracked: true,
-  category: null,
   ...fields,
 });
 
 export const partyDraft = (id, type = 'customer', fields = {}) => ({
+  ...PLAIN_PARTY,
   id,
   type,
   name: id,
-  phone: null,
-  note: null,
-  creditLimit: null,
   ...fields,
 });
 
@@ -52,7 +47,9 @@ export const saleDraft = (id, lines, fields = {}) => ({
     name: productId,
     unit: 'kg',
     qty,
+    packSize: null,
     unitPrice,
+    listPrice: null,
     amount: null,
   })),
   ...fields,
@@ -67,6 +64,7 @@ export const purchaseDraft = (id, lines, fields = {}) => ({
   lines: lines.map(([productId, qty, cost]) => ({
     productId,
     qty,
+    packSize: null,
     cost,
     costIs: 'unit',
     newSalePrice: null,

@@ -34,6 +34,8 @@ export function firstValues(
     name: party?.name ?? '',
     phone: party?.phone ?? '',
     note: party?.note ?? '',
+    wholesale: party?.wholesale ?? false,
+    termDays: party?.termDays ?? null,
     creditLimit: party && party.creditLimit !== null ? plainMoney(party.creditLimit, language) : '',
     opening: opening ? plainMoney(Math.abs(opening.amount), language) : '',
     inCredit: (opening?.amount ?? 0) < 0,

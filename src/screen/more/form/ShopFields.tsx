@@ -22,7 +22,7 @@ export function useShopForm() {
   const { shopName, currency, defaultLowStock } = useSettings();
   const format = useFormat();
   const schema = schemas.settings
-    .omit({ language: true })
+    .pick({ shopName: true, currency: true })
     .extend({ defaultLowStock: requiredNumber('weight', schemas.quantity, format.language) });
   return useForm({
     resolver: zodResolver(schema),

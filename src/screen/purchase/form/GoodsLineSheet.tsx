@@ -43,7 +43,7 @@ export function GoodsLineSheet({ line, onKeep, onRemove, onClose }: Props) {
   const typed = useWatch({ control });
   const costIs = typed.costIs ?? 'unit';
   const read = schema.safeParse(typed).data;
-  const amounts = read && purchaseAmounts(read);
+  const amounts = read && purchaseAmounts({ ...line, ...read });
   const belowCost = amounts && amounts.unitCost > (read.newSalePrice ?? product.salePrice);
   const keep = () => void handleSubmit((values) => onKeep({ ...line, ...values }))();
 

@@ -32,7 +32,7 @@ export function GoodsSearch({ onPick }: Props) {
 
   /** Enter takes the product with that code, or failing that the only one that the words find. */
   async function submit(entered: string) {
-    const scanned = await repository.scan(entered);
+    const scanned = (await repository.scan(entered))?.product;
     const found = scanned
       ? [scanned]
       : (await repository.listProducts({ text: entered, trackedOnly: true })).items;

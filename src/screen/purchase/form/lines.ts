@@ -16,6 +16,7 @@ export const goodsLine = (key: string, product: Product, qty: Quantity): GoodsLi
   key,
   product,
   qty,
+  packSize: null,
   costIs: 'unit',
   cost: product.costPrice,
   newSalePrice: null,
@@ -26,6 +27,7 @@ export const amountsOf = (line: GoodsLine) => purchaseAmounts({ ...line, cost: l
 export const draftOf = ({ product, qty, costIs, cost, newSalePrice }: GoodsLine): PurchaseLineDraft => ({
   productId: product.id,
   qty,
+  packSize: null,
   costIs,
   cost: cost ?? 0,
   newSalePrice,
@@ -40,7 +42,7 @@ export const lineFields = (unit: Unit, language: Language) =>
       newSalePrice: optionalNumber('money', schemas.price, language),
     })
     .transform((line, context) => {
-      const { unitCost, total } = purchaseAmounts(line);
+      const { unitCost, total } = purchaseAmounts({ ...line, packSize: null });
       const issue = (schemas.price.safeParse(unitCost).error ?? schemas.total.safeParse(total).error)
         ?.issues[0];
       if (issue) context.addIssue({ code: 'custom', path: ['cost'], message: issue.message });

@@ -13,6 +13,7 @@ import { useWrite } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
 import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { useToday } from '@/src/hooks/useToday';
+import { expenseDraft } from '@/src/rules/draftSchemas';
 import { pastDay, requiredNumber } from '@/src/rules/fields';
 import * as schemas from '@/src/rules/schemas';
 import { EXPENSE_CATEGORIES, PAY_METHODS } from '@/src/types/records';
@@ -22,7 +23,7 @@ export function ExpenseSheet({ id, onClose }: { id: string; onClose: () => void 
   const format = useFormat();
   const today = useToday();
   const write = useWrite('recordExpense');
-  const fields = schemas.expenseDraft.extend({
+  const fields = expenseDraft.extend({
     amount: requiredNumber('money', schemas.amount, format.language),
     day: pastDay(today),
   });

@@ -62,13 +62,13 @@ function Editor({ initial, existing, intoCart }: Props) {
   const release = useLeaveGuard(useFormState({ control }).isDirty);
 
   const saveThen = (next: (product: Product) => void) =>
-    handleSubmit(async ({ costPrice, startingQuantity, ...details }) => {
+    handleSubmit(async ({ costPrice, code, ...details }) => {
       const saved = await saving.run({
         ...details,
         id,
         // A typed cost enters the product's history, where it would outlast a cost repair.
         costPrice: costPrice === existing?.product.costPrice ? undefined : costPrice,
-        startingQuantity: startingQuantity ?? 0,
+        codes: [code ?? [], existing?.product.codes.slice(1) ?? []].flat(),
       });
       if (saved) next(saved.value);
     });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { PLAIN_PRODUCT } from '@/src/rules/blanks';
 import { kindOfUnit, optionalNumber, requiredNumber } from '@/src/rules/fields';
 import { plainMoney, plainQuantity } from '@/src/rules/numbers';
 import * as schemas from '@/src/rules/schemas';
@@ -10,6 +11,7 @@ const hiddenNumber = z.string().transform(() => null);
 export function productFields({ unit, tracked }: { unit: Unit; tracked: boolean }, language: Language) {
   const quantity = tracked ? optionalNumber(kindOfUnit(unit), schemas.quantity, language) : hiddenNumber;
   return schemas.productDetails.extend({
+    code: schemas.shortText,
     salePrice: requiredNumber('money', schemas.price, language),
     costPrice: optionalNumber('money', schemas.price, language),
     startingQuantity: quantity,
@@ -21,6 +23,7 @@ export type TypedProduct = z.input<ReturnType<typeof productFields>>;
 export type CheckedProduct = z.output<ReturnType<typeof productFields>>;
 
 export const BLANK_PRODUCT: TypedProduct = {
+  ...PLAIN_PRODUCT,
   name: '',
   code: '',
   unit: 'piece',
@@ -34,8 +37,8 @@ export const BLANK_PRODUCT: TypedProduct = {
 };
 
 export const typedProduct = (product: Product, language: Language): TypedProduct => ({
-  name: product.name,
-  code: product.code ?? '',
+  ...product,
+  code: product.codes[0] ?? '',
   unit: product.unit,
   salePrice: plainMoney(product.salePrice, language),
   costPrice: product.costPrice === null ? '' : plainMoney(product.costPrice, language),

@@ -1,11 +1,10 @@
 /**
- * Migration n takes the file from version n to n + 1. A released migration is never edited.
+ * Released, so its SQL is never edited.
  *
  * Rows join on integer keys, which keeps the file and each commit small; uuids stand once, in `id`.
  * Money is in minor units and quantities in thousandths.
  */
-export const MIGRATIONS = [
-  `
+export const FORMAT_1 = `
 CREATE TABLE state (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;
 
 CREATE TABLE products (
@@ -199,5 +198,4 @@ CREATE TABLE undo_pieces (
   text TEXT NOT NULL,
   PRIMARY KEY (copy, position)
 ) STRICT;
-`,
-];
+`;

@@ -1,13 +1,13 @@
 // Works quantities, balances and report totals out from the records alone, and notes what does not fit.
-import { NO_STANDING, withRecord } from '../rules/balance';
-import { byId, distinct, obtain } from '../rules/collections';
-import { linesByProduct } from '../rules/records';
-import { recordFaults } from '../rules/soundness';
-import { stockDelta } from '../rules/stock';
-import { PARTY_SUMS, PRODUCT_SUMS, addInto, tallyOf } from '../rules/tally';
-import type { Party, Product, ShopRecord } from '../types/records';
-import { FIGURES } from '../types/reports';
-import type { Tables, Tally } from '../types/storage';
+import { EMPTY_ACCOUNT, balanceDelta } from '../../rules/balance';
+import { byId, distinct, obtain } from '../../rules/collections';
+import { linesByProduct } from '../../rules/records';
+import { stockDelta } from '../../rules/stock';
+import { PARTY_SUMS, PRODUCT_SUMS, addInto, tallyOf } from '../../rules/tally';
+import { codesOf } from '../../rules/text';
+import type { Account, Party, Product, ShopRecord } from '../../types/records';
+import type { Tables, Tally } from '../../types/storage';
+import { recordFaults } from './soundness';
 
 export type Sums = Map<string, Partial<Record<string, number>>>;
 
@@ -15,7 +15,8 @@ export class Recount {
   readonly faults: string[] = [];
   readonly products = new Map<string, Product>();
   readonly parties = new Map<string, Party>();
-  readonly sums: Record<'day' | 'hour' | 'product' | 'party', Sums> = {
+  readonly sums: Record<'month' | 'day' | 'hour' | 'product' | 'party', Sums> = {
+    month: new Map(),
     day: new Map(),
     hour: new Map(),
     product: new Map(),
@@ -30,20 +31,21 @@ export class Recount {
   addProducts(products: Omit<Product, 'quantity'>[]): Product[] {
     return products.map((details) => {
       const product = { ...details, quantity: 0 };
-      const code = product.archived ? null : product.code;
       if (this.products.has(product.id)) this.faults.push(`product ${product.id}: repeated id`);
-      if (code !== null && this.codes.has(code)) this.faults.push(`product ${product.id}: repeated code`);
-      if (code !== null) this.codes.add(code);
+      for (const code of product.archived ? [] : codesOf(product)) {
+        if (this.codes.has(code)) this.faults.push(`product ${product.id}: repeated code`);
+        this.codes.add(code);
+      }
       this.products.set(product.id, { ...product });
       return product;
     });
   }
 
-  addParties(parties: Omit<Party, keyof typeof NO_STANDING>[]): Party[] {
+  addParties(parties: Omit<Party, keyof Account>[]): Party[] {
     return parties.map((details) => {
-      const party = { ...details, ...NO_STANDING };
+      const party = { ...details, ...EMPTY_ACCOUNT };
       if (this.parties.has(party.id)) this.faults.push(`party ${party.id}: repeated id`);
-      this.parties.set(party.id, party);
+      this.parties.set(party.id, { ...party });
       return party;
     });
   }
@@ -53,7 +55,8 @@ export class Recount {
     const known = byId(await tables.getRecords(distinct(records.map((record) => record.parentId))));
     for (const record of records) {
       const parent = known.get(record.parentId ?? '');
-      const faults = [...this.follow(record), ...this.move(record), ...this.charge(record, parent)];
+      const unsound = [...this.follow(record), ...this.charge(record, parent)];
+      const faults = unsound.length > 0 ? unsound : this.move(record);
       for (const fault of faults) this.faults.push(`${record.kind} ${record.id}: ${fault}`);
       known.set(record.id, record);
     }
@@ -88,15 +91,17 @@ export class Recount {
   private charge(record: ShopRecord, parent: ShopRecord | undefined): string[] {
     const party = this.parties.get(record.partyId ?? '');
     if (record.partyId !== null && !party) return ['unknown party'];
-    if (party) this.parties.set(party.id, withRecord(party, record));
+    if (party) party.balance += balanceDelta(record);
     return recordFaults(record, party?.type ?? null, parent && parent.seq < record.seq ? parent : undefined);
   }
 
   private total({ hours, products, parties }: Tally) {
     const row = (sums: Sums, key: string) => obtain(sums, key, () => ({}));
     for (const { day, hour, figures } of hours) {
-      addInto(row(this.sums.day, day), figures, FIGURES);
-      addInto(row(this.sums.hour, String(hour).padStart(2, '0')), figures, FIGURES);
+      const fields = Object.keys(figures);
+      addInto(row(this.sums.month, day.slice(0, 7)), figures, fields);
+      addInto(row(this.sums.day, day), figures, fields);
+      addInto(row(this.sums.hour, String(hour).padStart(2, '0')), figures, fields);
     }
     for (const sums of products) addInto(row(this.sums.product, sums.productId), sums, PRODUCT_SUMS);
     for (const sums of parties) addInto(row(this.sums.party, sums.partyId), sums, PARTY_SUMS);

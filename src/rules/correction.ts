@@ -1,0 +1,86 @@
+// A saved record as the draft that corrects it. Saved with nothing edited, it changes no figure.
+import type {
+  EntryDraft,
+  ExpenseDraft,
+  IncomeDraft,
+  OwnCashDraft,
+  PaidNow,
+  PaymentDraft,
+  PurchaseDraft,
+  PurchaseLineDraft,
+  SaleDraft,
+  SaleLineDraft,
+} from '../types/drafts';
+import type { Line, RecordOf, ShopRecord } from '../types/records';
+import { priceOfLine } from './money';
+import { standing } from './records';
+
+/** The caller gives it a new id. */
+type Correction<Draft> = Omit<Draft, 'id'>;
+
+const replacing = ({ id, day, note }: ShopRecord) => ({ corrects: id, day, note });
+const replacingAmount = (record: ShopRecord) => ({ ...replacing(record), amount: Math.abs(record.total) });
+
+function replacingTrade(record: RecordOf<'sale' | 'purchase' | 'sendBack'>, children: ShopRecord[]) {
+  const { partyId, method, due, instalments } = record;
+  const [part] = standing(children, 'payment');
+  const paidNow: PaidNow | null = part ? { amount: part.total, method: part.method } : null;
+  return { ...replacing(record), partyId, method, due, instalments, paidNow };
+}
+
+const hasTypedTotal = (line: Line) => line.productId === null || line.total !== priceOfLine(line);
+
+export function saleLineDraft(line: Line): SaleLineDraft {
+  const { productId, name, unit, qty, packSize, unitPrice, listPrice } = line;
+  const amount = hasTypedTotal(line) ? line.total : null;
+  return { productId, name, unit, qty, packSize, unitPrice, listPrice, amount };
+}
+
+export const saleCorrection = (sale: RecordOf<'sale'>, children: ShopRecord[]): Correction<SaleDraft> => ({
+  ...replacingTrade(sale, children),
+  lines: sale.lines.map(saleLineDraft),
+  discount: sale.discount === 0 ? null : { kind: 'amount', value: sale.discount },
+  cardPart: sale.cardPart === 0 ? null : sale.cardPart,
+  tendered: sale.tendered,
+});
+
+export function purchaseLineDraft(line: Line): PurchaseLineDraft {
+  const { productId, name, qty, packSize } = line;
+  const [costIs, cost] = hasTypedTotal(line)
+    ? (['total', line.total] as const)
+    : (['unit', line.unitPrice] as const);
+  return { productId, name, qty, packSize, costIs, cost, newSalePrice: null };
+}
+
+export const purchaseCorrection = (
+  record: RecordOf<'purchase' | 'sendBack'>,
+  children: ShopRecord[],
+): Correction<PurchaseDraft> => ({
+  ...replacingTrade(record, children),
+  lines: record.lines.map(purchaseLineDraft),
+});
+
+export function paymentCorrection(payment: RecordOf<'payment'>): Correction<PaymentDraft> {
+  const { partyId, method, reason } = payment;
+  return { ...replacingAmount(payment), partyId, method, refund: reason === 'refund' };
+}
+
+export function entryCorrection(entry: RecordOf<'entry'>): Correction<EntryDraft> {
+  const { partyId, reason, due, instalments } = entry;
+  return { ...replacingAmount(entry), partyId, reason, due, instalments };
+}
+
+export const incomeCorrection = (income: RecordOf<'income' | 'expense'>): Correction<IncomeDraft> => ({
+  ...replacingAmount(income),
+  method: income.method,
+});
+
+export const expenseCorrection = (expense: RecordOf<'expense'>): Correction<ExpenseDraft> => ({
+  ...incomeCorrection(expense),
+  category: expense.reason,
+});
+
+export const ownCashCorrection = (cash: RecordOf<'ownCash'>): Correction<OwnCashDraft> => ({
+  ...replacingAmount(cash),
+  reason: cash.reason,
+});

@@ -1,0 +1,48 @@
+// What a scanned code stands for.
+import type { LabelReading, Money, Product, Quantity } from '../types/records';
+import { sumOf } from './collections';
+import { ONE, isWeighed } from './money';
+import { codeKey, codesOf } from './text';
+
+export interface Scan {
+  /** It is archived only if no active product has the code. */
+  product: Product;
+  /** Whether the code is that of the product's pack. */
+  inPacks: boolean;
+  /** On a scale's label: grams, or the price in minor units. */
+  labelValue: number | null;
+}
+
+/** The EAN-13 check digit of twelve digits. */
+const checkDigit = (digits: string) =>
+  String(
+    (10 - (sumOf([...[...digits].entries()], ([at, digit]) => Number(digit) * (at % 2 ? 3 : 1)) % 10)) % 10,
+  );
+
+/** A scale's label: the codes that its product may have, and the number that it carries. */
+export function scaleLabel(text: string): { codes: string[]; value: number } | null {
+  if (!/^2\d{12}$/.test(text) || !text.endsWith(checkDigit(text.slice(0, 12)))) return null;
+  const code = text.slice(0, 7);
+  return { codes: [code, `${code}00000${checkDigit(`${code}00000`)}`], value: Number(text.slice(7, 12)) };
+}
+
+/** Among these products, the one with the whole code, or else with one that differs only in leading zeros. */
+export function matchCode(code: string, products: Product[]): Scan | null {
+  for (const keyOf of [String, codeKey]) {
+    const matches = (own: string) => keyOf(own) === keyOf(code);
+    const product = products.find((candidate) => codesOf(candidate).some(matches));
+    if (product) return { product, inPacks: !product.codes.some(matches), labelValue: null };
+  }
+  return null;
+}
+
+/** The quantity or the amount that a scan stands for. Null if the owner must be asked. */
+export function measureOf(
+  { product, inPacks, labelValue }: Scan,
+  reading: LabelReading,
+): { qty: Quantity } | { amount: Money } | null {
+  if (labelValue === null && inPacks && product.pack) return { qty: product.pack.size };
+  if (!isWeighed(product.unit)) return labelValue === null ? { qty: ONE } : null;
+  if (!labelValue) return null;
+  return reading === 'weight' ? { qty: labelValue } : { amount: labelValue };
+}
