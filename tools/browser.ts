@@ -1,5 +1,5 @@
 // Steps in the web build that the benchmark and the screenshots share.
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 import { chromiumPath } from './chromium';
 
 export const phoneSizedChromium = () => ({
@@ -11,11 +11,11 @@ export const phoneSizedChromium = () => ({
 const RESTORE_TIMEOUT_MS = 30 * 60_000;
 
 /** From the first-run screen to the Sell tab. */
-export async function restoreShop(page: Page, backupPath: string) {
+export async function restoreShop(page: Page, backup: Parameters<FileChooser['setFiles']>[0]) {
   const timeout = RESTORE_TIMEOUT_MS;
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Restore from a file' }).click();
-  await (await chooser).setFiles(backupPath);
+  await (await chooser).setFiles(backup);
   await page.getByLabel('Type RESTORE to confirm').fill('RESTORE', { timeout });
   await page.getByRole('button', { name: 'Replace all data' }).click();
   await page.getByTestId('tab-Sell').waitFor({ timeout });
