@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { SheetHost } from '@/components/organisms/Sheet/SheetHost';
 import { themed, themedStyles } from '@/lib/theme';
 import type { StackRoutes } from '@/src/types/routes';
+import { ClockDialog } from './ClockDialog';
 import { LeaveDialog } from './LeaveDialog';
 import { Scene } from './Scene';
 import { stackScreens } from './screens';
@@ -45,6 +46,7 @@ export function Navigator() {
           ))}
         </Stack.Navigator>
         <LeaveDialog />
+        <ClockDialog />
       </SheetHost>
     </NavigationContainer>
   );

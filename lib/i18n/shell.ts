@@ -11,6 +11,18 @@ export const shell = {
     leaveTitle: 'Leave without saving?',
     leaveBody: 'What you typed here will be lost.',
     leave: 'Leave',
+    clock: {
+      title: "Is the phone's date right?",
+      behind:
+        "It is earlier than your last record. If it is wrong, set it in the phone's settings and come back.",
+      ahead:
+        "It is months after your last record. If it is wrong, set it in the phone's settings and come back.",
+      phone: 'The phone says',
+      latest: 'Last record',
+      showLatest: 'Show that record',
+      right: 'It is right, save',
+      wrong: 'It is wrong',
+    },
     crashTitle: 'Something went wrong',
     crashBody: 'Your records and your cart are safe.',
     backToShop: 'Back to the shop',
@@ -42,6 +54,18 @@ export const shell = {
     leaveTitle: 'Kaydetmeden çıkılsın mı?',
     leaveBody: 'Buraya yazdıklarınız silinecek.',
     leave: 'Çık',
+    clock: {
+      title: 'Telefonun tarihi doğru mu?',
+      behind:
+        'Tarih, son kaydınızdan önceyi gösteriyor. Yanlışsa telefonun ayarlarından düzeltip geri dönün.',
+      ahead:
+        'Tarih, son kaydınızdan aylar sonrasını gösteriyor. Yanlışsa telefonun ayarlarından düzeltip geri dönün.',
+      phone: 'Telefona göre',
+      latest: 'Son kayıt',
+      showLatest: 'O kaydı göster',
+      right: 'Doğru, kaydet',
+      wrong: 'Yanlış',
+    },
     crashTitle: 'Bir sorun çıktı',
     crashBody: 'Kayıtlarınız ve sepetiniz duruyor.',
     backToShop: 'Dükkâna dön',

@@ -58,6 +58,7 @@ export const PROBLEMS = [
   'invalid',
   'badPin',
   'pinsDiffer',
+  'wrongClock',
   'invalidBackup',
   'newerBackup',
   'backupTooBig',

@@ -3,10 +3,23 @@ import { useState } from 'react';
 import { i18n, problemText } from '@/lib/i18n';
 import { Refusal } from '@/src/rules/refusal';
 import { toast } from '@/src/store/toast';
+import { ensureRightClock } from '../clock';
 import { logError } from '../errorLog';
 import { useOneAtATime } from '../useOneAtATime';
 import { patchAnswers, type CachedAnswers } from './patch';
 import { call, useRepository, type Answer, type Args, type WriteName } from './repository';
+
+/** Writes that put no date on the shop's books. Every other one waits for the clock to be found right. */
+const UNDATED: WriteName[] = [
+  'saveSettings',
+  'saveCarts',
+  'rankBestSellers',
+  'setProductArchived',
+  'deleteProduct',
+  'setPartyArchived',
+  'deleteParty',
+  'markBackedUp',
+];
 
 interface Options<N extends WriteName> {
   /** `run` ends as soon as the change is saved, without waiting for the screens to show it. */
@@ -40,9 +53,14 @@ export function useWrite<N extends WriteName>(name: N, { hurry, saved, patch }: 
     return null;
   }
 
+  async function write(args: Args<N>) {
+    if (!UNDATED.includes(name)) await ensureRightClock(repository);
+    return { value: await call<Answer<N>>(repository, name, args) };
+  }
+
   async function save(args: Args<N>): Promise<{ value: Answer<N> } | null> {
     setFailure(null);
-    const result = await call<Answer<N>>(repository, name, args).then((value) => ({ value }), failed);
+    const result = await write(args).catch(failed);
     if (!result) return null;
     const refreshed = refresh(result.value, args);
     if (!hurry) await refreshed;
