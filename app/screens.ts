@@ -23,7 +23,7 @@ import { PriceChange } from '@/src/screen/stock/PriceChange';
 import { ProductPage } from '@/src/screen/stock/ProductPage';
 import { StockCount } from '@/src/screen/stock/StockCount';
 import { StockTab } from '@/src/screen/stock/StockTab';
-import { ImportScreen } from '@/src/screen/transfer/ImportScreen';
+import { ImportScreen } from '@/src/screen/imports/ImportScreen';
 import type { StackRoutes, TabRoutes } from '@/src/types/routes';
 
 const listed = <Name extends string>(screens: Record<Name, ComponentType>) =>

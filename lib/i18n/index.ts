@@ -4,6 +4,7 @@ import { Refusal, asProblem } from '@/src/rules/refusal';
 import { LANGUAGES, type Language } from '@/src/types/records';
 import { backup } from './backup';
 import { common } from './common';
+import { csv } from './csv';
 import { history } from './history';
 import { kit } from './kit';
 import { ledger } from './ledger';
@@ -14,7 +15,6 @@ import { reports } from './reports';
 import { sell } from './sell';
 import { shell } from './shell';
 import { stock } from './stock';
-import { transfer } from './transfer';
 import { kinds, methods, reasons, units } from './terms';
 
 const areas = {
@@ -34,7 +34,7 @@ const areas = {
   reports,
   sell,
   stock,
-  transfer,
+  csv,
 };
 
 /** Holds every Turkish text to the keys of the English one. */

@@ -16,10 +16,10 @@ export function useCsvExport() {
     file({ name: `${name}.csv`, mimeType: 'text/csv', write });
 
   return {
-    products: () => share(`${t('transfer.files.products')} ${today}`, repository.exportProducts),
-    ledger: () => share(`${t('transfer.files.ledger')} ${today}`, repository.exportLedger),
+    products: () => share(`${t('csv.files.products')} ${today}`, repository.exportProducts),
+    ledger: () => share(`${t('csv.files.ledger')} ${today}`, repository.exportLedger),
     sales: (range: DayRange) =>
-      share(`${t('transfer.files.sales')} ${range.from} ${range.to}`, (append) =>
+      share(`${t('csv.files.sales')} ${range.from} ${range.to}`, (append) =>
         repository.exportSales(range, append),
       ),
   };

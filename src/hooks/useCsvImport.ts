@@ -1,92 +1,98 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { newId } from '@/apis/platform/crypto';
 import { pickFile } from '@/apis/platform/files';
-import { previewParties, previewProducts, type Choices } from '@/src/rules/csv/preview';
-import { csvBytes, readSheet, type Sheet } from '@/src/rules/csv/sheet';
-import type { Repository } from '@/src/service/repository';
-import type { ImportRows } from '@/src/service/transfer';
+import { i18n } from '@/lib/i18n';
+import { bytesToImport, evidentGrid, readGrids } from '@/src/rules/csv/file';
+import type { Grid } from '@/src/rules/csv/grid';
+import type { ImportPlan } from '@/src/rules/csv/plan';
+import { readRows, type Choices, type Doubt, type ImportRows } from '@/src/rules/csv/preview';
+import { stage, type Pace } from '@/src/rules/slices';
+import type { ByteSource } from '@/src/types/platform';
 import type { Routes } from '@/src/types/routes';
 import { useRepository, useWrite } from './data';
-import { keys } from './data/keys';
+import { useOneAtATime } from './useOneAtATime';
 import { useSettings } from './useSettings';
+import { useSlicedWork } from './useSlicedWork';
 
-type Target = Routes['Import'];
-
-interface PickedFile {
-  name: string;
-  bytes: Uint8Array;
+/** A file as far as it could be read without another answer from the owner. */
+interface Reading {
+  source: ByteSource;
   letters?: string;
   /** Null until the letters are known. */
-  sheet: Sheet | null;
+  grids: Grid[] | null;
+  grid?: Grid;
+  choices: Choices;
+  doubt?: Doubt;
+  ready?: { rows: ImportRows; plan: ImportPlan };
 }
-
-async function review(repository: Repository, target: Target, sheet: Sheet, choices: Choices) {
-  const preview =
-    target.kind === 'products'
-      ? { kind: target.kind, ...previewProducts(sheet, choices) }
-      : { kind: target.kind, ...previewParties(sheet, target.type, choices) };
-  if (preview.ask !== null) return preview;
-  const plan = await repository.planImport(preview);
-  const problems = [...preview.problems, ...plan.problems].sort((a, b) => a.line - b.line);
-  return { ...preview, ...plan, problems };
-}
-
-export type Reviewed = Extract<Awaited<ReturnType<typeof review>>, { ask: null }>;
 
 /** A file on its way in: picked, read, previewed under the owner's choices, then saved. */
-export function useCsvImport(target: Target) {
+export function useCsvImport(target: Routes['Import'], onSaved: () => void) {
   const repository = useRepository();
   const { currency } = useSettings();
-  const write = useWrite('runImport');
-  const [file, setFile] = useState<(PickedFile & { key: string }) | null>(null);
-  const [choices, setChoices] = useState<Choices>({});
-  const [failure, setFailure] = useState<unknown>(null);
-  const [progress, setProgress] = useState(0);
-
-  const sheet = file?.sheet;
-  const preview = useQuery({
-    queryKey: keys.importPreview(file?.key, choices, currency),
-    queryFn: async () => (sheet ? review(repository, target, sheet, { ...choices, currency }) : null),
-    enabled: Boolean(sheet) && !write.pending,
-    structuralSharing: false,
-    gcTime: 0,
+  const write = useWrite('runImport', {
+    saved: ({ added, updated }) => i18n.t('csv.saved', { added, updated }),
   });
+  const work = useSlicedWork();
+  const [, alone] = useOneAtATime();
+  const [file, setFile] = useState<Reading | null>(null);
+  const [failure, setFailure] = useState<unknown>(null);
 
-  async function open(source: () => Promise<Omit<PickedFile, 'sheet'> | null>) {
-    const picked = await source();
-    if (!picked) return;
-    setFile({ ...picked, key: newId(), sheet: readSheet(picked.bytes, target.kind, picked.letters) });
-    setChoices({});
+  async function reviewed(reading: Reading, pace: Pace): Promise<Reading> {
+    if (!reading.grid) return reading;
+    const rows = await readRows(reading.grid, target, { ...reading.choices, currency }, stage(pace, 0, 0.6));
+    if (rows.ask !== null) return { ...reading, doubt: rows };
+    return { ...reading, ready: { rows, plan: await repository.planImport(rows, stage(pace, 0.6, 1)) } };
+  }
+
+  async function read(meanwhile: Reading | null, job: (pace: Pace) => Promise<Reading>) {
+    setFile(meanwhile);
     setFailure(null);
     write.reset();
+    const outcome = await work.start(job);
+    if (!outcome) return;
+    setFile(outcome.value);
+    setFailure(outcome.failure);
   }
 
-  async function picked() {
-    const source = await pickFile();
-    if (source) setFile(null);
-    return source && { name: source.name, bytes: await csvBytes(source) };
+  const open = (source: ByteSource, letters?: string) =>
+    read(null, async (pace) => {
+      const grids = await readGrids(await bytesToImport(source), target.kind, letters, stage(pace, 0, 0.3));
+      const grid = evidentGrid(grids ?? []);
+      return reviewed({ source, letters, grids, grid, choices: {} }, stage(pace, 0.3, 1));
+    });
+
+  function answer(changes: Partial<Reading>) {
+    if (!file) return;
+    const reading = { ...file, ...changes, doubt: undefined, ready: undefined };
+    void read(reading, (pace) => reviewed(reading, pace));
   }
 
-  async function save(rows: ImportRows) {
-    setProgress(0);
-    const saved = await write.run(rows, (done, total) => setProgress(done / total));
-    if (saved) setFile(null);
-    return saved?.value;
+  const save = (rows: ImportRows) =>
+    work.start(async (pace) => {
+      if (!(await write.run(rows, pace))) return;
+      setFile(null);
+      onSaved();
+    });
+
+  function cancel() {
+    work.cancel();
+    if (!file?.ready) setFile(null);
   }
 
   return {
     file,
-    choices,
-    preview: preview.data,
-    reading: preview.isLoading,
-    failure: failure ?? preview.error,
-    pick: () => open(picked).catch(setFailure),
-    chooseLetters: (letters: string) => open(async () => file && { ...file, letters }).catch(setFailure),
-    choose: (changes: Choices) => setChoices({ ...choices, ...changes }),
+    failure,
+    percent: work.percent,
+    cancel,
+    pick: () => alone(pickFile).then((source) => source && open(source), setFailure),
+    chooseLetters: (letters: string) => file && open(file.source, letters),
+    chooseTab: (name: string) =>
+      answer({ grid: file?.grids?.find((grid) => grid.name === name), choices: {} }),
+    choose: (changes: Choices) => answer({ choices: { ...file?.choices, ...changes } }),
     save,
     saving: write.pending,
     saveError: write.error,
-    progress,
   };
 }
+
+export type ImportFlow = ReturnType<typeof useCsvImport>;

@@ -13,7 +13,12 @@ export const LIMITS = {
   currency: 5,
   statementRows: 5000,
   csvRows: 50_000,
+  csvRowsWithBlanks: 100_000,
+  /** In characters. */
+  csvRowLength: 100_000,
   csvBytes: 20 * MEGABYTE,
+  /** A workbook's cells, unzipped. */
+  workbookBytes: 30 * MEGABYTE,
   backupBytes: 4096 * MEGABYTE,
   /** One product, party or record of a backup, however it is indented. */
   backupItemBytes: 4 * MEGABYTE,

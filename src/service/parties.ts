@@ -11,7 +11,7 @@ import { post } from './posting';
 import { preferences } from './settings';
 
 /** Any record but the opening balance locks a party's type and opening balance, and keeps it from deletion. */
-const isLocked = async (tables: Tables, partyId: string) =>
+export const isLocked = async (tables: Tables, partyId: string) =>
   (await tables.findRecords({ partyId, limit: 2 })).some((record) => record.kind !== 'opening');
 
 const openingOf = async (tables: Tables, partyId: string) =>

@@ -12,6 +12,8 @@ import { clockDoubt } from './clock';
 import type { Context } from './context';
 import { salesRecostedBy } from './costs';
 import { countDrawer, drawer } from './drawer';
+import * as csv from './exports';
+import { planImport, runImport } from './imports';
 import * as parties from './parties';
 import * as payments from './payments';
 import * as products from './products';
@@ -22,7 +24,6 @@ import * as sales from './sales';
 import { getSettings, saveSettings } from './settings';
 import * as stock from './stock';
 import * as history from './timeline';
-import * as transfer from './transfer';
 import { pricesSetBy, voidRecord } from './voids';
 
 interface Dependencies {
@@ -84,10 +85,10 @@ function actionsOn({ storage, now, newId }: Dependencies) {
     recordsBehind: read(reports.recordsBehind),
     drawer: read(drawer),
 
-    planImport: read(transfer.planImport),
-    exportProducts: read(transfer.exportProducts),
-    exportLedger: read(transfer.exportLedger),
-    exportSales: read(transfer.exportSales),
+    planImport: read(planImport),
+    exportProducts: read(csv.exportProducts),
+    exportLedger: read(csv.exportLedger),
+    exportSales: read(csv.exportSales),
 
     exportBackup: read(writeBackup),
     backupStatus: read(backupStatus),
@@ -125,7 +126,7 @@ function actionsOn({ storage, now, newId }: Dependencies) {
 
     countDrawer: write(countDrawer),
 
-    runImport: write(transfer.runImport),
+    runImport: write(runImport),
 
     markBackedUp: keep(markBackedUp),
     checkBackup: through('rehearse')(checkBackup),

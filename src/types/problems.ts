@@ -64,8 +64,13 @@ export const PROBLEMS = [
   'backupTooBig',
   'newerDatabase',
   'damagedDatabase',
+  'cancelled',
   'fileTooBig',
-  'fileIsWorkbook',
+  'fileTooLong',
+  'workbookTooBig',
+  'oldWorkbook',
+  'badWorkbook',
+  'rowTooLong',
   'fileEmpty',
   'brokenQuote',
   'noName',
@@ -86,6 +91,12 @@ export const PROBLEMS = [
   'badSide',
   'balanceDisagrees',
   'datedEntries',
+  'badDate',
+  'unknownCode',
+  'noPackSize',
+  'rowsDisagree',
+  'repeatedItem',
+  'severalSaved',
 ] as const;
 
 export type Problem = (typeof PROBLEMS)[number];

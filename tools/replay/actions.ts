@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { PLAIN_PARTY, PLAIN_PRODUCT } from '@/src/rules/blanks';
 import type { Repository } from '@/src/service/repository';
+import { importFile } from './importPreview';
 import type { Action } from './steps';
 import { purchaseOf, saleOf } from './trade';
 
@@ -88,6 +89,8 @@ export async function perform(shop: Repository, step: Action): Promise<unknown> 
       });
     case 'cost':
       return shop.saveCosts([{ id: step.product, costPrice: step.cost, costSince: step.since }]);
+    case 'import':
+      return importFile(shop, step);
     case 'void':
       return shop.voidRecord(id);
     case 'restore':

@@ -9,7 +9,7 @@ import { isLow } from '@/src/rules/stock';
 import { one } from '@/src/service/context';
 import type { Repository } from '@/src/service/repository';
 import type { Day, Language } from '@/src/types/records';
-import { importPreview } from './importPreview';
+import { importPreview, type ImportStep } from './importPreview';
 
 export type Question =
   | { show: 'product' | 'sale' | 'party'; id: string }
@@ -17,7 +17,7 @@ export type Question =
   | { show: 'report'; from: string; to: string }
   | { show: 'typed'; text: string; language: Language; as: NumberKind }
   | { show: 'search' | 'scan'; text: string }
-  | ({ show: 'import' } & Parameters<typeof importPreview>[0]);
+  | ({ show: 'import' } & ImportStep);
 
 async function namesFound(shop: Repository, text: string, cursor?: number): Promise<string[]> {
   const { items, next } = await shop.listProducts({ text }, cursor);
@@ -67,6 +67,6 @@ export async function answer(shop: Repository, step: Question, today: Day): Prom
       return { name: scan?.product.name ?? null, qty: null, ...(scan && measureOf(scan, 'weight')) };
     }
     case 'import':
-      return importPreview(step);
+      return importPreview(shop, step);
   }
 }

@@ -8,6 +8,7 @@ import type {
   PayMethod,
   Unit,
 } from '@/src/types/records';
+import type { ImportStep } from './importPreview';
 
 /** In units, or as a plain count of packs. */
 export interface Goods {
@@ -63,6 +64,7 @@ interface Steps {
   adjust: { product: string; qty: number; reason: AdjustReason };
   cost: { product: string; cost: number | null; since?: string };
   void: object;
+  import: ImportStep;
   restore: { file?: string };
 }
 

@@ -8,6 +8,8 @@ const NEGATIVE = /^[-−–](.*)$|^\((.*)\)$|^(.*)-$/;
 /** Price tags close a whole amount with a dash, as in "150,-". It is not a minus. */
 const NO_FRACTION = /(\d)[.,][-–]+$/;
 const LAST_WORD = /^(.*\d.*?)\s*\(?([a-zçğıİöşü]+)\.?\)?$/i;
+const SCIENTIFIC: Record<Mark, RegExp> = { '.': /^\d(\.\d+)?e[-+]\d\d?$/i, ',': /^\d(,\d+)?e[-+]\d\d?$/i };
+const PLAIN = /^[\d.,]*$/;
 const LONGEST = 40;
 
 const SIGNS: Record<string, string> = {
@@ -29,7 +31,7 @@ export function currencyIn(text: string): string | undefined {
 
 /** Parts the likes of "3 kg" and "70,00 (B)", if the last word has a meaning. */
 export function splitWord<Meaning>(cell: string, meaningOf: (word: string) => Meaning | undefined) {
-  const [, figure = cell, word] = (cell.length <= LONGEST && LAST_WORD.exec(cell)) || [];
+  const [, figure = cell, word] = (cell.length <= LONGEST && !PLAIN.test(cell) && LAST_WORD.exec(cell)) || [];
   const meaning = word === undefined ? undefined : meaningOf(word);
   return { figure: meaning === undefined ? cell : figure, meaning };
 }
@@ -40,14 +42,22 @@ export const figureOf = (cell: string): string =>
 
 export const withoutCurrency = (text: string): string => text.replace(CURRENCY, '').trim();
 
+function sizeOf(text: string, mark: Mark, places: number): number | null {
+  const digits = SCIENTIFIC[mark].test(text)
+    ? digitsOf(Number(text.replace(',', '.')).toFixed(6), '.')
+    : digitsOf(text, mark);
+  return digits && scaled(digits, places);
+}
+
 /** The cell in units of 10^-places, or null. Further decimals are rounded. */
 export function cellNumber(cell: string, mark: Mark, places: number): number | null {
   if (cell.length > LONGEST) return null;
+  if (PLAIN.test(cell)) return sizeOf(cell, mark, places);
   const text = withoutCurrency(cell).replace(SPACED_THOUSANDS, '$1').replace(NO_FRACTION, '$1');
   const negative = NEGATIVE.exec(text);
-  const size = negative ? (negative[1] ?? negative[2] ?? negative[3] ?? '') : text.replace(/^\+/, '');
-  const digits = digitsOf(withoutCurrency(size), mark);
-  return digits && (negative ? 0 - scaled(digits, places) : scaled(digits, places));
+  const unsigned = negative ? (negative[1] ?? negative[2] ?? negative[3] ?? '') : text.replace(/^\+/, '');
+  const size = sizeOf(withoutCurrency(unsigned), mark, places);
+  return size && (negative ? -size : size);
 }
 
 export const isNumber = (cell: string): boolean =>
@@ -57,19 +67,3 @@ export const isNumber = (cell: string): boolean =>
 export const mayBeThousands = (cell: string, mark: Mark): boolean =>
   Math.abs(cellNumber(cell, mark === '.' ? ',' : '.', 3) ?? 0) >
   Math.abs(cellNumber(cell, mark, 3) ?? Infinity);
-
-/** The decimal mark that the cells show or, where they cannot tell, a cell to ask the owner about. */
-export function settleMark(cells: Iterable<string>): { mark: Mark } | { doubt: string } {
-  const only: Record<Mark, string[]> = { '.': [], ',': [] };
-  let twoWays: string | undefined;
-  for (const cell of cells) {
-    const [point, comma] = [cellNumber(cell, '.', 3), cellNumber(cell, ',', 3)];
-    if (point === comma) continue;
-    if (point !== null && comma !== null) twoWays ??= cell;
-    else only[comma === null ? '.' : ','].push(cell);
-  }
-  const [points, commas] = [only['.'].length, only[','].length];
-  const unanimous = (points === 0) !== (commas === 0);
-  const doubt = unanimous ? undefined : (twoWays ?? (points === commas ? only[','][0] : undefined));
-  return doubt === undefined ? { mark: commas > points ? ',' : '.' } : { doubt };
-}

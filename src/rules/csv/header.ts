@@ -1,5 +1,4 @@
 // Which row is the header, and which field each of its columns holds.
-import Papa from 'papaparse';
 import type { PartyType } from '../../types/records';
 import { LIMITS } from '../limits';
 import { isNumber } from './amounts';
@@ -14,15 +13,15 @@ export interface Columns extends Partial<Record<CsvField, number | null>> {
 }
 
 export const MOST_COLUMNS = 200;
-const DELIMITERS = [';', ',', '\t', '|'];
-const DELIMITER_HINT = /^"?sep=(.)/i;
-const HEADER_WITHIN = 30;
-const HEAD_LENGTH = 64 * 1024;
+export const HEADER_WITHIN = 30;
 const MOST_CAPTIONS = 3;
+const SAMPLE = 100;
 
 /** Titles of columns whose numbers are not money. */
 const NUMBERING = /^$|^(sira|tel|phone|fa[kx]|gsm|tc|vkn|zip)|(no|nr|numarasi|number|id|kodu?|code)$/;
 const CLOSING = /bakiye|balance/;
+/** What a database puts around a title, as in "product_price" and "Adi_1". */
+const AFFIXES = /^(product|item|urun|customer|musteri)|1$/g;
 
 function vocabulary(titles: Partial<Record<CsvField, string>>) {
   const fields = Object.entries(titles).map(([field, list]) => [field as CsvField, spellings(list)] as const);
@@ -37,13 +36,16 @@ export const fieldsOf = (kind: ImportKind): CsvField[] => TITLES[kind].fields.ma
 const spelled = (cells: string[], kind: ImportKind) =>
   cells.slice(0, MOST_COLUMNS).map((cell) => {
     const title = cell.slice(0, LIMITS.name);
-    return TITLES[kind].known.has(squeezed(title)) ? squeezed(title) : bare(title);
+    const plain = bare(title);
+    const forms = [squeezed(title), plain, plain.replace(AFFIXES, '')];
+    return forms.find((form) => TITLES[kind].known.has(form)) ?? plain;
   });
 
 /** The columns that could be each field. No title of a price outranks another: the wrong one sells at a loss. */
 function candidates(cells: string[], kind: ImportKind): Map<CsvField, number[]> {
   const titles = spelled(cells, kind);
   const found = new Map<CsvField, number[]>();
+  if (!titles.some((title) => TITLES[kind].known.has(title))) return found;
   for (const [field, list] of TITLES[kind].fields) {
     const present = list.filter((spelling) => titles.includes(spelling));
     const best = field === 'price' ? present : present.slice(0, 1);
@@ -60,26 +62,18 @@ function areCaptions(rows: string[][]): boolean {
   return widths.length <= MOST_CAPTIONS && widths.every((width) => width === 1);
 }
 
-/**
- * The delimiter and row under which most titles are known. A title above the header misleads Papa's guess.
- * Without a header, `index` is the last row before the data.
- */
-export function findHeader(text: string, kind: ImportKind) {
-  const hint = DELIMITER_HINT.exec(text)?.[1];
-  let best = { found: false, delimiter: hint ?? '', index: hint ? 0 : -1 };
-  let bestScore = 0;
-  for (const delimiter of DELIMITERS) {
-    const { data } = Papa.parse<string[]>(text.slice(0, HEAD_LENGTH), { delimiter, preview: HEADER_WITHIN });
-    for (const [index, cells] of data.entries()) {
-      const fields = candidates(cells, kind);
-      // One known word far down the file is more likely data than a header.
-      const isHeader = fields.size > 1 || (fields.size === 1 && areCaptions(data.slice(0, index)));
-      // Among equals, the row that names the name column wins, and then the wider one.
-      const score = 2 * fields.size + Number(fields.has('name')) - 1 / (cells.length + 1);
-      if (isHeader && score > bestScore) [best, bestScore] = [{ found: true, delimiter, index }, score];
-      // A wider table further down must not hide the first one.
-      if (startsTable(cells, kind) && fields.has('name') && data[index + 1]?.some(isNumber)) break;
-    }
+/** The row in which most titles are known, and how well. Its index is -1 if there is none. */
+export function findHeader(rows: string[][], kind: ImportKind) {
+  let best = { index: -1, score: 0 };
+  for (const [index, cells] of rows.slice(0, HEADER_WITHIN).entries()) {
+    const fields = candidates(cells, kind);
+    // One known word far down the file is more likely data than a header.
+    const isHeader = fields.size > 1 || (fields.size === 1 && areCaptions(rows.slice(0, index)));
+    // Among equals, the row that names the name column wins, and then the wider one.
+    const score = 2 * fields.size + Number(fields.has('name')) - 1 / (cells.length + 1);
+    if (isHeader && score > best.score) best = { index, score };
+    // A wider table further down must not hide the first one.
+    if (startsTable(cells, kind) && fields.has('name') && rows[index + 1]?.some(isNumber)) break;
   }
   return best;
 }
@@ -91,21 +85,39 @@ export function startsTable(cells: string[], kind: ImportKind): boolean {
   return known > 1 && known > (2 / 3) * filled(cells).length;
 }
 
-/** Party fields that a column of unknown title may hold, and without which the balances would be wrong. */
-function overlooked(titles: string[], rows: string[][], columns: Columns): CsvField[] {
-  const unknown = spelled(titles, 'parties').flatMap((title, column) =>
-    TITLES.parties.known.has(title) || (titles[column] && NUMBERING.test(title)) ? [] : [column],
-  );
-  const holds = (test: (cell: string) => unknown) =>
-    unknown.some((column) => rows.some((cells) => cells[column] && test(cells[column])));
-  const has = (field: CsvField) => columns[field] !== undefined;
+type Has = (field: CsvField) => boolean;
+/** Whether a column of unknown title has such a cell. */
+type Holds = (test: (cell: string) => unknown) => boolean;
 
+/** A list of codes needs no names, and a list of costs no prices, unless a column of unknown title may hold them. */
+function unsureOfProducts(has: Has, holds: Holds): CsvField[] {
+  const nameless = (has('barcode') || has('sku')) && !holds((cell) => !isNumber(cell));
+  const priceless = (has('cost') || has('wholesalePrice')) && !holds(isNumber);
+  return [
+    ...(has('name') || nameless ? [] : ['name' as const]),
+    ...(has('price') || priceless ? [] : ['price' as const]),
+  ];
+}
+
+/** The fields that a column of unknown title may hold, and without which the balances would be wrong. */
+function unsureOfBalances(has: Has, holds: Holds): CsvField[] {
   const owed = [has('debit'), has('credit')].filter(Boolean).length;
   if (owed === 2) return [];
   const fields: CsvField[] = !has('side') && holds(sideOf) ? ['side'] : [];
   if (has('balance') || !holds(isNumber)) return fields;
   if (has('paid')) return [...fields, owed === 0 ? 'debit' : 'balance'];
   return [...fields, owed === 0 ? 'balance' : 'paid'];
+}
+
+function overlooked(titles: string[], rows: string[][], kind: ImportKind, columns: Columns): CsvField[] {
+  const unknown = spelled(titles, kind).flatMap((title, column) =>
+    TITLES[kind].known.has(title) || (titles[column] && NUMBERING.test(title)) ? [] : [column],
+  );
+  const sampleOf = (column: number) => rows.filter((cells) => cells[column]).slice(0, SAMPLE);
+  const holds: Holds = (test) =>
+    unknown.some((column) => sampleOf(column).some((cells) => test(cells[column] ?? '')));
+  const has: Has = (field) => columns[field] !== undefined;
+  return kind === 'products' ? unsureOfProducts(has, holds) : unsureOfBalances(has, holds);
 }
 
 /** The columns that the titles settle, and the fields that the owner must be asked about. */
@@ -121,6 +133,9 @@ export function matchColumns(titles: string[], rows: string[][], kind: ImportKin
     delete columns.carried;
     delete columns.paid;
   }
-  if (kind === 'parties') unsure.push(...overlooked(titles, rows, columns));
-  return { columns, unsure };
+  if (columns.packSize === undefined) {
+    delete columns.packPrice;
+    delete columns.packCode;
+  }
+  return { columns, unsure: [...unsure, ...overlooked(titles, rows, kind, columns)] };
 }

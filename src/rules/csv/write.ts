@@ -11,7 +11,7 @@ const LIKE_A_NUMBER = /^\+?\d[\d eE./()-]*$/;
 const LIKE_A_FORMULA = /^'*[=+\-@]|^'+\d+$/;
 
 /** Keeps a spreadsheet from running the owner's text as a formula, or from rounding a barcode. */
-export function guarded(text: string | null): string {
+export function guarded(text: string | null = null): string {
   if (text === null) return '';
   if (LIKE_A_NUMBER.test(text)) return `="${text}"`;
   return LIKE_A_FORMULA.test(text) ? `'${text}` : text;

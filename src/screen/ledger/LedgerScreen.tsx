@@ -113,7 +113,7 @@ export function LedgerScreen() {
         <ToolMenu
           title={t('ledger.tools')}
           tools={[
-            ['tray-arrow-down', t(`transfer.title.${type}`), t('ledger.importHint'), importList],
+            ['tray-arrow-down', t(`csv.title.${type}`), t('ledger.importHint'), importList],
             ['tray-arrow-up', t('ledger.exportCsv'), t('ledger.exportHint'), csv.ledger],
           ]}
         />

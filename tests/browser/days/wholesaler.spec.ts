@@ -10,10 +10,10 @@ async function bringLists({ t, look, tap, open, choose, type, sees, tab, give })
   await tap('stock.import');
   await look('import');
   const products = `Ad;Birim;Fiyat;Maliyet;Miktar\n${OIL};koli;1.250.000,00;1.100.000,00;8\nUn;kg;24,50;19,00;12500\nTuz;kg;sor;;`;
-  await give('transfer.choose', 'products.csv', products);
-  await sees(t('transfer.problemRows'));
+  await give('csv.choose', 'products.csv', products);
+  await sees(t('csv.rows.problems'));
   await look('import-review');
-  await tap('transfer.save', { rows: 2 });
+  await tap('csv.save', { rows: 2 });
   await sees(t('stock.value'));
   await look('stock');
 
@@ -21,16 +21,12 @@ async function bringLists({ t, look, tap, open, choose, type, sees, tab, give })
   await look('empty-ledger');
   await tap('ledger.tools');
   await look('ledger-tools');
-  await open(t('transfer.title.customer'));
-  await give(
-    'transfer.choose',
-    'customers.csv',
-    `Ad;Bakiye;Veresiye limiti\n${HOTEL};-1.234.567,89;2.000.000,00`,
-  );
-  await sees(t('transfer.direction.customer.ask'));
+  await open(t('csv.title.customer'));
+  await give('csv.choose', 'customers.csv', `Ad;Bakiye;Veresiye limiti\n${HOTEL};-1.234.567,89;2.000.000,00`);
+  await sees(t('csv.direction.customer.ask'));
   await look('import-question');
-  await tap('transfer.direction.customer.owed');
-  await tap('transfer.save', { rows: 1 });
+  await tap('csv.direction.customer.owed');
+  await tap('csv.save', { rows: 1 });
   await choose('ledger.supplier.many');
   await tap('ledger.supplier.add');
   await type('ledger.form.name', MILL);

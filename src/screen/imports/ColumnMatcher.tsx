@@ -6,18 +6,18 @@ import { Panel } from '@/components/atom/Panel/Panel';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
-import { Sheet as BottomSheet } from '@/components/organisms/Sheet/Sheet';
+import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
 import { fieldsOf, type Columns, type ImportKind } from '@/src/rules/csv/header';
 import type { Unsettled } from '@/src/rules/csv/preview';
-import type { Sheet } from '@/src/rules/csv/sheet';
+import type { Grid } from '@/src/rules/csv/grid';
 import type { CsvField } from '@/src/rules/csv/words';
 import { PARTY_TYPES } from '@/src/types/records';
 import { Question } from './Question';
 
 interface Props {
   kind: ImportKind;
-  sheet: Sheet;
+  grid: Grid;
   columns: Columns;
   missing: Unsettled[];
   onChange: (columns: Columns) => void;
@@ -34,9 +34,9 @@ function DirectionQuestions({ columns, missing, onChange }: Pick<Props, 'columns
     return (
       <Question
         key={type}
-        title={t(`transfer.direction.${type}.title`)}
-        text={type in reversed ? null : t(`transfer.direction.${type}.ask`)}
-        options={DIRECTIONS.map((value) => ({ value, label: t(`transfer.direction.${type}.${value}`) }))}
+        title={t(`csv.direction.${type}.title`)}
+        text={type in reversed ? null : t(`csv.direction.${type}.ask`)}
+        options={DIRECTIONS.map((value) => ({ value, label: t(`csv.direction.${type}.${value}`) }))}
         value={type in reversed ? answer : undefined}
         onChange={(value) => onChange({ ...columns, reversed: { ...reversed, [type]: value === 'owed' } })}
       />
@@ -44,7 +44,7 @@ function DirectionQuestions({ columns, missing, onChange }: Pick<Props, 'columns
   });
 }
 
-export function ColumnMatcher({ kind, sheet, columns, missing, onChange }: Props) {
+export function ColumnMatcher({ kind, grid, columns, missing, onChange }: Props) {
   const { t } = useTranslation();
   const [picking, setPicking] = useState<CsvField | null>(null);
   const [showAll, setShowAll] = useState(false);
@@ -52,13 +52,11 @@ export function ColumnMatcher({ kind, sheet, columns, missing, onChange }: Props
   const fields = fieldsOf(kind);
   const asked = fields.filter((field) => missing.includes(field));
   const shown = fields.filter((field) => showAll || columns[field] !== undefined || missing.includes(field));
-  const labelOf = (field: CsvField) => t(`transfer.fields.${field}`);
+  const labelOf = (field: CsvField) => t(`csv.fields.${field}`);
   const titleOf = (column: number | null = null) =>
-    column === null
-      ? t('transfer.noColumn')
-      : sheet.titles[column] || t('transfer.column', { number: column + 1 });
+    column === null ? t('csv.noColumn') : grid.titles[column] || t('csv.column', { number: column + 1 });
   const sampleOf = (column: number) =>
-    sheet.rows
+    grid.rows
       .slice(0, SAMPLE_ROWS)
       .map((row) => row.cells[column])
       .filter(Boolean)
@@ -75,9 +73,9 @@ export function ColumnMatcher({ kind, sheet, columns, missing, onChange }: Props
   return (
     <>
       <DirectionQuestions columns={columns} missing={missing} onChange={onChange} />
-      <Heading>{t('transfer.columns')}</Heading>
+      <Heading>{t('csv.columns')}</Heading>
       {asked.length > 0 && (
-        <Notice tone="amber" text={t('transfer.askColumns', { fields: asked.map(labelOf).join(', ') })} />
+        <Notice tone="amber" text={t('csv.askColumns', { fields: asked.map(labelOf).join(', ') })} />
       )}
       <Panel>
         <View>
@@ -91,16 +89,16 @@ export function ColumnMatcher({ kind, sheet, columns, missing, onChange }: Props
             />
           ))}
           {shown.length < fields.length && (
-            <Button label={t('transfer.otherColumns')} kind="text" onPress={() => setShowAll(true)} />
+            <Button label={t('csv.otherColumns')} kind="text" onPress={() => setShowAll(true)} />
           )}
         </View>
       </Panel>
-      <BottomSheet
+      <Sheet
         visible={picking !== null}
         title={picking ? labelOf(picking) : ''}
         onClose={() => setPicking(null)}
       >
-        {sheet.titles.map((_, column) => (
+        {grid.titles.map((_, column) => (
           <ListRow
             key={column}
             title={titleOf(column)}
@@ -109,7 +107,7 @@ export function ColumnMatcher({ kind, sheet, columns, missing, onChange }: Props
           />
         ))}
         <ListRow title={titleOf(null)} onPress={() => pick(null)} />
-      </BottomSheet>
+      </Sheet>
     </>
   );
 }

@@ -1,0 +1,51 @@
+// The CSV files that the owner can share.
+import { byId, distinct, inChunks } from '../rules/collections';
+import { salesTable } from '../rules/csv/salesTable';
+import { ledgerTable, productsTable, type CsvTable } from '../rules/csv/tables';
+import type { DayRange, ShopRecord } from '../types/records';
+import { withPartyNames, type Context } from './context';
+import { preferences } from './settings';
+import { EVERY_ROW } from './walk';
+
+type Append = (text: string) => Promise<void>;
+
+const CHUNK = 500;
+const ACTIVE = { ...EVERY_ROW, sort: 'name', archived: false } as const;
+
+async function writeTable<Row>(table: CsvTable<Row>, rows: Row[], append: Append) {
+  await append(table.header);
+  for (const chunk of inChunks(rows, CHUNK)) await append(table.lines(chunk));
+}
+
+export async function exportProducts(context: Context, append: Append): Promise<void> {
+  const { language } = await preferences(context);
+  await writeTable(
+    productsTable(language),
+    await context.tables.findProducts({ ...ACTIVE, language }),
+    append,
+  );
+}
+
+export async function exportLedger(context: Context, append: Append): Promise<void> {
+  const { language } = await preferences(context);
+  await writeTable(ledgerTable(language), await context.tables.findParties({ ...ACTIVE, language }), append);
+}
+
+/** Sales and returns, newest first. */
+export async function exportSales(context: Context, range: DayRange, append: Append): Promise<void> {
+  const { tables } = context;
+  const { header, lines } = salesTable((await preferences(context)).language);
+  await append(header);
+  let before: ShopRecord | undefined;
+  do {
+    const records = await tables.findRecords({ kinds: ['sale', 'return'], range, before, limit: CHUNK });
+    const sales = byId(await tables.getRecords(distinct(records.map((record) => record.parentId))));
+    const entries = (await withPartyNames(tables, records)).map((record) => ({
+      record,
+      number: (sales.get(record.parentId ?? '') ?? record).number,
+      customer: record.partyName,
+    }));
+    await append(lines(entries));
+    before = records[CHUNK - 1];
+  } while (before);
+}
