@@ -5,16 +5,14 @@ import { Page } from '@/components/templates/Page/Page';
 import { useTranslation } from '@/lib/i18n';
 import { useList } from '@/src/hooks/data';
 import { useNav } from '@/src/hooks/navigation';
-import { useDevice } from '@/src/hooks/useDevice';
 import { RecordList } from '@/src/screen/history/RecordList';
 import { ExpenseSheet } from './form/ExpenseSheet';
 
 export function Expenses() {
   const { t } = useTranslation();
   const nav = useNav();
-  const { newId } = useDevice();
   const list = useList('listRecords', { kind: 'expense' });
-  const [draftId, setDraftId] = useState<string | null>(null);
+  const [adding, setAdding] = useState(false);
 
   return (
     <Page title={t('reports.figures.expenses')} onBack={nav.goBack} scroll={false}>
@@ -28,8 +26,8 @@ export function Expenses() {
           />
         }
       />
-      <Fab label={t('reports.expense.add')} onPress={() => setDraftId(newId())} />
-      {draftId && <ExpenseSheet id={draftId} onClose={() => setDraftId(null)} />}
+      <Fab label={t('reports.form.addExpense')} onPress={() => setAdding(true)} />
+      {adding && <ExpenseSheet onClose={() => setAdding(false)} />}
     </Page>
   );
 }

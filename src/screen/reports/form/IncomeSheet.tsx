@@ -1,0 +1,23 @@
+import { useState } from 'react';
+import { Text } from '@/components/ui/Text/Text';
+import { useTranslation } from '@/lib/i18n';
+import { useWrite } from '@/src/hooks/data';
+import { AmountSheet, type RecordSheetProps } from './AmountSheet';
+import { MethodChoice } from './MethodChoice';
+
+export function IncomeSheet(props: RecordSheetProps<'income'>) {
+  const { t } = useTranslation();
+  const write = useWrite('recordIncome', { saved: true });
+  const [method, setMethod] = useState(props.corrects?.method ?? 'cash');
+  return (
+    <AmountSheet
+      {...props}
+      title={t('reports.form.addIncome')}
+      write={write}
+      save={(draft) => write.run({ ...draft, method })}
+    >
+      <Text variant="caption">{t('reports.form.incomeHint')}</Text>
+      <MethodChoice label={t('reports.form.receivedBy')} value={method} onChange={setMethod} />
+    </AmountSheet>
+  );
+}
