@@ -28,7 +28,7 @@ const SHELVES = {
     Leblebi kg 220; Fındık İçi kg 720; Ceviz İçi kg 640; Kuru Kayısı kg 420; Kuru İncir kg 460; Lokum kg 280; Dondurma 40`,
   Temizlik: `Bulaşık Deterjanı 64; Çamaşır Deterjanı 4 kg 289; Yumuşatıcı 118; Çamaşır Suyu 49; Yüzey Temizleyici 72;
     Sıvı Sabun 54; Kalıp Sabun 22; Şampuan 129; Diş Macunu 89; Diş Fırçası 45; Tuvalet Kâğıdı 12'li 159; Kâğıt Havlu 6'lı 109;
-    Peçete 29; Islak Mendil 34; Çöp Poşeti 32; Sünger 18; Kolonya 95; Çakmak 15; Kalem Pil 2'li 48; Ampul 65`,
+    Peçete 29; Islak Mendil 34; Çöp Poşeti 32; Sünger 18; Kolonya 95; Çakmak 15; Kalem Pil 2'li 48; Ampul 65; Kibrit 5; Mum 12; Streç Film 44; Alüminyum Folyo 58; Tıraş Bıçağı 26`,
 };
 
 /** Every seventh product has no cost yet, bread and produce have no barcode, and small drinks come by the case. */
