@@ -30,6 +30,19 @@ const zones = Object.entries(layers).map(([folder, allowed]) => ({
 const offline = 'The app never uses the network.';
 const networkApis = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'RTCPeerConnection'];
 
+const unguarded = {
+  name: 'react-native',
+  importNames: [
+    'Pressable',
+    'Button',
+    'Switch',
+    'TouchableOpacity',
+    'TouchableHighlight',
+    'TouchableWithoutFeedback',
+  ],
+  message: 'Use Tap, which guards against double taps.',
+};
+
 module.exports = defineConfig([
   { ignores: ['dist', 'dist-native', '.expo', '.bench', 'android', 'ios', 'test-results'] },
   expo,
@@ -46,7 +59,7 @@ module.exports = defineConfig([
         ),
         { property: 'toSorted', message: 'Hermes lacks it.' },
       ],
-      'no-restricted-imports': ['error', { paths: [{ name: 'expo/fetch', message: offline }] }],
+      'no-restricted-imports': ['error', { paths: [{ name: 'expo/fetch', message: offline }, unguarded] }],
     },
   },
   { files: ['**/*.ts', '**/*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },

@@ -34,14 +34,15 @@ export function Gate() {
     <SettingsContext value={shop}>
       <FormatContext value={createFormat(i18n.language === 'tr' ? 'tr' : 'en', shop.currency)}>
         <LockCover>
-          {settings ? (
-            <Navigator />
-          ) : (
-            <SheetHost>
-              <FirstRun />
-            </SheetHost>
-          )}
-          <ToastHost />
+          <ToastHost>
+            {settings ? (
+              <Navigator />
+            ) : (
+              <SheetHost>
+                <FirstRun />
+              </SheetHost>
+            )}
+          </ToastHost>
         </LockCover>
       </FormatContext>
     </SettingsContext>

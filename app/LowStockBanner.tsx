@@ -1,33 +1,45 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Notice } from '@/components/molecules/Notice/Notice';
+import { BannerContext } from '@/components/molecules/ToastSlot/ToastSlot';
 import { useTranslation } from '@/lib/i18n';
-import { themedStyles } from '@/lib/theme';
+import { useRead } from '@/src/hooks/data';
 import { useNav } from '@/src/hooks/navigation';
+import { useCartStore } from '@/src/store/cart';
 
-/** Shown at launch, until it is closed or the first tab is left. Products that run low later reach only the badge. */
-export function LowStockBanner({ low, onFirstTab }: { low: number; onFirstTab: boolean }) {
-  const styles = useStyles();
-  const { t } = useTranslation();
+/**
+ * Shown at launch in the toast's place, until it is closed, the tab is left or a sale needs the room. Products that
+ * run low later reach only the badge.
+ */
+export function LowStockBanner({ children }: { children: ReactNode }) {
   const navigation = useNav();
-  const [open, setOpen] = useState(low > 0);
-  if (open && !onFirstTab) setOpen(false);
-  if (!open || low === 0) return null;
-
-  function showLow() {
-    setOpen(false);
-    navigation.navigate('Tabs', { screen: 'Stock', params: { lowOnly: true } });
-  }
-
+  const [open, setOpen] = useState(true);
+  useEffect(() => navigation.addListener('blur', () => setOpen(false)), [navigation]);
+  useEffect(() => {
+    if (!open) return;
+    return useCartStore.subscribe(({ open: cart }, { open: before }) => {
+      if (cart.id === before.id && cart.lines !== before.lines) setOpen(false);
+    });
+  }, [open]);
   return (
-    <View style={styles.band}>
-      <Notice
-        text={t('shell.lowStock', { total: low })}
-        action={{ label: t('shell.showLow'), onPress: showLow }}
-        onClose={() => setOpen(false)}
-      />
-    </View>
+    <BannerContext value={open && <LowStock onClose={() => setOpen(false)} />}>{children}</BannerContext>
   );
 }
 
-const useStyles = themedStyles(({ tones }) => ({ band: { backgroundColor: tones.red.tint } }));
+function LowStock({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNav();
+  const low = useRead('stockSummary').data?.low;
+  useEffect(() => {
+    if (low === 0) onClose();
+  }, [low, onClose]);
+  return (
+    <Notice
+      text={low ? t('shell.lowStock', { total: low }) : null}
+      action={{
+        label: t('shell.showLow'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Stock', params: { lowOnly: true } }),
+      }}
+      onClose={onClose}
+    />
+  );
+}

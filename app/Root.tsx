@@ -3,16 +3,26 @@ import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { View, useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import app from '@/app.json';
 import { clearSharedFiles } from '@/apis/platform/files';
 import { phoneLanguage } from '@/apis/platform/locale';
+import { followFinger } from '@/components/ui/Tap/guard';
 import { i18n } from '@/lib/i18n';
 import { createQueryClient } from '@/lib/queryClient';
-import { ThemeContext, fonts, themedStyles, themes, useMaterialTheme } from '@/lib/theme';
+import {
+  MAX_TEXT_SCALE,
+  TextScaleContext,
+  ThemeContext,
+  fonts,
+  layout,
+  themedStyles,
+  themes,
+  useMaterialTheme,
+} from '@/lib/theme';
 import { logError, startErrorLog } from '@/src/hooks/errorLog';
 import { Launch } from './Launch';
 
@@ -24,9 +34,12 @@ clearSharedFiles().catch((error: unknown) => logError('clearSharedFiles', error)
 
 export function Root() {
   const scheme = useColorScheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <ThemeContext value={scheme === 'dark' ? themes.dark : themes.light}>
-      <Providers />
+      <TextScaleContext value={Math.min(fontScale, MAX_TEXT_SCALE)}>
+        <Providers />
+      </TextScaleContext>
     </ThemeContext>
   );
 }
@@ -42,7 +55,9 @@ function Providers() {
         <QueryClientProvider client={queryClient}>
           <PaperProvider theme={materialTheme}>
             <StatusBar style="auto" />
-            {(fontsLoaded || fontError) && <Launch />}
+            <View style={layout.fill} onTouchEnd={followFinger}>
+              {(fontsLoaded || fontError) && <Launch />}
+            </View>
           </PaperProvider>
         </QueryClientProvider>
       </SafeAreaProvider>

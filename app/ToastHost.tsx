@@ -1,34 +1,19 @@
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, radius, size } from '@/lib/theme';
+import { useEffect, type ReactNode } from 'react';
+import { ToastContext } from '@/components/molecules/ToastSlot/ToastSlot';
+import { announce } from '@/lib/announce';
 import { dismissToast, useToast } from '@/src/store/toast';
 
-const PLAIN_MS = 2500;
+const PLAIN_MS = 3000;
 const WITH_ACTION_MS = 6000;
 
-/** Over the title, where it hides no total, Save or Back. Without an action, taps pass through it. */
-export function ToastHost() {
+/** Times and announces the toast. The page or sheet in front draws it. */
+export function ToastHost({ children }: { children: ReactNode }) {
   const shown = useToast((state) => state.shown);
-  const { top } = useSafeAreaInsets();
-  if (!shown) return null;
-  return (
-    <Snackbar
-      key={shown.key}
-      testID="toast"
-      visible
-      action={shown.action}
-      duration={shown.action ? WITH_ACTION_MS : PLAIN_MS}
-      onDismiss={dismissToast}
-      wrapperStyle={[styles.place, { top }]}
-      style={[styles.bar, !shown.action && layout.untouchable]}
-    >
-      {shown.text}
-    </Snackbar>
-  );
+  useEffect(() => {
+    if (!shown) return;
+    announce(shown.text);
+    const timer = setTimeout(dismissToast, shown.action ? WITH_ACTION_MS : PLAIN_MS);
+    return () => clearTimeout(timer);
+  }, [shown]);
+  return <ToastContext value={shown}>{children}</ToastContext>;
 }
-
-const styles = StyleSheet.create({
-  place: { ...layout.column, bottom: 'auto', paddingBottom: 0 },
-  bar: { marginLeft: size.pay, borderRadius: radius.control },
-});

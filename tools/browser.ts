@@ -1,6 +1,7 @@
 // Steps in the web build that the benchmark and the screenshots share.
 import type { FileChooser, Page } from '@playwright/test';
 import { chromiumPath } from './chromium';
+import { clickLikeAFinger } from './finger';
 
 export const phoneSizedChromium = () => ({
   executablePath: chromiumPath(),
@@ -10,9 +11,10 @@ export const phoneSizedChromium = () => ({
 
 const RESTORE_TIMEOUT_MS = 30 * 60_000;
 
-/** From the first-run screen to the Sell tab. */
+/** From the first-run screen to the Sell tab. Clicks from here on are as deliberate as a finger's. */
 export async function restoreShop(page: Page, backup: Parameters<FileChooser['setFiles']>[0]) {
   const timeout = RESTORE_TIMEOUT_MS;
+  await clickLikeAFinger(page);
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Restore from a file' }).click();
   await (await chooser).setFiles(backup);

@@ -13,8 +13,9 @@ export const layout = StyleSheet.create({
   trailing: { marginLeft: 'auto', maxWidth: '100%' },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   stack: { gap: space.md },
+  /** Search and filters above a list. */
+  controls: { paddingHorizontal: space.lg, paddingBottom: 2 },
   /** Keeps a page readable on a tablet. */
   column: { width: '100%', maxWidth: size.content, alignSelf: 'center' },
   pressed: { opacity: 0.6 },
-  untouchable: { pointerEvents: 'none' },
 });

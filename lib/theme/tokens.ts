@@ -5,12 +5,14 @@ export const radius = { control: 10, tile: 12, panel: 15, pill: 20, card: 20, sh
 export const size = {
   touch: 48,
   pay: 56,
-  row: 64,
+  row: 56,
   fabClearance: 88,
   sheet: 560,
   content: 720,
   wide: 768,
 } as const;
+
+export const MAX_TEXT_SCALE = 2;
 
 export const family = {
   regular: 'Inter_400Regular',

@@ -4,7 +4,7 @@ import { i18n, problemText } from '@/lib/i18n';
 import { lineName } from '@/src/documents/recordWords';
 import { emptyCart, withLine, withOneMore, withoutLine } from '@/src/rules/cart';
 import { Refusal, attempt } from '@/src/rules/refusal';
-import { changeCart, inTurn, openCart, switchCart } from '@/src/store/cart';
+import { changeCart, inTurn, openCart, switchCart, useCartStore } from '@/src/store/cart';
 import { toast } from '@/src/store/toast';
 import type { Cart, CartLine } from '@/src/types/drafts';
 import type { Product } from '@/src/types/records';
@@ -20,7 +20,8 @@ function changeWithUndo(text: string, change: (cart: Cart) => Cart, undo: (cart:
   changeCart(change);
   toast(text, {
     label: i18n.t('sell.undo'),
-    onPress: () => openCart().id === id && tryChange(undo),
+    onPress: () => tryChange(undo),
+    onlyWhile: { store: useCartStore, holds: () => openCart().id === id },
   });
 }
 

@@ -1,9 +1,15 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import { clickLikeAFinger } from '@/tools/finger';
 
+export { countTaps, doubleTap } from '@/tools/finger';
 export { expect };
 
-/** Every test also fails if the app asks another origin for anything. */
+/** Clicks are as deliberate as a finger's. Every test also fails if the app asks another origin for anything. */
 export const test = base.extend<{ staysLocal: void }>({
+  async page({ page }, run) {
+    await clickLikeAFinger(page);
+    await run(page);
+  },
   staysLocal: [
     async ({ context, baseURL }, run) => {
       const outside: string[] = [];
@@ -32,6 +38,7 @@ export const openTab = (page: Page, tab: 'Sell' | 'Stock' | 'Ledger' | 'Reports'
 
 /** Goes through the first run, and ends on the Sell tab. */
 export async function openShop(page: Page, language: 'en' | 'tr' = 'en'): Promise<void> {
+  await clickLikeAFinger(page);
   await page.goto('/');
   await field(page, 'Shop name').fill('Corner Grocery', { timeout: 90_000 });
   if (language === 'tr') await page.getByText('Türkçe').click();

@@ -11,17 +11,21 @@ export function Badge({ label, tone = 'stone' }: BadgeProps) {
   const { tones } = useTheme();
   return (
     <View style={styles.frame}>
-      <View style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
-        <Text variant="caption" tone={tone} style={styles.label}>
-          {label}
-        </Text>
-      </View>
+      <Text variant="caption" tone={tone} style={[styles.pill, { backgroundColor: tones[tone].tint }]}>
+        {label}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flexDirection: 'row' },
-  pill: { flexShrink: 1, paddingHorizontal: space.sm, paddingVertical: 2, borderRadius: radius.pill },
-  label: { fontFamily: family.medium },
+  pill: {
+    flexShrink: 1,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+    fontFamily: family.medium,
+  },
 });

@@ -1,21 +1,22 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon/Icon';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
-import { radius, size, space, themed } from '@/lib/theme';
+import { isAmount, radius, size, space, themedStyles, useRoom, useTheme } from '@/lib/theme';
 
-const useKinds = themed(({ colors, tones }) => ({
-  primary: { ground: colors.accent, line: colors.accent, ink: colors.onAccent },
-  secondary: { ground: colors.panel, line: colors.line, ink: colors.accent },
-  tonal: { ground: colors.accentTint, line: colors.accentTint, ink: colors.accent },
-  text: { ground: 'transparent', line: 'transparent', ink: colors.accent },
-  danger: { ground: tones.red.tint, line: tones.red.tint, ink: tones.red.text },
-}));
+const INKS = {
+  primary: 'onAccent',
+  secondary: 'accent',
+  tonal: 'accent',
+  text: 'accent',
+  danger: 'red',
+} as const;
+const ICON = 20;
 
 interface Props {
   label: string;
   onPress: () => void;
-  kind?: keyof ReturnType<typeof useKinds>;
+  kind?: keyof typeof INKS;
   icon?: IconName;
   disabled?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -38,40 +39,53 @@ export function Button({
   grow,
   style,
 }: Props) {
-  const { ground, line, ink } = useKinds()[kind];
-  const look = { backgroundColor: ground, borderColor: line, minHeight: large ? size.pay : size.touch };
+  const styles = useStyles();
+  const { inkOf } = useTheme();
+  const { forAmount } = useRoom();
+  const ink = INKS[kind];
+  const amount = label.split(' ').find(isAmount);
+  const roomForAmount = amount
+    ? { minWidth: forAmount(amount, 'name') + 2 * space.md + (icon ? ICON + space.xs : 0) }
+    : null;
   return (
     <Tap
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
-      style={[styles.button, look, grow && styles.grow, style]}
+      onPress={onPress}
+      style={[styles.button, styles[kind], large && styles.large, grow && styles.grow, roomForAmount, style]}
     >
       {busy ? (
-        <ActivityIndicator color={ink} aria-hidden />
+        <ActivityIndicator color={inkOf(ink)} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={20} color={ink} />
+        icon && <Icon name={icon} size={ICON} tone={ink} />
       )}
-      <Text variant="name" align="center" style={[styles.label, { color: ink }]}>
+      <Text variant="name" align="center" tone={ink} style={styles.label}>
         {label}
       </Text>
     </Tap>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colors, tones }) => ({
   button: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
     minWidth: size.touch,
+    minHeight: size.touch,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.control,
     borderWidth: 1,
   },
+  primary: { backgroundColor: colors.accent, borderColor: colors.accent },
+  secondary: { backgroundColor: colors.panel, borderColor: colors.line },
+  tonal: { backgroundColor: colors.accentTint, borderColor: colors.accentTint },
+  text: { borderColor: 'transparent' },
+  danger: { backgroundColor: tones.red.tint, borderColor: tones.red.tint },
+  large: { minHeight: size.pay },
   grow: { flex: 1 },
   label: { flexShrink: 1 },
-});
+}));

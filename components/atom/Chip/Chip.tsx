@@ -16,7 +16,7 @@ export function Chip({ label, onPress, selected, count, icon }: Props) {
   const styles = useStyles();
   const tone = selected ? 'onAccent' : 'muted';
   return (
-    <Tap {...chosenProps(selected)} onPress={() => onPress()} style={styles.target}>
+    <Tap {...chosenProps(selected)} meaning={label} onPress={onPress} style={styles.target}>
       <View style={[styles.pill, selected && styles.selected]}>
         {icon && <Icon name={icon} size={18} tone={tone} />}
         <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>

@@ -1,6 +1,6 @@
-import { FAB } from 'react-native-paper';
 import { Icon, type IconName } from '@/components/ui/Icon/Icon';
-import { space, themedStyles, useTheme } from '@/lib/theme';
+import { Tap } from '@/components/ui/Tap/Tap';
+import { radius, size, space, themedStyles } from '@/lib/theme';
 
 interface Props {
   label: string;
@@ -10,19 +10,23 @@ interface Props {
 
 export function Fab({ label, onPress, icon = 'plus' }: Props) {
   const styles = useStyles();
-  const { colors } = useTheme();
   return (
-    <FAB
-      icon={({ size, color }) => <Icon name={icon} size={size} color={color} />}
-      mode="flat"
-      accessibilityLabel={label}
-      color={colors.onAccent}
-      onPress={() => onPress()}
-      style={styles.fab}
-    />
+    <Tap aria-label={label} onPress={onPress} style={styles.fab}>
+      <Icon name={icon} size={24} tone="onAccent" />
+    </Tap>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  fab: { position: 'absolute', right: space.lg, bottom: space.lg, backgroundColor: colors.accent },
+  fab: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.lg,
+    width: size.pay,
+    height: size.pay,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.panel,
+    backgroundColor: colors.accent,
+  },
 }));

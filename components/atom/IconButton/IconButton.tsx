@@ -13,7 +13,7 @@ interface Props {
 
 export function IconButton({ icon, label, onPress, tone = 'text', disabled }: Props) {
   return (
-    <Tap aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.button}>
+    <Tap aria-label={label} disabled={disabled} onPress={onPress} style={styles.button}>
       <Icon name={icon} size={24} tone={tone} />
     </Tap>
   );

@@ -1,22 +1,41 @@
-import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, View, type FocusEvent, type TextInputProps } from 'react-native';
-import { family, radius, size, space, themedStyles, typography, useTheme } from '@/lib/theme';
+import {
+  use,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { ErrorLine } from '@/components/atom/ErrorLine/ErrorLine';
+import { i18n } from '@/lib/i18n';
+import { MAX_TEXT_SCALE, family, radius, size, space, themedStyles, typography, useTheme } from '@/lib/theme';
+import { FirstFocusContext } from './FirstFocus';
+import { useScanGuard } from './useScanGuard';
+
+type NativeInput = ComponentRef<typeof TextInput>;
 
 export interface InputProps extends TextInputProps {
   label: string;
   invalid?: boolean;
   before?: ReactNode;
   after?: ReactNode;
-  ref?: Ref<ComponentRef<typeof TextInput>>;
+  /** For a decimal field, which never takes a scanned code as its number: gets that code. */
+  onScan?: (code: string) => void;
+  ref?: Ref<NativeInput>;
 }
 
 /**
  * Stands in for `selectTextOnFocus`. iOS skips that with `autoFocus`, Android repeats it when the field next moves,
  * and react-native-web runs it on a timer, which swallows the first keys of a fast typist.
  */
-function selectAll({ target }: FocusEvent, text = '') {
-  if (Platform.OS === 'web') (target as unknown as HTMLInputElement).select();
-  else (target as ComponentRef<typeof TextInput>).setSelection(0, text.length);
+function selectAll(input: NativeInput | null, text = '') {
+  if (Platform.OS === 'web') (input as unknown as HTMLInputElement | null)?.select();
+  else input?.setSelection(0, text.length);
 }
 
 export function Input({
@@ -24,46 +43,81 @@ export function Input({
   invalid,
   before,
   after,
-  onFocus,
-  onBlur,
+  onScan,
   selectTextOnFocus,
   style,
+  ref,
   ...rest
 }: InputProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const input = useRef<NativeInput>(null);
   const [focused, setFocused] = useState(false);
+  const claimFocus = use(FirstFocusContext);
+  const { refused, noteText, tookScan } = useScanGuard(rest, onScan);
+  const decimal = rest.inputMode === 'decimal';
+
+  const offerFocus = useEffectEvent(() => {
+    if (decimal && rest.autoFocus === undefined && rest.editable !== false && claimFocus())
+      input.current?.focus();
+  });
+  const reselect = useEffectEvent(() => selectAll(input.current, rest.value));
+  useImperativeHandle(ref, () => input.current as NativeInput, []);
+  useLayoutEffect(() => void (rest.autoFocus && claimFocus()), [rest.autoFocus, claimFocus]);
+  useEffect(() => offerFocus(), []);
+  useEffect(() => void (refused > 0 && reselect()), [refused]);
+
+  const asNumber: TextInputProps = {
+    // iOS's decimal pad has no Return key without it.
+    enterKeyHint: rest.enterKeyHint ?? 'done',
+    // A scanner's Enter must leave the focus here.
+    blurOnSubmit: false,
+    onChangeText: noteText,
+    onSubmitEditing(event) {
+      if (tookScan()) return;
+      if (rest.blurOnSubmit !== false) input.current?.blur();
+      rest.onSubmitEditing?.(event);
+    },
+  };
+
   return (
-    <View
-      style={[
-        styles.box,
-        focused && styles.focused,
-        invalid && styles.invalid,
-        rest.editable === false && styles.locked,
-      ]}
-    >
-      {before}
-      <TextInput
-        aria-label={label}
-        aria-invalid={invalid}
-        autoComplete="off"
-        autoCorrect={false}
-        maxFontSizeMultiplier={2}
-        placeholderTextColor={colors.faint}
-        {...rest}
-        onFocus={(event) => {
-          setFocused(true);
-          if (selectTextOnFocus) selectAll(event, rest.value);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
-        style={[styles.input, rest.multiline && styles.multiline, style]}
-      />
-      {after}
-    </View>
+    <>
+      <View
+        style={[
+          styles.box,
+          focused && styles.focused,
+          invalid && styles.invalid,
+          rest.editable === false && styles.locked,
+        ]}
+      >
+        {before}
+        <TextInput
+          aria-label={label}
+          aria-invalid={invalid}
+          autoComplete="off"
+          autoCorrect={false}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          placeholderTextColor={colors.faint}
+          {...rest}
+          {...(decimal && asNumber)}
+          ref={input}
+          onFocus={(event) => {
+            claimFocus();
+            setFocused(true);
+            // With `autoFocus`, a browser focuses before the ref is set.
+            if (selectTextOnFocus) selectAll(event.target as NativeInput, rest.value);
+            rest.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            rest.onBlur?.(event);
+          }}
+          style={[styles.input, rest.multiline && styles.multiline, style]}
+        />
+        {after}
+      </View>
+      {refused > 0 && <ErrorLine text={i18n.t('kit.notANumber')} />}
+    </>
   );
 }
 

@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Icon } from '@/components/ui/Icon/Icon';
 import { Text } from '@/components/ui/Text/Text';
-import { layout } from '@/lib/theme';
+import { layout, space, themedStyles } from '@/lib/theme';
+
+const ARROW_WIDTH = 20;
 
 interface Props {
   children: ReactNode;
@@ -18,21 +21,50 @@ export function ChipRow({ children, label, wrap }: Props) {
           {label}
         </Text>
       ) : null}
-      {wrap ? (
-        <View style={layout.wrap}>{children}</View>
-      ) : (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.scroller}
-          contentContainerStyle={layout.row}
-        >
-          {children}
-        </ScrollView>
+      {wrap ? <View style={layout.wrap}>{children}</View> : <Sideways>{children}</Sideways>}
+    </View>
+  );
+}
+
+/** When the chips do not all fit, an arrow at the end points to where the rest are. */
+function Sideways({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const measures = useRef({ room: Infinity, content: 0, offset: 0 });
+  const [more, setMore] = useState<'left' | 'right' | null>(null);
+
+  function measured(change: Partial<typeof measures.current>) {
+    const { room, content, offset } = Object.assign(measures.current, change);
+    setMore(content <= room + 1 ? null : offset + room < content ? 'right' : 'left');
+  }
+
+  return (
+    <View style={styles.row} onLayout={({ nativeEvent }) => measured({ room: nativeEvent.layout.width })}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={16}
+        onContentSizeChange={(content) => measured({ content })}
+        onScroll={({ nativeEvent }) => measured({ offset: nativeEvent.contentOffset.x })}
+        contentContainerStyle={layout.row}
+      >
+        {children}
+      </ScrollView>
+      {more && (
+        <View testID={`more-${more}`} style={styles.arrow}>
+          <Icon name={`chevron-${more}`} size={ARROW_WIDTH} />
+        </View>
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ scroller: { flexGrow: 0 } });
+const useStyles = themedStyles(({ colors }) => ({
+  row: { flexDirection: 'row' },
+  arrow: {
+    justifyContent: 'center',
+    marginVertical: space.sm / 2,
+    borderLeftWidth: 1,
+    borderColor: colors.line,
+  },
+}));

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { ErrorLine } from '@/components/atom/ErrorLine/ErrorLine';
 import { Input, type InputProps } from '@/components/atom/Input/Input';
 import { Text } from '@/components/ui/Text/Text';
 import { layout, space } from '@/lib/theme';
@@ -32,11 +33,7 @@ export function Field({ error, hint, suffix, numeric, grow, after, ...input }: F
         after={after ?? unit}
         {...input}
       />
-      {error ? (
-        <Text role="alert" variant="caption" tone="red">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <ErrorLine text={error} /> : null}
       {!error && hint ? <Text variant="caption">{hint}</Text> : null}
     </View>
   );

@@ -27,61 +27,82 @@ export function ListRow(props: Props) {
   const { title, subtitle, value, valueTone, caption, badge, icon, chevron, trailing, struck, onPress } =
     props;
   const { forWords } = useRoom();
+  const words = (
+    <View style={[styles.words, forWords]}>
+      <Text variant="name" numberOfLines={2} struck={struck}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="second" numberOfLines={2}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+  const figures =
+    value || caption || badge ? (
+      <View style={styles.figures}>
+        {value ? (
+          <Text variant="money" align="right" tone={struck ? undefined : valueTone} struck={struck}>
+            {value}
+          </Text>
+        ) : null}
+        {caption ? (
+          <Text variant="caption" align="right">
+            {caption}
+          </Text>
+        ) : null}
+        {badge && <Badge {...badge} />}
+      </View>
+    ) : null;
+  // Lists draw many rows, so a row has only the boxes that its parts need.
+  const flanked = Boolean(icon || chevron);
   const content = (
     <>
       {icon && <Icon name={icon} tone="accent" />}
-      <View style={[layout.wrap, layout.fill]}>
-        <View style={[styles.words, forWords]}>
-          <Text variant="name" numberOfLines={2} struck={struck}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="second" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          ) : null}
+      {flanked && figures ? (
+        <View style={[layout.wrap, layout.fill]}>
+          {words}
+          {figures}
         </View>
-        <View style={styles.figures}>
-          {value ? (
-            <Text variant="money" align="right" tone={struck ? undefined : valueTone} struck={struck}>
-              {value}
-            </Text>
-          ) : null}
-          {caption ? (
-            <Text variant="caption" align="right">
-              {caption}
-            </Text>
-          ) : null}
-          {badge && <Badge {...badge} />}
-        </View>
-      </View>
+      ) : (
+        <>
+          {words}
+          {figures}
+        </>
+      )}
       {chevron && <Icon name="chevron-right" />}
     </>
   );
-  return (
-    <View style={[styles.row, trailing ? styles.withControl : null]}>
-      {onPress ? (
-        <Tap onPress={() => onPress()} style={styles.main}>
-          {content}
-        </Tap>
-      ) : (
-        <View style={styles.main}>{content}</View>
-      )}
+  const style = [styles.main, !flanked && styles.wrapping, trailing ? layout.fill : styles.ruled];
+  const main = onPress ? (
+    <Tap meaning={title} onPress={onPress} style={style}>
+      {content}
+    </Tap>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+  return trailing ? (
+    <View style={[styles.withControl, styles.ruled]}>
+      {main}
       {trailing}
     </View>
+  ) : (
+    main
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: colors.rowLine },
-  withControl: { paddingRight: space.sm },
+  ruled: { borderBottomWidth: 1, borderColor: colors.rowLine },
+  withControl: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
+  wrapping: { flexWrap: 'wrap', alignContent: 'center' },
   main: {
-    ...layout.row,
-    flex: 1,
-    gap: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: space.md,
     minHeight: size.row,
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
   },
   words: { flex: 1, gap: 2 },
   figures: { ...layout.trailing, alignItems: 'flex-end', gap: 2 },

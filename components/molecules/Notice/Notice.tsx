@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { Icon } from '@/components/ui/Icon/Icon';
+import { useAttention } from '@/components/ui/ScrollArea/useAttention';
 import { Text } from '@/components/ui/Text/Text';
 import { layout, radius, space, useTheme, type Tone } from '@/lib/theme';
 
@@ -12,15 +13,22 @@ interface Props {
   tone?: Tone;
   action?: { label: string; onPress: () => void };
   onClose?: () => void;
+  /** A fact about the page and no answer to an action, so it is neither announced nor scrolled to. */
+  standing?: boolean;
 }
 
-export function Notice({ text, tone = 'red', action, onClose }: Props) {
+/** An error (red), a warning (amber) or a result (green) scrolls into view and is announced. */
+export function Notice({ text, tone = 'red', action, onClose, standing }: Props) {
   const { tones } = useTheme();
   const { t } = useTranslation();
-  if (!text) return null;
   const urgent = tone === 'red' || tone === 'amber';
+  const view = useAttention(!standing && (urgent || tone === 'green') ? text : null);
+  if (!text) return null;
   return (
-    <View style={[styles.notice, { backgroundColor: tones[tone].tint }, onClose && styles.closable]}>
+    <View
+      ref={view}
+      style={[styles.notice, { backgroundColor: tones[tone].tint }, onClose && styles.closable]}
+    >
       <Icon name={urgent ? 'alert-circle-outline' : 'information-outline'} size={20} tone={tone} />
       <Text role={urgent ? 'alert' : 'status'} variant="second" tone={tone} style={styles.text}>
         {text}

@@ -47,7 +47,7 @@ export function StatTile({ label, value, caption, tone, captionTone, large, onPr
   );
   if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Tap onPress={() => onPress()} style={style}>
+    <Tap meaning={label} onPress={onPress} style={style}>
       {content}
     </Tap>
   );

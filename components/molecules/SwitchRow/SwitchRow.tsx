@@ -17,6 +17,7 @@ export function SwitchRow({ label, hint, value, onChange, disabled }: Props) {
   return (
     <Tap
       role="switch"
+      meaning={label}
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}

@@ -38,7 +38,7 @@ export function ValueRow({ label, value, tone, strong, struck, onPress }: Props)
   );
   if (!onPress) return content;
   return (
-    <Tap onPress={() => onPress()} style={[layout.row, styles.target]}>
+    <Tap meaning={label} onPress={onPress} style={[layout.row, styles.target]}>
       {content}
       <Icon name="chevron-right" size={18} />
     </Tap>

@@ -1,11 +1,15 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform, Pressable, ScrollView, View } from 'react-native';
+import { Animated, Platform, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
+import { FirstFocus } from '@/components/atom/Input/FirstFocus';
+import { ToastSlot } from '@/components/molecules/ToastSlot/ToastSlot';
 import { Overlay } from '@/components/organisms/Overlay/Overlay';
 import { KeyboardSpace } from '@/components/ui/KeyboardSpace/KeyboardSpace';
+import { ScrollArea } from '@/components/ui/ScrollArea/ScrollArea';
+import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
 import { layout, radius, size, space, themedStyles } from '@/lib/theme';
 import { coveredProps, useSheetPlace } from './SheetHost';
@@ -25,11 +29,13 @@ interface Props {
   scroll?: boolean;
 }
 
-/** Its content is mounted only while it is open, so each opening starts afresh. */
+/** Its content is mounted only while it is open, so each opening starts afresh, with its first amount focused. */
 export function Sheet({ visible, ...rest }: Props) {
   return visible ? (
     <Overlay>
-      <OpenSheet {...rest} />
+      <FirstFocus>
+        <OpenSheet {...rest} />
+      </FirstFocus>
     </Overlay>
   ) : null;
 }
@@ -39,6 +45,9 @@ function OpenSheet({ title, onClose, children, footer, scroll = true }: Omit<Pro
   const { t } = useTranslation();
   const covered = useSheetPlace(onClose);
   const insets = useSafeAreaInsets();
+  // The toast goes where it moves no button: above a short sheet, and at the end of a tall one's content.
+  const [tall, setTall] = useState(!scroll);
+  const toast = !covered && <ToastSlot />;
   const [offset] = useState(() => new Animated.Value(ENTRY_OFFSET));
   const [settle] = useState(
     () => () => Animated.timing(offset, { toValue: 0, duration: 140, useNativeDriver: onPhone }).start(),
@@ -57,7 +66,13 @@ function OpenSheet({ title, onClose, children, footer, scroll = true }: Omit<Pro
 
   return (
     <KeyboardSpace style={[styles.stage, { paddingTop: insets.top + space.lg }]}>
-      <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
+      <Tap aria-hidden role="none" tabIndex={-1} dims={false} onPress={onClose} style={styles.scrim} />
+      <View
+        style={styles.above}
+        onLayout={({ nativeEvent }) => setTall(nativeEvent.layout.height < size.pay)}
+      >
+        <View style={styles.toast}>{!tall && toast}</View>
+      </View>
       <Animated.View
         role="dialog"
         aria-modal={!covered}
@@ -66,7 +81,7 @@ function OpenSheet({ title, onClose, children, footer, scroll = true }: Omit<Pro
         onAccessibilityEscape={onClose}
         style={[
           styles.sheet,
-          !scroll && layout.fill,
+          !scroll && styles.whole,
           { paddingBottom: insets.bottom, transform: [{ translateY: offset }] },
         ]}
       >
@@ -82,16 +97,17 @@ function OpenSheet({ title, onClose, children, footer, scroll = true }: Omit<Pro
           </View>
         </GestureDetector>
         {scroll ? (
-          <ScrollView
+          <ScrollArea
             tabIndex={onPhone ? undefined : 0}
-            keyboardShouldPersistTaps="handled"
+
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </ScrollArea>
         ) : (
           <View style={layout.fill}>{children}</View>
         )}
+        {tall && toast}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
     </KeyboardSpace>
@@ -101,6 +117,9 @@ function OpenSheet({ title, onClose, children, footer, scroll = true }: Omit<Pro
 const useStyles = themedStyles(({ colors }) => ({
   stage: { justifyContent: 'flex-end', alignItems: 'center', overflow: 'hidden' },
   scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  above: { flex: 1, alignSelf: 'stretch', pointerEvents: 'box-none' },
+  toast: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  whole: { height: '100%' },
   sheet: {
     flexShrink: 1,
     width: '100%',

@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useEffectEvent, useId, useState, type ReactNode } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { ToastContext } from '@/components/molecules/ToastSlot/ToastSlot';
 import { layout } from '@/lib/theme';
 
 type Change = (open: string[]) => string[];
@@ -17,11 +18,12 @@ export const coveredProps = (covered: boolean) => ({
 /** Sheets that open inside it are drawn over its children. */
 export function SheetHost({ children }: { children: ReactNode }) {
   const [open, change] = useState<string[]>([]);
+  const toast = use(ToastContext);
   return (
     <OpenSheets value={{ open, change }}>
       <Portal.Host>
         <View collapsable={false} style={layout.fill} {...coveredProps(open.length > 0)}>
-          {children}
+          <ToastContext value={open.length > 0 ? null : toast}>{children}</ToastContext>
         </View>
       </Portal.Host>
     </OpenSheets>

@@ -1,10 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
+import { ToastSlot } from '@/components/molecules/ToastSlot/ToastSlot';
 import { KeyboardSpace } from '@/components/ui/KeyboardSpace/KeyboardSpace';
+import { ScrollArea } from '@/components/ui/ScrollArea/ScrollArea';
 import { Text } from '@/components/ui/Text/Text';
 import { layout, size, space, themedStyles } from '@/lib/theme';
 
@@ -13,16 +15,21 @@ interface Props {
   onBack?: () => void;
   /** Icon buttons after the title. */
   actions?: ReactNode;
+  /** Search and filters, which stay in view under the title. */
+  controls?: ReactNode;
   /** Stays in view under the content, above the keyboard. */
   footer?: ReactNode;
   /** False leaves the content unpadded and unscrolled, for a PagedList. */
   scroll?: boolean;
   /** Uses a tablet's whole width. */
   wide?: boolean;
+  /** The content has buttons at its foot, and puts a `ToastSlot` above them so that they never move. */
+  placesToast?: boolean;
   children?: ReactNode;
 }
 
-export function Page({ title, onBack, actions, footer, scroll = true, wide, children }: Props) {
+export function Page(props: Props) {
+  const { title, onBack, actions, controls, footer, scroll = true, wide, placesToast, children } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
@@ -43,17 +50,15 @@ export function Page({ title, onBack, actions, footer, scroll = true, wide, chil
         </Text>
         {actions}
       </View>
+      {controls ? <View style={[layout.controls, column]}>{controls}</View> : null}
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={layout.fill}
-          contentContainerStyle={[styles.content, column]}
-        >
+        <ScrollArea style={layout.fill} contentContainerStyle={[styles.content, column]}>
           {children}
-        </ScrollView>
+        </ScrollArea>
       ) : (
         <View style={[layout.fill, column]}>{children}</View>
       )}
+      {!placesToast && <ToastSlot />}
       <View style={[footer ? styles.bar : null, { paddingBottom: aboveTabs ? 0 : bottom }]}>
         {footer ? <View style={[styles.footer, column]}>{footer}</View> : null}
       </View>
@@ -66,9 +71,8 @@ const useStyles = themedStyles(({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: size.pay,
+    minHeight: size.touch,
     paddingHorizontal: space.xs,
-    paddingVertical: space.sm / 2,
   },
   // One short word, which keeps its width while the actions give way.
   tabTitle: { flexGrow: 1 },

@@ -1,13 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EndlessList, type ListSource } from '@/components/organisms/EndlessList/EndlessList';
-import { radius, size, space, themedStyles } from '@/lib/theme';
+import { layout, radius, size, space, themedStyles } from '@/lib/theme';
 
 interface Props<Item> {
   list: ListSource<Item>;
   renderItem: (item: Item, index: number) => ReactElement | null;
   /** Left out, rows are keyed by their `id`, or failing that their place. */
   keyOf?: (item: Item) => string;
+  /** Search and filters, which stay in view above the rows. */
+  controls?: ReactNode;
   header?: ReactNode;
   empty?: ReactNode;
 }
@@ -15,22 +17,25 @@ interface Props<Item> {
 const idOf = (item: unknown, index: number) => String((item as { id?: string }).id ?? index);
 
 /** Rows in one white panel, under a header that scrolls with them. The end stays clear of a Fab. */
-export function PagedList<Item>({ list, renderItem, keyOf, header, empty }: Props<Item>) {
+export function PagedList<Item>({ list, renderItem, keyOf, controls, header, empty }: Props<Item>) {
   const styles = useStyles();
   const { items } = list;
   return (
-    <EndlessList
-      list={list}
-      empty={empty}
-      keyExtractor={keyOf ?? idOf}
-      renderItem={({ item, index }) => (
-        <View style={[styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
-          {renderItem(item, index)}
-        </View>
-      )}
-      ListHeaderComponent={<View style={header ? styles.header : null}>{header}</View>}
-      contentContainerStyle={styles.content}
-    />
+    <>
+      {controls ? <View style={layout.controls}>{controls}</View> : null}
+      <EndlessList
+        list={list}
+        empty={empty}
+        keyExtractor={keyOf ?? idOf}
+        renderItem={({ item, index }) => (
+          <View style={[styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
+            {renderItem(item, index)}
+          </View>
+        )}
+        ListHeaderComponent={<View style={header ? styles.header : null}>{header}</View>}
+        contentContainerStyle={styles.content}
+      />
+    </>
   );
 }
 

@@ -1,7 +1,18 @@
+import { createContext, use, useId } from 'react';
+// eslint-disable-next-line no-restricted-imports
 import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { layout } from '@/lib/theme';
+import { admit } from './guard';
 
-interface Props extends Omit<PressableProps, 'style'> {
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  /**
+   * What a press does; when it changes, this is another control. Left out, it is the label. Give it where the label
+   * changes with each press and every press must count, as on a tile that says how many are in the cart.
+   */
+  meaning?: string;
+  /** False for a backdrop, which shows no press. */
+  dims?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -14,14 +25,26 @@ const keepsFocus = onWeb && { onMouseDown: (event: MouseEvent) => event.preventD
 export const chosenProps = (chosen?: boolean) =>
   onWeb ? { 'aria-pressed': chosen } : { 'aria-selected': chosen };
 
-/** A button that dims while it is pressed or disabled. */
-export function Tap({ style, ...rest }: Props) {
+/** The key of the item that a recycled row is showing. */
+export const RowKeyContext = createContext('');
+
+/**
+ * Everything that is pressed. It dims while pressed or disabled, and ignores the second touch of a double tap that
+ * began on another control.
+ */
+export function Tap({ style, onPress, meaning, dims = true, ...rest }: Props) {
+  const id = useId();
+  const row = use(RowKeyContext);
+  const { disabled, 'aria-label': label } = rest;
   return (
     <Pressable
       role="button"
       {...keepsFocus}
       {...rest}
-      style={({ pressed }) => [style, (pressed || rest.disabled) && layout.pressed]}
+      onPress={(event) => admit([id, row, meaning ?? label].join(), event) && onPress()}
+      // Without this, VoiceOver presses with a made-up touch.
+      onAccessibilityTap={disabled ? undefined : () => onPress()}
+      style={({ pressed }) => [style, dims && (pressed || disabled) && layout.pressed]}
     />
   );
 }

@@ -14,6 +14,7 @@ export function BackupReminder() {
   if (!status?.remind || !status.unsavedSince) return null;
   return (
     <Notice
+      standing
       tone="amber"
       text={t('backup.unsavedSince', { day: format.day(dayOf(status.unsavedSince)) })}
       action={{ label: t('backup.backUp'), onPress: () => nav.navigate('Backup') }}

@@ -32,6 +32,7 @@ export function BackupScreen() {
                 value={savedAt ? format.moment(savedAt) : t('backup.never')}
               />
               <Notice
+                standing
                 tone={remind ? 'amber' : 'blue'}
                 text={unsavedSince && t('backup.unsavedSince', { day: format.day(dayOf(unsavedSince)) })}
               />

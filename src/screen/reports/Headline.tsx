@@ -56,7 +56,11 @@ export function Headline({ report, onOpen }: Props) {
       </View>
       {compared && <Text variant="caption">{comparisonText(report, wording)}</Text>}
       {figures.uncosted > 0 && (
-        <Notice tone="amber" text={t('reports.uncostedHint', { amount: format.money(figures.uncosted) })} />
+        <Notice
+          standing
+          tone="amber"
+          text={t('reports.uncostedHint', { amount: format.money(figures.uncosted) })}
+        />
       )}
       {losses.length > 0 && (
         <Panel>

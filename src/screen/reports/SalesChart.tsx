@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { Heading } from '@/components/atom/Heading/Heading';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { Panel } from '@/components/atom/Panel/Panel';
+import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { family, layout, useRoom, useTheme } from '@/lib/theme';
@@ -72,12 +73,7 @@ export function SalesChart({ report }: { report: Report }) {
           )}
           <View aria-hidden style={[StyleSheet.absoluteFill, styles.targets]}>
             {bars.map((bar) => (
-              <Pressable
-                key={bar.label}
-                tabIndex={-1}
-                style={layout.fill}
-                onPress={() => setTapped(bar.label)}
-              />
+              <Tap key={bar.label} tabIndex={-1} style={layout.fill} onPress={() => setTapped(bar.label)} />
             ))}
           </View>
         </View>

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
@@ -13,9 +13,6 @@ import { RecordDetails } from '@/src/screen/history/RecordDetails';
 import { dismissReceipt, type FinishedSale } from '@/src/store/cart';
 import { ChangeDue } from './ChangeDue';
 
-/** On a phone the receipt takes Confirm's place, so the second tap of a double tap must not reach its buttons. */
-const DOUBLE_TAP_MS = 400;
-
 /** It covers no product and blocks no tap, so the next sale starts without closing it. */
 export function SaleReceipt({ sale }: { sale: FinishedSale }) {
   const styles = useStyles();
@@ -23,11 +20,6 @@ export function SaleReceipt({ sale }: { sale: FinishedSale }) {
   const { money } = useFormat();
   const { share } = useReceipt();
   const [expanded, setExpanded] = useState(false);
-  const [pressable, setPressable] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setPressable(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   const title = t('sell.receipt', { number: sale.number });
   const buttons = (
@@ -38,7 +30,7 @@ export function SaleReceipt({ sale }: { sale: FinishedSale }) {
   );
 
   return (
-    <View style={[styles.receipt, !pressable && layout.untouchable]}>
+    <View style={styles.receipt}>
       <Tap onPress={() => setExpanded(true)} style={styles.summary}>
         <Icon name="check-circle" size={28} tone="green" />
         <View role="status" style={layout.fill}>

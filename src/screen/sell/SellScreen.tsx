@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
+import { ToastSlot } from '@/components/molecules/ToastSlot/ToastSlot';
 import { Page } from '@/components/templates/Page/Page';
 import { useTranslation } from '@/lib/i18n';
 import { layout, size } from '@/lib/theme';
@@ -29,10 +30,13 @@ export function SellScreen() {
   );
 
   return (
-    <Page title={t('sell.title')} actions={restored && actions} scroll={false} wide>
+    <Page title={t('sell.title')} actions={restored && actions} scroll={false} wide placesToast>
       <View style={[layout.fill, { flexDirection: wide ? 'row' : 'column' }]}>
-        {/* Mounted at once, so that its products are read before the tab bar counts the whole catalogue. */}
-        <Shelf onEdit={setEdited} />
+        <View style={layout.fill}>
+          {/* Mounted at once, so that its products are read before the tab bar counts the whole catalogue. */}
+          <Shelf onEdit={setEdited} />
+          <ToastSlot />
+        </View>
         {restored && <Till wide={wide} onEdit={setEdited} />}
       </View>
       {edited && <LineSheet line={edited} onClose={() => setEdited(null)} />}

@@ -38,6 +38,7 @@ export const Tile = memo(function Tile({ product, low, onEdit }: Props) {
     <View style={[styles.tile, inCart > 0 && styles.chosen]}>
       <Tap
         aria-label={[name, price, stock, low && t('sell.low'), count].filter(Boolean).join(', ')}
+        meaning={product.id}
         accessibilityActions={[{ name: 'longpress', label: t('sell.editLine') }]}
         onAccessibilityAction={edit}
         onPress={() => addProduct(product)}

@@ -135,6 +135,6 @@ async function lockUp({ page, t, look, tap, open, type, sees, tab, back, downloa
   await sees(t('more.pinRemoved'));
 }
 
-shopDay('cafe', ['en', 'usual'], async (hands) => {
+shopDay('cafe', ['en', 'dark'], async (hands) => {
   for (const part of [writeMenu, serveTables, review, lockUp]) await part(hands);
 });

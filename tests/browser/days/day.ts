@@ -7,6 +7,7 @@ import { enlargeText, faultsOn } from './inspect';
 const PHONES = {
   small: { width: 360, height: 640, textScale: 1 },
   usual: { width: 390, height: 844, textScale: 1 },
+  dark: { width: 360, height: 640, textScale: 1, colorScheme: 'dark' },
   tablet: { width: 1024, height: 768, textScale: 1 },
   'large-text': { width: 360, height: 640, textScale: 1.5 },
 };
@@ -54,7 +55,7 @@ export function shopDay(shop, usual, live) {
   for (const [language, phone] of process.env.EVERY_PHONE ? runs : [usual]) {
     test(`the ${shop}’s day, ${language} ${phone}`, async ({ page }) => {
       test.setTimeout(300_000);
-      const { textScale, ...size } = PHONES[phone];
+      const { textScale, colorScheme = 'light', ...size } = PHONES[phone];
       const faults = [];
       let count = 10;
       const hands = handsOn(page, language, async (name) => {
@@ -65,6 +66,7 @@ export function shopDay(shop, usual, live) {
         });
       });
       await page.setViewportSize(size);
+      await page.emulateMedia({ colorScheme });
       await enlargeText(page, textScale);
       await page.clock.setSystemTime(new Date(2026, 2, 12, 10, 30));
       await page.goto('/');

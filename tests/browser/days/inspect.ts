@@ -40,11 +40,11 @@ function layoutFaults() {
 }
 
 export async function faultsOn(page) {
-  // Lets a sheet slide in. Toasts are left out: they fade, and contrast cannot be measured meanwhile.
+  // Lets a sheet slide in.
   await page.waitForTimeout(300);
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() =>
-    window.axe.run({ exclude: ['[data-testid=toast]', 'iframe'] }, { runOnly: ['wcag2a', 'wcag2aa'] }),
+    window.axe.run({ exclude: ['iframe'] }, { runOnly: ['wcag2a', 'wcag2aa'] }),
   );
   const access = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
   return [...access, ...new Set(await page.evaluate(layoutFaults))];

@@ -1,0 +1,27 @@
+import { useRef, useState } from 'react';
+import type { TextInputProps } from 'react-native';
+import { scanIn, withEdit, type TextEdit } from '@/src/rules/scanBurst';
+
+/** Keeps a scanned code out of a number. `refused` counts the scans since a key was last typed. */
+export function useScanGuard({ value = '', onChangeText }: TextInputProps, onScan?: (code: string) => void) {
+  const edits = useRef<TextEdit[]>([]);
+  const [refused, setRefused] = useState(0);
+  return {
+    refused,
+    noteText(text: string) {
+      edits.current = withEdit(edits.current, { from: value, to: text, at: performance.now() });
+      setRefused(0);
+      onChangeText?.(text);
+    },
+    /** At Enter. If it ends a scan, the field gets its text back. */
+    tookScan(): boolean {
+      const scan = scanIn(edits.current, performance.now());
+      edits.current = [];
+      if (!scan) return false;
+      onChangeText?.(scan.before);
+      setRefused(refused + 1);
+      onScan?.(scan.code);
+      return true;
+    },
+  };
+}

@@ -1,0 +1,60 @@
+// Tells a keyboard scanner from a person: it types eight or more characters a few milliseconds apart, then Enter.
+
+/** One change of a field's text, at a time in milliseconds. */
+export interface TextEdit {
+  from: string;
+  to: string;
+  at: number;
+}
+
+const SHORTEST_CODE = 8;
+const KEY_GAP_MS = 50;
+/** A busy phone can hold a scanner's next key back this long. Nobody types and then scans any sooner. */
+const STALL_MS = 300;
+/** No thumb keeps this pace up for eight keys. */
+const MEAN_GAP_MS = 80;
+const EDITS_KEPT = 128;
+
+/** The edits that may still turn out to be a scan. Start with none, and again after each Enter. */
+export function withEdit(edits: readonly TextEdit[], edit: TextEdit): TextEdit[] {
+  const last = edits.at(-1);
+  if (!last) return [edit];
+  const gap = edit.at - last.at;
+  const amidDigits = isDigits(inserted(last.from, last.to) + inserted(last.to, edit.to));
+  return gap <= (amidDigits ? STALL_MS : KEY_GAP_MS) ? [...edits.slice(1 - EDITS_KEPT), edit] : [edit];
+}
+
+/** The code that an Enter at this time ends, and the text that the field held before it. Null if a person typed. */
+export function scanIn(edits: readonly TextEdit[], enterAt: number): { before: string; code: string } | null {
+  const last = edits.at(-1);
+  if (!last || enterAt - last.at > STALL_MS) return null;
+  for (const [index, first] of edits.entries()) {
+    // The first key may have replaced a selection, and the caret need not be at the end.
+    const length = Math.max(inserted(first.from, first.to).length, 1) + last.to.length - first.to.length;
+    const afterCaret = Math.min(...edits.slice(index).map(({ to }) => sharedEnd(first.from, to)));
+    // A browser reports no edit when a key replaces the same character.
+    const unreported = first.from.length === 1 && length === SHORTEST_CODE - 1 ? 1 : 0;
+    const end = last.to.length - afterCaret;
+    const code = last.to.slice(Math.max(end - length - unreported, 0), end);
+    const quick = last.at - first.at <= (code.length - 1) * MEAN_GAP_MS;
+    // Some scanners hand over the whole code at once, but so does a paste or a keyboard's suggestion.
+    const keyed = first !== last || isDigits(code);
+    if (code.length >= SHORTEST_CODE && quick && keyed) return { before: first.from, code };
+  }
+  return null;
+}
+
+const isDigits = (text: string) => /^\d+$/.test(text);
+
+function sharedEnd(one: string, other: string): number {
+  let count = 0;
+  while (count < one.length && one.at(-1 - count) === other.at(-1 - count)) count += 1;
+  return count;
+}
+
+/** What an edit put between the parts that it left alone. */
+function inserted(from: string, to: string): string {
+  let start = 0;
+  while (start < from.length && from[start] === to[start]) start += 1;
+  return to.slice(start, to.length - sharedEnd(from.slice(start), to.slice(start)));
+}
