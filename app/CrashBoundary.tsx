@@ -11,13 +11,12 @@ function Crashed({ onBack }: { onBack: () => void }) {
   const { t } = useTranslation();
   useLockAfterAbsence();
   return (
-    <>
+    <ToastHost>
       <Interruption icon="alert-circle-outline" title={t('shell.crashTitle')} body={t('shell.crashBody')}>
         <Button label={t('shell.backToShop')} onPress={onBack} />
         <ShareErrors />
       </Interruption>
-      <ToastHost />
-    </>
+    </ToastHost>
   );
 }
 

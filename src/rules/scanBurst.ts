@@ -30,12 +30,9 @@ export function scanIn(edits: readonly TextEdit[], enterAt: number): { before: s
   if (!last || enterAt - last.at > STALL_MS) return null;
   for (const [index, first] of edits.entries()) {
     // The first key may have replaced a selection, and the caret need not be at the end.
-    const length = Math.max(inserted(first.from, first.to).length, 1) + last.to.length - first.to.length;
-    const afterCaret = Math.min(...edits.slice(index).map(({ to }) => sharedEnd(first.from, to)));
-    // A browser reports no edit when a key replaces the same character.
-    const unreported = first.from.length === 1 && length === SHORTEST_CODE - 1 ? 1 : 0;
-    const end = last.to.length - afterCaret;
-    const code = last.to.slice(Math.max(end - length - unreported, 0), end);
+    const kept = first.to.length - Math.max(inserted(first.from, first.to).length, 1);
+    const afterCaret = Math.min(kept, ...edits.slice(index).map(({ to }) => sharedEnd(first.from, to)));
+    const code = last.to.slice(kept - afterCaret, last.to.length - afterCaret);
     const quick = last.at - first.at <= (code.length - 1) * MEAN_GAP_MS;
     // Some scanners hand over the whole code at once, but so does a paste or a keyboard's suggestion.
     const keyed = first !== last || isDigits(code);

@@ -54,7 +54,7 @@ export function Input({
   const input = useRef<NativeInput>(null);
   const [focused, setFocused] = useState(false);
   const claimFocus = use(FirstFocusContext);
-  const { refused, noteText, tookScan } = useScanGuard(rest, onScan);
+  const { refused, noteText, noteKey, tookScan } = useScanGuard(rest, onScan);
   const decimal = rest.inputMode === 'decimal';
 
   const offerFocus = useEffectEvent(() => {
@@ -73,6 +73,7 @@ export function Input({
     // A scanner's Enter must leave the focus here.
     blurOnSubmit: false,
     onChangeText: noteText,
+    onKeyPress: noteKey,
     onSubmitEditing(event) {
       if (tookScan()) return;
       if (rest.blurOnSubmit !== false) input.current?.blur();

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { ToastSlot } from '@/components/molecules/ToastSlot/ToastSlot';
 import { KeyboardSpace } from '@/components/ui/KeyboardSpace/KeyboardSpace';
 import { Icon, type IconName } from '@/components/ui/Icon/Icon';
 import { Text } from '@/components/ui/Text/Text';
@@ -27,6 +28,7 @@ export function Interruption({ icon, title, body, children }: Props) {
           {body ? <Text tone="muted">{body}</Text> : null}
           {children}
         </ScrollView>
+        <ToastSlot />
       </SafeAreaView>
     </KeyboardSpace>
   );
