@@ -75,7 +75,7 @@ function OpenSheet({ title, onClose, children, footer, scroll = true }: Omit<Pro
       </View>
       <Animated.View
         role="dialog"
-        aria-modal={!covered}
+        // Not `aria-modal`, which would hide the toast from VoiceOver. The host hides what a sheet covers.
         {...coveredProps(covered)}
         aria-label={title}
         onAccessibilityEscape={onClose}
