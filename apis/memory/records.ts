@@ -32,12 +32,16 @@ export function recordReads(shop: MemoryShop): RecordReads {
       all()
         .filter((record) => record.seq > seq)
         .slice(0, limit),
-    async findRecords({ kinds, range, partyId, before, afterSeq = 0, standingOnly, headsOnly, limit }) {
+    async findRecords(query) {
+      const { kinds, range, partyId, before, afterSeq = 0, standingOnly, headsOnly, limit } = query;
       const found = all().filter(
         (record) =>
           ofKind(record, kinds) &&
           record.seq > afterSeq &&
           (!standingOnly || record.voidedAt === null) &&
+          (query.hour === undefined || record.hour === query.hour) &&
+          (!query.withoutParty || record.partyId === null) &&
+          (query.sold === undefined || record.lines.some((line) => line.productId === query.sold)) &&
           (!range || inRange(record.day, range)) &&
           (partyId === undefined || record.partyId === partyId) &&
           (!before || record.day < before.day || (record.day === before.day && record.seq < before.seq)),

@@ -1,12 +1,13 @@
-import { groupBy, sumOf } from '@/src/rules/collections';
-import { inRange } from '@/src/rules/days';
+import { fromKeys, groupBy, sumOf } from '@/src/rules/collections';
+import { endOfDay, inRange } from '@/src/rules/days';
 import { lineCost, uncostedNet } from '@/src/rules/figureParts';
 import { costedPart, figuresOf, sumFigures } from '@/src/rules/figures';
 import { standing } from '@/src/rules/records';
 import { hasRealStock, isLow, stockValue } from '@/src/rules/stock';
 import { PRODUCT_SUMS } from '@/src/rules/tally';
-import type { DayRange, Line, ShopRecord } from '@/src/types/records';
-import type { ProductFigures } from '@/src/types/reports';
+import { caseKey } from '@/src/rules/text';
+import type { DayRange, Line, Product, ShopRecord } from '@/src/types/records';
+import { GROUPINGS, type GroupFigures, type Grouping, type ProductFigures } from '@/src/types/reports';
 import type { TotalTables } from '@/src/types/storage';
 import { activeProducts } from './products';
 import { falling, rising, slice, sorted, type MemoryShop } from './shop';
@@ -21,11 +22,18 @@ const RANK_BY = {
   qty: (row: ProductFigures) => row.qty,
   revenue: (row: ProductFigures) => row.revenue,
   sales: (row: ProductFigures) => row.sales,
+  uncosted: (row: ProductFigures) => row.uncosted,
   profit: (row: ProductFigures) => costedPart(row)?.profit ?? -Infinity,
   margin(row: ProductFigures) {
     const { revenue = 0, profit = 0 } = costedPart(row) ?? {};
     return revenue > 0 ? profit / revenue : -Infinity;
   },
+};
+
+const GROUP_OF: Record<Grouping, (product?: Product) => { id: string; name: string } | null> = {
+  family: (product) => product?.family ?? null,
+  category: (product) =>
+    product?.category ? { id: caseKey(product.category), name: product.category } : null,
 };
 
 export function totalTables(shop: MemoryShop): TotalTables {
@@ -53,6 +61,9 @@ export function totalTables(shop: MemoryShop): TotalTables {
     });
   }
 
+  const soldRows = (range: DayRange) =>
+    productRows(range).filter((row) => PRODUCT_SUMS.some((field) => row[field] !== 0));
+  const groupOf = (by: Grouping, row: ProductFigures) => GROUP_OF[by](shop.products.get(row.productId ?? ''));
   const productRowsById = (range: DayRange) => new Map(productRows(range).map((row) => [row.productId, row]));
 
   return {
@@ -72,10 +83,31 @@ export function totalTables(shop: MemoryShop): TotalTables {
         .flatMap((record) => (figuresOf(record)[figure] ? record.day : []))
         .sort()
         .at(-1) ?? null,
-    async productFigures(range, sort, part) {
-      const rows = productRows(range).filter((row) => PRODUCT_SUMS.some((field) => row[field] !== 0));
+    async productFigures(range, sort, part, group) {
+      const rows = soldRows(range).filter(
+        (row) => !group || (groupOf(group.by, row)?.id ?? null) === group.id,
+      );
       return slice(sorted(rows, falling(RANK_BY[sort])), part);
     },
+    async groupFigures(range, sort, part, by) {
+      const groups = groupBy(
+        soldRows(range),
+        (row) => groupOf(by, row)?.id ?? (by === 'family' ? row : null),
+      );
+      const rows = [...groups].map(([key, members]): GroupFigures => {
+        if (key !== null && typeof key !== 'string') return { ...key, groupId: null };
+        const [name = ''] = members.flatMap((row) => groupOf(by, row)?.name ?? []).sort();
+        const [unit = 'piece'] = members.map((row) => row.unit).sort();
+        const sums = fromKeys(PRODUCT_SUMS, (field) => sumOf(members, (row) => row[field]));
+        return { ...sums, groupId: key, productId: null, name, unit };
+      });
+      return slice(sorted<GroupFigures>(rows, falling(RANK_BY[sort])), part);
+    },
+    groupingsInUse: async () =>
+      GROUPINGS.filter((by) =>
+        (by === 'family' ? [...shop.products.values()] : activeProducts(shop)).some(GROUP_OF[by]),
+      ),
+    openAmounts: async (range) => productRowsById(range).get(null)?.revenue ?? 0,
     async highlights(range, limit) {
       const top = (rank: (row: ProductFigures) => number) =>
         sorted(productRows(range), falling(rank))
@@ -86,7 +118,11 @@ export function totalTables(shop: MemoryShop): TotalTables {
     async unsoldProducts(range, part) {
       const rows = productRowsById(range);
       const unsold = activeProducts(shop).filter(
-        (product) => product.tracked && product.quantity > 0 && rows.get(product.id)?.sales === 0,
+        (product) =>
+          product.tracked &&
+          product.quantity > 0 &&
+          product.createdAt < endOfDay(range.to) &&
+          rows.get(product.id)?.sales === 0,
       );
       return slice(sorted(unsold, falling(stockValue)), part);
     },

@@ -1,8 +1,9 @@
 // Totals are kept by hour (2026030214), day (20260302), month (202603) and year (2026).
 import { addDays, spanOf } from '@/src/rules/days';
+import { PARTY_SUMS, PRODUCT_SUMS } from '@/src/rules/tally';
 import type { SqlDriver } from '@/src/types/platform';
 import type { Day, DayRange } from '@/src/types/records';
-import { firstRow } from './sql';
+import { LIST, allOf, firstRow, list, type Clause } from './sql';
 
 type Span = 'year' | 'month';
 
@@ -52,4 +53,27 @@ export async function coverOf(
     'SELECT (SELECT min(day) FROM records) AS first, (SELECT max(day) FROM records) AS last',
   );
   return first && last ? periodsCovering(range, { from: first, to: last }, spans).sort((a, b) => a - b) : [];
+}
+
+/** A WITH clause for `summed`: one row for each product or party. One period is read in place, ungrouped. */
+export async function summed(
+  db: SqlDriver,
+  of: 'product' | 'party',
+  range: DayRange,
+  only?: Clause,
+): Promise<Clause> {
+  const periods = await coverOf(db, range);
+  if (periods.length <= 1) {
+    const where = allOf(['period = ?', periods[0] ?? 0], only);
+    return [
+      `WITH summed AS NOT MATERIALIZED (SELECT * FROM ${of}_totals WHERE ${where.sql})`,
+      ...where.params,
+    ];
+  }
+  const where = allOf([`period IN ${LIST}`, list(periods)], only);
+  const sums = (of === 'product' ? PRODUCT_SUMS : PARTY_SUMS).map((field) => `sum(${field}) AS ${field}`);
+  return [
+    `WITH summed AS MATERIALIZED (SELECT ${of}, ${sums.join()} FROM ${of}_totals WHERE ${where.sql} GROUP BY ${of})`,
+    ...where.params,
+  ];
 }

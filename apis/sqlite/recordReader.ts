@@ -1,6 +1,7 @@
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
 import type { Day, Line, RecordKind, ShopRecord } from '@/src/types/records';
 import type { HistoryQuery, RecordQuery, RecordReads, SaleSearch } from '@/src/types/storage';
+import { holdsSold } from './productTotals';
 import { LINE_FIELDS, RECORD_FIELDS } from './recordFields';
 import { LIST, allOf, firstRow, holdsWords, keyOf, kindIn, list, type Clause, type Stored } from './sql';
 
@@ -60,6 +61,9 @@ export function recordReader(db: SqlDriver): RecordReads {
           : [`+kind IN ${LIST}`, list(kinds)]),
       afterSeq !== undefined && ['+seq > ?', afterSeq],
       query.standingOnly && ['voidedAt IS NULL'],
+      query.hour !== undefined && ['hour = ?', query.hour],
+      query.withoutParty && ['party IS NULL'],
+      range && query.sold !== undefined && holdsSold(query.sold, range),
       range && ['day >= ?', range.from],
       to !== undefined && ['day <= ?', to],
       before && ['(+day < ? OR +seq < ?)', before.day, before.seq],

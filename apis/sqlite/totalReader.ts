@@ -1,46 +1,15 @@
+import { endOfDay } from '@/src/rules/days';
 import { NO_FIGURES } from '@/src/rules/figures';
-import { PARTY_SUMS, PRODUCT_SUMS } from '@/src/rules/tally';
 import type { SqlDriver } from '@/src/types/platform';
 import type { DayRange, Product } from '@/src/types/records';
-import type { Figures, Grain, ProductFigures, Volume } from '@/src/types/reports';
+import type { Figures, Grain, Volume } from '@/src/types/reports';
 import type { TotalTables } from '@/src/types/storage';
-import { coverOf, hourPeriod, labelOf, periodsOf } from './periods';
+import { coverOf, hourPeriod, labelOf, periodsOf, summed } from './periods';
 import { IS_LOW, PRODUCT_FIELDS, selectProducts, toProduct } from './products';
-import { LIST, allOf, fromJson, list, type Clause, type Stored } from './sql';
-
-/** `costedPart` in SQL: profit and margin leave out the lines of unknown cost. */
-const RANK_BY = {
-  qty: 'qty',
-  revenue: 'revenue',
-  sales: 'sales',
-  profit: 'iif(revenue = uncosted AND cost = 0, NULL, revenue - uncosted - cost)',
-  margin: 'iif(revenue > uncosted, 1.0 * (revenue - uncosted - cost) / (revenue - uncosted), NULL)',
-};
-
-/** Names the rows of a ranking, which are few by then. */
-const named = (ranking: string, rank: string) =>
-  `SELECT * FROM (SELECT id AS productId, coalesce(name, '') AS name, coalesce(unit, 'piece') AS unit,
-    ${PRODUCT_SUMS.join()} FROM (${ranking}) LEFT JOIN products ON key = product ORDER BY ${rank} DESC, product)`;
+import { productTotals } from './productTotals';
+import { LIST, fromJson, list, type Clause, type Stored } from './sql';
 
 export function totalReader(db: SqlDriver): Omit<TotalTables, 'addTally' | 'clearTotals'> {
-  /** A WITH clause for `summed`: one row for each product or party. One period is read in place, ungrouped. */
-  async function summed(of: 'product' | 'party', range: DayRange, only?: Clause): Promise<Clause> {
-    const periods = await coverOf(db, range);
-    if (periods.length <= 1) {
-      const where = allOf(['period = ?', periods[0] ?? 0], only);
-      return [
-        `WITH summed AS NOT MATERIALIZED (SELECT * FROM ${of}_totals WHERE ${where.sql})`,
-        ...where.params,
-      ];
-    }
-    const where = allOf([`period IN ${LIST}`, list(periods)], only);
-    const sums = (of === 'product' ? PRODUCT_SUMS : PARTY_SUMS).map((field) => `sum(${field}) AS ${field}`);
-    return [
-      `WITH summed AS MATERIALIZED (SELECT ${of}, ${sums.join()} FROM ${of}_totals WHERE ${where.sql} GROUP BY ${of})`,
-      ...where.params,
-    ];
-  }
-
   /** Which rows of `figure_totals` make up a range, and the bucket into which each goes. */
   async function bucketing(range: DayRange, grain: Grain): Promise<[bucket: string, ...rows: Clause]> {
     const { from, to } = range;
@@ -55,6 +24,8 @@ export function totalReader(db: SqlDriver): Omit<TotalTables, 'addTally' | 'clea
   }
 
   return {
+    ...productTotals(db),
+
     async buckets(range, grain) {
       const [bucket, rows, ...params] = await bucketing(range, grain);
       const found = await db.all<{ bucket: number; figures: string }>(
@@ -80,28 +51,6 @@ export function totalReader(db: SqlDriver): Omit<TotalTables, 'addTally' | 'clea
       return row ? labelOf(row.period) : null;
     },
 
-    async productFigures(range, sort, { limit, offset }) {
-      const rank = RANK_BY[sort];
-      const [sold, ...params] = await summed('product', range);
-      const ranking = `SELECT * FROM summed WHERE ${PRODUCT_SUMS.join(' OR ')}
-        ORDER BY ${rank} DESC, product LIMIT ? OFFSET ?`;
-      return db.all<ProductFigures>(`${sold} ${named(ranking, rank)}`, [...params, limit, offset]);
-    },
-
-    async highlights(range, limit) {
-      const [sold, ...params] = await summed('product', range);
-      const top = (rank: string) => {
-        const ranking = `SELECT * FROM summed WHERE product > 0 AND ${rank} > 0 ORDER BY ${rank} DESC, product LIMIT ?`;
-        return `SELECT '${rank}' AS list, * FROM (${named(ranking, rank)})`;
-      };
-      const rows = await db.all<ProductFigures & { list: string }>(
-        `${sold} ${top('qty')} UNION ALL ${top('revenue')}`,
-        [...params, limit, limit],
-      );
-      const only = (rank: string) => rows.flatMap(({ list: of, ...row }) => (of === rank ? [row] : []));
-      return { topByQuantity: only('qty'), topByRevenue: only('revenue') };
-    },
-
     async unsoldProducts(range, { limit, offset }) {
       const [longest = 0, ...others] = await coverOf(db, range);
       // The longest period rules most products out. With ORDER BY, SQLite merges the two lists in one pass.
@@ -112,15 +61,16 @@ export function totalReader(db: SqlDriver): Omit<TotalTables, 'addTally' | 'clea
             SELECT key FROM products WHERE +archived = 0 AND tracked AND quantity > 0
             EXCEPT SELECT product FROM product_totals WHERE period = ? AND sales > 0 ORDER BY 1 LIMIT -1
           ) AS unsold CROSS JOIN products USING (key)
-          WHERE NOT EXISTS (SELECT 1 FROM product_totals WHERE period IN ${LIST} AND product = unsold.key AND sales > 0)
+          WHERE createdAt < ?
+            AND NOT EXISTS (SELECT 1 FROM product_totals WHERE period IN ${LIST} AND product = unsold.key AND sales > 0)
           ORDER BY stockValue DESC, key LIMIT ? OFFSET ?
         ) ORDER BY stockValue DESC, key`,
-        [longest, list(others), limit, offset],
+        [longest, endOfDay(range.to), list(others), limit, offset],
       );
     },
 
     async scarceProducts(range, times, defaultLowStock) {
-      const [sold, ...params] = await summed('product', range);
+      const [sold, ...params] = await summed(db, 'product', range);
       const rows = await db.all<Stored<Product> & { sold: number }>(
         `${sold}
         SELECT ${PRODUCT_FIELDS}, coalesce(qty, 0) AS sold FROM products LEFT JOIN summed ON product = key
@@ -132,7 +82,7 @@ export function totalReader(db: SqlDriver): Omit<TotalTables, 'addTally' | 'clea
     },
 
     async volumes(range, type, { limit, offset }) {
-      const [traded, ...params] = await summed('party', range, ['side = ?', type]);
+      const [traded, ...params] = await summed(db, 'party', range, ['side = ?', type]);
       const rows = await db.all<Volume & { named: number }>(
         `${traded}
         SELECT id AS partyId, name, amount, count, (SELECT sum(amount) FROM summed) AS named

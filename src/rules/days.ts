@@ -28,10 +28,12 @@ export const addMonths = (day: Day, months: number): Day =>
   months === 0 ? day : calendar(day).add(months, 'months').format(FORMAT);
 /** The moment at which a day began here. */
 export const startOfDay = (day: Day): string => moment(day, FORMAT).toISOString();
+export const endOfDay = (day: Day): string => startOfDay(addDays(day, 1));
 export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 export const lengthOf = ({ from, to }: DayRange): number => daysBetween(from, to) + 1;
 
 export const oneDay = (day: Day): DayRange => ({ from: day, to: day });
+export const daysAfter = (day: Day): DayRange => ({ ...ALL_TIME, from: addDays(day, 1) });
 export const inOrder = (a: Day, b: Day): DayRange => (a <= b ? { from: a, to: b } : { from: b, to: a });
 export const lastDays = (today: Day, days: number): DayRange => ({
   from: addDays(today, 1 - days),

@@ -1,6 +1,7 @@
 // The shape of a report, which the screens and the PDFs share.
-import type { DayRange, Money } from '../types/records';
+import type { Day, DayRange, Money } from '../types/records';
 import type { Figure, Grain, Highlights, SlowMover, Volume } from '../types/reports';
+import type { Drawer } from './drawer';
 import { CASH_TERMS, EXPENSE_TERMS, GROSS_TERMS, RESULT_TERMS, type Results, type Terms } from './figures';
 
 export interface Bar {
@@ -16,20 +17,33 @@ export interface Volumes {
   unnamed: Money;
 }
 
-export interface Report extends Highlights {
+export interface Summary {
   range: DayRange;
   figures: Results;
   /** With `soFar`, only up to the present hour. */
   before: Results & { range: DayRange; soFar: boolean };
   grain: Grain;
   bars: Bar[];
+}
+
+/** What Reports opens with. No product's or party's totals are read for it. */
+export interface Overview extends Summary {
+  /** On the range's last day, or today if that is earlier. */
+  drawer: Drawer;
+  /** Whether a product was sold without a cost. An open amount cannot be given one. */
+  needsCosts: boolean;
+  /** The last day after today on which a record stands, which only a wrong clock brings about. */
+  aheadDay: Day | null;
+}
+
+export interface Report extends Summary, Highlights {
   slowMovers: SlowMover[];
   customers: Volumes;
   suppliers: Volumes;
 }
 
 /** Nothing is compared with a span that had no sales. */
-export const isCompared = ({ before }: Report): boolean => before.saleCount > 0;
+export const isCompared = ({ before }: Summary): boolean => before.saleCount > 0;
 
 /** A line of a sum: a figure with its sign, or, without `figure`, the result so far. */
 export interface SumLine {

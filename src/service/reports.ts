@@ -1,12 +1,22 @@
 // Reports read the totals that each write keeps up to date, never the sales themselves.
 import { sumOf } from '../rules/collections';
-import { addDays, comparisonRange, lengthOf, oneDay, spanOf } from '../rules/days';
-import { figuresOf, kindsBehind, sumFigures, withResults } from '../rules/figures';
-import type { Bar, Report } from '../rules/report';
-import type { Day, DayRange, Money, PartyType, ShopRecord } from '../types/records';
-import type { Figure, Grain, PerformanceSort, SlowMover } from '../types/reports';
+import { addDays, comparisonRange, lengthOf, spanOf } from '../rules/days';
+import { sumFigures, withResults } from '../rules/figures';
+import type { Bar, Report, Summary } from '../rules/report';
+import type { DayRange, Money, PartyType } from '../types/records';
+import type {
+  Figures,
+  Grain,
+  GroupFigures,
+  Grouping,
+  PerformanceSort,
+  ProductFigures,
+  ProductGroup,
+  SlowMover,
+  Volume,
+} from '../types/reports';
 import type { Slice, Tables } from '../types/storage';
-import { PAGE_SIZE, pageAt, withPartyNames, type Context } from './context';
+import { PAGE_SIZE, pageAt, productsById, type Context } from './context';
 
 const TOP: Slice = { offset: 0, limit: 10 };
 const MOST_DAILY_BARS = 92;
@@ -51,14 +61,19 @@ async function unsold(tables: Tables, range: DayRange, slice: Slice): Promise<Sl
   return products.map((product) => ({ ...product, lastSold: days.get(product.id) ?? null }));
 }
 
-/** The largest parties, then all the others as one row, then trade without a party: together, `whole`. */
-async function volumes(tables: Tables, range: DayRange, type: PartyType, whole: Money) {
+const WHOLE_VOLUME: Record<PartyType, (figures: Figures) => Money> = {
+  customer: ({ sales }) => sales,
+  supplier: ({ purchases, sentBack }) => purchases - sentBack,
+};
+
+/** The largest parties, then all the others as one row, then trade without a party. */
+async function volumes(tables: Tables, { range, figures }: Summary, type: PartyType) {
   const { rows, named } = await tables.volumes(range, type, TOP);
   const others = named - sumOf(rows, (row) => row.amount);
-  return { rows, others, unnamed: whole - named };
+  return { rows, others, unnamed: WHOLE_VOLUME[type](figures) - named };
 }
 
-export async function report(context: Context, range: DayRange): Promise<Report> {
+export async function summary(context: Context, range: DayRange): Promise<Summary> {
   const { tables } = context;
   const grain = grainOf(range);
   const buckets = await tables.buckets(range, grain);
@@ -68,46 +83,65 @@ export async function report(context: Context, range: DayRange): Promise<Report>
     const { sales = 0, saleCount = 0 } = byLabel.get(label) ?? {};
     return { label, sales, saleCount };
   });
+  return { range, figures, before: await resultsBefore(context, range), grain, bars };
+}
+
+export const topProducts = ({ tables }: Context, range: DayRange) => tables.highlights(range, TOP.limit);
+
+export const groupingsInUse = ({ tables }: Context) => tables.groupingsInUse();
+
+/** The figures with the first ten of each list, as they are printed. */
+export async function report(context: Context, range: DayRange): Promise<Report> {
+  const { tables } = context;
+  const sums = await summary(context, range);
   return {
-    range,
-    figures,
-    before: await resultsBefore(context, range),
-    grain,
-    bars,
-    ...(await tables.highlights(range, TOP.limit)),
+    ...sums,
+    ...(await topProducts(context, range)),
     slowMovers: await unsold(tables, range, TOP),
-    customers: await volumes(tables, range, 'customer', figures.sales),
-    suppliers: await volumes(tables, range, 'supplier', figures.purchases - figures.sentBack),
+    customers: await volumes(tables, sums, 'customer'),
+    suppliers: await volumes(tables, sums, 'supplier'),
   };
 }
 
 export const productPerformance = ({ tables }: Context, range: DayRange, sort: PerformanceSort, offset = 0) =>
   pageAt(offset, (slice) => tables.productFigures(range, sort, slice));
 
+/** The families or the categories; or, given one of them, its products. */
+export const groupPerformance = (
+  { tables }: Context,
+  range: DayRange,
+  sort: PerformanceSort,
+  of: Grouping | ProductGroup,
+  offset = 0,
+) =>
+  pageAt<ProductFigures | GroupFigures>(offset, (slice) =>
+    typeof of === 'string'
+      ? tables.groupFigures(range, sort, slice, of)
+      : tables.productFigures(range, sort, slice, of),
+  );
+
 export const slowMovers = ({ tables }: Context, range: DayRange, offset = 0) =>
   pageAt(offset, (slice) => unsold(tables, range, slice));
 
-export const partyVolumes = ({ tables }: Context, range: DayRange, type: PartyType, offset = 0) =>
-  pageAt(offset, async (slice) => (await tables.volumes(range, type, slice)).rows);
+/** Trade without a party leads the first page, so that the rows add up. */
+export async function partyVolumes({ tables }: Context, range: DayRange, type: PartyType, offset = 0) {
+  const { rows, named } = await tables.volumes(range, type, { offset, limit: PAGE_SIZE });
+  const page = await pageAt(offset, async () => rows);
+  const amount = offset === 0 ? WHOLE_VOLUME[type](await resultsIn(tables, range)) - named : 0;
+  const unnamed: Volume[] = amount === 0 ? [] : [{ partyId: null, name: '', amount, count: 0 }];
+  return { ...page, items: [...unnamed, ...page.items] };
+}
 
-/** The standing records that add to a figure, newest first. Days on which it is zero are not read. */
-export async function recordsBehind(
-  { tables }: Context,
-  figure: Figure,
-  range: DayRange,
-  cursor?: Pick<ShopRecord, 'day' | 'seq'>,
-) {
-  const dayUpTo = (to: Day) => tables.lastDayWith(figure, { from: range.from, to });
-  const found: ShopRecord[] = [];
-  let place = cursor;
-  let day = await dayUpTo(cursor?.day ?? range.to);
-  while (day && found.length < PAGE_SIZE / 2) {
-    const query = { kinds: kindsBehind(figure), range: oneDay(day), before: place, limit: PAGE_SIZE };
-    const records = await tables.findRecords(query);
-    found.push(...records.filter((record) => figuresOf(record)[figure]));
-    place = records.at(-1) ?? place;
-    if (records.length < PAGE_SIZE) day = await dayUpTo(addDays(day, -1));
-  }
-  const next = place && day ? { day: place.day, seq: place.seq } : null;
-  return { items: await withPartyNames(tables, found), next };
+/** The products of which the range sold most without a cost: a page of them, which is as many as one form takes. */
+export async function missingCosts({ tables }: Context, range: DayRange) {
+  const sold = await tables.productFigures(range, 'uncosted', { offset: 0, limit: PAGE_SIZE });
+  const rows = sold.filter((row) => row.uncosted > 0);
+  const products = await productsById(
+    tables,
+    rows.map((row) => row.productId),
+  );
+  return rows.flatMap(({ productId, uncosted }) => {
+    const product = products.get(productId ?? '');
+    return product ? { product, uncosted } : [];
+  });
 }

@@ -14,11 +14,13 @@ import { salesRecostedBy } from './costs';
 import { countDrawer, drawer } from './drawer';
 import * as csv from './exports';
 import { planImport, runImport } from './imports';
+import { overview } from './overview';
 import * as parties from './parties';
 import * as payments from './payments';
 import * as products from './products';
 import { savePurchase, saveSendBack } from './purchases';
 import * as records from './records';
+import { recordsAbout, recordsBehind } from './reportRecords';
 import * as reports from './reports';
 import * as sales from './sales';
 import { getSettings, saveSettings } from './settings';
@@ -78,11 +80,17 @@ function actionsOn({ storage, now, newId }: Dependencies) {
     statement: read(history.statement),
     usualProducts: read(history.usualProducts),
 
+    overview: read(overview),
     report: read(reports.report),
+    topProducts: read(reports.topProducts),
+    groupingsInUse: read(reports.groupingsInUse),
+    groupPerformance: read(reports.groupPerformance),
+    missingCosts: read(reports.missingCosts),
     productPerformance: read(reports.productPerformance),
     slowMovers: read(reports.slowMovers),
     partyVolumes: read(reports.partyVolumes),
-    recordsBehind: read(reports.recordsBehind),
+    recordsBehind: read(recordsBehind),
+    recordsAbout: read(recordsAbout),
     drawer: read(drawer),
 
     planImport: read(planImport),

@@ -5,6 +5,7 @@ import {
   PAY_METHODS,
   type Day,
   type Money,
+  type PartyType,
   type Product,
   type Quantity,
   type Unit,
@@ -75,6 +76,20 @@ export interface ProductFigures extends ProductSums {
   unit: Unit;
 }
 
+export const GROUPINGS = ['family', 'category'] as const;
+export type Grouping = (typeof GROUPINGS)[number];
+
+/** A family by its id, or a category by its `caseKey`. Null stands for all that has no category. */
+export interface ProductGroup {
+  by: Grouping;
+  id: string | null;
+}
+
+/** Among families, a product that is in none is a row of its own, with its `productId`. */
+export interface GroupFigures extends ProductFigures {
+  groupId: string | null;
+}
+
 export const PERFORMANCE_SORTS = ['revenue', 'profit', 'qty', 'margin'] as const;
 export type PerformanceSort = (typeof PERFORMANCE_SORTS)[number];
 
@@ -93,6 +108,13 @@ export interface Highlights {
   topByQuantity: ProductFigures[];
   topByRevenue: ProductFigures[];
 }
+
+/** What a list of a range's records can be about, beside a figure. A null id is no party, or open amounts. */
+export type RecordSubject =
+  | { about: 'hour'; hour: number }
+  | { about: 'product'; id: string | null; name: string }
+  | { about: PartyType; id: string | null; name: string }
+  | { about: 'incomeAndExpenses' | 'counts' | 'anything' };
 
 export interface StockSummary {
   count: number;

@@ -20,10 +20,13 @@ import type {
   Figure,
   Figures,
   Grain,
+  GroupFigures,
+  Grouping,
   Highlights,
   LedgerSide,
   PerformanceSort,
   ProductFigures,
+  ProductGroup,
   ProductSums,
   StockSummary,
   Volume,
@@ -71,6 +74,10 @@ export interface RecordQuery {
   standingOnly?: boolean;
   /** Leaves the lines unread. */
   headsOnly?: boolean;
+  hour?: number;
+  withoutParty?: boolean;
+  /** With a `range`: only sales and returns of this product. Null is open amounts. */
+  sold?: string | null;
   limit: number;
 }
 
@@ -227,9 +234,20 @@ export interface TotalTables {
   /** The range's last day on which the figure is not zero. */
   lastDayWith(figure: Figure, range: DayRange): Promise<Day | null>;
   /** Highest first, ties in entry order. Rows of nothing but zeros are left out. */
-  productFigures(range: DayRange, sort: PerformanceSort | 'sales', slice: Slice): Promise<ProductFigures[]>;
+  productFigures(
+    range: DayRange,
+    sort: PerformanceSort | 'sales' | 'uncosted',
+    slice: Slice,
+    within?: ProductGroup,
+  ): Promise<ProductFigures[]>;
+  /** The same rows, added up by the family or the category that each product is in today. */
+  groupFigures(range: DayRange, sort: PerformanceSort, slice: Slice, by: Grouping): Promise<GroupFigures[]>;
+  /** Whether any product is in a family, and any active one in a category. */
+  groupingsInUse(): Promise<Grouping[]>;
+  /** What was sold without a product, less its returns. */
+  openAmounts(range: DayRange): Promise<Money>;
   highlights(range: DayRange, limit: number): Promise<Highlights>;
-  /** In stock and unsold in the range, by money tied up. */
+  /** In stock, added by the range's end and unsold in it, by money tied up. */
   unsoldProducts(range: DayRange, slice: Slice): Promise<Product[]>;
   /** Products that can be low, and are, or that hold no more than `times` what the range sold. */
   scarceProducts(

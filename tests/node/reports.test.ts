@@ -77,7 +77,9 @@ describe.each(Object.entries(STORAGES))('reports on %s', (_name, open) => {
     await shop.saveSale(oneTea('nobody'));
     const { customers } = await shop.report(day('2026-03-02'));
     expect(customers).toMatchObject({ rows: { length: 10 }, others: 24000, unnamed: 12000 });
-    expect((await shop.partyVolumes(day('2026-03-02'), 'customer')).items).toHaveLength(12);
+    const { items } = await shop.partyVolumes(day('2026-03-02'), 'customer');
+    expect(items).toHaveLength(13);
+    expect(items[0]).toMatchObject({ partyId: null, amount: 12000 });
   });
 
   test('a figure’s records are found behind pages of others', async () => {

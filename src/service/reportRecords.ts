@@ -1,0 +1,70 @@
+// The records behind what a report shows.
+import { ascending } from '../rules/collections';
+import { addDays, oneDay } from '../rules/days';
+import { figuresOf, kindsBehind } from '../rules/figures';
+import { kindsWhere } from '../rules/kinds';
+import type { Day, DayRange, RecordKind, ShopRecord } from '../types/records';
+import type { Figure, RecordSubject } from '../types/reports';
+import type { RecordQuery } from '../types/storage';
+import { PAGE_SIZE, placeAfter, withPartyNames, type Context } from './context';
+
+type Cursor = Pick<ShopRecord, 'day' | 'seq'>;
+
+/** The standing records that add to a figure, newest first. Days on which it is zero are not read. */
+export async function recordsBehind({ tables }: Context, figure: Figure, range: DayRange, cursor?: Cursor) {
+  const dayUpTo = (to: Day) => tables.lastDayWith(figure, { from: range.from, to });
+  const found: ShopRecord[] = [];
+  let place = cursor;
+  let day = await dayUpTo(cursor?.day ?? range.to);
+  while (day && found.length < PAGE_SIZE / 2) {
+    const query = { kinds: kindsBehind(figure), range: oneDay(day), before: place, limit: PAGE_SIZE };
+    const records = await tables.findRecords(query);
+    found.push(...records.filter((record) => figuresOf(record)[figure]));
+    place = records.at(-1) ?? place;
+    if (records.length < PAGE_SIZE) day = await dayUpTo(addDays(day, -1));
+  }
+  const next = place && day ? { day: place.day, seq: place.seq } : null;
+  return { items: await withPartyNames(tables, found), next };
+}
+
+/** Behind a sum are the standing records alone. A list that the owner keeps shows the voided ones too. */
+export function filterFor(subject: RecordSubject): Partial<RecordQuery> & { kinds: RecordKind[] } {
+  switch (subject.about) {
+    case 'hour':
+      return { kinds: kindsBehind('sales'), standingOnly: true, hour: subject.hour };
+    case 'product':
+      return { kinds: kindsWhere(({ sold }) => sold), standingOnly: true, sold: subject.id };
+    case 'customer':
+    case 'supplier':
+      return {
+        kinds: kindsWhere(({ party, volume }) => party === subject.about && volume),
+        standingOnly: true,
+        partyId: subject.id ?? undefined,
+        withoutParty: subject.id === null,
+      };
+    case 'anything':
+      return { kinds: kindsWhere(({ voided }) => voided), standingOnly: true };
+    case 'incomeAndExpenses':
+      return { kinds: [...kindsBehind('expenses'), ...kindsBehind('income')] };
+    case 'counts':
+      return { kinds: ['drawer'] };
+  }
+}
+
+/** Newest first. Each kind is read by itself, because its own index passes over the sales in between. */
+export async function recordsAbout(
+  { tables }: Context,
+  subject: RecordSubject,
+  range: DayRange,
+  cursor?: Cursor,
+) {
+  const { kinds, ...filter } = filterFor(subject);
+  const found: ShopRecord[] = [];
+  for (const kind of kinds) {
+    found.push(
+      ...(await tables.findRecords({ ...filter, kinds: [kind], range, before: cursor, limit: PAGE_SIZE })),
+    );
+  }
+  const page = found.sort((a, b) => ascending(b.day, a.day) || b.seq - a.seq).slice(0, PAGE_SIZE);
+  return { items: await withPartyNames(tables, page), next: placeAfter(page) };
+}
