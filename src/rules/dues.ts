@@ -4,13 +4,32 @@ import type { Account, Day, Debt, DueTerms, Money, Party } from '../types/record
 import type { DebtRecord } from '../types/storage';
 import { unsettled } from './balance';
 import { ascending, groupBy, sumOf } from './collections';
-import { addDays, addMonths } from './days';
+import { addDays, addMonths, spanOf } from './days';
 import { spread } from './money';
 import { ensure } from './refusal';
 
-/** The terms of a debt of this day, or a refusal. */
-export function dueTerms(draft: DueDraft, day: Day, { termDays }: Pick<Party, 'termDays'>): DueTerms {
+/** What a draft asks for a debt of this day, unchecked. */
+export function chosenTerms(draft: DueDraft, day: Day, { termDays }: Pick<Party, 'termDays'>): DueTerms {
   const { due = termDays === null ? null : addDays(day, termDays), instalments = 1 } = draft;
+  return { due, instalments };
+}
+
+/** The due dates that one tap chooses. The month's end is left out if it is the day itself, or one of the others. */
+export function quickDues(day: Day) {
+  const spans = [
+    ['week', addDays(day, 7)],
+    ['halfMonth', addDays(day, 15)],
+    ['month', addMonths(day, 1)],
+  ] as const;
+  const end = spanOf(day, 'month').to;
+  return end === day || spans.some(([, on]) => on === end)
+    ? [...spans]
+    : [...spans, ['monthEnd', end] as const];
+}
+
+/** The terms of a debt of this day, or a refusal. */
+export function dueTerms(draft: DueDraft, day: Day, party: Pick<Party, 'termDays'>): DueTerms {
+  const { due, instalments } = chosenTerms(draft, day, party);
   ensure(due === null || due >= day, 'dueTooEarly');
   ensure(due !== null || instalments === 1, 'needsDueDate');
   return { due, instalments };
@@ -59,5 +78,8 @@ export function unsettledDues(balance: Money, debts: DebtRecord[], all: boolean)
 
 export const overdueOf = ({ dues }: Pick<Account, 'dues'>, today: Day): Money =>
   sumOf(dues, (due) => (due.day < today ? due.amount : 0));
+
+/** What is to be paid by the end of a day, the overdue included. */
+export const dueBy = (account: Pick<Account, 'dues'>, day: Day): Money => overdueOf(account, addDays(day, 1));
 
 export const nextDueOf = ({ dues }: Pick<Account, 'dues'>): Day | null => dues[0]?.day ?? null;

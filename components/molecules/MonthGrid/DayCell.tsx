@@ -3,12 +3,13 @@ import type { DateData } from 'react-native-calendars';
 import { Tap, chosenProps } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
 import { radius, size, themedStyles } from '@/lib/theme';
-import { inRange } from '@/src/rules/days';
+import { ALL_TIME, inRange } from '@/src/rules/days';
 import type { Day, DayRange } from '@/src/types/records';
 
 export interface DayChoice {
   marked: DayRange;
-  /** The last day that can be chosen. */
+  /** The first and the last day that can be chosen. */
+  min?: Day;
   max: Day;
   onPick: (day: Day) => void;
 }
@@ -20,19 +21,20 @@ export function DayCell({ date, accessibilityLabel }: { date?: DateData; accessi
   const styles = useStyles();
   const choice = use(DayChoiceContext);
   if (!date || !choice) return null;
-  const { marked, max, onPick } = choice;
+  const { marked, min = ALL_TIME.from, max, onPick } = choice;
   const day = date.dateString;
   const inside = inRange(day, marked);
+  const barred = !inRange(day, { from: min, to: max });
   const atEnd = day === marked.from || day === marked.to;
   return (
     <Tap
       {...chosenProps(inside)}
       aria-label={accessibilityLabel?.trim()}
-      disabled={day > max}
+      disabled={barred}
       onPress={() => onPick(day)}
       style={[styles.cell, inside && styles.inside, atEnd && styles.end]}
     >
-      <Text align="center" tone={atEnd ? 'onAccent' : inside ? 'accent' : day > max ? 'faint' : 'text'}>
+      <Text align="center" tone={atEnd ? 'onAccent' : inside ? 'accent' : barred ? 'faint' : 'text'}>
         {date.day}
       </Text>
     </Tap>

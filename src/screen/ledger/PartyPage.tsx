@@ -14,6 +14,7 @@ import { useList, useRead, useWrite } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import type { Party } from '@/src/types/records';
+import { DebtSheet } from './form/DebtSheet';
 import { EntrySheet } from './form/EntrySheet';
 import { PaymentSheet } from './form/PaymentSheet';
 import { PartyStanding } from './PartyStanding';
@@ -22,7 +23,7 @@ import { StatementSheet } from './StatementSheet';
 import { TimelineRow } from './TimelineRow';
 import { UsualProducts } from './UsualProducts';
 
-type SheetName = 'payment' | 'refund' | 'entry' | 'statement' | 'reminder';
+type SheetName = 'debt' | 'payment' | 'refund' | 'entry' | 'statement' | 'reminder';
 
 export function PartyPage() {
   const { t } = useTranslation();
@@ -82,7 +83,10 @@ function PartyAccount({ party }: { party: Party }) {
       />
     </>
   ) : (
-    <Button large icon="cash" label={t(`ledger.${type}.pay`)} onPress={() => setSheet('payment')} />
+    <View style={layout.columns}>
+      <Button large grow kind="tonal" label={t(`ledger.${type}.debt`)} onPress={() => setSheet('debt')} />
+      <Button large grow label={t(`ledger.${type}.pay`)} onPress={() => setSheet('payment')} />
+    </View>
   );
 
   return (
@@ -109,6 +113,7 @@ function PartyAccount({ party }: { party: Party }) {
       {(sheet === 'payment' || sheet === 'refund') && (
         <PaymentSheet party={party} refund={sheet === 'refund'} onClose={close} />
       )}
+      {sheet === 'debt' && <DebtSheet party={party} onClose={close} />}
       {sheet === 'entry' && <EntrySheet party={party} onClose={close} />}
       {sheet === 'statement' && (
         <StatementSheet party={party} start={timeline.outgrowsPage ? 'month' : 'all'} onClose={close} />

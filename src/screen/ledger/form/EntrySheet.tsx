@@ -1,33 +1,38 @@
 import { useState } from 'react';
 import { Segments } from '@/components/molecules/Segments/Segments';
-import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { useWrite } from '@/src/hooks/data';
-import { ENTRY_REASONS, type EntryReason, type Party } from '@/src/types/records';
-import { MoneySheet } from './MoneySheet';
+import { ENTRY_REASONS, type EntryReason, type RecordOf } from '@/src/types/records';
+import { MoneySheet, type LedgerSheetProps } from './MoneySheet';
+import { useSavedWords } from './useSavedWords';
+
+interface Props extends LedgerSheetProps<RecordOf<'entry'>> {
+  reason?: EntryReason;
+}
 
 /** Moves a balance without goods or money. */
-export function EntrySheet({ party, onClose }: { party: Party; onClose: () => void }) {
+export function EntrySheet({ reason: first = 'charge', ...sheet }: Props) {
   const { t } = useTranslation();
-  const [reason, setReason] = useState<EntryReason>('charge');
-  const write = useWrite('recordEntry');
+  const { party, corrects } = sheet;
+  const [reason, setReason] = useState(corrects?.reason ?? first);
+  const write = useWrite('recordEntry', { saved: useSavedWords() });
   return (
     <MoneySheet
-      party={party}
-      title={t('ledger.page.adjust')}
-      saveLabel={t('ledger.money.saveEntry')}
-      sign={reason === 'charge' ? 1 : -1}
-      all={reason === 'charge' ? 0 : party.balance}
+      {...sheet}
+      title={t(corrects ? 'kinds.entry' : `ledger.entries.${reason}`)}
+      hint={t(`ledger.${party.type}.entryHints.${reason}`)}
+      saveLabel={t('common.save')}
+      effect={reason === 'charge' ? 'debt' : 'settlement'}
       write={write}
       onSave={(draft) => write.run({ ...draft, reason })}
-      onClose={onClose}
     >
-      <Segments
-        options={ENTRY_REASONS.map((value) => ({ value, label: t(`reasons.${value}`) }))}
-        value={reason}
-        onChange={setReason}
-      />
-      <Text variant="caption">{t(`ledger.money.hints.${reason}`)}</Text>
+      {corrects && (
+        <Segments
+          options={ENTRY_REASONS.map((value) => ({ value, label: t(`reasons.${value}`) }))}
+          value={reason}
+          onChange={setReason}
+        />
+      )}
     </MoneySheet>
   );
 }

@@ -1,32 +1,45 @@
 import { useState } from 'react';
 import { Segments } from '@/components/molecules/Segments/Segments';
 import { useTranslation } from '@/lib/i18n';
+import { recordTitle } from '@/src/documents/recordWords';
 import { useWrite } from '@/src/hooks/data';
-import { PAY_METHODS, type Party, type PayMethod } from '@/src/types/records';
-import { MoneySheet } from './MoneySheet';
+import { useReceipt } from '@/src/hooks/useReceipt';
+import { toast } from '@/src/store/toast';
+import { PAY_METHODS, type PayMethod, type RecordOf } from '@/src/types/records';
+import { MoneySheet, type LedgerSheetProps } from './MoneySheet';
+import { useSavedWords } from './useSavedWords';
 
-export function PaymentSheet({
-  party,
-  refund,
-  onClose,
-}: {
-  party: Party;
-  refund: boolean;
-  onClose: () => void;
-}) {
+interface Props extends LedgerSheetProps<RecordOf<'payment'>> {
+  /** Money that goes the other way: paid back, or lent. */
+  refund?: boolean;
+}
+
+/** Money that changes hands. Its receipt is offered as soon as it is saved. */
+export function PaymentSheet({ corrects, refund = corrects?.reason === 'refund', onSaved, ...sheet }: Props) {
   const { t } = useTranslation();
-  const [method, setMethod] = useState<PayMethod>('cash');
+  const { type, balance } = sheet.party;
+  const [method, setMethod] = useState<PayMethod>(corrects?.method ?? 'cash');
+  const [way] = useState<'refund' | 'loan'>(balance < 0 ? 'refund' : 'loan');
   const write = useWrite('recordPayment');
+  const savedWords = useSavedWords();
+  const receipt = useReceipt();
   return (
     <MoneySheet
-      party={party}
-      title={t(`ledger.${party.type}.${refund ? 'refund' : 'pay'}`)}
-      saveLabel={t(refund ? 'ledger.money.saveRefund' : `ledger.${party.type}.savePayment`)}
-      sign={refund ? 1 : -1}
-      all={refund ? -party.balance : party.balance}
+      {...sheet}
+      corrects={corrects}
+      title={corrects ? recordTitle(corrects, t) : t(`ledger.${type}.${refund ? way : 'pay'}`)}
+      hint={refund && !corrects ? t(`ledger.${type}.${way}Hint`) : undefined}
+      saveLabel={t(refund ? 'common.save' : `ledger.${type}.savePayment`)}
+      effect={refund ? 'refund' : 'settlement'}
       write={write}
       onSave={(draft) => write.run({ ...draft, method, refund })}
-      onClose={onClose}
+      onSaved={(payment) => {
+        toast(savedWords(payment), {
+          label: t('ledger.money.receipt'),
+          onPress: () => receipt.share(payment.id),
+        });
+        onSaved?.(payment);
+      }}
     >
       <Segments
         label={t('ledger.money.method')}

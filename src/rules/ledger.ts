@@ -1,0 +1,61 @@
+// Writing in the credit book by hand.
+import type { EntryDraft, PurchaseDraft, SaleDraft } from '../types/drafts';
+import type { Day, Money, Party } from '../types/records';
+import { passesLimit } from './balance';
+import { dueBy, overdueOf } from './dues';
+import { ONE } from './money';
+
+type Written = Omit<EntryDraft, 'reason'>;
+
+/** A credit sale with one open line, which the text names. */
+export const saleByAmount = ({ amount, note, ...rest }: Written): SaleDraft => ({
+  ...rest,
+  method: 'credit',
+  lines: [
+    {
+      productId: null,
+      name: note ?? '',
+      unit: 'piece',
+      qty: ONE,
+      packSize: null,
+      unitPrice: 0,
+      listPrice: null,
+      amount,
+    },
+  ],
+  discount: null,
+  cardPart: null,
+  tendered: null,
+  paidNow: null,
+});
+
+/** A purchase on account with one open line. */
+export const billByAmount = ({ amount, ...rest }: Written): PurchaseDraft => ({
+  ...rest,
+  method: 'credit',
+  lines: [{ productId: null, qty: ONE, packSize: null, costIs: 'total', cost: amount, newSalePrice: null }],
+  paidNow: null,
+});
+
+/** What is likely to be paid, or paid back, smallest first. No amount is offered twice. */
+export function quickAmounts(party: Party, today: Day, refund: boolean) {
+  const all = refund ? -party.balance : party.balance;
+  const [overdue, due] = [overdueOf(party, today), dueBy(party, today)];
+  const offers = [
+    ['overdue', overdue],
+    ['due', due > overdue ? due : 0],
+    ['next', due === 0 ? (party.dues[0]?.amount ?? 0) : 0],
+  ] as const;
+  return all > 0 ? [...offers.filter(([, amount]) => amount > 0 && amount < all), ['all', all] as const] : [];
+}
+
+/** Why a change to a balance deserves a second look, with the amount that it goes past. */
+export function balanceWarning(party: Party, change: Money, refund: boolean) {
+  const { balance, creditLimit } = party;
+  const after = balance + change;
+  if (change < 0 && after < 0) return { about: 'overpaid', bound: Math.max(balance, 0) } as const;
+  if (refund && balance < 0 && after > 0) return { about: 'overRefunded', bound: -balance } as const;
+  if (change > 0 && passesLimit(party, after))
+    return { about: 'overLimit', bound: creditLimit ?? 0 } as const;
+  return null;
+}
