@@ -93,24 +93,45 @@ async function putProducts(db: SqlDriver, products: Product[]) {
   );
 }
 
+/** `hasRealStock` in SQL. */
+const HAS_REAL_STOCK = 'tracked AND counted AND NOT archived';
+
+const FAMILY_STOCK = `iif(familyId IS NULL, quantity,
+  (SELECT total(quantity) FROM products AS kin WHERE familyId = products.familyId AND ${HAS_REAL_STOCK}))`;
+
+/** Narrows a condition to the earliest entered member of each family that meets it. */
+const oneOfEachFamily = ({ sql, params }: ReturnType<typeof allOf>) => ({
+  sql: `${sql} AND (familyId IS NULL OR NOT EXISTS (
+    SELECT 1 FROM products AS kin INDEXED BY products_family
+    WHERE familyId = products.familyId AND key < products.key AND ${sql}))`,
+  params: [...params, ...params],
+});
+
 function findProducts(db: SqlDriver, query: ProductQuery) {
   const { sort, archived, category, lowAt, onlyIds, exceptIds } = query;
   const order = {
     name: `sort_${query.language}, key`,
-    quantity: `tracked DESC, quantity, sort_${query.language}, key`,
+    quantity: `tracked DESC, ${query.byFamily ? FAMILY_STOCK : 'quantity'}, sort_${query.language}, key`,
     entry: 'key',
   }[sort];
   // The name index serves a list by name alone. For any other, a plain scan beats a look-up for each of its entries.
-  const byNameIndex = sort === 'name' && lowAt === undefined && !onlyIds;
-  const where = allOf(
+  const byNameIndex = sort === 'name' && lowAt === undefined && !onlyIds && !query.familyId;
+  const matching = allOf(
     archived !== undefined && [byNameIndex ? 'archived = ?' : '+archived = ?', Number(archived)],
     category !== undefined && ['+categoryKey = ?', caseKey(category)],
     query.trackedOnly && ['tracked'],
+    query.familyId !== undefined && ['familyId = ?', query.familyId],
     lowAt !== undefined && [`+${IS_LOW}`, lowAt],
     onlyIds && [`id IN ${LIST}`, list(onlyIds)],
     exceptIds && [`key NOT IN (SELECT key FROM products WHERE id IN ${LIST})`, list(exceptIds)],
+    query.byFamily &&
+      exceptIds && [
+        `coalesce(familyId, '') NOT IN (SELECT familyId FROM products WHERE id IN ${LIST} AND +familyId IS NOT NULL)`,
+        list(exceptIds),
+      ],
     ...holdsWords(query.words),
   );
+  const where = query.byFamily ? oneOfEachFamily(matching) : matching;
   const page = `SELECT key FROM products WHERE ${where.sql} ORDER BY ${order} LIMIT ? OFFSET ?`;
   return selectProducts(
     db,
@@ -128,6 +149,13 @@ export const productTables = (db: SqlDriver): ProductTables => ({
       db,
       `SELECT ${PRODUCT_FIELDS} FROM codes CROSS JOIN products ON key = product WHERE codeKey = ? ORDER BY product`,
       [codeKey(code)],
+    ),
+  familySummaries: (familyIds, defaultLowStock) =>
+    db.all(
+      `SELECT familyId AS id, count(*) AS members, sum(quantity) FILTER (WHERE ${HAS_REAL_STOCK}) AS quantity,
+        min(salePrice) AS lowestPrice, max(salePrice) AS highestPrice, count(*) FILTER (WHERE ${IS_LOW}) AS low
+      FROM products WHERE familyId IN ${LIST} AND NOT archived GROUP BY familyId`,
+      [defaultLowStock, list(familyIds)],
     ),
   putProducts: (products) => putProducts(db, products),
   putStock: (stock) =>

@@ -11,6 +11,7 @@ const en = {
   saveFailed: 'Could not save, nothing was changed',
   shareFailed: 'Could not share. Check that the phone has free space.',
   copied: 'Text copied',
+  notKept: 'Could not keep this for later. Finish it before you leave the screen.',
   months: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',
 };
 
@@ -27,6 +28,7 @@ const tr: typeof en = {
   saveFailed: 'Kaydedilemedi, hiçbir şey değişmedi',
   shareFailed: 'Paylaşılamadı. Telefonda boş yer olduğundan emin olun.',
   copied: 'Metin kopyalandı',
+  notKept: 'Sonrası için saklanamadı. Ekrandan çıkmadan önce bitirin.',
   months: 'Oca Şub Mar Nis May Haz Tem Ağu Eyl Eki Kas Ara',
 };
 

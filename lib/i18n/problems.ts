@@ -179,7 +179,7 @@ export const problems: Words<Problem> = {
     noName: 'Ad eksik',
     noPrice: 'Fiyat eksik',
     badNumber: 'Bu sayı okunamıyor',
-    badUnit: 'Birim adet, kg, litre, metre ya da koli olmalı',
+    badUnit: 'Birim adet, kg, litre, metre ya da kutu olmalı',
     badYesNo: 'Evet ya da hayır yazın',
     badPartyType: 'Müşteri ya da toptancı yazın',
     ruinedCode: 'Tablo programı bu kodu kısaltmış. Sütunu metin olarak biçimlendirin',

@@ -15,7 +15,7 @@ export const units: Words<Unit> = {
     kg: 'kg',
     litre: 'litre',
     metre: 'metre',
-    box: 'koli',
+    box: 'kutu',
   },
 };
 
@@ -23,6 +23,11 @@ export const units: Words<Unit> = {
 export const pluralUnits: Words<Unit> = {
   en: { piece: 'pieces', kg: 'kg', litre: 'litres', metre: 'metres', box: 'boxes' },
   tr: units.tr,
+};
+
+export const packWords: Words<'one' | 'many'> = {
+  en: { one: 'case', many: 'cases' },
+  tr: { one: 'koli', many: 'koli' },
 };
 
 export const methods: Words<Method> = {

@@ -4,8 +4,9 @@ import { ascending, byId, distinct } from '../rules/collections';
 import { lastDays } from '../rules/days';
 import { matchCode, scaleLabel, type Scan } from '../rules/scan';
 import { searchWords, sortKey } from '../rules/text';
-import type { Product } from '../types/records';
+import type { ListedProduct, Product } from '../types/records';
 import { pageAt, type Context, type Paged } from './context';
+import { withGroups } from './families';
 import { preferences, readState, writeState } from './settings';
 import { EVERY_ROW } from './walk';
 
@@ -15,6 +16,8 @@ export interface ProductFilter {
   lowOnly?: boolean;
   archived?: boolean;
   trackedOnly?: boolean;
+  /** One item, with `group`, for each family. */
+  byFamily?: boolean;
   sort?: 'name' | 'quantity' | 'bestSellers';
 }
 
@@ -29,12 +32,13 @@ async function queryFor(context: Context, filter: ProductFilter) {
     category: filter.category ?? undefined,
     archived: filter.archived ?? false,
     trackedOnly: filter.trackedOnly,
+    byFamily: filter.byFamily,
     lowAt: filter.lowOnly ? defaultLowStock : undefined,
     sort: filter.sort === 'quantity' ? ('quantity' as const) : ('name' as const),
   };
 }
 
-export async function listProducts(
+async function productPage(
   context: Context,
   filter: ProductFilter,
   cursor?: number,
@@ -48,6 +52,15 @@ export async function listProducts(
   if (!best || cursor) return page;
   const found = byId(await tables.findProducts({ ...query, onlyIds: best, offset: 0, limit: best.length }));
   return { ...page, items: [...best.flatMap((id) => found.get(id) ?? []), ...page.items] };
+}
+
+export async function listProducts(
+  context: Context,
+  filter: ProductFilter,
+  cursor?: number,
+): Promise<Paged<ListedProduct, number>> {
+  const page = await productPage(context, filter, cursor);
+  return filter.byFamily ? { ...page, items: await withGroups(context, page.items) } : page;
 }
 
 /** Every product that matches, unpaged. */

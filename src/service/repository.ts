@@ -15,6 +15,7 @@ import { countDrawer, drawer } from './drawer';
 import * as csv from './exports';
 import { planImport, runImport } from './imports';
 import { overview } from './overview';
+import { familyMembers } from './families';
 import * as parties from './parties';
 import * as payments from './payments';
 import * as products from './products';
@@ -26,6 +27,7 @@ import * as sales from './sales';
 import { getSettings, saveSettings } from './settings';
 import * as stock from './stock';
 import * as history from './timeline';
+import { keepUnfinished, loadUnfinished } from './unfinished';
 import { pricesSetBy, voidRecord } from './voids';
 
 interface Dependencies {
@@ -54,6 +56,7 @@ function actionsOn({ storage, now, newId }: Dependencies) {
     getSettings: read(getSettings),
 
     productFacts: read(products.productFacts),
+    familyMembers: read(familyMembers),
     priceList: read(catalogue.priceList),
     listProducts: read(catalogue.listProducts),
     getProducts: read(catalogue.getProducts),
@@ -61,6 +64,7 @@ function actionsOn({ storage, now, newId }: Dependencies) {
     stockSummary: read(catalogue.stockSummary),
     categories: read(catalogue.categories),
 
+    loadUnfinished: read(loadUnfinished),
     listMovements: read(stock.listMovements),
     productSuppliers: read(stock.productSuppliers),
     reorderList: read(stock.reorderList),
@@ -114,6 +118,7 @@ function actionsOn({ storage, now, newId }: Dependencies) {
     changePrices: write(products.changePrices),
     rankBestSellers: keep(catalogue.rankBestSellers),
 
+    keepUnfinished: keep(keepUnfinished),
     adjustStock: write(stock.adjustStock),
 
     saveSale: write(sales.saveSale),

@@ -98,6 +98,21 @@ export interface Product extends Stock {
   updatedAt: string;
 }
 
+export interface FamilySummary {
+  /** The family's id. */
+  id: string;
+  members: number;
+  /** The stock of those members whose quantity is real. Null if there are none. */
+  quantity: Quantity | null;
+  lowestPrice: Money;
+  highestPrice: Money;
+  /** How many members are low. */
+  low: number;
+}
+
+/** A list's row. With `group`, the product stands for its whole family. */
+export type ListedProduct = Product & { group?: FamilySummary };
+
 export interface Debt {
   day: Day;
   amount: Money;

@@ -9,6 +9,14 @@ export type TabRoutes = {
   More: undefined;
 };
 
+/** What the form of a new product starts from. */
+export interface NewProduct {
+  code?: string;
+  name?: string;
+  /** A purchase or a count gives it its stock, so the form asks for no starting quantity. */
+  stockFollows?: boolean;
+}
+
 /** Routes carry ids, never saved records. */
 export type StackRoutes = {
   Tabs: { [Tab in keyof TabRoutes]: { screen: Tab; params?: TabRoutes[Tab] } }[keyof TabRoutes] | undefined;
@@ -16,7 +24,7 @@ export type StackRoutes = {
   Record: { id: string };
   SaleReturn: { saleId: string };
   ProductEditor:
-    { id?: string; copyOf?: string; code?: string; name?: string; intoCart?: boolean } | undefined;
+    (NewProduct & { id?: string; copyOf?: string; opener?: string; intoCart?: boolean }) | undefined;
   ProductPage: { id: string };
   StockCount: undefined;
   PriceChange: undefined;

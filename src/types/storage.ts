@@ -4,6 +4,7 @@ import type {
   Account,
   Debt,
   DueTerms,
+  FamilySummary,
   Line,
   Language,
   Money,
@@ -52,7 +53,12 @@ export interface ProductQuery extends ListQuery {
   /** Only low products, given this default threshold. */
   lowAt?: Quantity;
   onlyIds?: string[];
+  /** With `byFamily`, their whole families are left out. */
   exceptIds?: string[];
+  /** Only the members of this family. */
+  familyId?: string;
+  /** The earliest entered member that matches stands for its family, and sorts by the family's stock. */
+  byFamily?: boolean;
 }
 
 export const PARTY_SORTS = ['amount', 'oldest', 'recent', 'name'] as const;
@@ -150,6 +156,8 @@ export interface ProductTables {
   findProducts(query: ProductQuery): Promise<Product[]>;
   /** Products, archived too, with this code but for leading zeros, in entry order. */
   productsByCode(code: string): Promise<Product[]>;
+  /** Of each family's active members. */
+  familySummaries(familyIds: string[], defaultLowStock: Quantity): Promise<FamilySummary[]>;
   putProducts(products: Product[]): Promise<void>;
   putStock(stock: (Stock & { id: string })[]): Promise<void>;
   deleteProduct(id: string): Promise<void>;

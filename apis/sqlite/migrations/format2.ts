@@ -38,8 +38,8 @@ INSERT INTO new_products (
 FROM products;
 DROP TABLE products;
 ALTER TABLE new_products RENAME TO products;
-CREATE INDEX products_en ON products (archived, sort_en, key, search, categoryKey, tracked);
-CREATE INDEX products_tr ON products (archived, sort_tr, key, search, categoryKey, tracked);
+CREATE INDEX products_en ON products (archived, sort_en, key, search, categoryKey, tracked, familyId);
+CREATE INDEX products_tr ON products (archived, sort_tr, key, search, categoryKey, tracked, familyId);
 CREATE INDEX products_category ON products (categoryKey, category) WHERE archived = 0 AND categoryKey IS NOT NULL;
 CREATE INDEX products_family ON products (familyId) WHERE familyId IS NOT NULL;
 

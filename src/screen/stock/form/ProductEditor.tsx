@@ -14,6 +14,7 @@ import { useCartActions } from '@/src/hooks/useCartActions';
 import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
+import { handBack } from '@/src/hooks/useNewProduct';
 import { toast } from '@/src/store/toast';
 import type { Product } from '@/src/types/records';
 import { ProductInputs } from './ProductInputs';
@@ -30,10 +31,10 @@ export function ProductEditor() {
   const { t } = useTranslation();
   const nav = useNav();
   const { language } = useFormat();
-  const { id, copyOf, code = '', intoCart } = useParams('ProductEditor') ?? {};
+  const { id, copyOf, code = '', name = '', intoCart } = useParams('ProductEditor') ?? {};
   const source = useFirstAnswer('productFacts', id ?? copyOf ?? SKIP);
 
-  if (!id && !copyOf) return <Editor initial={{ ...BLANK_PRODUCT, code }} intoCart={intoCart} />;
+  if (!id && !copyOf) return <Editor initial={{ ...BLANK_PRODUCT, code, name }} intoCart={intoCart} />;
   if (source.data) {
     const typed = typedProduct(source.data.product, language);
     return id ? <Editor initial={typed} existing={source.data} /> : <Editor initial={{ ...typed, code }} />;
@@ -53,6 +54,7 @@ function Editor({ initial, existing, intoCart }: Props) {
   const { language } = useFormat();
   const { newId } = useDevice();
   const cart = useCartActions();
+  const { opener, stockFollows } = useParams('ProductEditor') ?? {};
   const saving = useWrite('saveProduct');
   const [id, setId] = useState(() => existing?.product.id ?? newId());
   const { control, handleSubmit, reset } = useForm<TypedProduct, unknown, CheckedProduct>({
@@ -76,6 +78,7 @@ function Editor({ initial, existing, intoCart }: Props) {
   function leave(product: Product) {
     release();
     nav.goBack();
+    if (opener) handBack(opener, product);
     if (intoCart) cart.addProduct(product);
   }
 
@@ -89,7 +92,7 @@ function Editor({ initial, existing, intoCart }: Props) {
     <>
       <Notice text={saving.error} />
       <View style={layout.columns}>
-        {!existing && !intoCart && (
+        {!existing && !intoCart && !opener && (
           <Button
             grow
             kind="secondary"
@@ -105,7 +108,12 @@ function Editor({ initial, existing, intoCart }: Props) {
 
   return (
     <Page title={t(existing ? 'stock.editor.edit' : 'stock.editor.new')} onBack={nav.goBack} footer={footer}>
-      <ProductInputs key={id} control={control} isNew={!existing} unitLocked={existing?.unitLocked} />
+      <ProductInputs
+        key={id}
+        control={control}
+        isNew={!existing && !stockFollows}
+        unitLocked={existing?.unitLocked}
+      />
       {existing && (
         <ProductRemoval
           product={existing.product}
