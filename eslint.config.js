@@ -44,7 +44,7 @@ const unguarded = {
 };
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'dist-native', '.expo', '.bench', 'android', 'ios', 'test-results'] },
+  { ignores: ['dist', 'dist-native', '.expo', '.bench', '.stryker-tmp', 'android', 'ios', 'test-results'] },
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },

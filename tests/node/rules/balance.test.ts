@@ -54,29 +54,55 @@ test('a due date is the one chosen, or follows the usual term', () => {
 });
 
 test('the earlier instalments take the odd kuruş', () => {
-  expect(instalmentsOf(100001, '2026-01-31', 3)).toEqual([on('01-31', 33334), on('02-28', 33334), on('03-31', 33333)]);
+  expect(instalmentsOf(100001, '2026-01-31', 3)).toEqual([
+    on('01-31', 33334),
+    on('02-28', 33334),
+    on('03-31', 33333),
+  ]);
   expect(lastDueOf({ due: '2026-01-31', instalments: 3 })).toBe('2026-03-31');
   expect(lastDueOf({ due: null, instalments: 1 })).toBeNull();
 });
 
-const debt = (place, day, amount, fields = {}) => ({ place, ...on(day, amount), due: null, instalments: 1, paid: 0, returned: 0, ...fields });
+const debt = (place, day, amount, fields = {}) => ({
+  place,
+  ...on(day, amount),
+  due: null,
+  instalments: 1,
+  paid: 0,
+  returned: 0,
+  ...fields,
+});
 const coat = debt(1, '01-05', 120000, { due: '2026-01-31', instalments: 3, paid: 20000 });
 
 test('money goes to what falls due first', () => {
   const bill = debt(2, '02-01', 15000, { due: '2026-02-07' });
-  expect(unsettledDues(100000, [coat], true)).toEqual([on('01-31', 33334), on('02-28', 33333), on('03-31', 33333)]);
-  expect(unsettledDues(70000, [coat, bill], true)).toEqual([on('02-07', 3334), on('02-28', 33333), on('03-31', 33333)]);
+  expect(unsettledDues(100000, [coat], true)).toEqual([
+    on('01-31', 33334),
+    on('02-28', 33333),
+    on('03-31', 33333),
+  ]);
+  expect(unsettledDues(70000, [coat, bill], true)).toEqual([
+    on('02-07', 3334),
+    on('02-28', 33333),
+    on('03-31', 33333),
+  ]);
 });
 
 test('a debt without a due date takes its turn on its own day, by entry order, and is never due', () => {
-  const [dated, undated] = [debt(2, '02-01', 500, { due: '2026-02-07' }), (place) => debt(place, '02-07', 300)];
+  const [dated, undated] = [
+    debt(2, '02-01', 500, { due: '2026-02-07' }),
+    (place) => debt(place, '02-07', 300),
+  ];
   expect(unsettledDues(600, [dated, undated(3)], true)).toEqual([on('02-07', 300)]);
   expect(unsettledDues(600, [undated(1), dated], true)).toEqual([on('02-07', 500)]);
   expect(unsettledDues(700, [dated, { ...dated, place: 4 }], true)).toEqual([on('02-07', 700)]);
 });
 
 test('a return comes off its own sale’s last parts, and too much paid now leaves no part', () => {
-  expect(unsettledDues(60000, [{ ...coat, returned: 40000 }], true)).toEqual([on('01-31', 33334), on('02-28', 26666)]);
+  expect(unsettledDues(60000, [{ ...coat, returned: 40000 }], true)).toEqual([
+    on('01-31', 33334),
+    on('02-28', 26666),
+  ]);
   expect(unsettledDues(100, [{ ...coat, paid: 130000 }], true)).toEqual([]);
 });
 
@@ -89,6 +115,8 @@ test('the latest debts are enough only if nothing unread could come after what i
 
 test('what is due today is not overdue', () => {
   const account = { dues: [on('01-31', 100), on('02-28', 20), on('03-31', 3)] };
-  expect(['2026-01-31', '2026-02-01', '2026-03-01'].map((today) => overdueOf(account, today))).toEqual([0, 100, 120]);
+  expect(['2026-01-31', '2026-02-01', '2026-03-01'].map((today) => overdueOf(account, today))).toEqual([
+    0, 100, 120,
+  ]);
   expect([nextDueOf(account), nextDueOf(EMPTY_ACCOUNT)]).toEqual(['2026-01-31', null]);
 });

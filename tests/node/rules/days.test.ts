@@ -14,15 +14,29 @@ test('a moment belongs to its local day and hour', () => {
 test('a range includes both its ends', () => {
   const march = range('2026-03-01', '2026-03-31');
   const inMarch = (day) => days.inRange(day, march);
-  expect(['2026-02-28', '2026-03-01', '2026-03-31', '2026-04-01'].map(inMarch)).toEqual([false, true, true, false]);
+  expect(['2026-02-28', '2026-03-01', '2026-03-31', '2026-04-01'].map(inMarch)).toEqual([
+    false,
+    true,
+    true,
+    false,
+  ]);
   expect(days.lengthOf(march)).toBe(31);
   expect(days.lastDays('2026-03-02', 3)).toEqual(range('2026-02-28', '2026-03-02'));
   expect([days.inOrder(march.to, march.from), days.inOrder(march.from, march.to)]).toEqual([march, march]);
-  expect(['1899-12-31', '2206-01-01', '3000-01-01'].map((day) => days.inRange(day, days.ALL_TIME))).toEqual([false, true, false]);
+  expect(['1899-12-31', '2206-01-01', '3000-01-01'].map((day) => days.inRange(day, days.ALL_TIME))).toEqual([
+    false,
+    true,
+    false,
+  ]);
 });
 
 test('a short month ends on its last day, and the next goes back to the first one’s', () => {
-  expect([0, 1, 2, 25].map((months) => days.addMonths('2026-01-31', months))).toEqual(['2026-01-31', '2026-02-28', '2026-03-31', '2028-02-29']);
+  expect([0, 1, 2, 25].map((months) => days.addMonths('2026-01-31', months))).toEqual([
+    '2026-01-31',
+    '2026-02-28',
+    '2026-03-31',
+    '2028-02-29',
+  ]);
 });
 
 test('on Sunday 1 March, the week began on Monday', () => {
@@ -45,9 +59,24 @@ test.each([
   ['the same weekday', range('2026-03-10'), '2026-03-10', range('2026-03-03')],
   ['as many days', range('2026-03-01', '2026-03-31'), '2026-03-10', range('2026-02-01', '2026-02-10')],
   ['one day, on the first', range('2026-03-01', '2026-03-31'), '2026-03-01', range('2026-02-01')],
-  ['no more than the month', range('2026-03-01', '2026-03-31'), '2026-03-30', range('2026-02-01', '2026-02-28')],
-  ['all of it, on the last day', range('2026-02-01', '2026-02-28'), '2026-02-28', range('2026-01-01', '2026-01-31')],
-  ['all of it, before it starts', range('2026-04-01', '2026-04-30'), '2026-03-10', range('2026-03-01', '2026-03-31')],
+  [
+    'no more than the month',
+    range('2026-03-01', '2026-03-31'),
+    '2026-03-30',
+    range('2026-02-01', '2026-02-28'),
+  ],
+  [
+    'all of it, on the last day',
+    range('2026-02-01', '2026-02-28'),
+    '2026-02-28',
+    range('2026-01-01', '2026-01-31'),
+  ],
+  [
+    'all of it, before it starts',
+    range('2026-04-01', '2026-04-30'),
+    '2026-03-10',
+    range('2026-03-01', '2026-03-31'),
+  ],
 ])('a range is compared with %s', (_, shown, today, before) => {
   expect(days.comparisonRange(shown, today)).toEqual(before);
 });

@@ -6,7 +6,11 @@ import { line, record } from '../support/records';
 
 const lines = [line({ qty: 2000, unitCost: 300, net: 900 }), line({ productId: null, qty: 1000, net: 100 })];
 const sold = { sales: 1000, saleCount: 1, cost: 600, uncosted: 100 };
-const moved = [line({ qty: -2000, unitCost: 300 }), line({ qty: 1000, unitCost: 50 }), line({ qty: 9000, unitCost: 7, baseline: true })];
+const moved = [
+  line({ qty: -2000, unitCost: 300 }),
+  line({ qty: 1000, unitCost: 50 }),
+  line({ qty: 9000, unitCost: 7, baseline: true }),
+];
 
 test.each([
   ['sale', { method: 'cash', lines }, { ...sold, cash: 1000 }],
@@ -15,13 +19,25 @@ test.each([
   ['sale', { method: 'transfer', lines }, { ...sold, transfer: 1000 }],
   ['sale', { method: 'credit', lines }, { ...sold, credit: 1000 }],
   ['sale', { method: 'cash', lines, voidedAt: 'then' }, {}],
-  ['return', { method: 'cash', lines }, { returns: 1000, returnedCost: 600, uncosted: -100, cashRefunds: 1000 }],
+  [
+    'return',
+    { method: 'cash', lines },
+    { returns: 1000, returnedCost: 600, uncosted: -100, cashRefunds: 1000 },
+  ],
   ['purchase', { method: 'card', lines }, { purchases: 1000, cardPurchases: 1000 }],
   ['purchase', { method: 'credit', lines }, { purchases: 1000 }],
   ['sendBack', { method: 'cash', lines }, { sentBack: 1000, sentBackGain: 300, cashSentBack: 1000 }],
-  ['payment', { method: 'cash', side: 'customer', reason: 'settlement' }, { collected: 1000, cashPaymentsIn: 1000 }],
+  [
+    'payment',
+    { method: 'cash', side: 'customer', reason: 'settlement' },
+    { collected: 1000, cashPaymentsIn: 1000 },
+  ],
   ['payment', { method: 'cash', side: 'customer', reason: 'refund' }, { cashPaymentsOut: 1000 }],
-  ['payment', { method: 'card', side: 'supplier', reason: 'settlement' }, { supplierPaid: 1000, cardPaymentsOut: 1000 }],
+  [
+    'payment',
+    { method: 'card', side: 'supplier', reason: 'settlement' },
+    { supplierPaid: 1000, cardPaymentsOut: 1000 },
+  ],
   ['payment', { method: 'transfer', side: 'supplier', reason: 'refund' }, { transferPaymentsIn: 1000 }],
   ['entry', { side: 'customer', reason: 'writeOff', total: -1000 }, { writeOffs: 1000 }],
   ['entry', { side: 'supplier', reason: 'writeOff', total: -1000 }, {}],
@@ -40,18 +56,34 @@ test.each([
 });
 
 test('returned costs are differences of rounded running sums', () => {
-  const costAfter = (returnedBefore) => figuresOf(record('return', { lines: [line({ qty: 500, unitCost: 101, returnedBefore })] })).returnedCost;
+  const costAfter = (returnedBefore) =>
+    figuresOf(record('return', { lines: [line({ qty: 500, unitCost: 101, returnedBefore })] })).returnedCost;
   expect([0, 500].map(costAfter)).toEqual([51, 50]);
 });
 
 test('profit, earnings and the result', () => {
-  const trade = { sales: 100000, returns: 10000, cost: 60000, returnedCost: 7000, expenses: 5000, collected: 999, purchases: 999 };
+  const trade = {
+    sales: 100000,
+    returns: 10000,
+    cost: 60000,
+    returnedCost: 7000,
+    expenses: 5000,
+    collected: 999,
+    purchases: 999,
+  };
   const beside = { income: 400, losses: 30, writeOffs: 2, sentBackGain: 1000, ownUse: 999, countShort: 999 };
   expect(withResults(sumFigures([trade, beside]))).toMatchObject({ gross: 37000, net: 32000, result: 33368 });
 });
 
 test('the owner’s cash is in the drawer, and not in the cash change', () => {
-  const cashIn = { cash: 9000000, cashPaymentsIn: 800000, cashIncome: 70000, cashSentBack: 6000, card: 999, cardIncome: 999 };
+  const cashIn = {
+    cash: 9000000,
+    cashPaymentsIn: 800000,
+    cashIncome: 70000,
+    cashSentBack: 6000,
+    card: 999,
+    cardIncome: 999,
+  };
   const cashOut = { cashPaymentsOut: 1000, cashRefunds: 200, cashPurchases: 30, cashExpenses: 4 };
   const figures = { ...NO_FIGURES, ...cashIn, ...cashOut, putIn: 500, takenOut: 100 };
   expect([withResults(figures).cashChange, drawerChange(figures)]).toEqual([9874766, 9875166]);
@@ -59,7 +91,15 @@ test('the owner’s cash is in the drawer, and not in the cash change', () => {
 
 test('a record is after a count on a later day, or on a later turn of the same day', () => {
   const after = ([day, turn]) => isAfter({ day: `2026-03-0${day}`, turn }, { day: '2026-03-02', turn: 5 });
-  expect([[3, 0], [2, 6], [2, 5], [2, 0], [1, 9]].map(after)).toEqual([true, true, false, false, false]);
+  expect(
+    [
+      [3, 0],
+      [2, 6],
+      [2, 5],
+      [2, 0],
+      [1, 9],
+    ].map(after),
+  ).toEqual([true, true, false, false, false]);
   expect([64000, null].map((expected) => differenceOf({ total: 63500, expected }))).toEqual([-500, null]);
 });
 
@@ -75,7 +115,8 @@ test('a figure names the kinds behind it', () => {
 });
 
 test('products count after returns, and a supplier’s volume after goods sent back', () => {
-  const trade = (kind, partyId, total, fields) => record(kind, { method: 'credit', partyId, total, lines, ...fields });
+  const trade = (kind, partyId, total, fields) =>
+    record(kind, { method: 'credit', partyId, total, lines, ...fields });
   const back = [line({ qty: 500, unitCost: 300, net: 225 })];
   const day = '2026-03-02';
   const { hours, products, parties } = tallyOf(
@@ -89,7 +130,10 @@ test('products count after returns, and a supplier’s volume after goods sent b
     ],
     [trade('purchase', 'mill', 700, { hour: 10 })],
   );
-  expect(hours).toMatchObject([{ hour: 9, figures: { sales: 2000, returns: 225 } }, { hour: 10, figures: { purchases: -700 } }]);
+  expect(hours).toMatchObject([
+    { hour: 9, figures: { sales: 2000, returns: 225 } },
+    { hour: 10, figures: { purchases: -700 } },
+  ]);
   expect(products).toEqual([
     { day, productId: 'tea', qty: 3500, revenue: 1575, cost: 1050, uncosted: 0, sales: 2 },
     { day, productId: '', qty: 2000, revenue: 200, cost: 0, uncosted: 200, sales: 2 },

@@ -36,7 +36,12 @@ test('pieces and boxes are whole, and the rest are weighed', () => {
 });
 
 test('a percentage needs something to compare with', () => {
-  expect([percentOf(1, 3), percentOf(-30, 40), percentOf(5, 0), percentOf(5, -1)]).toEqual([33, -75, null, null]);
+  expect([percentOf(1, 3), percentOf(-30, 40), percentOf(5, 0), percentOf(5, -1)]).toEqual([
+    33,
+    -75,
+    null,
+    null,
+  ]);
 });
 
 test.each([

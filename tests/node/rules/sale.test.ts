@@ -2,9 +2,28 @@ import { expect, test } from '@jest/globals';
 import { amountDue, changeDue, checkedLine, pricedSale, returnLines, saleTotals } from '@/src/rules/sale';
 import { line, record, refuses } from '../support/records';
 
-const item = (fields = {}) => ({ productId: 'tea', name: 'Tea', unit: 'piece', qty: 1000, packSize: null, unitPrice: 12000, listPrice: null, amount: null, ...fields });
+const item = (fields = {}) => ({
+  productId: 'tea',
+  name: 'Tea',
+  unit: 'piece',
+  qty: 1000,
+  packSize: null,
+  unitPrice: 12000,
+  listPrice: null,
+  amount: null,
+  ...fields,
+});
 const lines = [item(), item({ unitPrice: 1250 })];
-const sale = (fields = {}) => ({ lines, discount: null, method: 'cash', partyId: null, cardPart: null, tendered: null, paidNow: null, ...fields });
+const sale = (fields = {}) => ({
+  lines,
+  discount: null,
+  method: 'cash',
+  partyId: null,
+  cardPart: null,
+  tendered: null,
+  paidNow: null,
+  ...fields,
+});
 const onCredit = { method: 'credit', partyId: 'cafe' };
 const MOST = 999_999_999_999;
 
@@ -15,12 +34,20 @@ test.each([
   [{ kind: 'percent', value: 10000 }, 13250, [0, 0]],
 ])('a discount of %j on 132.50', (offer, discount, nets) => {
   const priced = pricedSale(sale({ discount: offer }));
-  expect(priced).toMatchObject({ discount, total: 13250 - discount, lines: [{ total: 12000 }, { total: 1250 }] });
+  expect(priced).toMatchObject({
+    discount,
+    total: 13250 - discount,
+    lines: [{ total: 12000 }, { total: 1250 }],
+  });
   expect(priced.lines.map(({ net }) => net)).toEqual(nets);
 });
 
 test('the live total never goes below zero', () => {
-  expect(saleTotals(lines, { kind: 'amount', value: 20000 })).toEqual({ subtotal: 13250, discount: 20000, total: 0 });
+  expect(saleTotals(lines, { kind: 'amount', value: 20000 })).toEqual({
+    subtotal: 13250,
+    discount: 20000,
+    total: 0,
+  });
 });
 
 test('a weighed product sold by amount charges that amount', () => {
@@ -29,7 +56,11 @@ test('a weighed product sold by amount charges that amount', () => {
 });
 
 test('an open line is one amount', () => {
-  expect(checkedLine(item({ productId: null, unit: 'kg', qty: 0, amount: 500 }))).toMatchObject({ unit: 'piece', qty: 1000, unitPrice: 0 });
+  expect(checkedLine(item({ productId: null, unit: 'kg', qty: 0, amount: 500 }))).toMatchObject({
+    unit: 'piece',
+    qty: 1000,
+    unitPrice: 0,
+  });
 });
 
 test.each([
@@ -68,11 +99,20 @@ test.each([
 
 test('change is what was handed over, less the cash that is due', () => {
   const change = ([cardPart, tendered]) => changeDue(13250, { cardPart, tendered });
-  expect([[null, 20000], [10000, 5000], [null, 10000], [null, null]].map(change)).toEqual([6750, 1750, -3250, null]);
+  expect(
+    [
+      [null, 20000],
+      [10000, 5000],
+      [null, 10000],
+      [null, null],
+    ].map(change),
+  ).toEqual([6750, 1750, -3250, null]);
   expect(amountDue(10000, { exchange: { refund: 12000 } })).toBe(-2000);
 });
 
-const threeSold = record('sale', { lines: [line({ name: 'Tea', qty: 3000, unitPrice: 1000, total: 3000, net: 2000, unitCost: 500 })] });
+const threeSold = record('sale', {
+  lines: [line({ name: 'Tea', qty: 3000, unitPrice: 1000, total: 3000, net: 2000, unitCost: 500 })],
+});
 const back = (qty, fields) => record('return', { lines: [line({ source: 0, qty })], ...fields });
 const one = { position: 0, qty: 1000 };
 
@@ -80,7 +120,16 @@ test('part refunds add up to the line after its discount', () => {
   expect(returnLines(threeSold, [], [one, one, one]).map(({ net }) => net)).toEqual([667, 666, 667]);
   const earlier = [back(1000), back(1000, { voidedAt: 'then' }), record('payment')];
   expect(returnLines(threeSold, earlier, [one])).toMatchObject([
-    { productId: 'tea', source: 0, qty: 1000, unitPrice: 1000, unitCost: 500, total: 666, net: 666, returnedBefore: 1000 },
+    {
+      productId: 'tea',
+      source: 0,
+      qty: 1000,
+      unitPrice: 1000,
+      unitCost: 500,
+      total: 666,
+      net: 666,
+      returnedBefore: 1000,
+    },
   ]);
 });
 

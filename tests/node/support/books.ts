@@ -14,8 +14,10 @@ export function bookkeeper({ shop, clock }) {
     sell: (...draft) => shop.saveSale(saleDraft(...draft)),
     buy: (...draft) => shop.savePurchase(purchaseDraft(...draft)),
     sendBack: (...draft) => shop.saveSendBack(purchaseDraft(...draft)),
-    adjust: (id, reason, productId, change) => shop.adjustStock({ id, reason, lines: [{ productId, ...change }] }),
-    pay: (id, partyId, amount, fields) => shop.recordPayment({ id, partyId, amount, method: 'cash', refund: false, ...fields }),
+    adjust: (id, reason, productId, change) =>
+      shop.adjustStock({ id, reason, lines: [{ productId, ...change }] }),
+    pay: (id, partyId, amount, fields) =>
+      shop.recordPayment({ id, partyId, amount, method: 'cash', refund: false, ...fields }),
     product: async (id) => (await shop.getProducts([id]))[0],
     party: async (id) => (await shop.getParties([id]))[0],
     figures: async (day) => (await shop.drawer(march(day))).figures,

@@ -5,7 +5,14 @@ import { BLANK_LINE, BLANK_RECORD } from '@/src/rules/records';
 
 export const line = (fields = {}) => ({ ...BLANK_LINE, position: 0, productId: 'tea', ...fields });
 
-export const record = (kind, fields = {}) => ({ ...BLANK_RECORD, kind, day: '2026-03-02', hour: 9, lines: [], ...fields });
+export const record = (kind, fields = {}) => ({
+  ...BLANK_RECORD,
+  kind,
+  day: '2026-03-02',
+  hour: 9,
+  lines: [],
+  ...fields,
+});
 
 export const product = (fields = {}) => ({
   ...PLAIN_PRODUCT,

@@ -1,0 +1,16 @@
+const [node] = require('./jest.config').projects;
+
+const RULES =
+  'money prices purchase sale cart stock costHistory balance dues drawer days figures figureParts tally';
+
+module.exports = {
+  mutate: RULES.split(' ').map((name) => `src/rules/${name}.ts`),
+  testRunner: 'jest',
+  // Only worked cases with literal answers judge a mutant: the two storages and the audit share the rules.
+  jest: { config: { ...node, projects: undefined, testMatch: ['<rootDir>/tests/node/rules/*.test.ts'] } },
+  ignorePatterns: ['dist', 'dist-native', '.bench', '.expo'],
+  disableTypeChecks: false,
+  reporters: ['clear-text'],
+  clearTextReporter: { reportTests: false, logTests: false },
+  thresholds: { high: 95, low: 90, break: 90 },
+};
