@@ -67,12 +67,11 @@ export function useCsvImport(target: Routes['Import'], onSaved: () => void) {
     void read(reading, (pace) => reviewed(reading, pace));
   }
 
-  const save = (rows: ImportRows) =>
-    work.start(async (pace) => {
-      if (!(await write.run(rows, pace))) return;
-      setFile(null);
-      onSaved();
-    });
+  async function save(rows: ImportRows, pace: Pace) {
+    if (!(await write.run(rows, pace))) return;
+    setFile(null);
+    onSaved();
+  }
 
   function cancel() {
     work.cancel();
@@ -89,7 +88,7 @@ export function useCsvImport(target: Routes['Import'], onSaved: () => void) {
     chooseTab: (name: string) =>
       answer({ grid: file?.grids?.find((grid) => grid.name === name), choices: {} }),
     choose: (changes: Choices) => answer({ choices: { ...file?.choices, ...changes } }),
-    save,
+    save: (rows: ImportRows) => alone(() => work.start((pace) => save(rows, pace))),
     saving: write.pending,
     saveError: write.error,
   };

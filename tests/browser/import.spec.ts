@@ -18,7 +18,7 @@ async function pickTool(page: Page, name: string) {
 test.beforeEach(async ({ page }) => {
   await openShop(page);
   await openTab(page, 'Stock');
-  await button(page, 'Import from CSV').click();
+  await button(page, 'Import from a file').click();
 });
 
 test('a Turkish Excel file becomes products that sell and export', async ({ page }) => {
@@ -60,13 +60,13 @@ test("a workbook's tab of new prices says what it changes, and changes it once",
     await page.getByText(tab, { exact: true }).click();
   }
   await open('Liste');
-  await button(page, 'Import (1)').click();
-  await pickTool(page, 'Import from CSV');
+  await button(page, 'Import (1)').dblclick();
+  await pickTool(page, 'Import from a file');
   await open('Zam');
   await expect(page.getByText('Sale price: ₺120.00 → ₺132.50')).toBeVisible();
   await button(page, 'Import (1)').click();
   await expect(page.getByText('Imported: 0 new, 1 updated')).toBeVisible();
-  await pickTool(page, 'Import from CSV');
+  await pickTool(page, 'Import from a file');
   await open('Zam');
   await expect(button(page, 'Nothing to import')).toBeDisabled();
 });

@@ -21,7 +21,7 @@ const SAMPLE = 100;
 const NUMBERING = /^$|^(sira|tel|phone|fa[kx]|gsm|tc|vkn|zip)|(no|nr|numarasi|number|id|kodu?|code)$/;
 const CLOSING = /bakiye|balance/;
 /** What a database puts around a title, as in "product_price" and "Adi_1". */
-const AFFIXES = /^(product|item|urun|customer|musteri)|1$/g;
+const AFFIXES = /^(product|item|urun)|1$/g;
 
 function vocabulary(titles: Partial<Record<CsvField, string>>) {
   const fields = Object.entries(titles).map(([field, list]) => [field as CsvField, spellings(list)] as const);

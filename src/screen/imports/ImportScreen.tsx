@@ -26,35 +26,29 @@ export function ImportScreen() {
     return line ? `${t('csv.line', { line })}: ${problemText(problem)}` : problemText(problem);
   }
 
-  function footer() {
-    if (percent !== null) {
-      return (
-        <>
-          <WorkProgress label={t(saving ? 'csv.saving' : 'csv.reading')} percent={percent} />
-          <Button label={t('common.cancel')} kind="secondary" onPress={flow.cancel} />
-        </>
-      );
-    }
-    if (!ready) return undefined;
-    const rows = ready.plan.added.length + ready.plan.updated.length;
-    return (
-      <>
-        <Notice text={flow.saveError} />
+  const rows = ready ? ready.plan.added.length + ready.plan.updated.length : 0;
+  // Import keeps its place while it works, so a second tap does not land on Cancel.
+  const footer = (
+    <>
+      <WorkProgress label={t(saving ? 'csv.saving' : 'csv.reading')} percent={percent} />
+      {percent !== null && <Button label={t('common.cancel')} kind="secondary" onPress={flow.cancel} />}
+      <Notice text={flow.saveError} />
+      {ready && (
         <Button
           label={rows > 0 ? t('csv.save', { rows }) : t('csv.nothingToSave')}
           onPress={() => void flow.save(ready.rows)}
           busy={saving}
           disabled={rows === 0}
         />
-      </>
-    );
-  }
+      )}
+    </>
+  );
 
   return (
     <Page
       title={t(`csv.title.${target.kind === 'products' ? target.kind : target.type}`)}
       onBack={nav.goBack}
-      footer={footer()}
+      footer={ready || percent !== null ? footer : undefined}
     >
       <Panel>
         <Text>{file?.source.name ?? t(`csv.intro.${target.kind}`)}</Text>
