@@ -11,12 +11,16 @@ import { ShopSettings } from '@/src/screen/more/ShopSettings';
 import { PurchaseEditor } from '@/src/screen/purchase/form/PurchaseEditor';
 import { Purchases } from '@/src/screen/purchase/Purchases';
 import { Reorder } from '@/src/screen/purchase/Reorder';
+import { Breakdown } from '@/src/screen/reports/Breakdown';
 import { EndOfDay } from '@/src/screen/reports/EndOfDay';
 import { Expenses } from '@/src/screen/reports/Expenses';
 import { FigureRecords } from '@/src/screen/reports/FigureRecords';
+import { MissingCosts } from '@/src/screen/reports/MissingCosts';
 import { PartyVolumes } from '@/src/screen/reports/PartyVolumes';
 import { Performance } from '@/src/screen/reports/Performance';
 import { Reports } from '@/src/screen/reports/Reports';
+import { SlowMovers } from '@/src/screen/reports/SlowMovers';
+import { SubjectRecords } from '@/src/screen/reports/SubjectRecords';
 import { SellScreen } from '@/src/screen/sell/SellScreen';
 import { ProductEditor } from '@/src/screen/stock/form/ProductEditor';
 import { PriceChange } from '@/src/screen/stock/PriceChange';
@@ -51,7 +55,11 @@ export const stackScreens = listed<Exclude<keyof StackRoutes, 'Tabs'>>({
   PartyEditor,
   PartyPage,
   FigureRecords,
+  SubjectRecords,
+  Breakdown,
+  MissingCosts,
   Performance,
+  SlowMovers,
   PartyVolumes,
   EndOfDay,
   Expenses,

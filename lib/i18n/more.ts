@@ -1,7 +1,7 @@
 export const more = {
   en: {
     records: 'Records',
-    expenses: 'Expenses',
+    expenses: 'Income and expenses',
     purchases: 'Purchases history',
     sales: 'Sales history',
     data: 'Your data',
@@ -53,7 +53,7 @@ export const more = {
   },
   tr: {
     records: 'Kayıtlar',
-    expenses: 'Giderler',
+    expenses: 'Gelir ve giderler',
     purchases: 'Alış geçmişi',
     sales: 'Satış geçmişi',
     data: 'Verileriniz',

@@ -1,50 +1,37 @@
 import type { Wording } from '@/lib/format';
 import { light } from '@/lib/theme/palettes';
-import { differenceOf, type Drawer } from '@/src/rules/drawer';
+import type { Drawer } from '@/src/rules/drawer';
 import type { Results } from '@/src/rules/figures';
-import { cashSum, earningsSum, isCompared, type Report, type SumLine } from '@/src/rules/report';
-import type { Money } from '@/src/types/records';
+import { isCompared, type Report, type Volumes } from '@/src/rules/report';
+import { salesSum, tradeLines } from '@/src/rules/sums';
+import type { PartyType } from '@/src/types/records';
+import type { Grouping, ProductFigures } from '@/src/types/reports';
 import { CHART, barName, highestBar, placeBars } from './chart';
-import { PAGE_WIDTH, a4Document, escapeHtml, valueTable, type PrintRow, type Section } from './html';
-import { changeText, comparisonText, differenceRow, rangeText, rankedLists } from './reportWords';
+import { BREAKDOWNS, moneyTables, tableOf, type FigureTable } from './figureTables';
+import { PAGE_WIDTH, a4Document, escapeHtml, valueTable, type Section } from './html';
+import { dotted } from './recordWords';
+import * as words from './reportWords';
 
-const TRADE = [
-  'sales',
-  'cash',
-  'card',
-  'transfer',
-  'credit',
-  'collected',
-  'purchases',
-  'supplierPaid',
-] as const;
 const LIST_COLUMNS = [
-  { label: '', share: 3 },
-  { label: '', share: 2.4, numeric: true },
-  { label: '', share: 1.4, numeric: true },
+  { label: '', share: 2.6 },
+  { label: '', share: 3.2, numeric: true },
+  { label: '', share: 1.2, numeric: true },
 ];
 
-const sumRows = (lines: SumLine[], { t, format }: Wording): PrintRow[] =>
-  lines.map(({ name, amount, figure }) => ({
-    cells: [t(`reports.figures.${name}`), format.money(amount)],
-    look: figure ? undefined : 'strong',
-  }));
+const printed = ({ heading, rows, note }: FigureTable): Section[] => [
+  valueTable(
+    rows.map(({ label, value, strong }) => ({ cells: [label, value], look: strong ? 'strong' : undefined })),
+    heading,
+  ),
+  ...(note ? [{ note }] : []),
+];
 
-const cashSection = (figures: Results, wording: Wording) =>
-  valueTable(sumRows(cashSum(figures), wording), wording.t('reports.drawer.cash'));
-
-function figureSections(figures: Results, wording: Wording): Section[] {
-  const { t, format } = wording;
-  const trade = TRADE.map((name) => ({ cells: [t(`reports.figures.${name}`), format.money(figures[name])] }));
-  const count = { cells: [t('reports.figures.saleCount'), String(figures.saleCount)] };
-  return [
-    valueTable([count, ...trade], t('reports.trade')),
-    valueTable(sumRows(earningsSum(figures), wording), t('reports.earnings')),
-    ...(figures.uncosted
-      ? [{ note: t('reports.uncostedHint', { amount: format.money(figures.uncosted) }) }]
-      : []),
-  ];
-}
+const tradeTables = (figures: Results, wording: Wording): FigureTable[] => [
+  ...tableOf(salesSum, figures, wording, { heading: wording.t('reports.figures.sales') }),
+  ...tableOf(tradeLines, figures, wording, { heading: wording.t('reports.trade') }),
+  ...BREAKDOWNS.earnings(figures, wording),
+  ...BREAKDOWNS.expenses(figures, wording),
+];
 
 function chartSections(report: Report, { t, format }: Wording): Section[] {
   const peak = highestBar(report.bars);
@@ -64,60 +51,61 @@ function chartSections(report: Report, { t, format }: Wording): Section[] {
   ];
 }
 
-export function reportHtml(shopName: string, report: Report, wording: Wording): string {
+const listSection = (heading: string, rows: words.RankedRow[]): Section => ({
+  heading,
+  columns: LIST_COLUMNS,
+  rows: rows.map(({ title, subtitle, caption, badge, value }) => ({
+    cells: [title, dotted(subtitle, caption, badge?.label), value],
+  })),
+});
+
+function volumeSection({ rows, others, unnamed }: Volumes, type: PartyType, wording: Wording): Section {
+  const { t, format } = wording;
+  return listSection(t(`reports.volume.${type}`), [
+    ...rows.map((row) => words.volumeRow(row, type, wording)),
+    ...(others ? [{ title: t('reports.others'), value: format.money(others) }] : []),
+    ...(unnamed ? [words.volumeRow({ partyId: null, name: '', amount: unnamed, count: 0 }, type, wording)] : []),
+  ]);
+}
+
+export interface PrintedReport extends Report {
+  /** The families and the categories that sold most, where the shop has any. */
+  groups: { by: Grouping; rows: ProductFigures[] }[];
+}
+
+export function reportHtml(shopName: string, report: PrintedReport, wording: Wording): string {
   const { t, format } = wording;
   const { figures, before } = report;
   const changes = (['sales', 'gross'] as const).map((name) => ({
-    cells: [t(`reports.figures.${name}`), changeText(figures[name] - before[name], wording)],
+    cells: [t(`reports.figures.${name}`), words.changeText(figures[name] - before[name], wording)],
   }));
   return a4Document({
     title: t('reports.report'),
-    subtitles: [shopName, rangeText(report.range, format)],
+    subtitles: [shopName, words.rangeText(report.range, format)],
     language: format.language,
     sections: [
-      ...figureSections(figures, wording),
+      ...tradeTables(figures, wording).flatMap(printed),
       ...chartSections(report, wording),
-      valueTable(isCompared(report) ? changes : [], comparisonText(report, wording)),
-      cashSection(figures, wording),
-      ...rankedLists(report, wording).map(({ heading, rows }) => ({
-        heading,
-        columns: LIST_COLUMNS,
-        unbroken: true,
-        rows: rows.map(({ title, subtitle = '', value }) => ({ cells: [title, subtitle, value] })),
-      })),
+      valueTable(isCompared(report) ? changes : [], words.comparisonText(report, wording)),
+      ...moneyTables(figures, wording).flatMap(printed),
+      ...(['topByRevenue', 'topByQuantity'] as const).map((list) =>
+        listSection(t(`reports.${list}`), report[list].map((row) => words.topRow(row, list, wording))),
+      ),
+      ...report.groups.map(({ by, rows }) =>
+        listSection(t(`reports.by.${by}`), rows.map((row) => words.performanceRow(row, by, wording))),
+      ),
+      listSection(t('reports.slowMovers'), report.slowMovers.map((row) => words.slowMoverRow(row, wording))),
+      volumeSection(report.customers, 'customer', wording),
+      volumeSection(report.suppliers, 'supplier', wording),
     ],
   });
 }
 
-function countSections(drawer: Drawer, wording: Wording): Section[] {
-  const { t, format } = wording;
-  if (drawer.counts.length === 0) return [{ note: t('reports.drawer.notCounted') }];
-  const row = (label: string, amount: Money): PrintRow => ({ cells: [label, format.money(amount)] });
-  return drawer.counts.map((count) => {
-    const counted = row(t('reports.drawer.counted'), count.total);
-    const { label, value } = differenceRow(differenceOf(count) ?? 0, wording);
-    const rows: PrintRow[] =
-      count.expected === null
-        ? [counted]
-        : [
-            row(t('reports.drawer.expected'), count.expected),
-            counted,
-            { cells: [label, value], look: 'strong' },
-          ];
-    return valueTable(rows, t(`reasons.${count.reason}`));
+/** The tables that End of day shows, and then the day's sales and earnings. */
+export const endOfDayHtml = (shopName: string, drawer: Drawer, shown: FigureTable[], wording: Wording): string =>
+  a4Document({
+    title: wording.t('reports.drawer.title'),
+    subtitles: [shopName, wording.format.day(drawer.day)],
+    language: wording.format.language,
+    sections: [...shown, ...tradeTables(drawer.figures, wording)].flatMap(printed),
   });
-}
-
-export function endOfDayHtml(shopName: string, drawer: Drawer, wording: Wording): string {
-  const { t, format } = wording;
-  return a4Document({
-    title: t('reports.drawer.title'),
-    subtitles: [shopName, format.day(drawer.day)],
-    language: format.language,
-    sections: [
-      ...countSections(drawer, wording),
-      cashSection(drawer.figures, wording),
-      ...figureSections(drawer.figures, wording),
-    ],
-  });
-}

@@ -1,30 +1,56 @@
-// A report's parts in words, for both the screen and the PDF.
+// A report's dates and lists in words, for both the screens and the PDF.
 import type { Format, Wording } from '@/lib/format';
-import type { Report, Volumes } from '@/src/rules/report';
+import { costedPart } from '@/src/rules/figures';
+import { percentOf } from '@/src/rules/money';
+import type { Summary } from '@/src/rules/report';
 import { stockValue } from '@/src/rules/stock';
 import type { DayRange, Money, PartyType } from '@/src/types/records';
-import type { SlowMover, Volume } from '@/src/types/reports';
+import type { GroupFigures, Grouping, Highlights, ProductFigures, SlowMover, Volume } from '@/src/types/reports';
 import { dotted } from './recordWords';
 
 export interface RankedRow {
   title: string;
   subtitle?: string;
   value: string;
-  productId?: string | null;
-  partyId?: string | null;
-  /** Set on the row that sums up the parties outside the first ten. */
-  othersOf?: PartyType;
+  caption?: string;
+  badge?: { label: string; tone: 'amber' };
 }
 
 export const rangeText = ({ from, to }: DayRange, format: Format): string =>
   from === to ? `${format.day(from)}, ${format.weekday(from)}` : `${format.day(from)} – ${format.day(to)}`;
 
-export const comparisonText = ({ before }: Report, { t, format }: Wording): string =>
+export const comparisonText = ({ before }: Summary, { t, format }: Wording): string =>
   t(before.soFar ? 'reports.againstSoFar' : 'reports.against', { range: rangeText(before.range, format) });
 
 export function changeText(change: Money, { t, format }: Wording): string {
   if (change === 0) return t('reports.same');
   return t(change > 0 ? 'reports.more' : 'reports.less', { amount: format.money(Math.abs(change)) });
+}
+
+export function topRow(row: ProductFigures, list: keyof Highlights, { format }: Wording): RankedRow {
+  const [qty, revenue] = [format.qty(row.qty, row.unit), format.money(row.revenue)];
+  const [value, subtitle] = list === 'topByQuantity' ? [qty, revenue] : [revenue, qty];
+  return { title: row.name, value, subtitle };
+}
+
+/** Profit and margin are those of the lines whose cost is known. A category's mixed units are not added up. */
+export function performanceRow(
+  row: ProductFigures | GroupFigures,
+  by: Grouping | null,
+  { t, format }: Wording,
+): RankedRow {
+  const costed = costedPart(row);
+  const percent = costed && percentOf(costed.profit, costed.revenue);
+  return {
+    title: row.name || t(by === 'category' ? 'reports.noCategory' : 'reports.openLines'),
+    subtitle: dotted(
+      by !== 'category' && row.name && format.qty(row.qty, row.unit),
+      costed && t('reports.profitOf', { amount: format.money(costed.profit) }),
+    ),
+    value: format.money(row.revenue),
+    caption: percent === null ? undefined : t('reports.marginOf', { percent }),
+    badge: row.uncosted > 0 ? { label: t(costed ? 'reports.someNoCost' : 'reports.noCost'), tone: 'amber' } : undefined,
+  };
 }
 
 export const slowMoverRow = (product: SlowMover, { t, format }: Wording): RankedRow => ({
@@ -34,50 +60,11 @@ export const slowMoverRow = (product: SlowMover, { t, format }: Wording): Ranked
     product.lastSold ? t('reports.lastSold', { day: format.day(product.lastSold) }) : t('reports.neverSold'),
   ),
   value: format.money(stockValue(product)),
-  productId: product.id,
 });
 
-export const volumeRow = (volume: Volume, type: PartyType, { t, format }: Wording): RankedRow => ({
-  title: volume.name,
-  subtitle: t(type === 'customer' ? 'reports.salesOf' : 'reports.purchasesOf', { number: volume.count }),
-  value: format.money(volume.amount),
-  partyId: volume.partyId,
-});
-
-/** The report's lists, without the empty ones. */
-export function rankedLists(report: Report, wording: Wording): { heading: string; rows: RankedRow[] }[] {
-  const { t, format } = wording;
-  const sold = (list: Report['topByRevenue']) =>
-    list.map(({ name, productId, qty, unit, revenue }) => ({
-      title: name,
-      subtitle: format.qty(qty, unit),
-      value: format.money(revenue),
-      productId,
-    }));
-  const traded = ({ rows, others, unnamed }: Volumes, type: PartyType) => ({
-    heading: t(`reports.volume.${type}`),
-    rows: [
-      ...rows.map((row) => volumeRow(row, type, wording)),
-      ...(others ? [{ title: t('reports.others'), value: format.money(others), othersOf: type }] : []),
-      ...(unnamed ? [{ title: t(`ledger.${type}.none`), value: format.money(unnamed) }] : []),
-    ],
-  });
-  return [
-    {
-      heading: t('reports.topByQuantity'),
-      rows: sold(report.topByQuantity).map((row) => ({ ...row, value: row.subtitle, subtitle: row.value })),
-    },
-    { heading: t('reports.topByRevenue'), rows: sold(report.topByRevenue) },
-    { heading: t('reports.slowMovers'), rows: report.slowMovers.map((row) => slowMoverRow(row, wording)) },
-    traded(report.customers, 'customer'),
-    traded(report.suppliers, 'supplier'),
-  ].filter((list) => list.rows.length > 0);
+export function volumeRow({ partyId, name, amount, count }: Volume, type: PartyType, { t, format }: Wording): RankedRow {
+  const value = format.money(amount);
+  if (partyId === null) return { title: t(`ledger.${type}.none`), value };
+  const subtitle = t(type === 'customer' ? 'reports.salesOf' : 'reports.purchasesOf', { number: count });
+  return { title: name, subtitle, value };
 }
-
-/** `difference` is what was counted less what was expected. */
-export const differenceRow = (difference: Money, { t, format }: Wording) =>
-  ({
-    label: t(`reports.drawer.${difference === 0 ? 'even' : difference > 0 ? 'over' : 'short'}`),
-    value: format.money(Math.abs(difference)),
-    tone: difference === 0 ? 'green' : difference > 0 ? 'amber' : 'red',
-  }) as const;

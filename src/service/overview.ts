@@ -1,9 +1,9 @@
 import { daysAfter } from '../rules/days';
 import type { Overview } from '../rules/report';
+import { filterFor } from '../rules/subjects';
 import type { DayRange } from '../types/records';
 import type { Context } from './context';
 import { drawer } from './drawer';
-import { filterFor } from './reportRecords';
 import { summary } from './reports';
 
 export async function overview(context: Context, range: DayRange): Promise<Overview> {

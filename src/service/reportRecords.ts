@@ -2,10 +2,9 @@
 import { ascending } from '../rules/collections';
 import { addDays, oneDay } from '../rules/days';
 import { figuresOf, kindsBehind } from '../rules/figures';
-import { kindsWhere } from '../rules/kinds';
-import type { Day, DayRange, RecordKind, ShopRecord } from '../types/records';
+import { filterFor } from '../rules/subjects';
+import type { Day, DayRange, ShopRecord } from '../types/records';
 import type { Figure, RecordSubject } from '../types/reports';
-import type { RecordQuery } from '../types/storage';
 import { PAGE_SIZE, placeAfter, withPartyNames, type Context } from './context';
 
 type Cursor = Pick<ShopRecord, 'day' | 'seq'>;
@@ -25,30 +24,6 @@ export async function recordsBehind({ tables }: Context, figure: Figure, range: 
   }
   const next = place && day ? { day: place.day, seq: place.seq } : null;
   return { items: await withPartyNames(tables, found), next };
-}
-
-/** Behind a sum are the standing records alone. A list that the owner keeps shows the voided ones too. */
-export function filterFor(subject: RecordSubject): Partial<RecordQuery> & { kinds: RecordKind[] } {
-  switch (subject.about) {
-    case 'hour':
-      return { kinds: kindsBehind('sales'), standingOnly: true, hour: subject.hour };
-    case 'product':
-      return { kinds: kindsWhere(({ sold }) => sold), standingOnly: true, sold: subject.id };
-    case 'customer':
-    case 'supplier':
-      return {
-        kinds: kindsWhere(({ party, volume }) => party === subject.about && volume),
-        standingOnly: true,
-        partyId: subject.id ?? undefined,
-        withoutParty: subject.id === null,
-      };
-    case 'anything':
-      return { kinds: kindsWhere(({ voided }) => voided), standingOnly: true };
-    case 'incomeAndExpenses':
-      return { kinds: [...kindsBehind('expenses'), ...kindsBehind('income')] };
-    case 'counts':
-      return { kinds: ['drawer'] };
-  }
 }
 
 /** Newest first. Each kind is read by itself, because its own index passes over the sales in between. */

@@ -1,5 +1,5 @@
 import type { DayRange, PartyType, Quantity } from './records';
-import type { Figure } from './reports';
+import type { Figure, Grouping, ProductGroup, RecordSubject } from './reports';
 
 export type TabRoutes = {
   Sell: undefined;
@@ -43,7 +43,12 @@ export type StackRoutes = {
   PartyEditor: { id?: string; type: PartyType };
   PartyPage: { id: string };
   FigureRecords: { figure: Figure; range: DayRange };
-  Performance: { range: DayRange };
+  SubjectRecords: { subject: RecordSubject; range: DayRange };
+  Breakdown: { of: 'earnings' | 'methods' | 'expenses'; range: DayRange };
+  MissingCosts: { range: DayRange };
+  /** Left out, `of` is every product. */
+  Performance: { range: DayRange; of?: Grouping | (ProductGroup & { name: string }) };
+  SlowMovers: { range: DayRange };
   PartyVolumes: { range: DayRange; type: PartyType };
   EndOfDay: { day: string };
   Expenses: undefined;

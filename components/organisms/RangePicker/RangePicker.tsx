@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { MonthGrid } from '@/components/molecules/MonthGrid/MonthGrid';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
@@ -12,6 +13,8 @@ interface Props {
   value: DayRange;
   /** No later day can be chosen. */
   today: Day;
+  /** Spells out the days that are marked. */
+  formatRange: (range: DayRange) => string;
   onPick: (range: DayRange) => void;
   onClose: () => void;
 }
@@ -25,13 +28,16 @@ export function RangePicker({ visible, onClose, ...rest }: Props) {
   );
 }
 
-function RangeCalendar({ value, today, onPick }: Omit<Props, 'visible' | 'onClose'>) {
+function RangeCalendar({ value, today, formatRange, onPick }: Omit<Props, 'visible' | 'onClose'>) {
   const { t } = useTranslation();
   const [range, setRange] = useState(value);
   const [started, setStarted] = useState(false);
   return (
     <>
-      <Text variant="second">{t(started ? 'kit.pickEnd' : 'kit.pickStart')}</Text>
+      <View aria-live="polite">
+        <Text variant="name" tone="accent">{formatRange(range)}</Text>
+        <Text variant="second">{t(started ? 'kit.pickEnd' : 'kit.pickStart')}</Text>
+      </View>
       <MonthGrid
         marked={range}
         max={today}

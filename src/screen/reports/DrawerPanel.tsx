@@ -1,40 +1,51 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { Panel } from '@/components/atom/Panel/Panel';
 import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
-import { Loaded } from '@/components/templates/Loaded/Loaded';
+import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { differenceRow } from '@/src/documents/reportWords';
-import { useRead } from '@/src/hooks/data';
+import { layout, radius, space } from '@/lib/theme';
+import { differenceBadge, expectedRow } from '@/src/documents/drawerTables';
+import { figureRow } from '@/src/documents/figureTables';
+import { dotted } from '@/src/documents/recordWords';
 import { useNav } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
-import { differenceOf, type Drawer } from '@/src/rules/drawer';
+import type { Overview } from '@/src/rules/report';
 import type { Day } from '@/src/types/records';
+import { OwnCashSheet } from './form/OwnCashSheet';
 
-export function DrawerPanel({ day }: { day: Day }) {
+/** Before the first count nothing is expected, so it shows the range's change in cash. */
+export function DrawerPanel({ overview: { drawer, figures }, today }: { overview: Overview; today: Day }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const nav = useNav();
+  const [movingCash, setMovingCash] = useState(false);
+  const { day, expected, counts } = drawer;
+  const last = counts.at(-1);
+  const verdict = last && differenceBadge(last, { t, format });
+  const row =
+    expected === null
+      ? figureRow({ name: 'cashChange', amount: figures.cashChange }, figures, { t, format })
+      : expectedRow(expected, day === today, { t, format });
+
   return (
-    <Panel>
-      <Loaded query={useRead('drawer', day)}>{(drawer) => <Expectation {...drawer} />}</Loaded>
-      <Button
-        icon="cash-register"
-        label={t('reports.drawer.open')}
-        onPress={() => nav.push('EndOfDay', { day })}
-      />
+    <Panel style={styles.panel}>
+      <View>
+        <ValueRow {...row} />
+        {verdict && (
+          <Text variant="caption" tone={verdict.tone}>
+            {dotted(t('reports.drawer.lastCount', { moment: format.time(last) }), verdict.label)}
+          </Text>
+        )}
+      </View>
+      <View style={layout.tiles}>
+        <Button grow kind="secondary" label={t('reports.drawer.ownCash')} onPress={() => setMovingCash(true)} />
+        <Button grow label={t('reports.drawer.title')} onPress={() => nav.push('EndOfDay', { day })} />
+      </View>
+      {movingCash && <OwnCashSheet onClose={() => setMovingCash(false)} />}
     </Panel>
   );
 }
 
-function Expectation({ expected, counts, figures }: Drawer) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const last = counts.at(-1);
-  const difference = last ? differenceOf(last) : null;
-  const label = t(expected === null ? 'reports.figures.cashChange' : 'reports.drawer.expected');
-  return (
-    <>
-      <ValueRow strong tone="accent" label={label} value={format.money(expected ?? figures.cashChange)} />
-      {difference !== null && <ValueRow {...differenceRow(difference, { t, format })} />}
-    </>
-  );
-}
+const styles = StyleSheet.create({ panel: { gap: space.sm, padding: space.md, borderRadius: radius.tile } });

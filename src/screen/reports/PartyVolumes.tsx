@@ -1,13 +1,12 @@
-import { Empty } from '@/components/molecules/Empty/Empty';
+import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { Page } from '@/components/templates/Page/Page';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
-import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { rangeText, volumeRow } from '@/src/documents/reportWords';
+import { volumeRow } from '@/src/documents/reportWords';
 import { useList } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
-import { RankRow } from './RankRow';
+import { useRangeList } from './useRangeList';
 
 export function PartyVolumes() {
   const { range, type } = useParams('PartyVolumes');
@@ -17,10 +16,13 @@ export function PartyVolumes() {
   return (
     <Page title={t(`reports.volume.${type}`)} onBack={nav.goBack} scroll={false}>
       <PagedList
+        {...useRangeList(range)}
         list={useList('partyVolumes', range, type)}
-        header={<Text variant="second">{rangeText(range, format)}</Text>}
-        empty={<Empty title={t('reports.nothing')} hint={t('reports.nothingHint')} />}
-        renderItem={(volume) => <RankRow row={volumeRow(volume, type, { t, format })} range={range} />}
+        renderItem={(volume) => {
+          const row = volumeRow(volume, type, { t, format });
+          const subject = { about: type, id: volume.partyId, name: row.title };
+          return <ListRow {...row} onPress={() => nav.push('SubjectRecords', { subject, range })} />;
+        }}
       />
     </Page>
   );

@@ -1,84 +1,54 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Empty } from '@/components/molecules/Empty/Empty';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { Segments } from '@/components/molecules/Segments/Segments';
 import { Page } from '@/components/templates/Page/Page';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
-import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { space } from '@/lib/theme';
-import { rangeText, slowMoverRow } from '@/src/documents/reportWords';
-import { useList } from '@/src/hooks/data';
+import { performanceRow } from '@/src/documents/reportWords';
+import { SKIP, useList } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
-import { percentOf } from '@/src/rules/money';
-import type { DayRange } from '@/src/types/records';
-import { PERFORMANCE_SORTS, type PerformanceSort } from '@/src/types/reports';
-import { RankRow } from './RankRow';
+import { PERFORMANCE_SORTS, type GroupFigures, type PerformanceSort, type ProductFigures } from '@/src/types/reports';
+import { useRangeList } from './useRangeList';
 
-const VIEWS = [...PERFORMANCE_SORTS, 'unsold'] as const;
-
+/** Products, families or categories. A family or a category opens its products, and a product its records. */
 export function Performance() {
-  const { range } = useParams('Performance');
+  const { range, of } = useParams('Performance');
   const { t } = useTranslation();
   const format = useFormat();
   const nav = useNav();
-  const [view, setView] = useState<(typeof VIEWS)[number]>('revenue');
+  const [sort, setSort] = useState<PerformanceSort>('revenue');
+  const everything = useList('productPerformance', of ? SKIP : range, sort);
+  const grouped = useList('groupPerformance', range, sort, of ?? SKIP);
+  const by = typeof of === 'string' ? of : null;
+  const title = typeof of === 'string' ? t(`reports.by.${of}`) : (of?.name ?? t('reports.performance'));
+  const sorts = PERFORMANCE_SORTS.filter((value) => value !== 'qty' || by !== 'category');
+
+  function open(row: ProductFigures | GroupFigures, name: string) {
+    const id = 'groupId' in row ? row.groupId : null;
+    if (by && (id !== null || by === 'category')) nav.push('Performance', { of: { by, id, name }, range });
+    else nav.push('SubjectRecords', { subject: { about: 'product', id: row.productId, name }, range });
+  }
+
+  const choices = (
+    <Segments
+      options={sorts.map((value) => ({ value, label: t(`reports.sorts.${value}`) }))}
+      value={sort}
+      onChange={setSort}
+    />
+  );
 
   return (
-    <Page title={t('reports.performance')} onBack={nav.goBack} scroll={false}>
-      <View style={styles.choices}>
-        <Text variant="second">{rangeText(range, format)}</Text>
-        <Segments
-          options={VIEWS.map((value) => ({ value, label: t(`reports.sorts.${value}`) }))}
-          value={view}
-          onChange={setView}
-        />
-      </View>
-      {view === 'unsold' ? <Unsold range={range} /> : <Sold key={view} range={range} sort={view} />}
+    <Page title={title} onBack={nav.goBack} controls={choices} scroll={false}>
+      <PagedList
+        key={sort}
+        {...useRangeList(range)}
+        list={of ? grouped : everything}
+        renderItem={(figures) => {
+          const row = performanceRow(figures, by, { t, format });
+          return <ListRow {...row} onPress={() => open(figures, row.title)} />;
+        }}
+      />
     </Page>
   );
 }
-
-function Sold({ range, sort }: { range: DayRange; sort: PerformanceSort }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const nav = useNav();
-  return (
-    <PagedList
-      list={useList('productPerformance', range, sort)}
-      empty={<Empty title={t('reports.nothing')} hint={t('reports.nothingHint')} />}
-      renderItem={({ productId, name, unit, qty, revenue, cost }) => {
-        const percent = percentOf(revenue - cost, revenue);
-        const profit = t('reports.profitOf', { amount: format.money(revenue - cost) });
-        return (
-          <ListRow
-            title={productId ? name : t('reports.openLines')}
-            subtitle={productId ? `${format.qty(qty, unit)} · ${profit}` : profit}
-            value={format.money(revenue)}
-            caption={percent === null || cost === 0 ? null : t('reports.marginOf', { percent })}
-            badge={revenue > 0 && cost === 0 ? { label: t('reports.noCost'), tone: 'amber' } : null}
-            onPress={productId ? () => nav.push('ProductPage', { id: productId }) : undefined}
-          />
-        );
-      }}
-    />
-  );
-}
-
-function Unsold({ range }: { range: DayRange }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  return (
-    <PagedList
-      list={useList('slowMovers', range)}
-      empty={<Empty title={t('reports.nothing')} hint={t('reports.nothingHint')} />}
-      renderItem={(product) => <RankRow row={slowMoverRow(product, { t, format })} range={range} />}
-    />
-  );
-}
-
-const styles = StyleSheet.create({
-  choices: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
-});

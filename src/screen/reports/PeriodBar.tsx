@@ -27,7 +27,7 @@ export function PeriodBar({ range, today, onChange }: Props) {
   const choose = (days: DayRange) => onChange(presetOf(days) ?? days);
 
   return (
-    <View style={styles.bar}>
+    <View>
       <Segments
         options={PRESETS.map((value) => ({ value, label: t(`reports.presets.${value}`) }))}
         value={presetOf(range)}
@@ -61,6 +61,7 @@ export function PeriodBar({ range, today, onChange }: Props) {
         visible={picking}
         value={range}
         today={today}
+        formatRange={(days) => rangeText(days, format)}
         onClose={() => setPicking(false)}
         onPick={(days) => {
           setPicking(false);
@@ -72,7 +73,6 @@ export function PeriodBar({ range, today, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: space.sm },
   dates: { flex: 1, minHeight: size.touch, alignItems: 'center', justifyContent: 'center' },
   invitation: { ...layout.row, gap: space.xs },
 });

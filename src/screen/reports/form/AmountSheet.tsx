@@ -76,7 +76,6 @@ export function AmountSheet({ title, children, corrects, write, save, onSaved, o
     >
       <FormField
         numeric
-        autoFocus
         control={control}
         name="amount"
         label={t('reports.form.amount')}
