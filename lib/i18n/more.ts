@@ -26,6 +26,7 @@ export const more = {
     repeatPin: 'New PIN again',
     pinWarning:
       'A forgotten PIN cannot be reset. The only way back in is to erase all data, so keep a backup.',
+    pinStopsScreenshots: 'With a PIN, screenshots of Tezgah cannot be taken.',
     pinSaved: 'PIN saved',
     pinRemoved: 'PIN removed',
     wrongPin: 'Wrong PIN',
@@ -77,6 +78,7 @@ export const more = {
     newPin: 'Yeni PIN',
     repeatPin: 'Yeni PIN (tekrar)',
     pinWarning: 'Unutulan PIN sıfırlanamaz. Tek çare tüm verileri silmektir, bu yüzden yedek alın.',
+    pinStopsScreenshots: "PIN varken Tezgah'ta ekran görüntüsü alınamaz.",
     pinSaved: 'PIN kaydedildi',
     pinRemoved: 'PIN kaldırıldı',
     wrongPin: 'PIN yanlış',

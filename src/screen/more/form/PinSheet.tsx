@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@/components/atom/Button/Button';
 import { FormField } from '@/components/molecules/FormField/FormField';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
+import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { logError } from '@/src/hooks/errorLog';
 import { savePin, usePinCheck } from '@/src/hooks/pin';
@@ -73,6 +75,7 @@ export function PinSheet({ task, onClose }: Props) {
           />
           <FormField {...pinInput} control={control} name="again" label={t('more.repeatPin')} />
           <Notice tone="amber" text={t('more.pinWarning')} />
+          {Platform.OS === 'android' && <Text variant="caption">{t('more.pinStopsScreenshots')}</Text>}
         </>
       )}
       <Notice text={formState.errors.root?.message} />
