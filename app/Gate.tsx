@@ -7,15 +7,20 @@ import { useRead } from '@/src/hooks/data';
 import { FormatContext } from '@/src/hooks/useFormat';
 import { BEFORE_FIRST_RUN, SettingsContext } from '@/src/hooks/useSettings';
 import { useHourlyRefresh } from '@/src/hooks/useToday';
+import { DamageBar } from '@/src/screen/backup/DamageBar';
+import { CannotOpen } from '@/src/screen/setup/CannotOpen';
 import { FirstRun } from '@/src/screen/setup/FirstRun';
+import { useShopState } from '@/src/store/shop';
 import { LockCover } from './LockCover';
 import { Navigator } from './Navigator';
 import { ToastHost } from './ToastHost';
 
-/** First run until there is a shop; then the shop, behind its PIN. */
+/** First run until there is a shop; then the shop, or what keeps it from opening, behind its PIN. */
 export function Gate() {
   const { i18n } = useTranslation();
   const { data: settings, error } = useRead('getSettings');
+  const trouble = useShopState((state) => state.trouble);
+  const browsing = useShopState((state) => state.browsing);
   const language = settings?.language;
   useHourlyRefresh();
 
@@ -25,7 +30,7 @@ export function Gate() {
     if (Platform.OS === 'web') document.documentElement.setAttribute('lang', language);
   }, [i18n, language]);
 
-  if (settings === undefined) {
+  if (settings === undefined && !trouble) {
     if (error) throw error;
     return null;
   }
@@ -35,12 +40,13 @@ export function Gate() {
       <FormatContext value={createFormat(i18n.language === 'tr' ? 'tr' : 'en', shop.currency)}>
         <LockCover>
           <ToastHost>
-            {settings ? (
-              <Navigator />
+            {settings && (!trouble || browsing) ? (
+              <>
+                <Navigator />
+                {trouble && <DamageBar />}
+              </>
             ) : (
-              <SheetHost>
-                <FirstRun />
-              </SheetHost>
+              <SheetHost>{trouble ? <CannotOpen trouble={trouble} /> : <FirstRun />}</SheetHost>
             )}
           </ToastHost>
         </LockCover>

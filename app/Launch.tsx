@@ -1,39 +1,42 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
 import { RepositoryContext } from '@/src/hooks/data';
-import { CannotOpen } from '@/src/screen/setup/CannotOpen';
+import { KeeperContext } from '@/src/hooks/useKeeper';
+import { useUpkeep } from '@/src/hooks/useUpkeep';
+import { percentOf } from '@/src/rules/money';
+import { Updating } from '@/src/screen/setup/Updating';
+import { useShopState } from '@/src/store/shop';
 import { CrashBoundary } from './CrashBoundary';
 import { Gate } from './Gate';
-import { openShop, type Opening } from './openShop';
+import { keeper, openShop } from './openShop';
 
-/** Opens the database, then shows the app or says why it cannot. */
+/** Opens the database, upgrading it if it must, and then shows the app. */
 export function Launch() {
-  const [attempt, setAttempt] = useState({ afresh: false });
-  const [opening, setOpening] = useState<Opening | null>(null);
+  const client = useQueryClient();
+  const turn = useShopState((state) => state.turn);
+  const [opened, setOpened] = useState(false);
+  const [upgraded, setUpgraded] = useState<number | null>(null);
+  const showing = opened || upgraded !== null;
+  useUpkeep(keeper);
 
   useEffect(() => {
-    void openShop(attempt.afresh).then(setOpening).finally(hideSplash);
-  }, [attempt]);
-
-  function reopen(afresh: boolean) {
-    // The browser's SQLite worker does not recover from a failed start.
-    if (Platform.OS === 'web' && !afresh) return window.location.reload();
-    setOpening(null);
-    setAttempt({ afresh });
-  }
-
-  if (!opening) return null;
-  if ('trouble' in opening) {
-    return (
-      <CannotOpen trouble={opening.trouble} onRetry={() => reopen(false)} onSetAside={() => reopen(true)} />
+    void openShop(client, (done, total) => setUpgraded(percentOf(done, total) ?? 0)).then(() =>
+      setOpened(true),
     );
-  }
+  }, [client]);
+  useEffect(() => {
+    if (showing) hideSplash();
+  }, [showing]);
+
+  if (!opened) return upgraded === null ? null : <Updating percent={upgraded} />;
   return (
-    <RepositoryContext value={opening.repository}>
-      <CrashBoundary>
-        <Gate />
-      </CrashBoundary>
-    </RepositoryContext>
+    <KeeperContext value={keeper}>
+      <RepositoryContext value={keeper.repository}>
+        <CrashBoundary key={turn}>
+          <Gate />
+        </CrashBoundary>
+      </RepositoryContext>
+    </KeeperContext>
   );
 }

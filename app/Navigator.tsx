@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Platform } from 'react-native';
 import { SheetHost } from '@/components/organisms/Sheet/SheetHost';
 import { themed, themedStyles } from '@/lib/theme';
+import { KeptQuestion } from '@/src/screen/backup/KeptQuestion';
 import type { StackRoutes } from '@/src/types/routes';
 import { ClockDialog } from './ClockDialog';
 import { LeaveDialog } from './LeaveDialog';
@@ -47,6 +48,7 @@ export function Navigator() {
         </Stack.Navigator>
         <LeaveDialog />
         <ClockDialog />
+        <KeptQuestion />
       </SheetHost>
     </NavigationContainer>
   );

@@ -1,42 +1,28 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { newId } from '@/apis/platform/crypto';
-import { isOpenElsewhere, openDriver, setDatabaseAside } from '@/apis/platform/database';
-import { openSqliteStorage } from '@/apis/sqlite/storage';
-import { i18n } from '@/lib/i18n';
+import { databaseFolder } from '@/apis/platform/database';
+import { clearSharedFiles } from '@/apis/platform/files';
+import { sqliteDatabases } from '@/apis/sqlite/databases';
+import { clearErrorLog, logError } from '@/src/hooks/errorLog';
 import { lockAtLaunch } from '@/src/hooks/pin';
-import { Refusal } from '@/src/rules/refusal';
-import type { Trouble } from '@/src/screen/setup/CannotOpen';
-import { createRepository, type Repository } from '@/src/service/repository';
+import { showOpenShop } from '@/src/hooks/useKeeper';
+import { createKeeper } from '@/src/service/safety/keeper';
 import { upgradeShop } from '@/src/service/upgrade';
-import type { Storage } from '@/src/types/storage';
+import { useShopState } from '@/src/store/shop';
+import type { Progress } from '@/src/types/reports';
 
-export type Opening = { repository: Repository } | { trouble: Trouble };
+/** One for the app's whole life, since Android can start the screens again while the app lives on. */
+export const keeper = createKeeper({
+  databases: sqliteDatabases(databaseFolder, upgradeShop),
+  now: () => new Date(),
+  newId,
+  onTrouble: (trouble) => useShopState.setState({ trouble }),
+  onError: (error) => logError('upgrade', error),
+  eraseElsewhere: () => Promise.allSettled([clearSharedFiles(), clearErrorLog()]),
+});
 
-function troubleOf(error: unknown): Trouble {
-  if (error instanceof Refusal) return error.problem === 'newerDatabase' ? 'newer' : 'damaged';
-  return isOpenElsewhere(error) ? 'elsewhere' : 'failed';
+/** Never rejects: a shop that cannot be opened is shown with its trouble, behind its PIN. */
+export async function openShop(client: QueryClient, upgrading: Progress): Promise<void> {
+  await keeper.open(upgrading).catch((error: unknown) => logError('openShop', error));
+  await lockAtLaunch((await showOpenShop(keeper, client)) !== null);
 }
-
-/** Android can start the screens again while the app lives on, and expo-sqlite would give both one connection. */
-let opened: Storage | undefined;
-
-async function open(afresh: boolean): Promise<Opening> {
-  await opened?.close();
-  opened = undefined;
-  if (afresh) await setDatabaseAside();
-  const storage = await openSqliteStorage(await openDriver(), upgradeShop);
-  try {
-    const repository = createRepository({ storage, now: () => new Date(), newId });
-    const settings = await repository.getSettings();
-    if (settings) await i18n.changeLanguage(settings.language);
-    await lockAtLaunch(settings !== null);
-    opened = storage;
-    return { repository };
-  } catch (error) {
-    await storage.close();
-    throw error;
-  }
-}
-
-/** `afresh` puts a damaged database aside first. Only the owner may ask for that. */
-export const openShop = (afresh: boolean): Promise<Opening> =>
-  open(afresh).catch((error: unknown) => ({ trouble: troubleOf(error) }));

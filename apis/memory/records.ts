@@ -28,10 +28,14 @@ export function recordReads(shop: MemoryShop): RecordReads {
     getRecords: async (ids) => pick(shop.records, ids),
     hasRecord: async (id) => shop.records.has(id),
     childRecords: async (parentId) => all().filter((record) => record.parentId === parentId),
-    recordsAfter: async (seq, limit) =>
-      all()
-        .filter((record) => record.seq > seq)
-        .slice(0, limit),
+    async recordsAfter(seq, limit, mostLines = Infinity) {
+      let lines = 0;
+      return all()
+        .filter(
+          (record) => record.seq > seq && (lines += record.lines.length) - record.lines.length <= mostLines,
+        )
+        .slice(0, limit);
+    },
     async findRecords(query) {
       const { kinds, range, partyId, before, afterSeq = 0, standingOnly, headsOnly, limit } = query;
       const found = all().filter(

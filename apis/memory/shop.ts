@@ -6,7 +6,6 @@ import type { Changes, Slice } from '@/src/types/storage';
 export const copyShop = (shop?: MemoryShop): MemoryShop => ({
   state: new Map(shop?.state),
   counters: { revision: 0, unsavedSince: null, reservedSeq: 0, ...shop?.counters },
-  undo: new Map(shop?.undo),
   products: new Map(shop?.products),
   parties: new Map(shop?.parties),
   openDebts: new Map(shop?.openDebts),
@@ -16,7 +15,6 @@ export const copyShop = (shop?: MemoryShop): MemoryShop => ({
 export interface MemoryShop {
   state: Map<string, string>;
   counters: Changes & { reservedSeq: number };
-  undo: Map<number, string[]>;
   products: Map<string, Product>;
   parties: Map<string, Party>;
   openDebts: Map<string, Debt[]>;

@@ -1,7 +1,7 @@
 // The test storage. It answers every question by plainly going through the records, which makes it
 // the reference that the SQL is tested against.
 import { createQueue } from '@/src/rules/queue';
-import type { Job, StateTables, Storage, Tables } from '@/src/types/storage';
+import type { StateTables, Storage, Tables } from '@/src/types/storage';
 import { costTables } from './costs';
 import { partyTables } from './parties';
 import { productTables } from './products';
@@ -21,12 +21,9 @@ const stateTables = (shop: MemoryShop): StateTables => ({
     });
   },
   putUnsavedSince: async (at) => void (shop.counters.unsavedSince = at),
-  clearShop: async () => void Object.assign(shop, copyShop(), { undo: shop.undo }),
-  putUndoPiece: async (copy, position, text) =>
-    void shop.undo.set(copy, [...(shop.undo.get(copy) ?? []).slice(0, position), text]),
-  getUndoPiece: async (copy, position) => shop.undo.get(copy)?.[position] ?? null,
-  keepUndoCopy: async (copy) => void (shop.undo = new Map([...shop.undo].filter(([key]) => key === copy))),
-  newestUndoCopy: async () => (shop.undo.size > 0 ? Math.max(...shop.undo.keys()) : null),
+  everyState: async () => [...shop.state].sort().map(([key, value]) => ({ key, value })),
+  arePagesSound: async () => true,
+  areRowsSound: async () => true,
 });
 
 const tablesOf = (shop: MemoryShop): Tables => ({
@@ -48,24 +45,19 @@ export function createMemoryStorage(): MemoryStorage {
   let shop = copyShop();
   const enqueue = createQueue();
 
-  async function onCopy<Result>(job: Job<Result>) {
-    const copy = copyShop(shop);
-    return { copy, result: await job(tablesOf(copy)) };
-  }
-
   const storage: MemoryStorage = {
     failing: false,
     read: (job) => enqueue(() => job(tablesOf(shop))),
     write: (job) =>
       enqueue(async () => {
-        const { copy, result } = await onCopy(job);
+        const copy = copyShop(shop);
+        const result = await job(tablesOf(copy));
         if (storage.failing) throw new Error('The memory storage was told to fail');
         shop = copy;
         return result;
       }),
-    replace: (job) => storage.write(job),
-    rehearse: (job) => enqueue(async () => (await onCopy(job)).result),
-    compact: () => enqueue(async () => undefined),
+    // A write replaces the shop and never changes it.
+    snapshot: async (job) => job(await enqueue(async () => tablesOf(shop))),
     close: () => enqueue(async () => undefined),
   };
   return storage;

@@ -24,7 +24,7 @@ export async function saveToFolder({ name, mimeType, write }: OutgoingFile): Pro
   return true;
 }
 
-async function pickFolder(): Promise<Directory | null> {
+export async function pickFolder(): Promise<Directory | null> {
   try {
     return await Directory.pickDirectoryAsync();
   } catch (error) {
@@ -44,7 +44,7 @@ async function fingerprint(bytes: Uint8Array<ArrayBuffer>): Promise<string> {
   return new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes)).join();
 }
 
-async function writeAndVerify(file: File, write: TextWriter): Promise<void> {
+export async function writeAndVerify(file: File, write: TextWriter): Promise<void> {
   const chunks: { length: number; hash: string }[] = [];
   await writeText(file, write, async (bytes) => {
     chunks.push({ length: bytes.length, hash: await fingerprint(bytes) });

@@ -6,7 +6,7 @@ const MAX_STATEMENTS = 100;
 
 /** A driver on expo-sqlite that keeps its recently used statements prepared. */
 export async function connect(fileName: string): Promise<SqlDriver> {
-  const database = await openDatabaseAsync(fileName);
+  const database = await openDatabaseAsync(fileName, { useNewConnection: true });
   /** By SQL text, least recently used first. */
   const prepared = new Map<string, SQLiteStatement>();
 

@@ -12,8 +12,9 @@ const STEP_COLUMNS = `seq, coalesce(place, seq) AS place, records.kind, reason, 
   position, qty, tracked, unitCost, costBefore, filledAt`;
 
 const writeCosts = forRows(
-  ['seq', 'position', 'unitCost', 'costBefore', 'filledAt'],
-  `UPDATE lines SET unitCost = given.unitCost, costBefore = given.costBefore, filledAt = given.filledAt
+  ['seq', 'position', 'unitCost', 'costBefore', 'filledAt', 'costSeal'],
+  `UPDATE lines SET unitCost = given.unitCost, costBefore = given.costBefore, filledAt = given.filledAt,
+    costSeal = given.costSeal
   FROM given WHERE record = seq AND lines.position = given.position`,
 );
 

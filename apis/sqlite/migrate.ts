@@ -1,4 +1,5 @@
 import type { SqlDriver } from '@/src/types/platform';
+import { sealEveryRow } from './fileCheck';
 import { FORMAT_1 } from './migrations/format1';
 import { FORMAT_2 } from './migrations/format2';
 import { transaction } from './transaction';
@@ -12,9 +13,11 @@ export const MIGRATIONS = [FORMAT_1, FORMAT_2];
  */
 export async function migrate(db: SqlDriver, version: number, finish: () => Promise<void>): Promise<void> {
   await db.exec('PRAGMA foreign_keys = OFF');
-  await transaction(db, 'COMMIT', async () => {
+  await transaction(db, async () => {
     await db.exec(`${MIGRATIONS.slice(version).join('')} PRAGMA user_version = ${MIGRATIONS.length};`);
-    if (version === 0) return;
+    // In an older file, this table goes once it has become a safety copy.
+    if (version === 0) return db.exec('DROP TABLE undo_pieces');
+    await sealEveryRow(db);
     await finish();
     const [broken] = await db.all<{ table: string }>(
       'SELECT "table" FROM pragma_foreign_key_check LIMIT 1',

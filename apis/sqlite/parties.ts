@@ -30,7 +30,7 @@ const FIELDS = [
   'termDays',
   'createdAt',
 ] as const;
-const COLUMNS = [...FIELDS, 'nextDue', 'search', 'sort_en', 'sort_tr'] as const;
+const COLUMNS = [...FIELDS, 'nextDue', 'search', 'sort_en', 'sort_tr', 'partySeal', 'accountSeal'] as const;
 
 const accountRow = (party: Party) => ({ ...party, nextDue: nextDueOf(party) });
 
@@ -48,9 +48,10 @@ const writeParties = forRows(
 );
 
 const writeAccounts = forRows(
-  [...ACCOUNT, 'nextDue'],
+  [...ACCOUNT, 'nextDue', 'accountSeal'],
   `UPDATE parties SET archived = given.archived, balance = given.balance, owedSince = given.owedSince,
-    dues = given.dues, nextDue = given.nextDue, lastDay = given.lastDay, lastAt = given.lastAt
+    dues = given.dues, nextDue = given.nextDue, lastDay = given.lastDay, lastAt = given.lastAt,
+    accountSeal = given.accountSeal
   FROM given WHERE parties.id = given.id`,
 );
 

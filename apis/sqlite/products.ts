@@ -28,7 +28,8 @@ const FIELDS = [
   'createdAt',
   'updatedAt',
 ] as const;
-const COLUMNS = [...FIELDS, 'stockValue', 'familyId', 'categoryKey', 'search', 'sort_en', 'sort_tr'] as const;
+const KEYS = ['familyId', 'categoryKey', 'search', 'sort_en', 'sort_tr'] as const;
+const COLUMNS = [...FIELDS, ...KEYS, 'stockValue', 'productSeal', 'stockSeal'] as const;
 
 export const PRODUCT_FIELDS = FIELDS.join();
 
@@ -73,9 +74,9 @@ const writeCodes = forRows(
 );
 
 const writeStock = forRows(
-  ['id', 'quantity', 'costPrice', 'counted', 'stockValue'],
+  ['id', 'quantity', 'costPrice', 'counted', 'stockValue', 'stockSeal'],
   `UPDATE products SET quantity = given.quantity, costPrice = given.costPrice, counted = given.counted,
-    stockValue = given.stockValue
+    stockValue = given.stockValue, stockSeal = given.stockSeal
   FROM given WHERE products.id = given.id`,
 );
 

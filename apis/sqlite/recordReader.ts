@@ -162,8 +162,13 @@ export function recordReader(db: SqlDriver): RecordReads {
         `SELECT ${RECORD_COLUMNS} FROM records WHERE parent = (SELECT seq FROM records WHERE id = ?) ORDER BY seq`,
         [parentId],
       ),
-    recordsAfter: (seq, limit) =>
-      select(`SELECT ${RECORD_COLUMNS} FROM records WHERE seq > ? ORDER BY seq LIMIT ?`, [seq, limit]),
+    recordsAfter: (seq, limit, mostLines = NO_END) =>
+      select(
+        `SELECT ${RECORD_COLUMNS} FROM records WHERE seq > ? AND seq <= coalesce(
+          (SELECT record FROM lines WHERE record > ? ORDER BY record LIMIT 1 OFFSET ?), ${NO_END}
+        ) ORDER BY seq LIMIT ?`,
+        [seq, mostLines < NO_END ? seq : NO_END, mostLines, limit],
+      ),
     findRecords,
     searchSales,
     productHistory,

@@ -7,7 +7,16 @@ import type { RecordWrites } from '@/src/types/storage';
 import { LINE_FIELDS, RECORD_FIELDS } from './recordFields';
 import { LIST, forRows, list } from './sql';
 
-const RECORD_COLUMNS = [...RECORD_FIELDS, 'place', 'turn', 'balanceDelta', 'lastDue'] as const;
+const RECORD_COLUMNS = [
+  ...RECORD_FIELDS,
+  'place',
+  'turn',
+  'balanceDelta',
+  'lastDue',
+  'recordSeal',
+  'markSeal',
+] as const;
+const LINE_COLUMNS = [...LINE_FIELDS, 'lineSeal', 'costSeal'] as const;
 
 const recordRow = (record: ShopRecord) => ({
   ...record,
@@ -34,14 +43,14 @@ const writeMovements = forRows(
   SELECT (SELECT key FROM products WHERE id = productId), seq, kind FROM given`,
 );
 const writeLines = forRows(
-  ['seq', 'productId', ...LINE_FIELDS],
-  `INSERT INTO lines (record, product, ${LINE_FIELDS.join()})
-  SELECT seq, (SELECT key FROM products WHERE id = productId), ${LINE_FIELDS.join()} FROM given`,
+  ['seq', 'productId', ...LINE_COLUMNS],
+  `INSERT INTO lines (record, product, ${LINE_COLUMNS.join()})
+  SELECT seq, (SELECT key FROM products WHERE id = productId), ${LINE_COLUMNS.join()} FROM given`,
 );
 const writeMarks = forRows(
-  ['seq', 'voidedAt', 'replaced', 'turn', 'balanceDelta'],
+  ['seq', 'voidedAt', 'replaced', 'turn', 'balanceDelta', 'markSeal'],
   `UPDATE records SET voidedAt = given.voidedAt, replaced = given.replaced, turn = given.turn,
-    balanceDelta = given.balanceDelta
+    balanceDelta = given.balanceDelta, markSeal = given.markSeal
   FROM given WHERE records.seq = given.seq`,
 );
 

@@ -2,6 +2,7 @@
 // iOS and better-sqlite3 bind every number as REAL, so no statement does arithmetic on a bound value.
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
 import type { RecordKind } from '@/src/types/records';
+import { isSeal, sealOf, type Seal } from './seals';
 
 /** A piece of SQL with the values for its placeholders. */
 export type Clause = [sql: string, ...params: SqlValue[]];
@@ -64,15 +65,18 @@ const MOST_ROWS = 128;
 const nextCount = (left: number, all: number) =>
   all <= MOST_ROWS ? left : Math.min(MOST_ROWS, 2 ** (31 - Math.clz32(left)));
 
-/** Runs a statement for many rows at once. It reads these fields of theirs as the table `given`. */
+/** Runs a statement for many rows at once. It reads these fields of theirs as the table `given`; seals are worked out. */
 export function forRows<Field extends string>(fields: readonly Field[], statement: string) {
   const marks = `(${fields.map(() => '?').join()})`;
   const texts: string[] = [];
-  return async (db: SqlDriver, rows: Record<Field, unknown>[]): Promise<void> => {
+  const readers = fields.map((field): ((row: Record<string, unknown>) => SqlValue) =>
+    isSeal(field) ? (row) => sealOf(field, (column) => stored(row[column])) : (row) => stored(row[field]),
+  );
+  return async (db: SqlDriver, rows: Record<Exclude<Field, Seal>, unknown>[]): Promise<void> => {
     for (let done = 0; done < rows.length;) {
       const chunk = rows.slice(done, (done += nextCount(rows.length - done, rows.length)));
       const params: SqlValue[] = [];
-      for (const row of chunk) for (const field of fields) params.push(stored(row[field]));
+      for (const row of chunk) for (const read of readers) params.push(read(row));
       const text = (texts[chunk.length] ??=
         `WITH given (${fields.join()}) AS (VALUES ${chunk.map(() => marks).join()}) ${statement}`);
       await db.run(text, params);

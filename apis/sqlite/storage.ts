@@ -31,56 +31,49 @@ const PAGE_SIZE = 'PRAGMA page_size = 2048;';
 /** SQLite's words for SQLITE_CORRUPT and SQLITE_NOTADB. The drivers pass on no codes. */
 const DAMAGE = /malformed|not a database/i;
 
-function rethrow(error: unknown): never {
+export function nameFailure(error: unknown): never {
   throw DAMAGE.test(String(error)) && !(error instanceof Refusal) ? new Refusal('damagedDatabase') : error;
 }
 
 /** Does the part of an upgrade that needs the app's rules. */
 export type Upgrade = (tables: Tables, fromVersion: number) => Promise<void>;
 
-async function prepare(db: SqlDriver, upgrade: (fromVersion: number) => Promise<void>) {
-  const { user_version: version } = await firstRow<{ user_version: number }>(db, 'PRAGMA user_version');
-  ensure(version <= MIGRATIONS.length, 'newerDatabase');
-  await db.exec(PAGE_SIZE + DURABLE_SETTINGS + MEMORY_SETTINGS);
-  if (version < MIGRATIONS.length) await migrate(db, version, () => upgrade(version));
-}
+export const tablesOn = (db: SqlDriver): Tables => ({
+  ...stateTables(db),
+  ...productTables(db),
+  ...partyTables(db),
+  ...recordReader(db),
+  ...recordWriter(db),
+  ...costTables(db),
+  ...totalReader(db),
+  ...tallyWriter(db),
+});
 
 /** Takes the connection over, and closes it if the file cannot be used. */
-export async function openSqliteStorage(db: SqlDriver, upgrade: Upgrade): Promise<Storage> {
-  const tables: Tables = {
-    ...stateTables(db),
-    ...productTables(db),
-    ...partyTables(db),
-    ...recordReader(db),
-    ...recordWriter(db),
-    ...costTables(db),
-    ...totalReader(db),
-    ...tallyWriter(db),
-  };
-  await prepare(db, (version) => upgrade(tables, version)).catch(async (error: unknown) => {
+export async function openSqliteStorage(
+  db: SqlDriver,
+  upgrade: Upgrade,
+  beforeUpgrade?: () => Promise<void>,
+): Promise<Storage> {
+  const tables = tablesOn(db);
+  try {
+    const { user_version: version } = await firstRow<{ user_version: number }>(db, 'PRAGMA user_version');
+    ensure(version <= MIGRATIONS.length, 'newerDatabase');
+    if (version > 0 && version < MIGRATIONS.length) await beforeUpgrade?.();
+    await db.exec(PAGE_SIZE + DURABLE_SETTINGS + MEMORY_SETTINGS);
+    if (version < MIGRATIONS.length) await migrate(db, version, () => upgrade(tables, version));
+  } catch (error) {
     await db.close();
-    rethrow(error);
-  });
+    nameFailure(error);
+  }
 
   // Reads queue too: on one connection they would otherwise see half of a write.
   const enqueue = createQueue();
-  const inTurn = <Result>(job: () => Promise<Result>) => enqueue(job).catch(rethrow);
-  // With foreign keys on, emptying a table goes row by row and copies all of it into memory, in case it fails.
-  // What is loaded in its place is audited instead.
-  const unchecked =
-    (end: 'COMMIT' | 'ROLLBACK') =>
-    <Result>(job: Job<Result>) =>
-      inTurn(async () => {
-        await db.exec('PRAGMA foreign_keys = OFF');
-        return transaction(db, end, () => job(tables)).finally(() => db.exec('PRAGMA foreign_keys = ON'));
-      });
-
+  const read = <Result>(job: Job<Result>) => enqueue(() => job(tables)).catch(nameFailure);
   return {
-    read: (job) => inTurn(() => job(tables)),
-    write: (job) => inTurn(() => transaction(db, 'COMMIT', () => job(tables))),
-    replace: unchecked('COMMIT'),
-    rehearse: unchecked('ROLLBACK'),
-    compact: () => inTurn(() => db.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);')),
+    read,
+    write: (job) => read(() => transaction(db, () => job(tables))),
+    snapshot: read,
     close: () => enqueue(() => db.close()),
   };
 }

@@ -1,127 +1,105 @@
-import { useState } from 'react';
 import { i18n, problemText } from '@/lib/i18n';
-import { emptyCart } from '@/src/rules/cart';
 import { percentOf } from '@/src/rules/money';
-import { Refusal } from '@/src/rules/refusal';
-import { restoreCarts } from '@/src/store/cart';
+import { Refusal, isRefusal } from '@/src/rules/refusal';
+import { NO_EXPORT, useExport } from '@/src/store/backup';
 import { toast } from '@/src/store/toast';
-import type { BackupMark, BackupSummary } from '@/src/types/backup';
-import type { ByteSource, OutgoingFile } from '@/src/types/platform';
-import type { Progress } from '@/src/types/reports';
+import type { BackupMark } from '@/src/types/backup';
+import type { Append, OutgoingFile } from '@/src/types/platform';
+import type { Day } from '@/src/types/records';
 import { useRepository, useWrite } from './data';
+import { logError } from './errorLog';
 import { useDevice } from './useDevice';
 import { useSettings } from './useSettings';
 import { useToday } from './useToday';
 
-/** Work on a file. `percent` is null while none is under way. */
-function useFileWork(failure: 'backup.failed' | 'backup.unreadable') {
-  const [percent, setPercent] = useState<number | null>(null);
-  const [error, setError] = useState<string | null>(null);
-  const progress: Progress = (done, total) => setPercent(percentOf(done, total) ?? 0);
+type Send = (file: OutgoingFile) => Promise<unknown>;
 
-  async function run(job: () => Promise<unknown>) {
-    setError(null);
-    await job().catch((cause: unknown) =>
-      setError(cause instanceof Refusal ? problemText(cause) : i18n.t(failure)),
-    );
-    setPercent(null);
-  }
-  return { percent, error, progress, run };
+/** Words for work on a file that did not end. What was cancelled needs none. */
+export function fileFailure(cause: unknown, otherwise: 'failed' | 'unreadable'): string | null {
+  if (isRefusal(cause, 'cancelled')) return null;
+  if (cause instanceof Refusal) return problemText(cause);
+  logError('backup', cause);
+  return i18n.t(`backup.${otherwise}`);
 }
+
+/** Null if the owner backed out before anything was written. */
+export async function sendBackup(
+  send: Send,
+  shopName: string,
+  day: Day,
+  write: (append: Append) => Promise<BackupMark>,
+): Promise<BackupMark | null> {
+  let mark: BackupMark | null = null;
+  await send({
+    name: `${shopName} ${day}.json`,
+    mimeType: 'application/json',
+    write: async (append) => void (mark = await write(append)),
+  });
+  return mark;
+}
+
+const useMarking = () => useWrite('markBackedUp', { saved: () => i18n.t('backup.done') });
 
 export function useBackupExport() {
   const repository = useRepository();
   const device = useDevice();
-  const name = `${useSettings().shopName} ${useToday()}.json`;
-  const work = useFileWork('backup.failed');
-  const marking = useWrite('markBackedUp');
-  const [unconfirmed, setUnconfirmed] = useState<BackupMark | null>(null);
+  const { shopName } = useSettings();
+  const today = useToday();
+  const marking = useMarking();
+  const { control, percent, error } = useExport();
 
-  /** Null if the owner backed out before anything was written. */
-  async function writeTo(send: (file: OutgoingFile) => Promise<unknown>) {
-    const written: BackupMark[] = [];
-    await send({
-      name,
-      mimeType: 'application/json',
-      async write(append) {
-        work.progress(0, 1);
-        written.push(await repository.exportBackup(append, work.progress));
-      },
-    });
-    return written[0] ?? null;
+  async function write(append: Append, signal: AbortSignal) {
+    useExport.setState({ percent: 0 });
+    const mark = await repository.exportBackup(
+      async (text) => (signal.throwIfAborted(), append(text)),
+      (done, total) => useExport.setState({ percent: percentOf(done, total) }),
+    );
+    useExport.setState({ percent: null });
+    return mark;
   }
 
-  async function markDone(mark: BackupMark | null) {
-    setUnconfirmed(null);
-    if (mark && (await marking.run(mark))) toast(i18n.t('backup.done'));
+  async function exportTo(send: Send) {
+    if (useExport.getState().control) return null;
+    const own = new AbortController();
+    useExport.setState({ ...NO_EXPORT, control: own });
+    return sendBackup(send, shopName, today, (append) => write(append, own.signal))
+      .catch((cause: unknown) => {
+        const words = fileFailure(cause, 'failed');
+        useExport.setState({ error: words });
+        // The owner may have gone back to the till.
+        if (words) toast(i18n.t('backup.notDone'));
+        return null;
+      })
+      .finally(() => useExport.setState({ control: null, percent: null }));
   }
 
   return {
-    percent: work.percent,
-    error: work.error ?? marking.error,
-    /** A share sheet does not tell saved from cancelled, so the owner is asked. */
+    busy: control !== null,
+    percent,
+    error: error ?? marking.error,
+    cancel: () => control?.abort(new Refusal('cancelled')),
+    async share() {
+      const unconfirmed = await exportTo(device.shareFile);
+      if (unconfirmed) useExport.setState({ unconfirmed });
+    },
+    async saveToFolder() {
+      const mark = await exportTo(device.saveToFolder);
+      if (mark) await marking.run(mark);
+    },
+  };
+}
+
+/** A share sheet does not tell saved from cancelled, so the owner is asked. */
+export function useKeptQuestion() {
+  const unconfirmed = useExport((state) => state.unconfirmed);
+  const marking = useMarking();
+  const dismiss = () => useExport.setState({ unconfirmed: null });
+  return {
     asking: unconfirmed !== null,
-    answer: (kept: boolean) => markDone(kept ? unconfirmed : null),
-    share: () => work.run(async () => setUnconfirmed(await writeTo(device.shareFile))),
-    saveToFolder: () => work.run(async () => markDone(await writeTo(device.saveToFolder))),
+    error: marking.error,
+    dismiss,
+    async confirm() {
+      if (unconfirmed && (await marking.run(unconfirmed))) dismiss();
+    },
   };
-}
-
-/** Drops what belonged to the shop that was replaced. */
-function useShopReplaced() {
-  const repository = useRepository();
-  const { newId } = useDevice();
-  return async ({ shopName }: BackupSummary) => {
-    restoreCarts({ open: emptyCart(newId()), parked: [] });
-    await i18n.changeLanguage((await repository.getSettings())?.language);
-    toast(i18n.t('backup.restored', { shop: shopName }));
-  };
-}
-
-export function useRestore() {
-  const repository = useRepository();
-  const { pickFile } = useDevice();
-  const work = useFileWork('backup.unreadable');
-  const restoring = useWrite('restoreBackup');
-  const replaced = useShopReplaced();
-  const [offer, setOffer] = useState<{ source: ByteSource; summary: BackupSummary } | null>(null);
-
-  const pick = () =>
-    work.run(async () => {
-      const source = await pickFile();
-      if (!source) return;
-      work.progress(0, 1);
-      restoring.reset();
-      setOffer({ source, summary: await repository.checkBackup(source, work.progress) });
-    });
-
-  const confirm = () =>
-    work.run(async () => {
-      const result = offer && (await restoring.run(offer.source, work.progress));
-      if (!result) return;
-      setOffer(null);
-      await replaced(result.value);
-    });
-
-  return {
-    summary: offer?.summary ?? null,
-    percent: work.percent,
-    pending: restoring.pending,
-    fileError: work.error,
-    restoreError: restoring.error,
-    pick,
-    confirm,
-    cancel: () => setOffer(restoring.pending ? offer : null),
-  };
-}
-
-export function useUndoRestore() {
-  const { run, pending, error } = useWrite('undoRestore');
-  const replaced = useShopReplaced();
-  async function undo(): Promise<boolean> {
-    const result = await run();
-    if (result) await replaced(result.value);
-    return result !== null;
-  }
-  return { undo, pending, error };
 }

@@ -23,4 +23,8 @@ export const LIMITS = {
   /** One product, party or record of a backup, however it is indented. */
   backupItemBytes: 4 * MEGABYTE,
   backupDepth: 8,
+  folderBackups: 7,
+  safetyCopies: 8,
+  /** What a safety copy must leave free on the phone. */
+  spareBytes: 100 * MEGABYTE,
 } as const;

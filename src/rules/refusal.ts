@@ -12,6 +12,9 @@ export class Refusal extends Error {
   }
 }
 
+export const isRefusal = (error: unknown, problem: Problem): boolean =>
+  error instanceof Refusal && error.problem === problem;
+
 export function ensure(condition: unknown, problem: Problem, subject?: string): asserts condition {
   if (!condition) throw new Refusal(problem, subject);
 }

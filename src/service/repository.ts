@@ -3,7 +3,6 @@ import { ALL_TIME, inRange, stampOf } from '../rules/days';
 import { ensure } from '../rules/refusal';
 import type { Storage } from '../types/storage';
 import { audit } from './audit/audit';
-import { checkBackup, eraseAll, restoreBackup, undoRestore } from './backup/restore';
 import { backupStatus, markBackedUp } from './backup/status';
 import { writeBackup } from './backup/write';
 import * as carts from './carts';
@@ -34,15 +33,18 @@ interface Dependencies {
   storage: Storage;
   now: () => Date;
   newId: () => string;
+  /** Takes the safety copy. If that fails, so does the import. */
+  beforeImport?: () => Promise<void>;
 }
 
-function actionsOn({ storage, now, newId }: Dependencies) {
+function actionsOn({ storage, now, newId, beforeImport }: Dependencies) {
   const through =
-    (mode: 'read' | 'write' | 'replace' | 'rehearse') =>
+    (mode: 'read' | 'write' | 'snapshot') =>
     <Args extends unknown[], Result>(action: (context: Context, ...args: Args) => Promise<Result>) =>
     (...args: Args): Promise<Result> =>
       storage[mode]((tables) => action({ tables, stamp: stampOf(now()), newId }, ...args));
   const read = through('read');
+  const snapshot = through('snapshot');
   /** A write that leaves the shop's books as they are, so that no backup is due for it. */
   const keep = through('write');
   const write: typeof keep = (action) =>
@@ -51,6 +53,12 @@ function actionsOn({ storage, now, newId }: Dependencies) {
       await context.tables.noteChange(context.stamp.createdAt);
       return action(context, ...args);
     });
+  const afterCopy: typeof keep =
+    (action) =>
+    async (...args) => {
+      await beforeImport?.();
+      return write(action)(...args);
+    };
 
   const reads = {
     getSettings: read(getSettings),
@@ -98,11 +106,11 @@ function actionsOn({ storage, now, newId }: Dependencies) {
     drawer: read(drawer),
 
     planImport: read(planImport),
-    exportProducts: read(csv.exportProducts),
-    exportLedger: read(csv.exportLedger),
-    exportSales: read(csv.exportSales),
+    exportProducts: snapshot(csv.exportProducts),
+    exportLedger: snapshot(csv.exportLedger),
+    exportSales: snapshot(csv.exportSales),
 
-    exportBackup: read(writeBackup),
+    exportBackup: snapshot(writeBackup),
     backupStatus: read(backupStatus),
     audit: () => storage.read(audit),
   };
@@ -139,17 +147,9 @@ function actionsOn({ storage, now, newId }: Dependencies) {
 
     countDrawer: write(countDrawer),
 
-    runImport: write(runImport),
+    runImport: afterCopy(runImport),
 
     markBackedUp: keep(markBackedUp),
-    checkBackup: through('rehearse')(checkBackup),
-    restoreBackup: through('replace')(restoreBackup),
-    undoRestore: through('replace')(undoRestore),
-    async eraseAll() {
-      await storage.replace(eraseAll);
-      // The shop is gone by now, so a disk too full to compact must not read as "nothing was changed".
-      await storage.compact().catch(() => undefined);
-    },
   };
 
   return { reads, writes };

@@ -2,7 +2,7 @@
 import type { Party, Product, ShopRecord } from '../types/records';
 import type { Tables } from '../types/storage';
 
-const BATCH = 500;
+const BATCH = { records: 500, lines: 1500 };
 export const EVERY_ROW = { offset: 0, limit: 2 ** 31 - 1 };
 
 const IN_ENTRY_ORDER = { sort: 'entry', language: 'en', ...EVERY_ROW } as const;
@@ -16,7 +16,7 @@ export async function walkRecords(
 ) {
   let seq = 0;
   for (;;) {
-    const batch = await tables.recordsAfter(seq, BATCH);
+    const batch = await tables.recordsAfter(seq, BATCH.records, BATCH.lines);
     const last = batch.at(-1);
     if (!last) return;
     seq = last.seq;

@@ -4,14 +4,13 @@ export interface BackupMark {
   revision: number;
 }
 
-/** What the owner is shown of a file before it replaces the shop. */
+/** What the owner is shown of a file or a copy before it replaces the shop. */
 export interface BackupSummary {
   shopName: string;
   savedAt: string;
   products: number;
   parties: number;
   sales: number;
-  records: number;
 }
 
 export interface BackupStatus {
@@ -19,5 +18,4 @@ export interface BackupStatus {
   /** When the oldest change that no backup holds was made. */
   unsavedSince: string | null;
   remind: boolean;
-  canUndo: boolean;
 }

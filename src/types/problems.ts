@@ -64,6 +64,8 @@ export const PROBLEMS = [
   'backupTooBig',
   'newerDatabase',
   'damagedDatabase',
+  'damagedCopy',
+  'noRoom',
   'cancelled',
   'fileTooBig',
   'fileTooLong',

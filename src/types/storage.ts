@@ -142,13 +142,11 @@ export interface StateTables {
   getChanges(): Promise<Changes>;
   noteChange(at: string): Promise<void>;
   putUnsavedSince(at: string | null): Promise<void>;
-  /** Empties everything but the undo copies. */
-  clearShop(): Promise<void>;
-  putUndoPiece(copy: number, position: number, text: string): Promise<void>;
-  getUndoPiece(copy: number, position: number): Promise<string | null>;
-  /** Removes every undo copy but this one. */
-  keepUndoCopy(copy: number | null): Promise<void>;
-  newestUndoCopy(): Promise<number | null>;
+  /** By key. */
+  everyState(): Promise<{ key: string; value: string }[]>;
+  /** Both go through the whole file. Its pages can be checked in any format, its rows only in the newest. */
+  arePagesSound(): Promise<boolean>;
+  areRowsSound(): Promise<boolean>;
 }
 
 export interface ProductTables {
@@ -196,7 +194,8 @@ export interface RecordReads {
   hasRecord(id: string): Promise<boolean>;
   /** In entry order. */
   childRecords(parentId: string): Promise<ShopRecord[]>;
-  recordsAfter(seq: number, limit: number): Promise<ShopRecord[]>;
+  /** It stops early, with the record that passes `mostLines` in all. */
+  recordsAfter(seq: number, limit: number, mostLines?: number): Promise<ShopRecord[]>;
   findRecords(query: RecordQuery): Promise<ShopRecord[]>;
   /** Sales with this number, or whose customer or one of whose products holds the words; latest entered first. */
   searchSales(search: SaleSearch): Promise<ShopRecord[]>;
@@ -282,11 +281,7 @@ export interface Storage {
   read<Result>(job: Job<Result>): Promise<Result>;
   /** One transaction: all of the job's changes are kept, or none. */
   write<Result>(job: Job<Result>): Promise<Result>;
-  /** A write that empties the shop, and answers itself for the references in what it loads. */
-  replace<Result>(job: Job<Result>): Promise<Result>;
-  /** Runs a replacement and then takes it back. */
-  rehearse<Result>(job: Job<Result>): Promise<Result>;
-  /** Gives the room of deleted rows back, leaving no trace of them in the file. */
-  compact(): Promise<void>;
+  /** A long read of one unchanging state. The app's storage runs it beside the other jobs, not among them. */
+  snapshot<Result>(job: Job<Result>): Promise<Result>;
   close(): Promise<void>;
 }

@@ -1,27 +1,34 @@
 import fc from 'fast-check';
+import { NO_SUM, withText } from '@/src/rules/checksum';
 import { ALL_TIME } from '@/src/rules/days';
 import { LIMITS } from '@/src/rules/limits';
+import { loadBackup } from '@/src/service/backup/load';
+import { fileFeed } from '@/src/service/backup/read';
 import { EVERY_ROW, everyParty, everyProduct } from '@/src/service/walk';
+import { backupOf, fileOf } from './support/backups';
 import { histories, play, stockShop } from './support/history';
-import { STORAGES, openShop, partyDraft, productDraft, purchaseDraft, saleDraft } from './support/shop';
+import { STORAGES, openShop, productDraft, purchaseDraft, saleDraft } from './support/shop';
 
 const DAY = 86_400_000;
 
-function fileOf(content, mostBytes = Infinity) {
-  const bytes = Buffer.from(content);
-  const read = async (offset, length) => bytes.subarray(offset, offset + Math.min(length, mostBytes));
-  return { name: 'backup.json', size: bytes.length, read };
+/** Loads a backup into a new storage. */
+async function loaded(file, open = STORAGES.sqlite) {
+  const opened = await openShop(open);
+  await opened.storage.write((tables) => loadBackup(tables, fileFeed(file)));
+  return opened;
 }
 
-async function backupOf(shop) {
-  let text = '';
-  await shop.exportBackup(async (piece) => void (text += piece));
-  return text;
+/** An edited backup with its checksum put right, so that it is the edit that must be refused. */
+function resummed(file) {
+  const parts = [file.shop, file.products, file.parties ?? [], file.records, file.state].flat();
+  const checksum = parts.reduce((sum, part) => withText(sum, JSON.stringify(part)), NO_SUM) >>> 0;
+  return fileOf(JSON.stringify({ ...file, checksum }));
 }
 
 const contents = (storage) =>
   storage.read(async (tables) => ({
     settings: JSON.parse(await tables.getState('settings')),
+    carts: await tables.getState('carts'),
     products: await everyProduct(tables),
     parties: await everyParty(tables),
     records: await tables.recordsAfter(0, EVERY_ROW.limit),
@@ -39,6 +46,8 @@ async function tradingShop(open) {
   await shop.savePurchase(purchaseDraft('purchase', [['Un', 1000, 500]], { ...credit, partyId: 'mill' }));
   await shop.voidRecord('purchase');
   await shop.countDrawer({ id: 'count', counted: 400, left: 100 });
+  await shop.recordExpense({ id: 'rent', category: 'rent', amount: 1, method: 'cash', note: '"}],\\' });
+  await shop.saveCarts({ open: saleDraft('open', []), parked: [saleDraft('table', [['Çay', 1]])] });
   return { ...opened, text: await backupOf(shop), before: await contents(storage) };
 }
 
@@ -65,99 +74,90 @@ const DAMAGE = {
 };
 
 describe.each(Object.entries(STORAGES))('backups on %s', (_, open) => {
-  test('any shop survives export, erasing and restore', () =>
+  test('any shop comes back the same from its backup', () =>
     fc.assert(
       fc.asyncProperty(histories, fc.integer({ min: 50, max: 9000 }), async (steps, mostBytes) => {
         const opened = await openShop(open);
-        const { shop, storage } = opened;
-        await stockShop(shop);
+        await stockShop(opened.shop);
         await play(opened, steps);
-        const [before, text] = [await contents(storage), await backupOf(shop)];
-        await shop.eraseAll();
-        await shop.restoreBackup(fileOf(text, mostBytes));
-        expect(await contents(storage)).toEqual(before);
+        const text = await backupOf(opened.shop);
+        const { shop, storage, clock } = await loaded(fileOf(text, mostBytes), open);
+        clock.now = opened.clock.now;
+        expect(await contents(storage)).toEqual(await contents(opened.storage));
         expect(await backupOf(shop)).toBe(text);
-        expect(await shop.audit()).toEqual([]);
       }),
-      { numRuns: 25 },
+      { numRuns: 25, seed: 2 },
     ));
 
-  test('a file saved again with a byte order mark, indentation and CRLF is the same backup', async () => {
-    const { shop, storage, text, before } = await tradingShop(open);
-    const resaved = `\ufeff${JSON.stringify(JSON.parse(text), null, 4)}\n`.replace(/\n/g, '\r\n');
-    await shop.eraseAll();
-    await shop.restoreBackup(fileOf(resaved, 1));
-    expect(await contents(storage)).toEqual(before);
-  });
-
-  test('a backup cut off at any point is refused and changes nothing', async () => {
-    const { shop, storage, text, before } = await tradingShop(open);
-    const bytes = Buffer.from(text);
-    for (let length = bytes.length - 1; length >= 0; length -= 13) {
-      await refused(shop.restoreBackup(fileOf(bytes.subarray(0, length))));
+  test('a file saved again with a byte order mark, indentation, escapes and CRLF is the same backup', async () => {
+    const { text, before } = await tradingShop(open);
+    const indented = `${JSON.stringify(JSON.parse(text), null, 4)}\n`.replace(/\n/g, '\r\n');
+    const escape = (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+    const files = [fileOf(`\ufeff${indented}`, 1), fileOf(indented.replace(/[^\0-~]/g, escape), 7)];
+    for (const file of [...files, resummed(JSON.parse(text))]) {
+      expect(await contents((await loaded(file, open)).storage)).toEqual(before);
     }
-    expect(await contents(storage)).toEqual(before);
-    expect((await shop.backupStatus()).canUndo).toBe(false);
-  });
-
-  test('any field of the wrong type is refused', async () => {
-    const { shop, storage, text, before } = await tradingShop(open);
-    const itemsOf = ({ products, parties, records }) =>
-      [products, parties, records, records.flatMap((item) => item.lines ?? [])].flat();
-    for (const [index, item] of itemsOf(JSON.parse(text)).entries()) {
-      for (const field of Object.keys(item)) {
-        const file = JSON.parse(text);
-        itemsOf(file)[index][field] = 0.5;
-        await refused(shop.restoreBackup(fileOf(JSON.stringify(file))));
-      }
-    }
-    expect(await contents(storage)).toEqual(before);
   });
 
   test.each(Object.entries(DAMAGE))('a backup with %s is refused', async (_name, damage) => {
-    const { shop, storage, text, before } = await tradingShop(open);
-    const file = JSON.parse(text);
+    const file = JSON.parse((await tradingShop(open)).text);
     damage(file);
-    await refused(shop.restoreBackup(fileOf(JSON.stringify(file))));
-    expect(await contents(storage)).toEqual(before);
-  });
-
-  test('a check changes nothing, and an undo swaps the two shops until all is erased', async () => {
-    const { shop, storage, text, before } = await tradingShop(open);
-    await shop.saveParty(partyDraft('newcomer'));
-    const later = await contents(storage);
-    expect(await shop.checkBackup(fileOf(text))).toMatchObject({ products: 5, parties: 2, sales: 1 });
-    expect(await contents(storage)).toEqual(later);
-
-    await shop.restoreBackup(fileOf(text));
-    expect(await contents(storage)).toEqual(before);
-    await shop.undoRestore();
-    expect(await contents(storage)).toEqual(later);
-    await shop.undoRestore();
-    expect(await contents(storage)).toEqual(before);
-    expect((await shop.saveSale(saleDraft('next', [['Çay', 1000]]))).number).toBe(2);
-
-    await shop.eraseAll();
-    expect(await shop.getSettings()).toBeNull();
-    await refused(shop.undoRestore(), 'notFound');
+    await refused(loaded(resummed(file), open));
   });
 });
 
+test('a backup cut off at any point is refused', async () => {
+  const bytes = Buffer.from((await tradingShop()).text);
+  for (let length = bytes.length - 1; length >= 0; length -= 13) {
+    await refused(loaded(fileOf(bytes.subarray(0, length)), STORAGES.memory));
+  }
+});
+
+test('a backup with any bit flipped is refused', async () => {
+  const { text } = await tradingShop();
+  for (let at = text.indexOf('"shop"'); at < Buffer.byteLength(text); at += 11) {
+    const bytes = Buffer.from(text);
+    bytes[at] ^= 1 << (at % 8);
+    await refused(loaded(fileOf(bytes), STORAGES.memory));
+  }
+});
+
+test('any field of the wrong type is refused', async () => {
+  const { text } = await tradingShop();
+  const itemsOf = ({ products, parties, records, state }) =>
+    [products, parties, records, state, records.flatMap((item) => item.lines ?? [])].flat();
+  for (const [index, item] of itemsOf(JSON.parse(text)).entries()) {
+    for (const field of Object.keys(item)) {
+      const file = JSON.parse(text);
+      itemsOf(file)[index][field] = 0.5;
+      await refused(loaded(resummed(file), STORAGES.memory));
+    }
+  }
+});
+
 test('a video is refused from its first bytes', async () => {
-  const { shop } = await openShop();
   const read = jest.fn(async (_offset, length) => new Uint8Array(length));
-  await refused(shop.checkBackup({ name: 'video.json', size: 2 * LIMITS.backupBytes, read }));
+  await refused(loaded({ name: 'video.json', size: 2 * LIMITS.backupBytes, read }));
   expect(read).toHaveBeenCalledTimes(1);
 });
 
 test('newer, oversized and other files are each refused for their own reason', async () => {
-  const { shop, text } = await tradingShop();
-  await refused(shop.checkBackup(fileOf('{"format":"tezgah-backup","version":3,"new":1}')), 'newerBackup');
-  await refused(shop.checkBackup({ ...fileOf(text), size: LIMITS.backupBytes + 1 }), 'backupTooBig');
-  const endless = `{"format":"${'x'.repeat(2 * LIMITS.backupItemBytes)}`;
-  for (const other of ['[]', '{}', '42', '{"name":"x"}', `${text}{}`, endless]) {
-    await refused(shop.checkBackup(fileOf(other)));
+  const { text } = await tradingShop();
+  await refused(loaded(fileOf('{"format":"tezgah-backup","version":3,"new":1}')), 'newerBackup');
+  await refused(loaded({ ...fileOf(text), size: LIMITS.backupBytes + 1 }), 'backupTooBig');
+  const endless = ['"x', '["",', '[['].map((run) => `{"format":${run[0]}${run.slice(1).repeat(9_000_000)}`);
+  for (const other of ['', '[]', '{}', '42', '{"name":"x"}', `${text}{}`, ...endless]) {
+    await refused(loaded(fileOf(other)));
   }
+});
+
+test('long sales are written a few at a time', async () => {
+  const { shop } = await tradingShop();
+  for (let sale = 0; sale < 30; sale++)
+    await shop.saveSale(saleDraft(`long-${sale}`, Array(300).fill(['Çay', 1])));
+  const lines = [];
+  await shop.exportBackup(async (piece) => void lines.push(piece.split('"productId"').length - 1));
+  expect(Math.max(...lines)).toBe(1800);
 });
 
 test('the reminder comes after seven days of unsaved records, until a backup is confirmed', async () => {

@@ -1,13 +1,7 @@
 // The fixtures are frozen: every later version must open them and find the same shop.
-import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { afterAll, expect, test } from '@jest/globals';
-import { nodeDriver } from '@/tools/nodeDriver';
-import { STORAGES, openShop } from './support/shop';
-
-const folder = mkdtempSync(join(tmpdir(), 'tezgah-'));
-afterAll(() => rmSync(folder, { recursive: true }));
+import { readFileSync } from 'node:fs';
+import { restore } from './support/backups';
+import { format1Folder, launch } from './support/phone';
 
 async function expectFormat1Shop(shop) {
   const { figures, topByRevenue, customers } = await shop.report({ from: '2026-03-01', to: '2026-03-31' });
@@ -35,15 +29,11 @@ async function expectFormat1Shop(shop) {
 }
 
 test('opens a database of format 1', async () => {
-  const path = join(folder, 'shop.db');
-  copyFileSync('tests/fixtures/format-1.db', path);
-  await expectFormat1Shop((await openShop(() => STORAGES.sqlite(nodeDriver(path)))).shop);
+  await expectFormat1Shop((await launch(format1Folder())).shop);
 });
 
 test('restores a backup of format 1', async () => {
-  const bytes = readFileSync('tests/fixtures/format-1.json');
-  const { shop } = await openShop();
-  const read = async (offset, length) => bytes.subarray(offset, offset + length);
-  await shop.restoreBackup({ name: 'backup.json', size: bytes.length, read });
+  const { keeper, shop } = await launch();
+  await restore(keeper, readFileSync('tests/fixtures/format-1.json'));
   await expectFormat1Shop(shop);
 });

@@ -2,7 +2,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Root } from '@/app/Root';
 import { createMemoryStorage } from '@/apis/memory/storage';
-import { setDatabaseAside } from '@/apis/platform/database';
 import { openSqliteStorage } from '@/apis/sqlite/storage';
 
 jest.mock(
@@ -16,9 +15,8 @@ jest.mock('expo-font', () => ({
 }));
 jest.mock('@/apis/platform/crypto', () => ({ newId: () => jest.requireActual('node:crypto').randomUUID() }));
 jest.mock('@/apis/platform/database', () => ({
-  openDriver: async () => null,
+  databaseFolder: { list: async () => [], connect: async () => null },
   isOpenElsewhere: () => false,
-  setDatabaseAside: jest.fn(),
 }));
 jest.mock('@/apis/sqlite/storage', () => ({ openSqliteStorage: jest.fn() }));
 
@@ -27,7 +25,6 @@ beforeEach(() => openSqliteStorage.mockImplementation(async () => createMemorySt
 
 export const launch = () => render(<Root />);
 export const failToOpen = (error) => openSqliteStorage.mockRejectedValueOnce(error);
-export const wasSetAside = () => setDatabaseAside.mock.calls.length > 0;
 export const press = async (text) => fireEvent.press((await screen.findAllByText(text)).at(-1));
 
 export async function setUpShop() {

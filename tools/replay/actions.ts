@@ -1,26 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { PLAIN_PARTY, PLAIN_PRODUCT } from '@/src/rules/blanks';
 import type { Repository } from '@/src/service/repository';
 import { importFile } from './importPreview';
 import type { Action } from './steps';
 import { purchaseOf, saleOf } from './trade';
-
-async function exportAndErase(shop: Repository) {
-  const pieces: Buffer[] = [];
-  await shop.exportBackup(async (text) => void pieces.push(Buffer.from(text)));
-  await shop.eraseAll();
-  return Buffer.concat(pieces);
-}
-
-async function restore(shop: Repository, file?: string) {
-  const bytes = await (file ? readFile(file) : exportAndErase(shop));
-  await shop.restoreBackup({
-    name: 'backup.json',
-    size: bytes.length,
-    read: async (offset, length) => bytes.subarray(offset, offset + length),
-  });
-}
 
 export async function perform(shop: Repository, step: Action): Promise<unknown> {
   const { id = randomUUID(), date: day } = step;
@@ -93,7 +76,5 @@ export async function perform(shop: Repository, step: Action): Promise<unknown> 
       return importFile(shop, step);
     case 'void':
       return shop.voidRecord(id);
-    case 'restore':
-      return restore(shop, step.file);
   }
 }

@@ -65,7 +65,6 @@ interface Steps {
   cost: { product: string; cost: number | null; since?: string };
   void: object;
   import: ImportStep;
-  restore: { file?: string };
 }
 
 /** A step's label serves as the record's id. */

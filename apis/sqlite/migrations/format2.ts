@@ -1,4 +1,4 @@
-/** Keys, codes, totals and accounts are left empty or as they were: the upgrade works them out again. */
+/** Keys, seals, codes, totals and accounts are left empty or as they were: the upgrade works them out again. */
 export const FORMAT_2 = `
 CREATE TABLE new_products (
   key INTEGER PRIMARY KEY,
@@ -27,7 +27,9 @@ CREATE TABLE new_products (
   categoryKey TEXT,
   search TEXT NOT NULL DEFAULT '',
   sort_en TEXT NOT NULL DEFAULT '',
-  sort_tr TEXT NOT NULL DEFAULT ''
+  sort_tr TEXT NOT NULL DEFAULT '',
+  productSeal INTEGER,
+  stockSeal INTEGER
 ) STRICT;
 INSERT INTO new_products (
   key, archived, tracked, counted, warnLow, quantity, stockValue, lowStock, costPrice, salePrice,
@@ -92,6 +94,9 @@ CREATE TABLE new_lines (
   returnedBefore INTEGER NOT NULL,
   unit TEXT NOT NULL,
   name TEXT NOT NULL,
+  -- The default holds a seal's room, so that sealing the old rows splits no page.
+  lineSeal INTEGER DEFAULT 999,
+  costSeal INTEGER DEFAULT 999,
   PRIMARY KEY (record, position),
   FOREIGN KEY (product, record) REFERENCES movements
 ) STRICT, WITHOUT ROWID;
@@ -127,6 +132,12 @@ INSERT INTO counters (revision, unsavedSince, reservedSeq) VALUES (
   ),
   0
 );
+
+ALTER TABLE state ADD COLUMN stateSeal INTEGER;
+ALTER TABLE parties ADD COLUMN partySeal INTEGER;
+ALTER TABLE parties ADD COLUMN accountSeal INTEGER;
+ALTER TABLE records ADD COLUMN recordSeal INTEGER;
+ALTER TABLE records ADD COLUMN markSeal INTEGER;
 
 -- The upgrade turns these into records.
 INSERT INTO state (key, value)

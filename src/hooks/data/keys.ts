@@ -8,6 +8,7 @@ export const keys = {
   list: (name: ListName, args: Values = []) => [name, 'list', args] as const,
   firstAnswer: (name: ReadName, args: Values, form: string) => [name, 'first', args, form] as const,
   importPreview: (...inputs: Values) => ['importPreview', inputs] as const,
+  safety: (...part: [] | ['copies' | 'folder']) => ['safety', ...part] as const,
   pinWait: ['pinWait'] as const,
 };
 

@@ -14,8 +14,12 @@ export function BackupDue() {
   if (!status?.remind || !status.unsavedSince) return null;
   return (
     <Panel>
-      <Notice tone="amber" text={t('backup.unsavedSince', { day: format.day(dayOf(status.unsavedSince)) })} />
-      <ExportFlow />
+      <Notice
+        standing
+        tone="amber"
+        text={t('backup.unsavedSince', { day: format.day(dayOf(status.unsavedSince)) })}
+      />
+      <ExportFlow shareOnly />
     </Panel>
   );
 }

@@ -10,9 +10,10 @@ import { useRead } from '@/src/hooks/data';
 import { useNav } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
 import { dayOf } from '@/src/rules/days';
+import { DailyBackup } from './DailyBackup';
 import { ExportFlow } from './ExportFlow';
 import { RestoreFlow } from './RestoreFlow';
-import { UndoRestore } from './UndoRestore';
+import { SafetyCopies } from './SafetyCopies';
 
 export function BackupScreen() {
   const { t } = useTranslation();
@@ -41,12 +42,13 @@ export function BackupScreen() {
         </Loaded>
         <ExportFlow />
       </Panel>
+      <DailyBackup />
       <Heading>{t('backup.restoreHeading')}</Heading>
       <Panel>
         <Text tone="muted">{t('backup.restoreHint')}</Text>
         <RestoreFlow />
-        {status.data?.canUndo && <UndoRestore />}
       </Panel>
+      <SafetyCopies />
     </Page>
   );
 }

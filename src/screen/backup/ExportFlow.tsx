@@ -1,20 +1,24 @@
 import { Button } from '@/components/atom/Button/Button';
 import { Notice } from '@/components/molecules/Notice/Notice';
-import { ConfirmDialog } from '@/components/organisms/ConfirmDialog/ConfirmDialog';
 import { useTranslation } from '@/lib/i18n';
 import { useBackupExport } from '@/src/hooks/useBackup';
 import { useDevice } from '@/src/hooks/useDevice';
 import { WorkProgress } from './WorkProgress';
 
-export function ExportFlow() {
+export function ExportFlow({ shareOnly }: { shareOnly?: boolean }) {
   const { t } = useTranslation();
   const { canSaveToFolder } = useDevice();
-  const { percent, error, asking, answer, share, saveToFolder } = useBackupExport();
-  const busy = percent !== null;
+  const { busy, percent, error, cancel, share, saveToFolder } = useBackupExport();
   return (
     <>
-      <Button label={t('backup.share')} icon="export-variant" disabled={busy} onPress={share} />
-      {canSaveToFolder && (
+      <Button
+        label={t('backup.share')}
+        kind={shareOnly ? 'tonal' : 'primary'}
+        icon="export-variant"
+        disabled={busy}
+        onPress={share}
+      />
+      {canSaveToFolder && !shareOnly && (
         <Button
           label={t('backup.toFolder')}
           kind="secondary"
@@ -23,17 +27,8 @@ export function ExportFlow() {
           onPress={saveToFolder}
         />
       )}
-      <WorkProgress label={t('backup.writing')} percent={percent} />
+      <WorkProgress label={t('backup.writing')} percent={percent} onCancel={cancel} />
       <Notice text={error} />
-      <ConfirmDialog
-        visible={asking}
-        title={t('backup.keptTitle')}
-        message={t('backup.keptMessage')}
-        confirmLabel={t('backup.kept')}
-        cancelLabel={t('backup.notKept')}
-        onConfirm={() => answer(true)}
-        onCancel={() => answer(false)}
-      />
     </>
   );
 }

@@ -16,11 +16,13 @@ export function ensureValid(condition: unknown, cause: unknown): asserts conditi
   if (!condition) throw invalidBackup(cause);
 }
 
-export type List = 'products' | 'parties' | 'closings' | 'records';
-export type Section = 'format' | 'version' | 'shop' | List | 'counts';
+export type List = 'products' | 'parties' | 'closings' | 'records' | 'state';
 
 interface Format {
+  /** In the order in which they must come. */
   lists: readonly List[];
+  /** Whether the file ends in a checksum. */
+  summed: boolean;
   shop: z.ZodType<z.output<typeof format2.shopSchema>>;
   product: z.ZodType<Omit<Product, 'quantity'>>;
   party: z.ZodType<Omit<Party, keyof Account>>;
@@ -37,11 +39,15 @@ const placed = (record: FileRecord) =>
     lines: record.lines.map((line, position): Line => Object.assign(line, { position })),
   }) as ShopRecord;
 
-export const LISTS = ['products', 'parties', 'records'] as const;
+export const LISTS = ['products', 'parties', 'records', 'state'] as const;
+
+/** Whether a row of state belongs in `state`. The settings have their own place, and a restore sets its own mark. */
+export const isCarried = (key: string): boolean => key !== 'settings' && key !== 'backupMark';
 
 const FORMATS: Format[] = [
   {
     lists: ['products', 'parties', 'closings', 'records'],
+    summed: false,
     shop: format1.shopSchema.transform((shop) => ({
       ...shop,
       nextSeq: 1,
@@ -64,6 +70,7 @@ const FORMATS: Format[] = [
   },
   {
     lists: LISTS,
+    summed: true,
     shop: format2.shopSchema,
     product: format2.productSchema,
     party: format2.partySchema,
@@ -78,9 +85,6 @@ export function formatOf(version: unknown): Format {
   if (format) return format;
   throw new Refusal(typeof version === 'number' && version > VERSION ? 'newerBackup' : 'invalidBackup');
 }
-
-/** The file's keys, in the order in which they must come. */
-export const sectionsOf = ({ lists }: Format): Section[] => ['format', 'version', 'shop', ...lists, 'counts'];
 
 /** Picks a schema's fields in its order, so that one shop always gives the same text. Blank values are left out. */
 function entryFor<Schema extends z.ZodObject>({ shape }: Schema, blanks: Partial<z.output<Schema>> = {}) {

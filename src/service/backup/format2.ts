@@ -60,3 +60,5 @@ export const recordSchema = before.recordSchema.omit({ lines: true }).extend({
   replaced: z.boolean().default(false),
   lines: z.array(lineSchema).default([]),
 });
+
+export const stateSchema = z.strictObject({ key: name, value: z.string().regex(/^[^\0]*$/) });

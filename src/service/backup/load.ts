@@ -1,24 +1,41 @@
 import { z } from 'zod';
-import { byId, fromKeys } from '../../rules/collections';
+import { NO_SUM, withText } from '../../rules/checksum';
+import { byId } from '../../rules/collections';
 import type { BackupSummary } from '../../types/backup';
-import type { ShopRecord } from '../../types/records';
+import type { Settings, ShopRecord } from '../../types/records';
 import type { Tables } from '../../types/storage';
 import { settleAccounts } from '../accounts';
 import { faultsAgainst } from '../audit/audit';
 import { Recount } from '../audit/recount';
 import { putSettings } from '../settings';
 import { enterClosings } from '../upgrade';
-import { ensureValid, formatOf, type Section } from './format';
+import { FORMAT, ensureValid, formatOf, isCarried, type List } from './format';
 import { closingSchema, type Closing } from './format1';
-import { readBackup, type Feed } from './read';
+import { stateSchema } from './format2';
+import { createReader, type Feed } from './read';
+import { markBackedUp } from './status';
 
-function shaped<Schema extends z.ZodType>(schema: Schema, value: unknown): z.output<Schema> {
+/** A batch is bounded by its text, so that one of long sales is no larger than one of short sales. */
+const BATCH_LENGTH = 1024 * 1024;
+
+function shaped<Item>(schema: z.ZodType<Item>, value: unknown): Item {
   const result = schema.safeParse(value);
   ensureValid(result.success, result.error?.issues[0]?.path.join('.'));
   return result.data;
 }
 
 const ensureNone = (faults: string[]) => ensureValid(faults.length === 0, faults[0]);
+
+export const summaryOf = (
+  shop: { savedAt: string; settings: Settings },
+  recount: Recount,
+): BackupSummary => ({
+  shopName: shop.settings.shopName,
+  savedAt: shop.savedAt,
+  products: recount.products.size,
+  parties: recount.parties.size,
+  sales: recount.lastSaleNumber,
+});
 
 async function loadRecords(tables: Tables, recount: Recount, records: ShopRecord[]) {
   const ids = [...byId(records).keys()];
@@ -30,64 +47,74 @@ async function loadRecords(tables: Tables, recount: Recount, records: ShopRecord
   await tables.addTally(tally);
 }
 
-/** Replaces the shop with a backup's. It refuses part way, so it belongs inside a transaction. */
-export async function loadBackup(tables: Tables, feed: Feed, beforeClearing?: () => Promise<void>) {
+/** Fills empty tables from a backup. It can refuse part way, and what it has written is then worthless. */
+export async function loadBackup(tables: Tables, feed: Feed): Promise<BackupSummary> {
+  const file = createReader(feed);
+  ensureValid((await file.member('format')) === FORMAT, 'another format');
+  const format = formatOf(await file.member('version'));
+  const head = await file.member('shop');
+  const shop = shaped(format.shop, head);
   const recount = new Recount();
-  let format = formatOf(1);
-  const counts = fromKeys(format.lists, () => 0);
-  const closings: Closing[] = [];
-  const singles = new Map<Section, unknown>();
-  let sales = 0;
+  const counts = new Map<List, number>();
+  const closings = new Map<string, Closing>();
+  let sum = withText(NO_SUM, JSON.stringify(head));
 
-  async function visit(section: Section, items: unknown[]) {
-    const each = <Schema extends z.ZodType>(schema: Schema) => items.map((item) => shaped(schema, item));
-    switch (section) {
-      case 'version':
-        return void (format = formatOf(items[0]));
-      case 'format':
-      case 'counts':
-        return void singles.set(section, items[0]);
-      case 'shop': {
-        singles.set(section, items[0]);
-        const { settings } = shaped(format.shop, items[0]);
-        await beforeClearing?.();
-        await tables.clearShop();
-        return putSettings(tables, settings);
-      }
-      case 'products': {
-        const products = recount.addProducts(each(format.product));
-        ensureNone(recount.faults);
-        await tables.putProducts(products);
-        break;
-      }
-      case 'parties':
-        await tables.putParties(recount.addParties(each(format.party)));
-        break;
-      case 'closings':
-        closings.push(...each(closingSchema));
-        break;
-      case 'records': {
-        const records = each(format.record);
-        await loadRecords(tables, recount, records);
-        sales += records.filter((record) => record.kind === 'sale').length;
-      }
-    }
-    counts[section] += items.length;
+  async function inBatches<Item>(
+    list: List,
+    schema: z.ZodType<Item>,
+    store: (items: Item[]) => Promise<void>,
+  ) {
+    let batch: Item[] = [];
+    let length = 0;
+    await file.list(list, (item) => {
+      const text = JSON.stringify(item);
+      if (format.summed) sum = withText(sum, text);
+      counts.set(list, (counts.get(list) ?? 0) + 1);
+      batch.push(shaped(schema, item));
+      if ((length += text.length) < BATCH_LENGTH) return;
+      const full = batch;
+      [batch, length] = [[], 0];
+      return store(full);
+    });
+    await store(batch);
   }
 
-  await readBackup(feed, visit);
-  const { settings, savedAt, nextSaleNumber, nextSeq } = shaped(format.shop, singles.get('shop'));
-  const promised = shaped(z.record(z.enum(format.lists), z.int()), singles.get('counts'));
-  const complete = format.lists.every((list) => counts[list] === promised[list]);
-  ensureValid(complete && nextSaleNumber === recount.lastSaleNumber + 1, 'items are missing');
+  const loaders: Record<List, () => Promise<void>> = {
+    products: () =>
+      inBatches('products', format.product, (batch) => {
+        const products = recount.addProducts(batch);
+        ensureNone(recount.faults);
+        return tables.putProducts(products);
+      }),
+    parties: () =>
+      inBatches('parties', format.party, (batch) => tables.putParties(recount.addParties(batch))),
+    closings: () =>
+      inBatches('closings', closingSchema, async (batch) => {
+        for (const closing of batch) {
+          ensureValid(!closings.has(closing.day), 'repeated closing');
+          closings.set(closing.day, closing);
+        }
+      }),
+    records: () => inBatches('records', format.record, (batch) => loadRecords(tables, recount, batch)),
+    state: () =>
+      inBatches('state', stateSchema, async (batch) => {
+        for (const { key, value } of batch) if (isCarried(key)) await tables.putState(key, value);
+      }),
+  };
+
+  await putSettings(tables, shop.settings);
+  for (const list of format.lists) await loaders[list]();
+  const promised = shaped(z.record(z.enum(format.lists), z.int()), await file.member('counts'));
+  const complete = format.lists.every((list) => (counts.get(list) ?? 0) === promised[list]);
+  ensureValid(complete && shop.nextSaleNumber === recount.lastSaleNumber + 1, 'items are missing');
+  if (format.summed) ensureValid((await file.member('checksum')) === sum >>> 0, 'wrong checksum');
+  await file.end();
 
   await tables.putStock([...recount.products.values()]);
   await settleAccounts(tables, [...recount.parties.values()]);
   ensureNone(await faultsAgainst(tables, recount));
-  ensureValid(new Set(closings.map(({ day }) => day)).size === closings.length, 'repeated closing');
-  await tables.reserveSeq(nextSeq - 1);
-  await enterClosings(tables, closings);
-
-  const { products, parties, records } = counts;
-  return { shopName: settings.shopName, savedAt, products, parties, sales, records } satisfies BackupSummary;
+  await tables.reserveSeq(shop.nextSeq - 1);
+  await enterClosings(tables, [...closings.values()]);
+  await markBackedUp({ tables }, { savedAt: shop.savedAt, ...(await tables.getChanges()) });
+  return summaryOf(shop, recount);
 }

@@ -9,7 +9,10 @@ const storedMark = z.object({ savedAt: z.iso.datetime() });
 const REMIND_AFTER_DAYS = 7;
 
 /** What changed while the backup was being written is not in it. */
-export async function markBackedUp({ tables }: Context, { savedAt, revision }: BackupMark): Promise<void> {
+export async function markBackedUp(
+  { tables }: Pick<Context, 'tables'>,
+  { savedAt, revision }: BackupMark,
+): Promise<void> {
   await writeState(tables, MARK, { savedAt });
   await tables.putUnsavedSince((await tables.getChanges()).revision === revision ? null : savedAt);
 }
@@ -23,6 +26,5 @@ export async function backupStatus({ tables, stamp }: Context): Promise<BackupSt
     // A change stamped by a clock that was far ahead is of unknown age.
     remind:
       unsavedSince !== null && Math.abs(daysBetween(dayOf(unsavedSince), stamp.day)) >= REMIND_AFTER_DAYS,
-    canUndo: (await tables.newestUndoCopy()) !== null,
   };
 }

@@ -1,7 +1,7 @@
 // expo-file-system's native module on a temporary folder, after its Kotlin and Swift sources.
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
-import { basename, dirname, join, parse } from 'node:path';
+import { basename, join, parse } from 'node:path';
 
 import { Platform } from 'react-native';
 
@@ -21,6 +21,7 @@ export const phone = {
   outside: join(root, 'outside'),
   openHandles: 0,
   largestTransfer: 0,
+  freeBytes: 2 ** 33,
   /** What reaches the disk when these bytes are written. */
   store: (bytes) => bytes,
   /** Whether Android's document provider hands over a pipe in place of a file. */
@@ -120,13 +121,7 @@ class FileSystemFile extends Entry {
   writeSync(text) {
     fs.writeFileSync(this.path, text);
   }
-  rename(name) {
-    this.relocate(join(dirname(this.path), name));
-  }
-  async move(destination) {
-    this.relocate(destination.path);
-  }
-  relocate(path) {
+  async move({ path }) {
     if (fs.existsSync(path)) throw new Error('Destination already exists');
     fs.renameSync(this.path, path);
     this.uri = fileUri(path);
@@ -161,5 +156,8 @@ export default {
   FileSystemDirectory,
   documentDirectory: fileUri(phone.documents),
   cacheDirectory: fileUri(phone.cache),
+  get availableDiskSpace() {
+    return phone.freeBytes;
+  },
   pickDirectoryAsync: () => phone.pickFolder(),
 };
