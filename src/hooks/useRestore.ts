@@ -2,8 +2,10 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { i18n, problemText } from '@/lib/i18n';
 import { percentOf } from '@/src/rules/money';
+import { useCartStore } from '@/src/store/cart';
 import { toast } from '@/src/store/toast';
 import type { PreparedRestore, Watch } from '@/src/types/safety';
+import { useRepository } from './data';
 import { keys } from './data/keys';
 import { fileFailure } from './useBackup';
 import { useDevice } from './useDevice';
@@ -15,6 +17,7 @@ export const useSafetyCopies = () =>
 /** A file or a safety copy on its way back: checked, offered, then swapped in. Leaving the screen cancels it. */
 export function useRestore() {
   const keeper = useKeeper();
+  const repository = useRepository();
   const client = useQueryClient();
   const { pickFile } = useDevice();
   const showOpenShop = useShowOpenShop();
@@ -26,7 +29,11 @@ export function useRestore() {
 
   const swap = useMutation({
     async mutationFn({ confirm, summary }: PreparedRestore) {
+      const { restored, open, parked } = useCartStore.getState();
+      const interrupted = restored && keeper.trouble() !== null;
       await confirm();
+      // The customer whose sale met the damage is still at the counter.
+      if (interrupted) await repository.saveCarts({ open, parked }).catch(() => undefined);
       await showOpenShop();
       toast(i18n.t('backup.restored', { shop: summary.shopName }));
     },
