@@ -77,7 +77,11 @@ async function overwriteShop(page: Page, offset: number, bytes: number[]) {
           // Each file of the pool starts with 4 KB that hold its name.
           if ((await (await file.getFile()).slice(0, 9).text()) !== '/shop.db\0') continue;
           const stream = await file.createWritable({ keepExistingData: true });
-          await stream.write({ type: 'write', position: 4096 + change.offset, data: new Uint8Array(change.bytes) });
+          await stream.write({
+            type: 'write',
+            position: 4096 + change.offset,
+            data: new Uint8Array(change.bytes),
+          });
           await stream.close();
         }
       },
@@ -98,7 +102,9 @@ test('the shop outlasts two wrong restores', async ({ page }) => {
     await page.reload();
   }
   await openBackups(page);
-  await button(page, /Before a restore/).nth(1).click();
+  await button(page, /Before a restore/)
+    .nth(1)
+    .click();
   await confirmRestore(page);
   await expect(button(page, /^Sugar/)).toBeVisible();
 });

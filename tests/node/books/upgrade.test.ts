@@ -6,7 +6,10 @@ import { join } from 'node:path';
 import { afterAll, describe, expect, test } from '@jest/globals';
 import { openSqliteStorage } from '@/apis/sqlite/storage';
 import { upgradeShop } from '@/src/service/upgrade';
+import { loadBackup } from '@/src/service/backup/load';
+import { fileFeed } from '@/src/service/backup/read';
 import { nodeDriver } from '@/tools/nodeDriver';
+import { fileOf } from '../support/backups';
 import { bookkeeper } from '../support/books';
 import { correct } from '../support/history';
 import { STORAGES, openShop } from '../support/shop';
@@ -26,8 +29,7 @@ const WAYS = {
   async backup() {
     const bytes = readFileSync(`${FIXTURE}.json`);
     const opened = await openShop();
-    const read = async (offset, length) => bytes.subarray(offset, offset + length);
-    await opened.shop.restoreBackup({ name: 'backup.json', size: bytes.length, read });
+    await opened.storage.write((tables) => loadBackup(tables, fileFeed(fileOf(bytes))));
     return opened;
   },
 };
