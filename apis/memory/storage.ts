@@ -4,6 +4,7 @@ import { createQueue } from '@/src/rules/queue';
 import type { StateTables, Storage, Tables } from '@/src/types/storage';
 import { costTables } from './costs';
 import { partyTables } from './parties';
+import { pickingTables } from './picking';
 import { productTables } from './products';
 import { recordReads, recordWrites } from './records';
 import { copyShop, type MemoryShop } from './shop';
@@ -29,6 +30,7 @@ const stateTables = (shop: MemoryShop): StateTables => ({
 const tablesOf = (shop: MemoryShop): Tables => ({
   ...stateTables(shop),
   ...productTables(shop),
+  ...pickingTables(shop),
   ...partyTables(shop),
   ...recordReads(shop),
   ...recordWrites(shop),

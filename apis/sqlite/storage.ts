@@ -5,6 +5,7 @@ import type { Job, Storage, Tables } from '@/src/types/storage';
 import { costTables } from './costs';
 import { MIGRATIONS, migrate } from './migrate';
 import { partyTables } from './parties';
+import { pickingTables } from './picking';
 import { productTables } from './products';
 import { recordReader } from './recordReader';
 import { recordWriter } from './recordWriter';
@@ -41,6 +42,7 @@ export type Upgrade = (tables: Tables, fromVersion: number) => Promise<void>;
 export const tablesOn = (db: SqlDriver): Tables => ({
   ...stateTables(db),
   ...productTables(db),
+  ...pickingTables(db),
   ...partyTables(db),
   ...recordReader(db),
   ...recordWriter(db),

@@ -5,6 +5,7 @@ import { LANGUAGES, type Language } from '@/src/types/records';
 import { backup } from './backup';
 import { common } from './common';
 import { csv } from './csv';
+import { finder } from './finder';
 import { history } from './history';
 import { kit } from './kit';
 import { ledger } from './ledger';
@@ -27,6 +28,7 @@ const areas = {
   shell,
   kit,
   backup,
+  finder,
   history,
   ledger,
   more,

@@ -1,60 +1,99 @@
 import { newId } from '@/apis/platform/crypto';
-import { tick } from '@/apis/platform/haptics';
+import { buzz, tick } from '@/apis/platform/haptics';
 import { i18n, problemText } from '@/lib/i18n';
 import { lineName } from '@/src/documents/recordWords';
-import { emptyCart, withLine, withOneMore, withoutLine } from '@/src/rules/cart';
+import { emptyCart, oneOf, withLine, withMethod, withMore, withoutLine } from '@/src/rules/cart';
+import { isWeighed } from '@/src/rules/money';
 import { Refusal, attempt } from '@/src/rules/refusal';
-import { changeCart, inTurn, openCart, switchCart, useCartStore } from '@/src/store/cart';
+import type { Picked } from '@/src/rules/scan';
+import { splitCart } from '@/src/rules/tabs';
+import { changeCart, nameCart, openCart, switchCart, useCartStore } from '@/src/store/cart';
+import { askAboutLine, foldCart } from '@/src/store/till';
 import { toast } from '@/src/store/toast';
-import type { Cart, CartLine } from '@/src/types/drafts';
-import type { Product } from '@/src/types/records';
+import type { Cart, CartLine, LooseLine } from '@/src/types/drafts';
+import type { Method, Quantity } from '@/src/types/records';
 
-function tryChange(change: (cart: Cart) => Cart) {
-  const outcome = attempt(() => changeCart(change));
-  if (outcome instanceof Refusal) toast(problemText(outcome));
+function orSayWhyNot(action: () => void) {
+  const outcome = attempt(action);
+  if (!(outcome instanceof Refusal)) return;
+  buzz();
+  toast(problemText(outcome));
 }
 
-/** Undo lapses once another cart is open, so a line never lands in someone else's sale. */
-function changeWithUndo(text: string, change: (cart: Cart) => Cart, undo: (cart: Cart) => Cart) {
-  const { id } = openCart();
+/** What is being saved is what was on show when Confirm was pressed, so until it is answered nothing changes. */
+const unlessSaving =
+  <Args extends unknown[]>(action: (...args: Args) => void) =>
+  (...args: Args) => {
+    if (!useCartStore.getState().saving) orSayWhyNot(() => action(...args));
+  };
+
+/** Undo lapses at the next change, so that nothing of this cart lands in someone else's sale. */
+function changeWithUndo(text: string, change: (cart: Cart) => Cart) {
+  const before = openCart();
   changeCart(change);
+  const after = openCart();
+  if (after.lines.length === 0) foldCart();
   toast(text, {
     label: i18n.t('sell.undo'),
-    onPress: () => tryChange(undo),
-    onlyWhile: { store: useCartStore, holds: () => openCart().id === id },
+    onPress: () => changeCart(() => before),
+    onlyWhile: { store: useCartStore, holds: () => openCart() === after && !useCartStore.getState().saving },
   });
 }
 
-/** A line added since the removal may have taken the key. */
-const withLineBack = (cart: Cart, line: CartLine) =>
-  withLine(cart, cart.lines.some(({ key }) => key === line.key) ? { ...line, key: undefined } : line);
-
-function addNow(product: Product) {
+/** A tap or a scan, in its turn. What has no quantity or no price yet is asked about first. */
+function add({ product, inPacks, qty, amount, stated }: Picked) {
+  // A scale prices its labels for the counter, whoever the customer is.
+  const one = oneOf(product, { inPacks, wholesale: amount === null && openCart().wholesale });
+  const line = { ...one, qty: qty ?? one.qty, amount };
+  const blank = qty === null && amount === null;
   tick();
-  tryChange((cart) => withOneMore(cart, product));
+  if (blank || line.unitPrice === 0) return askAboutLine(line, { blank });
+  const isWeighing = stated && isWeighed(product.unit) && !inPacks;
+  orSayWhyNot(() => changeCart((cart) => (isWeighing ? withLine : withMore)(cart, line)));
 }
 
+function open(cart: Cart) {
+  foldCart();
+  switchCart(cart);
+}
+
+const park = () => open(emptyCart(newId()));
+const change = unlessSaving(changeCart);
+
 const actions = {
-  addNow,
-  addProduct: (product: Product) => void inTurn(async () => addNow(product)),
-  putLine: (line: Parameters<typeof withLine>[1]) => tryChange((cart) => withLine(cart, line)),
-  update: (part: Partial<Cart>) => changeCart((cart) => ({ ...cart, ...part })),
-  setCustomer: (partyId: string | null) => changeCart((cart) => ({ ...cart, partyId })),
-  removeLine: (line: CartLine) =>
-    changeWithUndo(
-      i18n.t('sell.removed', { name: lineName(line, i18n.t) }),
-      (cart) => withoutLine(cart, line.key),
-      (cart) => withLineBack(cart, line),
-    ),
-  clear() {
-    const before = openCart();
-    changeWithUndo(
-      i18n.t('sell.cleared'),
-      ({ id }) => emptyCart(id),
-      (cart) => cart.lines.reduce(withLineBack, before),
-    );
+  add,
+  change,
+  open: unlessSaving(open),
+  park: unlessSaving(park),
+  update: (part: Partial<Cart>) => change((cart) => ({ ...cart, ...part })),
+  setMethod: (method: Method) => change((cart) => withMethod(cart, method)),
+  putLine(line: LooseLine) {
+    const joins = line.key === undefined && (line.packSize !== null || !isWeighed(line.unit));
+    change((cart) => (joins ? withMore : withLine)(cart, line));
   },
-  park: () => switchCart(emptyCart(newId())),
+  /** Reads the line afresh, since two taps can come before a render. */
+  step: (key: number, by: Quantity) =>
+    change((cart) => {
+      const line = cart.lines.find((each) => each.key === key);
+      return line && line.qty + by > 0 ? withLine(cart, { ...line, qty: line.qty + by }) : cart;
+    }),
+  removeLine: unlessSaving((line: CartLine) =>
+    changeWithUndo(i18n.t('sell.removed', { name: lineName(line, i18n.t) }), (cart) =>
+      withoutLine(cart, line.key),
+    ),
+  ),
+  clear: unlessSaving(() => changeWithUndo(i18n.t('sell.cleared'), ({ id }) => emptyCart(id))),
+  parkAs: unlessSaving((name: string) => {
+    nameCart(name);
+    park();
+  }),
+  /** The chosen quantities become the open cart, and the rest waits. */
+  split: unlessSaving((chosen: Record<number, Quantity>) => {
+    const { part, rest } = splitCart(openCart(), chosen, newId());
+    if (part.lines.length === 0 || rest.lines.length === 0) return;
+    changeCart(() => rest);
+    open(part);
+  }),
 };
 
 export const useCartActions = () => actions;

@@ -1,57 +1,93 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { newId } from '@/apis/platform/crypto';
-import { problemText } from '@/lib/i18n';
-import { shortages } from '@/src/rules/cart';
+import { buzz } from '@/apis/platform/haptics';
+import { i18n, problemText } from '@/lib/i18n';
+import { afterSale } from '@/src/rules/afterSale';
+import { cartSums, followsSale, saleOf, shortages } from '@/src/rules/cart';
 import { distinct } from '@/src/rules/collections';
-import { cashDue, pricedSale } from '@/src/rules/sale';
-import { changeCart, finishSale, inTurn, openCart, useCartStore } from '@/src/store/cart';
+import { ensure } from '@/src/rules/refusal';
+import { pricedSale } from '@/src/rules/sale';
+import { finishSale, inTurn, openCart, useCartStore } from '@/src/store/cart';
+import { toast } from '@/src/store/toast';
 import type { Cart } from '@/src/types/drafts';
 import type { Product } from '@/src/types/records';
 import { useRepository, useWrite } from './data';
+import { useSettings } from './useSettings';
 
-/** Confirm: checks the open cart, warns once about stock, and saves it as a sale. */
-export function useCheckout() {
-  const repository = useRepository();
-  const write = useWrite('saveSale', { hurry: true });
-  const current = useCartStore((state) => state.open);
-  const [tried, setTried] = useState<{ cart: Cart; cause?: unknown } | null>(null);
-  const [short, setShort] = useState<Product[]>([]);
-
-  async function sell(cart: Cart) {
-    write.reset();
-    setTried({ cart });
-    const { total } = pricedSale(cart);
-    if (!cart.stockWarned) {
-      const products = await repository.getProducts(distinct(cart.lines.map((line) => line.productId)));
-      const found = shortages(cart, products);
-      if (found.length > 0) return setShort(found);
-    }
-    const saved = await write.run(cart);
-    if (!saved) return;
-    const change = cart.tendered === null ? null : cart.tendered - cashDue(total, cart.cardPart);
-    finishSale({ id: cart.id, number: saved.value.number, total, change }, newId());
-  }
-
-  const confirm = () =>
-    void inTurn(async () => {
-      const cart = openCart();
-      if (cart.lines.length > 0) await sell(cart).catch((cause: unknown) => setTried({ cart, cause }));
-    });
-
-  const failure = tried?.cause ? problemText(tried.cause) : write.error;
-  return {
-    confirm,
-    pending: write.pending,
-    /** Shown until the cart changes. */
-    error: tried?.cart === current ? failure : null,
-    short,
-    keepCart: () => setShort([]),
-    sellAnyway() {
-      setShort([]);
-      changeCart((cart) => ({ ...cart, stockWarned: true }));
-      confirm();
-    },
-  };
+/** What the owner has said on the way to saving. It lasts for one Confirm. */
+interface Answers {
+  sellShort?: boolean;
+  keepCounts?: boolean;
 }
 
-export type Checkout = ReturnType<typeof useCheckout>;
+interface Try {
+  cart: Cart;
+  cause?: unknown;
+  short?: Product[];
+}
+
+/** Confirm: locks the open cart, checks it, warns about stock, and saves it as a sale. */
+export function useCheckout() {
+  const repository = useRepository();
+  const { defaultLowStock } = useSettings();
+  const [lastTry, setLastTry] = useState<Try | null>(null);
+  const tried = useCartStore(({ open }) => (open === lastTry?.cart ? lastTry : null));
+  const effect = useRef<ReturnType<typeof afterSale>>(null);
+  const write = useWrite('saveSale', {
+    hurry: true,
+    patch(cached, { partyId }) {
+      if (partyId !== null) cached.reread('getParties');
+      if (!effect.current) return cached.reread('pickProducts', 'stockSummary');
+      cached.rows('pickProducts', ({ text }) => !text, effect.current.row);
+      cached.answer('stockSummary', effect.current.summary);
+    },
+  });
+
+  async function sell(shown: Cart, { sellShort, keepCounts }: Answers) {
+    const cart = openCart();
+    // A scan that was still being looked up has joined it.
+    ensure(cart.id === shown.id && cartSums(cart).due === cartSums(shown).due, 'cartChanged');
+    const sale = { ...saleOf(cart), keepCounts };
+    pricedSale(sale);
+    const products = await repository.getProducts(distinct(cart.lines.map((line) => line.productId)));
+    const short = sellShort ? [] : shortages(cart, products);
+    if (short.length > 0) return void setLastTry({ cart, short });
+    effect.current = followsSale(cart) || keepCounts ? null : afterSale(cart, products, defaultLowStock);
+    const saved = await write.run(sale);
+    if (saved) finishSale({ cart, number: saved.value.number }, newId());
+    else setLastTry({ cart });
+    return saved?.value;
+  }
+
+  function refused(cause: unknown) {
+    buzz();
+    setLastTry({ cart: openCart(), cause });
+  }
+
+  function confirm(answers: Answers) {
+    const { open, saving } = useCartStore.getState();
+    if (saving || open.lines.length === 0) return;
+    useCartStore.setState({ saving: true });
+    setLastTry(null);
+    void inTurn(async () => {
+      const sale = await sell(open, answers).catch(refused);
+      if (!sale) return useCartStore.setState({ saving: false });
+      // What was tapped or scanned meanwhile starts the next sale, and takes the receipt's place.
+      void inTurn(async () => {
+        if (!useCartStore.getState().finished) toast(i18n.t('sell.savedAndNext', { number: sale.number }));
+      });
+    });
+  }
+
+  const asking = write.problem === 'countedSince';
+  return {
+    confirm: () => confirm({}),
+    sellAnyway: () => confirm({ sellShort: true }),
+    answerCounts: (keepCounts: boolean) => confirm({ sellShort: true, keepCounts }),
+    keepCart: () => setLastTry(null),
+    write,
+    /** These two show until the cart changes. */
+    short: tried?.short ?? null,
+    error: tried?.cause ? problemText(tried.cause) : tried && !tried.short && !asking ? write.error : null,
+  };
+}

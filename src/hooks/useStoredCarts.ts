@@ -4,6 +4,7 @@ import { i18n } from '@/lib/i18n';
 import { emptyCart } from '@/src/rules/cart';
 import type { Repository } from '@/src/service/repository';
 import { inTurn, restoreCarts, useCartStore } from '@/src/store/cart';
+import { resetTill } from '@/src/store/till';
 import { toast } from '@/src/store/toast';
 import { useRepository } from './data';
 import { useSettings } from './useSettings';
@@ -24,7 +25,9 @@ function storeOnChange(repository: Repository) {
   }
 
   return useCartStore.subscribe((now, before) => {
-    if (now.open === before.open && now.parked === before.parked) return;
+    // The stored cart has its sale's id, so `loadCarts` drops it once that sale is saved.
+    const sold = now.finished?.cart.id === before.open.id;
+    if ((sold || now.open === before.open) && now.parked === before.parked) return;
     outdated = true;
     if (!writing) void write();
   });
@@ -43,6 +46,7 @@ export function useStoredCarts(): boolean {
       .catch(() => ({ open: null, parked: [] }))
       .then(({ open, parked }) => {
         if (!mounted) return;
+        resetTill();
         restoreCarts({ open: open ?? emptyCart(newId()), parked });
         stop = storeOnChange(repository);
       });

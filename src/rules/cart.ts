@@ -1,11 +1,16 @@
-import type { Cart, CartLine, SaleLineDraft } from '../types/drafts';
-import type { Method, Product, Quantity } from '../types/records';
+import type { Cart, CartLine, LooseLine } from '../types/drafts';
+import type { Method, Money, Party, Product, Quantity } from '../types/records';
 import { sumOf } from './collections';
+import { chargedLines } from './exchange';
 import { LIMITS } from './limits';
 import { ONE, isWeighed } from './money';
-import { ensure } from './refusal';
-import { checkedLine } from './sale';
+import { listPriceOf } from './prices';
+import { Refusal, attempt, ensure } from './refusal';
+import { amountDue, changeDue, checkedLine, pricedSale, saleTotals } from './sale';
 import { hasRealStock } from './stock';
+
+export const NO_PAYMENT_PARTS = { cardPart: null, tendered: null, paidNow: null };
+const USUAL_TERMS = { due: undefined, instalments: undefined };
 
 export const emptyCart = (id: string): Cart => ({
   id,
@@ -13,61 +18,140 @@ export const emptyCart = (id: string): Cart => ({
   discount: null,
   method: 'cash',
   partyId: null,
-  cardPart: null,
-  tendered: null,
-  paidNow: null,
-  stockWarned: false,
+  wholesale: false,
+  ...NO_PAYMENT_PARTS,
 });
 
-export const oneOf = ({ id, name, unit, salePrice }: Product): SaleLineDraft => ({
-  productId: id,
-  name,
-  unit,
-  qty: ONE,
-  packSize: null,
-  unitPrice: salePrice,
-  listPrice: salePrice,
-  amount: null,
-});
+/** One unit or one pack, at this customer's list price. */
+export function oneOf(product: Product, { inPacks = false, wholesale = false } = {}): LooseLine {
+  const { id, name, unit, family, pack } = product;
+  const packSize = inPacks && pack ? pack.size : null;
+  const price = listPriceOf(product, { inPacks, wholesale });
+  const prices = { unitPrice: price, listPrice: price, typed: false, amount: null };
+  return {
+    productId: id,
+    familyId: family?.id ?? null,
+    name,
+    unit,
+    qty: packSize ?? ONE,
+    packSize,
+    ...prices,
+  };
+}
 
 /** Puts the line in the place of the one with its key, or adds it. */
-export function withLine(cart: Cart, draft: SaleLineDraft & { key?: number }): Cart {
+export function withLine(cart: Cart, draft: LooseLine): Cart {
   const key = draft.key ?? cart.lines.reduce((most, line) => Math.max(most, line.key), 0) + 1;
   const line = checkedLine({ ...draft, key });
   const others = cart.lines.filter((other) => other.key !== key);
   ensure(others.length < LIMITS.lines, 'tooManyLines');
-  return { ...cart, lines: [...others, line].sort((a, b) => a.key - b.key) };
+  return { ...cart, lastKey: key, lines: [...others, line].sort((a, b) => a.key - b.key) };
 }
 
-export const withoutLine = (cart: Cart, key: number): Cart => ({
-  ...cart,
-  lines: cart.lines.filter((line) => line.key !== key),
-});
+/** One pack, or one unit. */
+export const stepOf = ({ packSize }: LooseLine): Quantity => packSize ?? ONE;
 
-/** The line that a tap on the product adds to. A line at another price, or sold by amount, stands apart. */
-export const lineAtListPrice = ({ lines }: Cart, product: Product): CartLine | undefined =>
-  lines.find(
-    (line) => line.productId === product.id && line.unitPrice === product.salePrice && line.amount === null,
+/** False of a weighing and of a typed amount, each of which is a line of its own. */
+export const isCountable = (line: LooseLine): boolean =>
+  line.amount === null && line.qty % stepOf(line) === 0;
+
+/** Adds to the line that has the same goods at the same price, if there is one. */
+export function withMore(cart: Cart, more: LooseLine): Cart {
+  const same = cart.lines.find(
+    (line) =>
+      line.productId === more.productId &&
+      line.packSize === more.packSize &&
+      line.unitPrice === more.unitPrice &&
+      isCountable(line),
   );
+  return same && isCountable(more)
+    ? withLine(cart, { ...same, qty: same.qty + more.qty, typed: same.typed || more.typed })
+    : withLine(cart, { ...more, key: undefined });
+}
 
-export function withOneMore(cart: Cart, product: Product): Cart {
-  const line = lineAtListPrice(cart, product);
-  return withLine(cart, line ? { ...line, qty: line.qty + ONE } : oneOf(product));
+/** A correction or an exchange, which lasts until it is saved or given up. */
+export const followsSale = ({ corrects, exchange }: Cart): boolean => Boolean(corrects ?? exchange);
+
+/** With its last line goes everything else, so that nothing reaches the next customer. */
+export function withoutLine(cart: Cart, key: number): Cart {
+  const lines = cart.lines.filter((line) => line.key !== key);
+  return lines.length > 0 || followsSale(cart) ? { ...cart, lines } : emptyCart(cart.id);
 }
 
 /** Parts of the payment that belong to another method are dropped. */
 export const withMethod = (cart: Cart, method: Method): Cart =>
-  method === cart.method ? cart : { ...cart, method, cardPart: null, tendered: null, paidNow: null };
+  method === cart.method ? cart : { ...cart, method, ...NO_PAYMENT_PARTS, ...USUAL_TERMS };
 
-export const quantityIn = ({ lines }: Cart, productId: string): Quantity =>
-  sumOf(lines, (line) => (line.productId === productId ? line.qty : 0));
+/** What was agreed with one customer does not pass to another. */
+export function withCustomer(cart: Cart, partyId: string | null): Cart {
+  const replaced = cart.partyId !== null && cart.partyId !== partyId && !cart.corrects;
+  return { ...cart, partyId, ...(replaced && { paidNow: null, ...USUAL_TERMS }) };
+}
 
-/** A weighed line counts as one item. */
+function atPresentPrice(line: CartLine, product: Product | undefined, cart: Cart): CartLine {
+  const inPacks = line.packSize !== null;
+  const stays = line.typed || line.amount !== null;
+  if (!product || (inPacks && product.pack?.size !== line.packSize) || (stays && cart.corrects)) return line;
+  const listPrice = listPriceOf(product, { inPacks, wholesale: cart.wholesale });
+  const unitPrice = stays || listPrice === 0 ? line.unitPrice : listPrice;
+  const same = unitPrice === line.unitPrice && listPrice === line.listPrice && product.name === line.name;
+  return same ? line : { ...line, name: product.name, unitPrice, listPrice };
+}
+
+/** Lines at the list price follow it, and a typed price stays. Gives the same cart if nothing has changed. */
+export function repriced(
+  cart: Cart,
+  products: Map<string, Product>,
+  customer?: Pick<Party, 'wholesale'>,
+): Cart {
+  const next = { ...cart, wholesale: customer?.wholesale ?? false };
+  const lines = cart.lines.map((line) => atPresentPrice(line, products.get(line.productId ?? ''), next));
+  const same = next.wholesale === cart.wholesale && lines.every((line, at) => line === cart.lines[at]);
+  return same ? cart : { ...next, lines };
+}
+
+/** The cart as it is to be saved. */
+export const saleOf = (cart: Cart): Cart => ({ ...cart, lines: chargedLines(cart) });
+
+/** What the till shows of a cart. There is no change while a part of the payment does not fit the total. */
+export function cartSums(cart: Cart) {
+  const sale = saleOf(cart);
+  const totals = saleTotals(sale.lines, cart.discount);
+  const due = amountDue(totals.total, cart);
+  const hasParts =
+    cart.lines.length > 0 && (cart.discount ?? cart.cardPart ?? cart.tendered ?? cart.paidNow) !== null;
+  // A missing customer is asked for at Confirm.
+  const outcome = hasParts ? attempt(() => pricedSale({ ...sale, partyId: '' })) : null;
+  const misfit = outcome instanceof Refusal ? outcome.problem : null;
+  const change: Money | null = hasParts && !misfit ? changeDue(due, cart) : null;
+  const onAccount = cart.method === 'credit' ? due - (cart.paidNow?.amount ?? 0) : 0;
+  return { ...totals, due, change, onAccount, misfit };
+}
+
+export const lastLine = ({ lines, lastKey }: Cart): CartLine | undefined =>
+  lines.find(({ key }) => key === lastKey) ?? lines.at(-1);
+
+/** Of a product, or of a whole family. */
+export const quantityIn = ({ lines }: Cart, id: string): Quantity =>
+  sumOf(lines, (line) => (line.productId === id || line.familyId === id ? line.qty : 0));
+
+/** A weighing counts as one item, and so does a pack. */
 export const itemCount = ({ lines }: Cart): number =>
-  sumOf(lines, (line) => (isWeighed(line.unit) ? 1 : line.qty / ONE));
+  sumOf(lines, (line) => (isWeighed(line.unit) && line.packSize === null ? 1 : line.qty / stepOf(line)));
+
+/** How much of each product the sale takes from the stock, less what a correction or an exchange brings back. */
+export function takenBy({ lines, back = [] }: Cart): Map<string | null, Quantity> {
+  const taken = new Map<string | null, Quantity>();
+  for (const { productId, qty } of lines) taken.set(productId, (taken.get(productId) ?? 0) + qty);
+  for (const { productId, qty } of back) taken.set(productId, (taken.get(productId) ?? 0) - qty);
+  return taken;
+}
 
 /** The products that the sale would take below zero, each with the stock it would leave. */
-export const shortages = (cart: Cart, products: Product[]): Product[] =>
-  products
-    .map((product) => ({ ...product, quantity: product.quantity - quantityIn(cart, product.id) }))
-    .filter((product) => hasRealStock(product) && product.quantity < 0);
+export function shortages(cart: Cart, products: Product[]): Product[] {
+  const taken = takenBy(cart);
+  return products.flatMap((product) => {
+    const quantity = product.quantity - (taken.get(product.id) ?? 0);
+    return hasRealStock(product) && quantity < Math.min(0, product.quantity) ? { ...product, quantity } : [];
+  });
+}

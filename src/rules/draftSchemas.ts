@@ -67,10 +67,24 @@ export const saleDraft = traded.extend({
   exchange: returned.extend({ refund: total }).optional(),
 });
 
+const cartLine = saleLine.extend({
+  key: z.int(),
+  familyId: id.nullable().default(null),
+  typed: z.boolean().default(true),
+});
+
 /** A field that an earlier format's carts lack needs a default. */
 export const storedCart: z.ZodType<Cart> = saleDraft.extend({
-  lines: z.array(saleLine.extend({ key: z.int() })),
-  stockWarned: z.boolean(),
+  lines: z.array(cartLine),
+  wholesale: z.boolean().default(false),
+  lastKey: z.int().optional(),
+  name: label.optional(),
+  since: z.iso.datetime().optional(),
+  partOf: id.optional(),
+  saleNumber: z.int().optional(),
+  back: z
+    .array(cartLine.pick({ productId: true, familyId: true, qty: true }).extend({ refund: total }))
+    .optional(),
 });
 
 const goodsLine = z.object({

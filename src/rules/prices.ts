@@ -1,5 +1,5 @@
 import type { Money, Product } from '../types/records';
-import { worth } from './money';
+import { HUNDRED_PERCENT, share, worth } from './money';
 
 type Priced = Pick<Product, 'salePrice' | 'wholesalePrice' | 'pack'>;
 
@@ -11,3 +11,7 @@ export function listPriceOf(product: Priced, { inPacks = false, wholesale = fals
   const price = pack.price ?? worth(pack.size, salePrice);
   return trade === null ? price : Math.min(price, worth(pack.size, trade));
 }
+
+/** The percentage is in hundredths. What comes off is rounded as a sale's discount is. */
+export const lessPercent = (price: Money, percent: number): Money =>
+  price - share(price, percent, HUNDRED_PERCENT);

@@ -88,12 +88,13 @@ export function pricedSale(draft: SaleDraft) {
   };
 }
 
-const BANKNOTES = [5, 10, 20, 50, 100, 200, 500, 1000].map((note) => note * 100);
+const BANKNOTES = [200, 100, 50, 20, 10, 5].map((note) => note * 100);
+const NOTE_BUTTONS = 4;
 
-/** The round sums that a customer is likely to hand over. */
+/** The round sums that a customer is likely to hand over. Those of the largest notes are always among them. */
 export function likelyNotes(due: Money): Money[] {
   const sums = new Set(BANKNOTES.map((note) => (Math.floor(due / note) + 1) * note));
-  return [...sums].sort((a, b) => a - b).slice(0, 5);
+  return [...sums].slice(0, NOTE_BUTTONS).sort((a, b) => a - b);
 }
 
 /** How much of each of a sale's lines has come back, by position. */

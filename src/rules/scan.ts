@@ -1,7 +1,7 @@
 // What a scanned code stands for.
 import type { LabelReading, Money, Product, Quantity } from '../types/records';
 import { sumOf } from './collections';
-import { ONE, isWeighed } from './money';
+import { ONE, fitsUnit, isWeighed } from './money';
 import { codeKey, codesOf } from './text';
 
 export interface Scan {
@@ -46,3 +46,43 @@ export function measureOf(
   if (!labelValue) return null;
   return reading === 'weight' ? { qty: labelValue } : { amount: labelValue };
 }
+
+/** A product as a picker hands it over. */
+export interface Picked {
+  product: Product;
+  inPacks: boolean;
+  /** In the product's unit. Null if the owner must be asked, or if `amount` stands in its place. */
+  qty: Quantity | null;
+  /** The price on a scale's label. */
+  amount: Money | null;
+  /** False if the quantity is only the one that a plain tap or scan stands for. */
+  stated: boolean;
+  scanned: boolean;
+}
+
+export const needsReading = ({ product, labelValue }: Scan): boolean =>
+  Boolean(labelValue) && isWeighed(product.unit);
+
+/** `count` is the number typed before it. */
+export function pickedBy(scan: Scan, reading: LabelReading, count: Quantity | null): Picked {
+  const { product, labelValue } = scan;
+  const inPacks = scan.inPacks && labelValue === null;
+  const stated = count !== null || labelValue !== null;
+  const picked = { product, inPacks, qty: null, amount: null, stated, scanned: true };
+  const measure = measureOf(scan, reading);
+  if (!measure) return labelValue === null ? { ...picked, qty: count } : picked;
+  const times = (count ?? ONE) / ONE;
+  if (!Number.isInteger(times)) return picked;
+  return 'qty' in measure
+    ? { ...picked, qty: measure.qty * times }
+    : { ...picked, amount: measure.amount * times };
+}
+
+export function tapped(product: Product, count: Quantity | null = null): Picked {
+  const qty = fitsUnit(count ?? ONE, product.unit) ? (count ?? ONE) : null;
+  return { product, inPacks: false, qty, amount: null, stated: count !== null, scanned: false };
+}
+
+/** The code to save for an unknown scan. Every label of weighed goods differs, but for its first seven digits. */
+export const codeToKeep = (code: string, weighed: boolean): string =>
+  (weighed && scaleLabel(code)?.codes[0]) || code;

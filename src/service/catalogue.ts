@@ -1,13 +1,11 @@
 // Finding products.
-import { z } from 'zod';
-import { ascending, byId, distinct } from '../rules/collections';
-import { lastDays } from '../rules/days';
+import { ascending, distinct } from '../rules/collections';
 import { matchCode, scaleLabel, type Scan } from '../rules/scan';
 import { searchWords, sortKey } from '../rules/text';
-import type { ListedProduct, Product } from '../types/records';
+import type { ListedProduct } from '../types/records';
 import { pageAt, type Context, type Paged } from './context';
 import { withGroups } from './families';
-import { preferences, readState, writeState } from './settings';
+import { preferences } from './settings';
 import { EVERY_ROW } from './walk';
 
 export interface ProductFilter {
@@ -18,11 +16,8 @@ export interface ProductFilter {
   trackedOnly?: boolean;
   /** One item, with `group`, for each family. */
   byFamily?: boolean;
-  sort?: 'name' | 'quantity' | 'bestSellers';
+  sort?: 'name' | 'quantity';
 }
-
-const BEST_SELLERS = { key: 'bestSellers', days: 14, count: 60 };
-const storedIds = z.array(z.string());
 
 async function queryFor(context: Context, filter: ProductFilter) {
   const { language, defaultLowStock } = await preferences(context);
@@ -38,41 +33,19 @@ async function queryFor(context: Context, filter: ProductFilter) {
   };
 }
 
-async function productPage(
-  context: Context,
-  filter: ProductFilter,
-  cursor?: number,
-): Promise<Paged<Product, number>> {
-  const { tables } = context;
-  const query = await queryFor(context, filter);
-  const best = filter.sort === 'bestSellers' ? await readState(tables, BEST_SELLERS.key, storedIds) : null;
-  const page = await pageAt(cursor ?? 0, (slice) =>
-    tables.findProducts({ ...query, ...slice, exceptIds: best ?? undefined }),
-  );
-  if (!best || cursor) return page;
-  const found = byId(await tables.findProducts({ ...query, onlyIds: best, offset: 0, limit: best.length }));
-  return { ...page, items: [...best.flatMap((id) => found.get(id) ?? []), ...page.items] };
-}
-
 export async function listProducts(
   context: Context,
   filter: ProductFilter,
   cursor?: number,
 ): Promise<Paged<ListedProduct, number>> {
-  const page = await productPage(context, filter, cursor);
+  const query = await queryFor(context, filter);
+  const page = await pageAt(cursor ?? 0, (slice) => context.tables.findProducts({ ...query, ...slice }));
   return filter.byFamily ? { ...page, items: await withGroups(context, page.items) } : page;
 }
 
 /** Every product that matches, unpaged. */
 export const priceList = async (context: Context, filter: ProductFilter) =>
   context.tables.findProducts({ ...(await queryFor(context, filter)), ...EVERY_ROW });
-
-/** The order is stored, and changes only here, so that tiles never move while the owner is selling. */
-export async function rankBestSellers({ tables, stamp }: Context) {
-  const { key, days, count } = BEST_SELLERS;
-  const rows = await tables.productFigures(lastDays(stamp.day, days), 'sales', { offset: 0, limit: count });
-  await writeState(tables, key, distinct(rows.map((row) => (row.sales > 0 ? row.productId : null))));
-}
 
 export const getProducts = ({ tables }: Context, ids: string[]) => tables.getProducts(ids);
 

@@ -17,6 +17,7 @@ import { overview } from './overview';
 import { familyMembers } from './families';
 import * as parties from './parties';
 import * as payments from './payments';
+import * as picking from './picking';
 import * as products from './products';
 import { savePurchase, saveSendBack } from './purchases';
 import * as records from './records';
@@ -69,6 +70,8 @@ function actionsOn({ storage, now, newId, beforeImport }: Dependencies) {
     listProducts: read(catalogue.listProducts),
     getProducts: read(catalogue.getProducts),
     scan: read(catalogue.scan),
+    pickProducts: read(picking.pickProducts),
+    pricesPaid: read(picking.pricesPaid),
     stockSummary: read(catalogue.stockSummary),
     categories: read(catalogue.categories),
 
@@ -124,7 +127,9 @@ function actionsOn({ storage, now, newId, beforeImport }: Dependencies) {
     setProductArchived: write(products.setProductArchived),
     deleteProduct: write(products.deleteProduct),
     changePrices: write(products.changePrices),
-    rankBestSellers: keep(catalogue.rankBestSellers),
+    rankBestSellers: keep(picking.rankBestSellers),
+    setPinned: write(picking.setPinned),
+    addCode: write(picking.addCode),
 
     keepUnfinished: keep(keepUnfinished),
     adjustStock: write(stock.adjustStock),

@@ -1,19 +1,20 @@
 import { create } from 'zustand';
 import { emptyCart } from '@/src/rules/cart';
 import { createQueue } from '@/src/rules/queue';
+import { named, switched } from '@/src/rules/tabs';
 import type { Cart, Carts } from '@/src/types/drafts';
-import type { Money } from '@/src/types/records';
 
 export interface FinishedSale {
-  id: string;
+  /** Its id is the sale's. */
+  cart: Cart;
   number: number | null;
-  total: Money;
-  change: Money | null;
 }
 
 interface CartState extends Carts {
   /** False until the stored carts have been read. */
   restored: boolean;
+  /** From the press of Confirm until its answer, the cart cannot be changed. */
+  saving: boolean;
   /** The sale whose receipt is showing. */
   finished: FinishedSale | null;
 }
@@ -22,10 +23,12 @@ export const useCartStore = create<CartState>(() => ({
   open: emptyCart(''),
   parked: [],
   restored: false,
+  saving: false,
   finished: null,
 }));
 
 const { getState, setState } = useCartStore;
+const now = () => new Date().toISOString();
 
 /** Taps, scans and Confirm take turns, so an item added during a save goes into the next sale. */
 export const inTurn = createQueue();
@@ -39,14 +42,11 @@ export const changeCart = (change: (cart: Cart) => Cart) =>
   setState(({ open }) => ({ open: change(open), finished: null }));
 
 export const finishSale = (finished: FinishedSale, nextId: string) =>
-  setState({ open: emptyCart(nextId), finished });
+  setState({ open: emptyCart(nextId), finished, saving: false });
 
 export const dismissReceipt = () => setState({ finished: null });
 
-/** Opens another cart. The one that was open is parked if it holds anything. */
 export const switchCart = (next: Cart) =>
-  setState(({ open, parked }) => ({
-    open: next,
-    parked: [...parked.filter((cart) => cart.id !== next.id), ...(open.lines.length > 0 ? [open] : [])],
-    finished: null,
-  }));
+  setState((carts) => ({ ...switched(carts, next, now()), finished: null }));
+
+export const nameCart = (name: string) => setState((carts) => named(carts, name, now()));

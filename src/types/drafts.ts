@@ -185,12 +185,34 @@ export interface AdjustmentDraft {
 
 export interface CartLine extends SaleLineDraft {
   key: number;
+  familyId: string | null;
+  /** A typed price stays. Any other follows the list price. */
+  typed: boolean;
+}
+
+/** Without a key, the line is not in the cart yet. */
+export type LooseLine = Omit<CartLine, 'key'> & { key?: number };
+
+/** Goods that a correction or an exchange takes back, and what was paid for them. */
+export interface GoodsBack extends Pick<CartLine, 'productId' | 'familyId' | 'qty'> {
+  refund: Money;
 }
 
 export interface Cart extends SaleDraft {
   lines: CartLine[];
-  /** Whether "Stock will go negative" was accepted for this sale. */
-  stockWarned: boolean;
+  /** Whether its customer gets wholesale prices. */
+  wholesale: boolean;
+  /** The line that was last added or changed. */
+  lastKey?: number;
+  /** "Table 4". */
+  name?: string;
+  /** When it was first parked. */
+  since?: string;
+  /** The parked cart from which its lines were taken, to be paid apart. */
+  partOf?: string;
+  /** In a correction or an exchange: the number of the earlier sale, and what comes back of it. */
+  saleNumber?: number;
+  back?: GoodsBack[];
 }
 
 export interface Carts {

@@ -30,6 +30,7 @@ export const PROBLEMS = [
   'wholePacks',
   'tooManyLines',
   'noLines',
+  'cartChanged',
   'discountTooBig',
   'amountTooSmall',
   'amountNeedsPrice',

@@ -23,8 +23,7 @@ export type StackRoutes = {
   SalesHistory: undefined;
   Record: { id: string };
   SaleReturn: { saleId: string };
-  ProductEditor:
-    (NewProduct & { id?: string; copyOf?: string; opener?: string; intoCart?: boolean }) | undefined;
+  ProductEditor: (NewProduct & { id?: string; copyOf?: string; opener?: string }) | undefined;
   ProductPage: { id: string };
   StockCount: undefined;
   PriceChange: undefined;

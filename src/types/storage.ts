@@ -164,6 +164,29 @@ export interface ProductTables {
   categories(): Promise<{ name: string; count: number }[]>;
 }
 
+/** Ranked by how well the name matches, then favourites first, then by name. */
+export interface MatchQuery extends Slice, Pick<ProductQuery, 'language' | 'trackedOnly' | 'byFamily'> {
+  /** Each folded word in its forms, one of which must occur. */
+  words: string[][];
+  /** The words as typed. A product or a family of just this name ranks above whole words and word starts. */
+  phrase: string;
+  /** A name that holds this ranks first of all. */
+  opening: string | null;
+  favourites: string[];
+}
+
+export interface PickingTables {
+  /** Active products. With `byFamily`, `matches` counts the family's members that match. */
+  matchProducts(query: MatchQuery): Promise<{ id: string; matches: number }[]>;
+  /** The ids of the active ones, by name. */
+  pinnedProducts(language: Language): Promise<string[]>;
+  /** The latest price of each product and pack size in this many of a customer's last standing sales. */
+  pricesPaid(
+    partyId: string,
+    sales: number,
+  ): Promise<(Pick<Line, 'packSize' | 'unitPrice'> & { productId: string })[]>;
+}
+
 export interface PartyTables {
   getParties(ids: string[]): Promise<Party[]>;
   findParties(query: PartyQuery): Promise<Party[]>;
@@ -268,6 +291,7 @@ export interface TotalTables {
 
 export type Tables = StateTables &
   ProductTables &
+  PickingTables &
   PartyTables &
   RecordReads &
   RecordWrites &

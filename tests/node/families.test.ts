@@ -47,7 +47,8 @@ describe.each(Object.entries(STORAGES))('families on %s', (_, open) => {
   test('a family with a best seller is listed once', async () => {
     await shop.saveSale(saleDraft('sale', [['Shirt · XL · White', 1000]]));
     await shop.rankBestSellers();
-    expect(await listed({ sort: 'bestSellers' })).toEqual(['Shirt', 'Belt', 'Scarf']);
+    const { items } = await shop.pickProducts({ byFamily: true });
+    expect(items.map(({ family, name }) => family?.name ?? name)).toEqual(['Shirt', 'Belt', 'Scarf']);
   });
 
   test('members come in the order given', async () => {

@@ -105,7 +105,7 @@ describe('writing', () => {
 
 describe('a write that patches', () => {
   const patch = (cached, saved) => {
-    const isShelf = ({ sort }) => sort === 'bestSellers';
+    const isShelf = ({ sort }) => sort === 'name';
     cached.rows('listProducts', isShelf, (row) => (row.id === saved.id ? saved : row));
     cached.answer('getProducts', (old, ids) =>
       ids.length === 1 && ids[0] === saved.id ? [saved] : undefined,
@@ -117,7 +117,7 @@ describe('a write that patches', () => {
   test('changes every scrolled page without reading one, and rereads only what it names', async () => {
     const { shop, mount, reprice } = await shopWithTea();
     for (let count = 0; count < 120; count += 1) await shop.saveProduct(productDraft(`item ${count}`));
-    const shelf = await mount(() => useList('listProducts', { sort: 'bestSellers' }));
+    const shelf = await mount(() => useList('listProducts', { sort: 'name' }));
     const page = await mount(() => [useRead('productFacts', 'tea'), useRead('getProducts', ['tea'])]);
     await wait();
     expect(shelf.result.current.outgrowsPage).toBe(true);
@@ -129,7 +129,7 @@ describe('a write that patches', () => {
     await reprice(13000, { patch });
     const [facts, products] = page.result.current;
     expect([teaIn(shelf), priceIn(facts), products.data[0].salePrice]).toEqual([13000, 13000, 13000]);
-    await mount(() => useList('listProducts', { sort: 'bestSellers' }));
+    await mount(() => useList('listProducts', { sort: 'name' }));
     expect(asked.map((spy) => spy.mock.calls.length)).toEqual([0, 0, 1]);
   });
 
@@ -146,9 +146,9 @@ describe('a write that patches', () => {
 
   test('is not undone by a read that was under way', async () => {
     const { shop, mount, reprice } = await shopWithTea();
-    const shelf = await mount(() => useList('listProducts', { sort: 'bestSellers' }));
+    const shelf = await mount(() => useList('listProducts', { sort: 'name' }));
     await wait();
-    const before = await shop.listProducts({ sort: 'bestSellers' });
+    const before = await shop.listProducts({ sort: 'name' });
     const late = new Promise((resolve) => setTimeout(resolve, 500, before));
     jest.spyOn(shop, 'listProducts').mockReturnValueOnce(late);
     shelf.result.current.retry();
@@ -159,7 +159,7 @@ describe('a write that patches', () => {
 
   test('reads everything again if the patch fails', async () => {
     const { mount, reprice } = await shopWithTea();
-    const shelf = await mount(() => useList('listProducts', { sort: 'bestSellers' }));
+    const shelf = await mount(() => useList('listProducts', { sort: 'name' }));
     await wait();
     await reprice(13000, { patch: () => Promise.reject(new Error('A fault in a patch')) });
     expect(teaIn(shelf)).toBe(13000);

@@ -44,6 +44,7 @@ CREATE INDEX products_en ON products (archived, sort_en, key, search, categoryKe
 CREATE INDEX products_tr ON products (archived, sort_tr, key, search, categoryKey, tracked, familyId);
 CREATE INDEX products_category ON products (categoryKey, category) WHERE archived = 0 AND categoryKey IS NOT NULL;
 CREATE INDEX products_family ON products (familyId) WHERE familyId IS NOT NULL;
+CREATE INDEX products_pinned ON products (archived) WHERE pinned;
 
 CREATE TABLE codes (
   codeKey TEXT NOT NULL,

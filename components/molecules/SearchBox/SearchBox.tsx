@@ -1,28 +1,27 @@
-import { useEffect, useLayoutEffect, useRef, useState, type ComponentRef } from 'react';
+import { useEffect, useImperativeHandle, useLayoutEffect, useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
-import { Input } from '@/components/atom/Input/Input';
+import { Input, type InputProps } from '@/components/atom/Input/Input';
 import { Icon } from '@/components/ui/Icon/Icon';
 import { space } from '@/lib/theme';
 
-interface Props {
+interface Props extends Partial<InputProps> {
   /** The last text reported. Setting it to '' empties the box. */
   value: string;
   onChangeText: (text: string) => void;
-  label?: string;
   /** Enter or a scan. The box empties itself, keeps focus and hands over what it held. */
   onSubmit?: (text: string) => void;
-  autoFocus?: boolean;
 }
 
 /** Uncontrolled, because a keyboard scanner types faster than a controlled input renders. */
-export function SearchBox({ value, onChangeText, label, onSubmit, autoFocus }: Props) {
+export function SearchBox({ value, onChangeText, label, placeholder, onSubmit, ref, ...rest }: Props) {
   const { t } = useTranslation();
   const input = useRef<ComponentRef<typeof TextInput>>(null);
   const typed = useRef(value);
   const [timesEmptied, setTimesEmptied] = useState(0);
   const name = label ?? t('common.search');
+  useImperativeHandle(ref, () => input.current as ComponentRef<typeof TextInput>, []);
 
   useEffect(() => {
     if (value !== '' || typed.current === '') return;
@@ -47,10 +46,10 @@ export function SearchBox({ value, onChangeText, label, onSubmit, autoFocus }: P
 
   return (
     <Input
+      {...rest}
       ref={input}
       label={name}
-      placeholder={name}
-      autoFocus={autoFocus}
+      placeholder={placeholder ?? name}
       autoCapitalize="none"
       enterKeyHint="search"
       blurOnSubmit={!onSubmit}
@@ -58,8 +57,8 @@ export function SearchBox({ value, onChangeText, label, onSubmit, autoFocus }: P
       onSubmitEditing={({ nativeEvent }) => {
         const text = nativeEvent.text.trim();
         if (!onSubmit || text === '') return;
-        empty();
         onSubmit(text);
+        empty();
       }}
       before={
         <View style={styles.icon}>

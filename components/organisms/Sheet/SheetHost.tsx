@@ -60,3 +60,6 @@ export function useSheetPlace(onClose: () => void): boolean {
   useEffect(() => (covered ? undefined : onBack(() => close())), [covered]);
   return covered;
 }
+
+/** For what is on the page itself. */
+export const useUnderSheet = (): boolean => Boolean(use(OpenSheets)?.open.length);

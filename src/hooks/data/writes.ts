@@ -14,6 +14,8 @@ const UNDATED: WriteName[] = [
   'saveSettings',
   'saveCarts',
   'rankBestSellers',
+  'setPinned',
+  'addCode',
   'setProductArchived',
   'deleteProduct',
   'setPartyArchived',

@@ -12,7 +12,7 @@ import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
 import { useList, useRead, useWrite } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
-import { useCartActions } from '@/src/hooks/useCartActions';
+import { useSaleLoader } from '@/src/hooks/useSaleLoader';
 import type { Party } from '@/src/types/records';
 import { DebtSheet } from './form/DebtSheet';
 import { EntrySheet } from './form/EntrySheet';
@@ -36,7 +36,7 @@ export function PartyPage() {
 function PartyAccount({ party }: { party: Party }) {
   const { t } = useTranslation();
   const nav = useNav();
-  const cart = useCartActions();
+  const { startFor } = useSaleLoader();
   const { id, type, balance, archived } = party;
   const timeline = useList('timeline', id);
   const restore = useWrite('setPartyArchived');
@@ -45,8 +45,7 @@ function PartyAccount({ party }: { party: Party }) {
 
   function trade() {
     if (type === 'supplier') return nav.navigate('PurchaseEditor', { partyId: id });
-    cart.setCustomer(id);
-    nav.popTo('Tabs', { screen: 'Sell' });
+    startFor(id);
   }
 
   const action = (label: string, opens: SheetName) => (

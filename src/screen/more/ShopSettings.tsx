@@ -9,6 +9,7 @@ import { useTranslation } from '@/lib/i18n';
 import { useWrite } from '@/src/hooks/data';
 import { useNav } from '@/src/hooks/navigation';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
+import { LabelSetting } from '@/src/screen/finder/LabelSetting';
 import { useLock } from '@/src/store/lock';
 import { toast } from '@/src/store/toast';
 import { EraseDialog } from './EraseDialog';
@@ -43,6 +44,7 @@ export function ShopSettings() {
         <Notice text={save.error} />
         <Button label={t('common.save')} busy={save.pending} onPress={submit} />
       </Panel>
+      <LabelSetting />
       <Heading>{t('more.pin')}</Heading>
       <Panel flush>
         <ListRow

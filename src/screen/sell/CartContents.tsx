@@ -1,115 +1,124 @@
 import { View } from 'react-native';
-import { Button } from '@/components/atom/Button/Button';
 import { Chip } from '@/components/atom/Chip/Chip';
 import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { Empty } from '@/components/molecules/Empty/Empty';
 import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
+import type { IconName } from '@/components/ui/Icon/Icon';
 import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
+import { cartSums, followsSale, itemCount } from '@/src/rules/cart';
+import { groupBy } from '@/src/rules/collections';
+import { chargedLines } from '@/src/rules/exchange';
 import { plainPercent } from '@/src/rules/numbers';
-import { cashDue, likelyNotes, saleTotals } from '@/src/rules/sale';
+import { cashDue } from '@/src/rules/sale';
 import { useCartStore } from '@/src/store/cart';
-import type { CartLine } from '@/src/types/drafts';
+import { showSheet, type PaymentPart, type TillSheet } from '@/src/store/till';
+import type { Cart } from '@/src/types/drafts';
 import type { Money } from '@/src/types/records';
+import { CartPurpose } from './CartPurpose';
 import { CartRow } from './CartRow';
-import type { PaymentPart } from './PaymentPartSheet';
+import { Lockable } from './Lockable';
+import { useCartWords } from './useCartWords';
+import { useLastPaid } from './useLastPaid';
 
-interface Props {
-  onEdit: (line: CartLine) => void;
-  onPart: (part: PaymentPart) => void;
-  onCustomer: () => void;
-  /** The cart was parked or emptied. */
-  onGone: () => void;
+/** The lines, their sums, and the rarer things that a sale may need. */
+export function CartContents() {
+  const { t } = useTranslation();
+  const { charge } = useCartWords();
+  const cart = useCartStore((state) => state.open);
+  const lastPaid = useLastPaid();
+  const parts = groupBy(chargedLines(cart), ({ key }) => key);
+  return (
+    <Lockable style={layout.stack}>
+      <CartPurpose />
+      {cart.lines.length === 0 ? (
+        <Empty icon="cart-outline" title={t('sell.emptyCart')} hint={t('sell.emptyCartHint')} />
+      ) : (
+        <>
+          <View>
+            {cart.lines.map((line) => (
+              <CartRow
+                key={line.key}
+                line={line}
+                lastPaid={lastPaid(line)}
+                {...charge(parts.get(line.key) ?? [])}
+              />
+            ))}
+          </View>
+          <Sums cart={cart} />
+          <Offers cart={cart} />
+        </>
+      )}
+    </Lockable>
+  );
 }
 
-/** The lines, and everything optional about the payment. */
-export function CartContents({ onEdit, onPart, onCustomer, onGone }: Props) {
+function Sums({ cart }: { cart: Cart }) {
   const { t } = useTranslation();
   const { money, language } = useFormat();
-  const { update, park, clear } = useCartActions();
-  const { lines, discount, method, cardPart, tendered, paidNow, partyId } = useCartStore(
-    (state) => state.open,
+  const { discount, cardPart, paidNow, exchange } = cart;
+  const sums = cartSums(cart);
+  const percent =
+    discount?.kind === 'percent' && t('sell.percentage', { n: plainPercent(discount.value, language) });
+  const row = (part: PaymentPart, amount: Money, note?: string | false) => (
+    <ValueRow
+      label={t(`sell.${part}`) + (note ? ` (${note})` : '')}
+      value={money(amount)}
+      onPress={() => showSheet({ is: 'part', part })}
+    />
   );
-  const totals = saleTotals(lines, discount);
-  const due = cashDue(totals.total, cardPart);
-  const notes = likelyNotes(due);
-  const typedCash = tendered !== null && !notes.includes(tendered);
-  if (lines.length === 0)
-    return <Empty icon="cart-outline" title={t('sell.emptyCart')} hint={t('sell.emptyCartHint')} />;
-
-  const offer = (part: PaymentPart) => (
-    <Chip icon="plus" label={t(`sell.${part}`)} onPress={() => onPart(part)} />
-  );
-  const row = (part: PaymentPart, amount: Money, note = '') => (
-    <ValueRow label={t(`sell.${part}`) + note} value={money(amount)} onPress={() => onPart(part)} />
-  );
-  const leaveBy = (action: () => void) => () => {
-    action();
-    onGone();
-  };
-
   return (
-    <>
-      <View>
-        {lines.map((line) => (
-          <CartRow key={line.key} line={line} onEdit={onEdit} />
-        ))}
-      </View>
+    <View>
+      {discount && <ValueRow label={t('sell.subtotal')} value={money(sums.subtotal)} />}
       {discount && (
-        <View>
-          <ValueRow label={t('sell.subtotal')} value={money(totals.subtotal)} />
-          {row(
-            'discount',
-            -totals.discount,
-            discount.kind === 'percent'
-              ? ` (${t('sell.percentage', { n: plainPercent(discount.value, language) })})`
-              : '',
-          )}
-        </View>
+        <ValueRow
+          label={t('sell.discount') + (percent ? ` (${percent})` : '')}
+          value={money(-sums.discount)}
+        />
       )}
-      <ValueRow strong tone="accent" label={t('sell.total')} value={money(totals.total)} />
-      {cardPart !== null && (
-        <View>
-          {row('cardPart', cardPart)}
-          <ValueRow label={t('sell.cashDue')} value={money(due)} />
-        </View>
+      <ValueRow strong tone="accent" label={t('sell.total')} value={money(sums.total)} />
+      {exchange && <ValueRow label={t('sell.cameBack')} value={money(-exchange.refund)} />}
+      {cardPart !== null && row('cardPart', cardPart)}
+      {cardPart !== null && cardPart < sums.due && (
+        <ValueRow label={t('sell.cashDue')} value={money(cashDue(sums.due, cardPart))} />
       )}
-      {paidNow && (
-        <View>
-          {row('paidNow', paidNow.amount, ` (${t(`methods.${paidNow.method}`)})`)}
-          <ValueRow label={t('sell.onAccount')} value={money(totals.total - paidNow.amount)} />
-        </View>
-      )}
-      {method === 'cash' && (
-        <ChipRow label={t('sell.tendered')}>
-          <Chip
-            icon="pencil-outline"
-            label={typedCash ? money(tendered) : t('sell.otherAmount')}
-            selected={typedCash}
-            onPress={() => onPart('tendered')}
-          />
-          {notes.map((note) => (
-            <Chip
-              key={note}
-              label={money(note)}
-              selected={note === tendered}
-              onPress={() => update({ tendered: note === tendered ? null : note })}
-            />
-          ))}
-        </ChipRow>
-      )}
-      <ChipRow wrap>
-        {!discount && offer('discount')}
-        {partyId === null && <Chip icon="plus" label={t('sell.customer')} onPress={onCustomer} />}
-        {method === 'cash' && cardPart === null && offer('cardPart')}
-        {method === 'credit' && !paidNow && offer('paidNow')}
-      </ChipRow>
-      <View style={layout.columns}>
-        <Button grow kind="secondary" icon="pause" label={t('sell.park')} onPress={leaveBy(park)} />
-        <Button grow kind="secondary" label={t('sell.clear')} onPress={leaveBy(clear)} />
-      </View>
-    </>
+      {paidNow && row('paidNow', paidNow.amount, t(`methods.${paidNow.method}`))}
+      {paidNow && !sums.misfit && <ValueRow label={t('sell.onAccount')} value={money(sums.onAccount)} />}
+    </View>
+  );
+}
+
+function Offers({ cart }: { cart: Cart }) {
+  const { t } = useTranslation();
+  const { day } = useFormat();
+  const { clear } = useCartActions();
+  const terms = useCartWords().terms(cart);
+  const { method, partyId, name } = cart;
+  const isPlain = !followsSale(cart) && cart.partOf === undefined;
+  const offer = (icon: IconName, label: string, sheet: TillSheet, selected?: boolean) => (
+    <Chip icon={icon} label={label} selected={selected} onPress={() => showSheet(sheet)} />
+  );
+  const part = (which: PaymentPart) => offer('plus', t(`sell.${which}`), { is: 'part', part: which });
+  return (
+    <ChipRow wrap>
+      {partyId === null && offer('account-outline', t('sell.customer'), { is: 'customer' })}
+      {method === 'cash' && cart.cardPart === null && part('cardPart')}
+      {method === 'credit' && !cart.paidNow && part('paidNow')}
+      {method === 'credit' &&
+        partyId !== null &&
+        offer('calendar-clock-outline', terms || t('sell.due'), { is: 'due' }, terms !== '')}
+      {isPlain && offer('table-chair', t(name === undefined ? 'sell.name' : 'sell.rename'), { is: 'name' })}
+      {isPlain && itemCount(cart) > 1 && offer('call-split', t('sell.split'), { is: 'split' })}
+      {!cart.exchange &&
+        offer(
+          'calendar-blank-outline',
+          cart.day ? day(cart.day) : t('sell.day'),
+          { is: 'day' },
+          cart.day !== undefined,
+        )}
+      <Chip icon="cart-remove" label={t('sell.clear')} onPress={clear} />
+    </ChipRow>
   );
 }

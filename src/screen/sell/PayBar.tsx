@@ -1,87 +1,92 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { Segments } from '@/components/molecules/Segments/Segments';
-import { useTranslation } from '@/lib/i18n';
+import { problemText, useTranslation } from '@/lib/i18n';
 import { layout, space } from '@/lib/theme';
-import type { Checkout } from '@/src/hooks/useCheckout';
+import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
-import { itemCount, withMethod } from '@/src/rules/cart';
-import { cashDue, saleTotals } from '@/src/rules/sale';
-import { changeCart, useCartStore } from '@/src/store/cart';
+import { cartSums, itemCount } from '@/src/rules/cart';
+import { openCart, useCartStore } from '@/src/store/cart';
+import { showSheet, useTill } from '@/src/store/till';
 import { METHODS, type Method } from '@/src/types/records';
-import { ChangeDue } from './ChangeDue';
-import { ChosenCustomer } from './ChosenCustomer';
+import { Lockable } from './Lockable';
 
 interface Props {
-  checkout: Checkout;
-  onCustomer: () => void;
-  /** Given where the cart's lines are folded away. */
-  onExpand?: () => void;
+  error: string | null;
+  onConfirm: () => void;
+  /** The cart's lines are folded away. */
+  folded?: boolean;
+  brief?: boolean;
 }
 
-/** All that a sale needs once its products are chosen: the method, and Confirm with the total in it. */
-export function PayBar({ checkout, onCustomer, onExpand }: Props) {
+const pickCustomer = () => showSheet({ is: 'customer' });
+const unfold = () => useTill.setState({ unfolded: openCart().id });
+
+/** All that a sale needs once its products are chosen: the method, and Confirm with the amount in it. */
+export function PayBar({ error, onConfirm, folded, brief }: Props) {
   const { t } = useTranslation();
-  const { money } = useFormat();
-  const cart = useCartStore((state) => state.open);
-  const { lines, method, partyId, tendered } = cart;
-  const { subtotal, discount, total } = saleTotals(lines, cart.discount);
-  const change = tendered === null || lines.length === 0 ? null : tendered - cashDue(total, cart.cardPart);
-  const warning =
-    lines.length > 0 && discount > subtotal
-      ? t('problems.discountTooBig')
-      : change !== null && change < 0
-        ? t('problems.tenderedTooLittle')
-        : null;
+  const { setMethod } = useCartActions();
+  const method = useCartStore(({ open }) => open.method);
+  const nameless = useCartStore(({ open }) => open.partyId === null);
+  const misfit = useCartStore(({ open }) => cartSums(open).misfit);
+  const warning = error ?? (misfit && problemText(misfit));
 
   function choose(next: Method) {
-    changeCart((open) => withMethod(open, next));
-    if (next === 'credit' && partyId === null) onCustomer();
+    setMethod(next);
+    if (openCart().method === 'credit' && nameless) pickCustomer();
   }
 
   return (
-    <View style={{ gap: space.sm }}>
-      {partyId !== null && (
-        <ChosenCustomer
-          id={partyId}
-          onAccount={method === 'credit' ? total - (cart.paidNow?.amount ?? 0) : 0}
-          onPress={onCustomer}
+    <View style={[styles.bar, brief && styles.brief]}>
+      {warning && (
+        <Notice
+          text={warning}
+          action={
+            method === 'credit' && nameless ? { label: t('sell.choose'), onPress: pickCustomer } : undefined
+          }
         />
       )}
-      {change !== null && change >= 0 && <ChangeDue amount={change} />}
-      <Notice
-        text={checkout.error ?? warning}
-        action={
-          method === 'credit' && partyId === null
-            ? { label: t('sell.choose'), onPress: onCustomer }
-            : undefined
-        }
-      />
-      <Segments
-        value={method}
-        onChange={choose}
-        options={METHODS.map((each) => ({ value: each, label: t(`methods.${each}`) }))}
-      />
-      <View style={layout.columns}>
-        {onExpand && (
-          <Button
-            large
-            kind="tonal"
-            icon="chevron-up"
-            label={t('sell.cartCount', { n: itemCount(cart) })}
-            onPress={onExpand}
+      {!brief && (
+        <Lockable>
+          <Segments
+            value={method}
+            onChange={choose}
+            options={METHODS.map((each) => ({ value: each, label: t(`methods.${each}`) }))}
           />
-        )}
-        <Button
-          large
-          grow
-          label={t('sell.confirm', { amount: money(total) })}
-          disabled={lines.length === 0}
-          busy={checkout.pending}
-          onPress={checkout.confirm}
-        />
+        </Lockable>
+      )}
+      <View style={layout.columns}>
+        {folded && <CartButton />}
+        <ConfirmButton onPress={onConfirm} />
       </View>
     </View>
   );
 }
+
+function CartButton() {
+  const { t } = useTranslation();
+  const n = useCartStore(({ open }) => itemCount(open));
+  return (
+    <Button
+      large
+      kind="tonal"
+      icon="chevron-up"
+      label={t('sell.cartCount', { n })}
+      style={layout.shrink}
+      onPress={unfold}
+    />
+  );
+}
+
+function ConfirmButton({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const saving = useCartStore((state) => state.saving);
+  const due = useCartStore(({ open }) => (open.lines.length > 0 ? cartSums(open).due : null));
+  const words = due !== null && due < 0 ? 'sell.giveBack' : 'sell.confirm';
+  const label = saving ? t('sell.saving') : t(words, { amount: money(Math.abs(due ?? 0)) });
+  return <Button large grow label={label} disabled={due === null} busy={saving} onPress={onPress} />;
+}
+
+const styles = StyleSheet.create({ bar: { gap: space.xs }, brief: { paddingTop: space.xs } });

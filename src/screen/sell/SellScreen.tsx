@@ -1,45 +1,68 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
-import { Button } from '@/components/atom/Button/Button';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastSlot } from '@/components/molecules/ToastSlot/ToastSlot';
-import { Page } from '@/components/templates/Page/Page';
-import { useTranslation } from '@/lib/i18n';
-import { layout, size } from '@/lib/theme';
+import { KeyboardSpace } from '@/components/ui/KeyboardSpace/KeyboardSpace';
+import { layout, size, themedStyles } from '@/lib/theme';
+import { useAwakeTill } from '@/src/hooks/useAwakeTill';
+import { useCartActions } from '@/src/hooks/useCartActions';
+import { useFinder } from '@/src/hooks/useFinder';
+import { usePresentPrices } from '@/src/hooks/usePresentPrices';
+import { useQuietRanking } from '@/src/hooks/useQuietRanking';
 import { useStoredCarts } from '@/src/hooks/useStoredCarts';
-import { LineSheet, OPEN_LINE, type EditedLine } from './LineSheet';
-import { ParkedCarts } from './ParkedCarts';
+import { inTurn, openCart, useCartStore } from '@/src/store/cart';
+import { EMPTY_BOX } from '@/src/store/finder';
+import { CartTabs } from './CartTabs';
 import { Shelf } from './Shelf';
-import { Till } from './Till';
+import { PANEL_ROOM, Till } from './Till';
+import { TillSheets } from './TillSheets';
 
+/** Below this height the keyboard is up on a small phone, and the goods get the room of the chips. */
+const CRAMPED = 440;
+
+const ownerId = () => openCart().id;
+
+/** It has no title row: on a small phone that room is the third row of goods. */
 export function SellScreen() {
-  const { t } = useTranslation();
+  const styles = useStyles();
   const restored = useStoredCarts();
-  const wide = useWindowDimensions().width >= size.wide;
-  const [edited, setEdited] = useState<EditedLine | null>(null);
-
-  const actions = (
-    <>
-      <ParkedCarts />
-      <Button
-        kind="text"
-        label={t('sell.openAmount')}
-        style={layout.shrink}
-        onPress={() => setEdited(OPEN_LINE)}
-      />
-    </>
+  const { top, left, right } = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const wide = width >= size.wide;
+  const [cramped, setCramped] = useState(false);
+  const finder = useFinder({ onPick: useCartActions().add, inTurn, ownerId });
+  const { store, search, choose } = finder;
+  usePresentPrices();
+  useQuietRanking();
+  useAwakeTill();
+  useEffect(
+    () =>
+      useCartStore.subscribe(({ saving }, before) => {
+        if (saving && !before.saving) store.setState({ ...EMPTY_BOX, keyboard: false });
+      }),
+    [store],
   );
 
   return (
-    <Page title={t('sell.title')} actions={restored && actions} scroll={false} wide placesToast>
-      <View style={[layout.fill, { flexDirection: wide ? 'row' : 'column' }]}>
+    <KeyboardSpace style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <View
+        style={[layout.fill, wide && styles.sideBySide]}
+        onLayout={({ nativeEvent }) => setCramped(nativeEvent.layout.height < CRAMPED)}
+      >
         <View style={layout.fill}>
           {/* Mounted at once, so that its products are read before the tab bar counts the whole catalogue. */}
-          <Shelf onEdit={setEdited} />
+          <Shelf finder={finder} width={width - left - right - (wide ? PANEL_ROOM : 0)} cramped={cramped} />
           <ToastSlot />
+          {!cramped && <CartTabs />}
         </View>
-        {restored && <Till wide={wide} onEdit={setEdited} />}
+        {restored && <Till wide={wide} brief={cramped && search !== ''} />}
       </View>
-      {edited && <LineSheet line={edited} onClose={() => setEdited(null)} />}
-    </Page>
+      <TillSheets onChoose={choose} />
+    </KeyboardSpace>
   );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { backgroundColor: colors.page },
+  sideBySide: { flexDirection: 'row' },
+}));

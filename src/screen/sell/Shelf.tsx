@@ -5,44 +5,111 @@ import { Chip } from '@/components/atom/Chip/Chip';
 import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { Empty } from '@/components/molecules/Empty/Empty';
 import { Notice } from '@/components/molecules/Notice/Notice';
-import { SearchBox } from '@/components/molecules/SearchBox/SearchBox';
 import { EndlessList } from '@/components/organisms/EndlessList/EndlessList';
 import { useTranslation } from '@/lib/i18n';
-import { layout, space } from '@/lib/theme';
+import { layout, size, space } from '@/lib/theme';
+import { useList, useWrite } from '@/src/hooks/data';
 import { useNav } from '@/src/hooks/navigation';
-import { useProductFinder } from '@/src/hooks/useProductFinder';
-import { useSettings } from '@/src/hooks/useSettings';
-import { isLow } from '@/src/rules/stock';
-import type { Product } from '@/src/types/records';
-import type { EditedLine } from './LineSheet';
-import { Tile } from './Tile';
+import type { Finder } from '@/src/hooks/useFinder';
+import { caseKey } from '@/src/rules/text';
+import { useCartStore } from '@/src/store/cart';
+import { useTill } from '@/src/store/till';
+import type { ListedProduct } from '@/src/types/records';
+import { ShelfHead } from './ShelfHead';
+import { TILE_GAP, Tile } from './Tile';
+import { useCategories } from './useCategories';
 
-const TILE_WIDTH = 150;
+const EDGE = space.md - TILE_GAP / 2;
+const NARROWEST_TILE = { phone: 108, tablet: 132 };
 
-export function Shelf({ onEdit }: { onEdit: (line: EditedLine) => void }) {
+interface Props {
+  finder: Finder;
+  width: number;
+  cramped: boolean;
+}
+
+const idOf = ({ id }: ListedProduct) => id;
+
+export function Shelf({ finder, width, cramped }: Props) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const { store, search, choose, create } = finder;
+  const { names, colours } = useCategories();
+  const [chosen, setChosen] = useState<string | null>(null);
+  const category = search === '' && chosen !== null && names.includes(chosen) ? chosen : null;
+  const list = useList('pickProducts', { text: search, category, byFamily: true });
+  const wholesale = useCartStore((state) => state.open.wholesale);
+  const arranging = useTill((state) => state.arranging);
+  const pinning = useWrite('setPinned');
+  const pin = arranging ? ({ id, pinned }: ListedProduct) => void pinning.run(id, !pinned) : undefined;
+  const grid = useRef<FlashListRef<ListedProduct>>(null);
+  useEffect(() => grid.current?.scrollToTop({ animated: false }), [search, category]);
+
+  const room = (width - 2 * EDGE) / fontScale;
+  const columns = Math.max(1, Math.floor(room / NARROWEST_TILE[width < size.sheet ? 'phone' : 'tablet']));
+  const tileWidth = room / columns;
+
+  return (
+    <View style={layout.fill}>
+      <View style={styles.head}>
+        <ShelfHead finder={finder} hasCategories={names.length > 0} />
+        {arranging && <Notice text={pinning.error} />}
+        {names.length > 0 && (
+          <View style={(cramped || search !== '') && styles.gone}>
+            <ChipRow>
+              <Chip
+                label={t('sell.all')}
+                selected={chosen === null || !names.includes(chosen)}
+                onPress={() => setChosen(null)}
+              />
+              {names.map((name) => (
+                <Chip
+                  key={name}
+                  label={name}
+                  dot={colours.get(caseKey(name))}
+                  selected={name === chosen}
+                  onPress={() => setChosen(name)}
+                />
+              ))}
+            </ChipRow>
+          </View>
+        )}
+      </View>
+      <EndlessList
+        key={columns}
+        ref={grid}
+        testID="shelf"
+        list={list}
+        empty={<NoTiles searching={search !== ''} onCreate={create} />}
+        numColumns={columns}
+        keyExtractor={idOf}
+        renderItem={({ item }) => (
+          <Tile
+            product={item}
+            width={tileWidth}
+            colour={item.category === null ? undefined : colours.get(caseKey(item.category))}
+            wholesale={wholesale}
+            onChoose={choose}
+            onPin={pin}
+          />
+        )}
+        onScroll={({ nativeEvent }) => {
+          if (nativeEvent.contentOffset.y > 0 && store.getState().keyboard)
+            store.setState({ keyboard: false });
+        }}
+        contentContainerStyle={styles.grid}
+      />
+    </View>
+  );
+}
+
+function NoTiles({ searching, onCreate }: { searching: boolean; onCreate: () => void }) {
   const { t } = useTranslation();
   const navigation = useNav();
-  const { defaultLowStock } = useSettings();
-  const { fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(0);
-  const finder = useProductFinder();
-  const { list, text, categories, category, unknownCode, enteredName } = finder;
-  const columns = Math.max(fontScale > 1.3 ? 1 : 2, Math.floor(width / (TILE_WIDTH * fontScale)));
-  const grid = useRef<FlashListRef<Product>>(null);
-  useEffect(() => grid.current?.scrollToTop({ animated: false }), [text, enteredName, category]);
-
-  function create(code?: string) {
-    finder.forgetCode();
-    finder.setText('');
-    navigation.navigate('ProductEditor', { code, intoCart: true });
-  }
-
-  const empty = finder.searching ? (
+  return searching ? (
     <Empty
-      icon="magnify"
-      title={t('sell.noMatch')}
-      hint={t('sell.noMatchHint')}
-      action={{ label: t('sell.newProduct'), onPress: () => create() }}
+      title={t('finder.noMatch')}
+      action={{ label: t('finder.addProduct'), onPress: () => onCreate() }}
     />
   ) : (
     <Empty
@@ -52,62 +119,10 @@ export function Shelf({ onEdit }: { onEdit: (line: EditedLine) => void }) {
       action={{ label: t('sell.firstProduct'), onPress: () => navigation.navigate('ProductEditor') }}
     />
   );
-
-  return (
-    <View style={layout.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <View style={styles.finder}>
-        <SearchBox
-          label={t('sell.search')}
-          value={finder.text}
-          onChangeText={finder.setText}
-          onSubmit={finder.submit}
-        />
-        {unknownCode !== null && (
-          <Notice
-            tone="amber"
-            text={t('sell.unknownCode', { code: unknownCode })}
-            action={{ label: t('sell.newProduct'), onPress: () => create(unknownCode) }}
-            onClose={finder.forgetCode}
-          />
-        )}
-        {enteredName !== null && (
-          <ChipRow>
-            <Chip selected icon="close" label={enteredName} onPress={() => finder.setText('')} />
-          </ChipRow>
-        )}
-        {enteredName === null && categories.length > 0 && (
-          <ChipRow>
-            <Chip
-              label={t('sell.all')}
-              selected={category === null}
-              onPress={() => finder.chooseCategory(null)}
-            />
-            {categories.map(({ name }) => (
-              <Chip
-                key={name}
-                label={name}
-                selected={name === category}
-                onPress={() => finder.chooseCategory(name)}
-              />
-            ))}
-          </ChipRow>
-        )}
-      </View>
-      <EndlessList
-        key={columns}
-        ref={grid}
-        list={list}
-        empty={empty}
-        numColumns={columns}
-        keyExtractor={(product) => product.id}
-        renderItem={({ item }) => <Tile product={item} low={isLow(item, defaultLowStock)} onEdit={onEdit} />}
-        contentContainerStyle={styles.grid}
-      />
-    </View>
-  );
 }
 
 const styles = StyleSheet.create({
-  finder: { gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.xs },
-  grid: { paddingHorizontal: space.md, paddingBottom: space.md },
+  head: { paddingHorizontal: space.md },
+  gone: { display: 'none' },
+  grid: { paddingHorizontal: EDGE, paddingBottom: space.xs },
 });

@@ -1,22 +1,23 @@
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog/ConfirmDialog';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import type { Checkout } from '@/src/hooks/useCheckout';
 import { useFormat } from '@/src/hooks/useFormat';
+import type { Product } from '@/src/types/records';
 
 const MOST_NAMED = 5;
 
-export function StockWarning({ checkout: { short, sellAnyway, keepCart } }: { checkout: Checkout }) {
+interface Props {
+  /** Each with the stock that the sale would leave. */
+  short: Product[];
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function StockWarning({ short, ...answers }: Props) {
   const { t } = useTranslation();
   const { qty } = useFormat();
   return (
-    <ConfirmDialog
-      visible={short.length > 0}
-      title={t('sell.negative')}
-      confirmLabel={t('sell.sellAnyway')}
-      onConfirm={sellAnyway}
-      onCancel={keepCart}
-    >
+    <ConfirmDialog visible title={t('sell.negative')} confirmLabel={t('sell.sellAnyway')} {...answers}>
       {short.slice(0, MOST_NAMED).map(({ id, name, quantity, unit }) => (
         <Text key={id}>{t('sell.leaves', { name, qty: qty(quantity, unit) })}</Text>
       ))}

@@ -1,101 +1,170 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '@/components/atom/IconButton/IconButton';
+import { Icon } from '@/components/ui/Icon/Icon';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { layout, radius, size, space, themedStyles } from '@/lib/theme';
+import { family as faces, radius, size, space, themedStyles, useTheme } from '@/lib/theme';
 import { dotted } from '@/src/documents/recordWords';
-import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
-import { lineAtListPrice, oneOf, quantityIn } from '@/src/rules/cart';
+import { useSettings } from '@/src/hooks/useSettings';
+import { oneOf, quantityIn } from '@/src/rules/cart';
 import { isWeighed } from '@/src/rules/money';
+import { listPriceOf } from '@/src/rules/prices';
+import { hasRealStock, isLow } from '@/src/rules/stock';
+import { nameInTwo } from '@/src/rules/tiles';
 import { openCart, useCartStore } from '@/src/store/cart';
-import type { Product } from '@/src/types/records';
-import type { EditedLine } from './LineSheet';
+import { askAboutLine, showSheet } from '@/src/store/till';
+import type { CategoryColour, ListedProduct, Product } from '@/src/types/records';
+
+export const TILE_GAP = space.xs;
+const NAME_SIZE = 13;
+const STRIPE = 3;
+const CORNER = 24;
+/** The gap, the borders and the padding. */
+const BESIDE_NAME = TILE_GAP + STRIPE + 1 + 10;
 
 interface Props {
-  product: Product;
-  low: boolean;
-  onEdit: (line: EditedLine) => void;
+  product: ListedProduct;
+  /** Its share of the row, at the usual text size. */
+  width: number;
+  colour?: CategoryColour;
+  wholesale: boolean;
+  onChoose: (product: Product) => void;
+  /** Given while the tiles are being arranged. */
+  onPin?: (product: Product) => void;
 }
 
 /** Each tile watches its own share of the cart, so a tap redraws one tile and not the grid. */
-export const Tile = memo(function Tile({ product, low, onEdit }: Props) {
+export const Tile = memo(function Tile({ product, width, colour, wholesale, onChoose, onPin }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const format = useFormat();
-  const { addProduct } = useCartActions();
-  const inCart = useCartStore((state) => quantityIn(state.open, product.id));
-  const { name, unit, tracked, quantity } = product;
+  const { money, qty } = useFormat();
+  const { tones } = useTheme();
+  const { defaultLowStock } = useSettings();
+  const { group, unit, pinned, pack } = product;
+  const inCart = useCartStore((state) => quantityIn(state.open, group?.id ?? product.id));
+  const name = (group && product.family?.name) || product.name;
+  const halves = nameInTwo(name, (width - BESIDE_NAME) / NAME_SIZE);
+  const varies = group !== undefined && group.highestPrice > group.lowestPrice;
+  const listPrice = varies ? group.lowestPrice : listPriceOf(product, { wholesale });
+  const price = listPrice === 0 && !varies ? t('sell.askPrice') : money(listPrice) + (varies ? '+' : '');
+  const quantity = group ? group.quantity : hasRealStock(product) ? product.quantity : null;
+  const low = !group && isLow(product, defaultLowStock);
+  const stock = quantity === null ? '' : qty(quantity, unit);
   const weighed = isWeighed(unit);
-  const price = format.money(product.salePrice);
-  const stock = tracked ? format.qty(quantity, unit) : '';
-  const count = inCart > 0 ? t('sell.inCart', { qty: format.qty(inCart) }) : '';
-  const edit = () => onEdit(lineAtListPrice(openCart(), product) ?? oneOf(product));
+  const spoken = [name, price, stock, low && t('sell.low'), onPin && pinned && t('sell.pinned')];
+
+  function press() {
+    if (onPin) onPin(product);
+    else if (group) showSheet({ is: 'family', id: group.id, name });
+    else onChoose(product);
+  }
+
+  function edit() {
+    if (onPin || group) return press();
+    const own = openCart().lines.filter((line) => line.productId === product.id);
+    askAboutLine((!weighed && own.at(-1)) || oneOf(product, { wholesale }));
+  }
 
   return (
-    <View style={[styles.tile, inCart > 0 && styles.chosen]}>
+    <>
       <Tap
-        aria-label={[name, price, stock, low && t('sell.low'), count].filter(Boolean).join(', ')}
+        aria-label={[...spoken, inCart > 0 && t('sell.inCart', { qty: qty(inCart) })]
+          .filter(Boolean)
+          .join(', ')}
         meaning={product.id}
         accessibilityActions={[{ name: 'longpress', label: t('sell.editLine') }]}
         onAccessibilityAction={edit}
-        onPress={() => addProduct(product)}
+        onPress={press}
         onLongPress={edit}
-        style={styles.face}
+        style={[
+          styles.tile,
+          (onPin ? pinned : inCart > 0) && styles.chosen,
+          colour && [styles.striped, { borderLeftColor: tones[colour].fill }],
+        ]}
       >
-        <View style={styles.top}>
-          <Text variant="name" numberOfLines={2} style={layout.fill}>
-            {name}
+        <Text numberOfLines={halves ? 1 : 2} style={styles.name}>
+          {halves ? halves[0] : name}
+        </Text>
+        {halves && (
+          <Text numberOfLines={1} ellipsizeMode="head" style={styles.name}>
+            {halves[1]}
           </Text>
-          {inCart > 0 && (
-            <View style={styles.count}>
-              <Text variant="label" tone="onAccent" align="center">
-                {format.qty(inCart)}
-              </Text>
-            </View>
-          )}
-        </View>
-        <View style={weighed && styles.besideScale}>
-          {tracked && (
-            <Text variant="caption" tone={low || quantity < 0 ? 'red' : 'muted'}>
-              {dotted(stock, low && t('sell.low'))}
-            </Text>
-          )}
-          <Text variant="money" tone="accent">
-            {price}
-          </Text>
-        </View>
+        )}
+        <Text variant="caption" tone={low || (quantity ?? 0) < 0 ? 'red' : 'muted'} style={styles.stock}>
+          {dotted(stock, low && t('sell.low'))}
+        </Text>
+        <Text variant="money" tone="accent" style={styles.price}>
+          {price}
+        </Text>
       </Tap>
-      {weighed && (
-        <View style={styles.scale}>
-          <IconButton icon="scale" tone="accent" label={t('sell.weigh', { name })} onPress={edit} />
+      {inCart > 0 && !onPin && (
+        <Text aria-hidden variant="label" tone="onAccent" align="center" style={styles.count}>
+          {qty(inCart)}
+        </Text>
+      )}
+      {onPin && (
+        <View style={[styles.corner, styles.mark]}>
+          <Icon name={pinned ? 'pin' : 'pin-outline'} size={18} tone={pinned ? 'accent' : 'faint'} />
         </View>
       )}
-    </View>
+      {!onPin && !group && (weighed || pack) && (
+        <Tap
+          aria-label={t(weighed ? 'sell.weigh' : 'sell.byPack', { name })}
+          onPress={() => askAboutLine(oneOf(product, { inPacks: !weighed, wholesale }), { blank: weighed })}
+          style={[styles.corner, styles.reach]}
+        >
+          <View style={[styles.mark, styles.tinted]}>
+            <Icon name={weighed ? 'scale' : 'package-variant-closed'} size={16} tone="accent" />
+          </View>
+        </Tap>
+      )}
+    </>
   );
 });
 
 const useStyles = themedStyles(({ colors }) => ({
   tile: {
-    flex: 1,
-    margin: space.sm / 2,
+    flexGrow: 1,
+    minHeight: 80,
+    margin: TILE_GAP / 2,
+    paddingLeft: 6 + STRIPE - 1,
+    paddingRight: 4,
+    paddingVertical: 4,
     borderWidth: 1,
     borderColor: colors.tileLine,
     borderRadius: radius.tile,
     backgroundColor: colors.panel,
   },
+  striped: { borderLeftWidth: STRIPE, paddingLeft: 6 },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  face: { flexGrow: 1, minHeight: 108, justifyContent: 'space-between', padding: space.md },
-  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
+  name: { fontFamily: faces.medium, fontSize: NAME_SIZE, lineHeight: 17 },
+  stock: { marginTop: 'auto', lineHeight: 17 },
+  price: { fontSize: 14, lineHeight: 19 },
   count: {
-    minWidth: 24,
-    paddingHorizontal: space.xs,
-    paddingVertical: 1,
-    borderRadius: radius.pill,
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    minWidth: 20,
+    paddingHorizontal: 5,
+    overflow: 'hidden',
+    borderRadius: radius.control,
     backgroundColor: colors.accent,
+    pointerEvents: 'none',
   },
-  besideScale: { marginRight: size.touch - space.md },
-  scale: { position: 'absolute', right: 0, bottom: 0 },
+  corner: { position: 'absolute', right: TILE_GAP / 2 + 1, bottom: TILE_GAP / 2 + 1 },
+  reach: { width: size.touch, height: size.touch, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  mark: {
+    width: CORNER,
+    height: CORNER,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  tinted: {
+    borderTopLeftRadius: radius.control,
+    borderBottomRightRadius: radius.tile - 1,
+    backgroundColor: colors.accentTint,
+  },
 }));

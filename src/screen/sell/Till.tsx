@@ -1,103 +1,101 @@
-import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
+import { ScrollArea } from '@/components/ui/ScrollArea/ScrollArea';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { layout, radius, space, themedStyles } from '@/lib/theme';
-import { useCartActions } from '@/src/hooks/useCartActions';
 import { useCheckout } from '@/src/hooks/useCheckout';
-import { PartyPicker } from '@/src/screen/ledger/PartyPicker';
 import { useCartStore } from '@/src/store/cart';
-import type { CartLine } from '@/src/types/drafts';
+import { foldCart, useTill } from '@/src/store/till';
+import { ArrangeBar } from './ArrangeBar';
 import { CartContents } from './CartContents';
+import { CartFoot } from './CartFoot';
+import { CartGlance } from './CartGlance';
+import { CountedSinceQuestion } from './CountedSinceQuestion';
 import { PayBar } from './PayBar';
-import { PaymentPartSheet, type PaymentPart } from './PaymentPartSheet';
 import { SaleReceipt } from './SaleReceipt';
 import { StockWarning } from './StockWarning';
+
+const PANEL_WIDTH = 380;
+export const PANEL_ROOM = PANEL_WIDTH + space.md;
+/** The bar keeps one height from the first tap to the receipt, so that the tiles are not laid out again. */
+const BAR_HEIGHT = 167;
 
 interface Props {
   /** A panel beside the products, in place of a bar under them that opens into a sheet. */
   wide: boolean;
-  onEdit: (line: CartLine) => void;
+  /** A search needs the room, so the bar is down to its last row. */
+  brief: boolean;
 }
 
-export function Till({ wide, onEdit }: Props) {
+export function Till({ wide, brief }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { setCustomer } = useCartActions();
-  const checkout = useCheckout();
-  const cartId = useCartStore((state) => state.open.id);
+  const { confirm, error, short, sellAnyway, keepCart, write, answerCounts } = useCheckout();
+  const unfoldedId = useTill((state) => state.unfolded);
+  const arranging = useTill((state) => state.arranging);
+  const unfolded = useCartStore((state) => !wide && state.open.id === unfoldedId);
+  const title = useCartStore((state) => state.open.name) ?? t('sell.cart');
   const finished = useCartStore((state) => state.finished);
-  // Held by id, so the sheet closes by itself when its cart is sold or parked.
-  const [expandedId, setExpandedId] = useState<string | null>(null);
-  const [part, setPart] = useState<PaymentPart | null>(null);
-  const [picking, setPicking] = useState(false);
-  const expanded = !wide && expandedId === cartId;
-  const collapse = () => setExpandedId(null);
-  const pick = () => setPicking(true);
 
-  const contents = <CartContents onEdit={onEdit} onPart={setPart} onCustomer={pick} onGone={collapse} />;
+  const foot = (
+    <View>
+      <CartFoot />
+      <PayBar error={error} onConfirm={confirm} />
+    </View>
+  );
 
   return (
-    <View style={[styles.surface, wide ? styles.panel : styles.bar]}>
+    <View style={[styles.surface, wide ? styles.panel : styles.bar, !brief && !arranging && styles.steady]}>
       {wide && (
-        <ScrollView
-          style={layout.fill}
-          contentContainerStyle={layout.stack}
-          keyboardShouldPersistTaps="handled"
-        >
+        <ScrollArea style={layout.fill} contentContainerStyle={layout.stack}>
           <Text role="heading" aria-level={2} variant="figure">
-            {t('sell.cart')}
+            {title}
           </Text>
-          {contents}
-        </ScrollView>
+          <CartContents />
+        </ScrollArea>
       )}
-      {finished && <SaleReceipt key={finished.id} sale={finished} />}
-      {!expanded && (wide || !finished) && (
-        <PayBar
-          checkout={checkout}
-          onCustomer={pick}
-          onExpand={wide ? undefined : () => setExpandedId(cartId)}
-        />
+      {arranging && <ArrangeBar />}
+      {finished && !arranging && !brief && <SaleReceipt key={finished.cart.id} sale={finished} />}
+      <View style={(arranging || (finished && !wide)) && styles.gone}>
+        {wide && foot}
+        {!wide && !unfolded && (
+          <>
+            {!brief && <CartGlance />}
+            <PayBar folded brief={brief} error={error} onConfirm={confirm} />
+          </>
+        )}
+      </View>
+      {unfolded && (
+        <Sheet visible title={title} onClose={foldCart} footer={foot}>
+          <CartContents />
+        </Sheet>
       )}
-      <Sheet
-        visible={expanded}
-        title={t('sell.cart')}
-        onClose={collapse}
-        footer={<PayBar checkout={checkout} onCustomer={pick} />}
-      >
-        {contents}
-      </Sheet>
-      {part && <PaymentPartSheet part={part} onClose={() => setPart(null)} />}
-      <PartyPicker
-        type="customer"
-        visible={picking}
-        onClose={() => setPicking(false)}
-        onPick={(customer) => {
-          setCustomer(customer?.id ?? null);
-          setPicking(false);
-        }}
-      />
-      <StockWarning checkout={checkout} />
+      {short && <StockWarning short={short} onConfirm={sellAnyway} onCancel={keepCart} />}
+      {write.problem && <CountedSinceQuestion write={write} onAnswer={answerCounts} />}
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  surface: { gap: space.sm, backgroundColor: colors.panel, borderColor: colors.line },
+  surface: { backgroundColor: colors.panel, borderColor: colors.line },
   bar: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    paddingHorizontal: space.md,
+    paddingBottom: space.xs,
     borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
+    borderTopLeftRadius: radius.panel,
+    borderTopRightRadius: radius.panel,
   },
+  steady: { minHeight: BAR_HEIGHT },
   panel: {
-    width: 380,
-    marginRight: space.lg,
-    marginBottom: space.lg,
+    width: PANEL_WIDTH,
+    gap: space.sm,
+    marginTop: space.sm / 2,
+    marginRight: space.md,
+    marginBottom: space.md,
     padding: space.lg,
     borderWidth: StyleSheet.hairlineWidth,
     borderRadius: radius.panel,
   },
+  gone: { display: 'none' },
 }));

@@ -10,7 +10,6 @@ import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
 import { SKIP, useFirstAnswer, useWrite } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
-import { useCartActions } from '@/src/hooks/useCartActions';
 import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
@@ -31,10 +30,10 @@ export function ProductEditor() {
   const { t } = useTranslation();
   const nav = useNav();
   const { language } = useFormat();
-  const { id, copyOf, code = '', name = '', intoCart } = useParams('ProductEditor') ?? {};
+  const { id, copyOf, code = '', name = '' } = useParams('ProductEditor') ?? {};
   const source = useFirstAnswer('productFacts', id ?? copyOf ?? SKIP);
 
-  if (!id && !copyOf) return <Editor initial={{ ...BLANK_PRODUCT, code, name }} intoCart={intoCart} />;
+  if (!id && !copyOf) return <Editor initial={{ ...BLANK_PRODUCT, code, name }} />;
   if (source.data) {
     const typed = typedProduct(source.data.product, language);
     return id ? <Editor initial={typed} existing={source.data} /> : <Editor initial={{ ...typed, code }} />;
@@ -45,15 +44,13 @@ export function ProductEditor() {
 interface Props {
   initial: TypedProduct;
   existing?: { product: Product; unitLocked: boolean; deletable: boolean };
-  intoCart?: boolean;
 }
 
-function Editor({ initial, existing, intoCart }: Props) {
+function Editor({ initial, existing }: Props) {
   const { t } = useTranslation();
   const nav = useNav();
   const { language } = useFormat();
   const { newId } = useDevice();
-  const cart = useCartActions();
   const { opener, stockFollows } = useParams('ProductEditor') ?? {};
   const saving = useWrite('saveProduct');
   const [id, setId] = useState(() => existing?.product.id ?? newId());
@@ -79,7 +76,6 @@ function Editor({ initial, existing, intoCart }: Props) {
     release();
     nav.goBack();
     if (opener) handBack(opener, product);
-    if (intoCart) cart.addProduct(product);
   }
 
   function startNext({ name, unit, category, tracked }: Product) {
@@ -92,7 +88,7 @@ function Editor({ initial, existing, intoCart }: Props) {
     <>
       <Notice text={saving.error} />
       <View style={layout.columns}>
-        {!existing && !intoCart && !opener && (
+        {!existing && !opener && (
           <Button
             grow
             kind="secondary"

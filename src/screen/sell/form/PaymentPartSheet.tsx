@@ -11,19 +11,19 @@ import { useTranslation } from '@/lib/i18n';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
 import { askingFirst } from '@/src/hooks/useLeaveGuard';
+import { cartSums } from '@/src/rules/cart';
 import { optionalNumber } from '@/src/rules/fields';
 import { plainMoney, plainPercent } from '@/src/rules/numbers';
-import { cashDue, saleTotals } from '@/src/rules/sale';
+import { cashDue } from '@/src/rules/sale';
 import * as schemas from '@/src/rules/schemas';
 import { useCartStore } from '@/src/store/cart';
+import type { PaymentPart } from '@/src/store/till';
 import type { Cart, Discount } from '@/src/types/drafts';
 import { PAY_METHODS, type Money, type PayMethod } from '@/src/types/records';
 
-export type PaymentPart = 'discount' | 'tendered' | 'cardPart' | 'paidNow';
-
 /** Each part's present value, the sum that it is set against, and its rule. */
 function partOf(cart: Cart, part: PaymentPart) {
-  const { subtotal, total } = saleTotals(cart.lines, cart.discount);
+  const { subtotal, due: total } = cartSums(cart);
   const due = cashDue(total, cart.cardPart);
   const { amount, says } = schemas;
   const parts = {

@@ -1,0 +1,44 @@
+// How the till's tiles are told apart.
+import { CATEGORY_COLOURS, type CategoryColour, type Settings } from '../types/records';
+import { sumOf } from './collections';
+import { caseKey } from './text';
+
+/** Each category's colour, by its `caseKey`. One that was not chosen follows from the name, and avoids those in use. */
+export function categoryColours(names: string[], chosen: Settings['categoryColours']) {
+  const keys = names.map(caseKey);
+  const colours = new Map(
+    chosen.filter(({ category }) => keys.includes(category)).map((c) => [c.category, c.colour]),
+  );
+  for (const key of keys.filter((each) => !colours.has(each))) {
+    const start = sumOf([...key], (letter) => letter.charCodeAt(0)) % CATEGORY_COLOURS.length;
+    const uses = (colour: CategoryColour) => [...colours.values()].filter((used) => used === colour).length;
+    const wheel = [...CATEGORY_COLOURS.slice(start), ...CATEGORY_COLOURS.slice(0, start)];
+    colours.set(
+      key,
+      wheel.reduce((best, colour) => (uses(colour) < uses(best) ? colour : best)),
+    );
+  }
+  return colours;
+}
+
+const letterWidth = (letter: string) => {
+  if (/[ iıIİl.,'’·:!j]/.test(letter)) return 0.29;
+  if (/[frt1()/-]/.test(letter)) return 0.42;
+  if (/[mwMW%]/.test(letter)) return 0.94;
+  return letter === letter.toLowerCase() ? 0.61 : 0.71;
+};
+
+/** About how wide a text is, in font sizes. */
+const widthOf = (text: string) => sumOf([...text], letterWidth);
+
+/**
+ * Names differ most at the end ("… 500 ml", "… 1 L"), so one that is too long for two lines of this width keeps
+ * its last words for the second line. Null if it fits as it is.
+ */
+export function nameInTwo(name: string, lineWidth: number): [start: string, end: string] | null {
+  const words = name.split(' ');
+  let at = words.length - 1;
+  while (at > 0 && widthOf(words.slice(at - 1).join(' ')) <= lineWidth) at -= 1;
+  const start = words.slice(0, at).join(' ');
+  return widthOf(start) <= lineWidth ? null : [start, words.slice(at).join(' ')];
+}

@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { Notice } from '@/components/molecules/Notice/Notice';
+import { useTranslation } from '@/lib/i18n';
+import { space } from '@/lib/theme';
+import { useCartActions } from '@/src/hooks/useCartActions';
+import { useFormat } from '@/src/hooks/useFormat';
+import { useCartStore } from '@/src/store/cart';
+
+/** Says so when the cart is a correction, an exchange or a part of another, and gives the way out. */
+export function CartPurpose() {
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const actions = useCartActions();
+  const rest = useCartStore(({ open, parked }) => parked.find(({ id }) => id === open.partOf));
+  const text = useCartStore(({ open: { corrects, exchange, saleNumber: number } }) => {
+    if (exchange) return t('sell.exchanging', { number, amount: money(exchange.refund) });
+    if (corrects) return t('sell.correcting', { number });
+    return rest && t('sell.partOf', { name: rest.name ?? t('sell.cart') });
+  });
+  if (!text) return null;
+  const giveUp = () => (rest ? actions.open(rest) : actions.clear());
+  return (
+    <View style={{ paddingTop: space.xs }}>
+      <Notice tone="blue" text={text} action={{ label: t('common.cancel'), onPress: giveUp }} />
+    </View>
+  );
+}

@@ -1,0 +1,146 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+import { Chip } from '@/components/atom/Chip/Chip';
+import { Panel } from '@/components/atom/Panel/Panel';
+import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
+import { ListRow } from '@/components/molecules/ListRow/ListRow';
+import { Sheet } from '@/components/organisms/Sheet/Sheet';
+import { Tap, chosenProps } from '@/components/ui/Tap/Tap';
+import { Text } from '@/components/ui/Text/Text';
+import { useTranslation } from '@/lib/i18n';
+import { radius, size, space, themedStyles } from '@/lib/theme';
+import { dotted, goodsNamed } from '@/src/documents/recordWords';
+import { useRead } from '@/src/hooks/data';
+import { useCartActions } from '@/src/hooks/useCartActions';
+import { useFormat } from '@/src/hooks/useFormat';
+import { cartSums, itemCount } from '@/src/rules/cart';
+import { ascending, distinct } from '@/src/rules/collections';
+import { fold } from '@/src/rules/text';
+import { useCartStore } from '@/src/store/cart';
+import { closeSheet, showSheet } from '@/src/store/till';
+import type { Cart } from '@/src/types/drafts';
+import { Lockable } from './Lockable';
+
+const MINUTE = 60_000;
+
+/** "Table 2" comes before "Table 10". */
+const orderOf = ({ name = '' }: Cart) => fold(name).replace(/\d+/g, (digits) => digits.padStart(6, '0'));
+
+/** How long a cart has waited, in words. */
+function useAge() {
+  const { t } = useTranslation();
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), MINUTE / 4);
+    return () => clearInterval(timer);
+  }, []);
+  return ({ since }: Cart) => {
+    if (since === undefined) return '';
+    const minutes = Math.max(Math.floor((now - Date.parse(since)) / MINUTE), 0);
+    const hours = Math.floor(minutes / 60);
+    if (hours === 0) return t('sell.minutes', { n: minutes });
+    return hours < 24 ? t('sell.hours', { n: hours }) : t('sell.days', { n: Math.floor(hours / 24) });
+  };
+}
+
+/** Each named cart is a chip. The others wait behind one. */
+export function CartTabs() {
+  const any = useCartStore(({ open, parked }) => parked.length > 0 || open.name !== undefined);
+  return any ? <Chips /> : null;
+}
+
+function Chips() {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { money } = useFormat();
+  const actions = useCartActions();
+  const age = useAge();
+  const parked = useCartStore((state) => state.parked);
+  const openTab = useCartStore(({ open }) => (open.name === undefined ? null : open));
+  const named = parked.filter(({ name }) => name !== undefined);
+  const nameless = parked.length - named.length;
+  const tabs = distinct([...named, openTab]).sort((a, b) => ascending(orderOf(a), orderOf(b)));
+
+  return (
+    <Lockable style={styles.row}>
+      <ChipRow>
+        {tabs.map((cart) => {
+          const chosen = cart === openTab;
+          return (
+            <Tap
+              key={cart.id}
+              {...chosenProps(chosen)}
+              onPress={() => chosen || actions.open(cart)}
+              style={styles.target}
+            >
+              <View style={[styles.tab, chosen && styles.chosen]}>
+                <Text variant="label" tone={chosen ? 'onAccent' : 'text'} numberOfLines={1}>
+                  {cart.name}
+                </Text>
+                <Text variant="caption" tone={chosen ? 'onAccent' : 'muted'}>
+                  {dotted(money(cartSums(cart).total), age(cart))}
+                </Text>
+              </View>
+            </Tap>
+          );
+        })}
+        {nameless > 0 && (
+          <Chip
+            icon="pause"
+            label={t('sell.parkedChip')}
+            count={nameless}
+            onPress={() => showSheet({ is: 'parked' })}
+          />
+        )}
+      </ChipRow>
+    </Lockable>
+  );
+}
+
+export function ParkedSheet() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const actions = useCartActions();
+  const age = useAge();
+  const parked = useCartStore((state) => state.parked);
+  const customers = useRead('getParties', distinct(parked.map((cart) => cart.partyId))).data;
+  const titleOf = (cart: Cart) =>
+    cart.name ??
+    customers?.find(({ id }) => id === cart.partyId)?.name ??
+    t('sell.cartCount', { n: itemCount(cart) });
+  return (
+    <Sheet visible title={t('sell.parked')} onClose={closeSheet}>
+      <Panel flush>
+        {parked.map((cart) => (
+          <ListRow
+            key={cart.id}
+            title={titleOf(cart)}
+            subtitle={goodsNamed(cart.lines, { t, format })}
+            value={format.money(cartSums(cart).total)}
+            valueTone="accent"
+            caption={age(cart)}
+            chevron
+            onPress={() => {
+              closeSheet();
+              actions.open(cart);
+            }}
+          />
+        ))}
+      </Panel>
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: { paddingHorizontal: space.md },
+  target: { minHeight: size.touch, maxWidth: 240, justifyContent: 'center' },
+  tab: {
+    paddingHorizontal: space.sm,
+    paddingVertical: 1,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.panel,
+  },
+  chosen: { backgroundColor: colors.accent, borderColor: colors.accent },
+}));

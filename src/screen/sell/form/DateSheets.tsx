@@ -1,0 +1,62 @@
+import { Button } from '@/components/atom/Button/Button';
+import { MonthGrid } from '@/components/molecules/MonthGrid/MonthGrid';
+import { Sheet } from '@/components/organisms/Sheet/Sheet';
+import { useTranslation } from '@/lib/i18n';
+import { useRead } from '@/src/hooks/data';
+import { useCartActions } from '@/src/hooks/useCartActions';
+import { useToday } from '@/src/hooks/useToday';
+import { cartSums } from '@/src/rules/cart';
+import { distinct } from '@/src/rules/collections';
+import { oneDay } from '@/src/rules/days';
+import { DueFields } from '@/src/screen/ledger/form/DueFields';
+import { useCartStore } from '@/src/store/cart';
+import { closeSheet } from '@/src/store/till';
+
+/** The day of a sale that was forgotten. */
+export function DaySheet() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { update } = useCartActions();
+  const { day = today, corrects } = useCartStore((state) => state.open);
+  return (
+    <Sheet visible title={t('sell.dayTitle')} onClose={closeSheet}>
+      <MonthGrid
+        marked={oneDay(day)}
+        max={today}
+        onPick={(chosen) => {
+          // Today moves on at midnight, but a correction without a day would keep its old one.
+          update({ day: chosen === today && !corrects ? undefined : chosen });
+          closeSheet();
+        }}
+      />
+    </Sheet>
+  );
+}
+
+/** When a credit sale is to be paid. */
+export function DueSheet() {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { update } = useCartActions();
+  const cart = useCartStore((state) => state.open);
+  const [customer] = useRead('getParties', distinct([cart.partyId])).data ?? [];
+  return (
+    <Sheet
+      visible
+      title={t('sell.due')}
+      onClose={closeSheet}
+      footer={<Button label={t('sell.done')} onPress={closeSheet} />}
+    >
+      {customer && (
+        <DueFields
+          unfolded
+          value={cart}
+          onChange={update}
+          party={customer}
+          day={cart.day ?? today}
+          amount={Math.max(cartSums(cart).total - (cart.paidNow?.amount ?? 0), 0)}
+        />
+      )}
+    </Sheet>
+  );
+}
