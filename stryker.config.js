@@ -7,7 +7,10 @@ module.exports = {
   mutate: RULES.split(' ').map((name) => `src/rules/${name}.ts`),
   testRunner: 'jest',
   // Only worked cases with literal answers judge a mutant: the two storages and the audit share the rules.
-  jest: { config: { ...node, projects: undefined, testMatch: ['<rootDir>/tests/node/rules/*.test.ts'] } },
+  jest: {
+    enableFindRelatedTests: false,
+    config: { ...node, projects: [], testMatch: ['<rootDir>/tests/node/rules/all.js'] },
+  },
   ignorePatterns: ['dist', 'dist-native', '.bench', '.expo'],
   disableTypeChecks: false,
   reporters: ['clear-text'],
