@@ -5,21 +5,19 @@ import type { Context } from './context';
 /** A clock that was just put right is a little behind what it stamped. */
 const GRACE_MS = 3_600_000;
 const LONGEST_QUIET_DAYS = 60;
-/** Only these can be put right, so only these are held against the clock. */
+/** Only these can be put right, so only these can show that the clock is behind. */
 const KINDS_ENTERED = kindsWhere(({ voided }) => voided !== null);
 
 /** Whether the phone's clock is behind the latest record, or months ahead of it. */
 export async function clockDoubt({ tables, stamp }: Context) {
-  const [latest] = await tables.findRecords({
-    kinds: KINDS_ENTERED,
-    standingOnly: true,
-    headsOnly: true,
-    limit: 1,
-  });
+  const latestOf = async (kinds?: typeof KINDS_ENTERED) =>
+    (await tables.findRecords({ kinds, standingOnly: true, headsOnly: true, limit: 1 }))[0];
+  const entered = await latestOf(KINDS_ENTERED);
+  const latest = entered ?? (await latestOf());
   if (!latest) return null;
   const about = { latestAt: latest.createdAt, recordId: latest.id };
-  if (Date.parse(latest.createdAt) - Date.parse(stamp.createdAt) > GRACE_MS)
-    return { side: 'behind' as const, ...about };
+  const lagMs = Date.parse(latest.createdAt) - Date.parse(stamp.createdAt);
+  if (entered && lagMs > GRACE_MS) return { side: 'behind' as const, ...about };
   const quietDays = daysBetween(dayOf(latest.createdAt), stamp.day);
   return quietDays > LONGEST_QUIET_DAYS ? { side: 'ahead' as const, ...about } : null;
 }

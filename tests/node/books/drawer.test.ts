@@ -78,6 +78,9 @@ workedCases((inShop) => {
   test(
     'the clock is doubted behind the latest standing record, and months ahead of it',
     inShop(async ({ shop, at, sell }) => {
+      at(367);
+      expect(await shop.clockDoubt()).toMatchObject({ side: 'ahead' });
+      at(2);
       await sell('s', tea);
       at(40);
       expect(await shop.clockDoubt()).toBeNull();
