@@ -22,10 +22,11 @@ import { Reports } from '@/src/screen/reports/Reports';
 import { SlowMovers } from '@/src/screen/reports/SlowMovers';
 import { SubjectRecords } from '@/src/screen/reports/SubjectRecords';
 import { SellScreen } from '@/src/screen/sell/SellScreen';
+import { StockCount } from '@/src/screen/stock/count/StockCount';
+import { FamilyPage } from '@/src/screen/stock/FamilyPage';
 import { ProductEditor } from '@/src/screen/stock/form/ProductEditor';
-import { PriceChange } from '@/src/screen/stock/PriceChange';
+import { PriceChange } from '@/src/screen/stock/prices/PriceChange';
 import { ProductPage } from '@/src/screen/stock/ProductPage';
-import { StockCount } from '@/src/screen/stock/StockCount';
 import { StockTab } from '@/src/screen/stock/StockTab';
 import { ImportScreen } from '@/src/screen/imports/ImportScreen';
 import type { StackRoutes, TabRoutes } from '@/src/types/routes';
@@ -47,6 +48,7 @@ export const stackScreens = listed<Exclude<keyof StackRoutes, 'Tabs'>>({
   SaleReturn,
   ProductEditor,
   ProductPage,
+  FamilyPage,
   StockCount,
   PriceChange,
   Reorder,

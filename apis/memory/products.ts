@@ -1,6 +1,6 @@
 import { groupBy, sumOf } from '@/src/rules/collections';
 import { hasRealStock, isLow, stockValue } from '@/src/rules/stock';
-import { caseKey, codeKey, codesOf, productSearchKey, productSortKey } from '@/src/rules/text';
+import { caseKey, codeKey, codesOf, fold, productSearchKey, productSortKey } from '@/src/rules/text';
 import type { Product } from '@/src/types/records';
 import type { ProductTables } from '@/src/types/storage';
 import { falling, holds, patch, pick, rising, slice, sorted, type MemoryShop } from './shop';
@@ -50,6 +50,8 @@ export const productTables = (shop: MemoryShop): ProductTables => ({
   },
   productsByCode: async (code) =>
     [...shop.products.values()].filter((product) => codesOf(product).map(codeKey).includes(codeKey(code))),
+  productsNamed: async (name) =>
+    activeProducts(shop).filter((product) => fold((product.family ?? product).name) === fold(name)),
   familySummaries: async (familyIds, defaultLowStock) =>
     familyIds.flatMap((id) => {
       const members = membersOf(shop, id);

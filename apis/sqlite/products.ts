@@ -1,6 +1,6 @@
 import { distinct } from '@/src/rules/collections';
 import { stockValue } from '@/src/rules/stock';
-import { caseKey, codeKey, codesOf, productSearchKey, productSortKey } from '@/src/rules/text';
+import { caseKey, codeKey, codesOf, productSearchKey, productSortKey, sortKey } from '@/src/rules/text';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
 import type { Product } from '@/src/types/records';
 import type { StockSummary } from '@/src/types/reports';
@@ -150,6 +150,13 @@ export const productTables = (db: SqlDriver): ProductTables => ({
       db,
       `SELECT ${PRODUCT_FIELDS} FROM codes CROSS JOIN products ON key = product WHERE codeKey = ? ORDER BY product`,
       [codeKey(code)],
+    ),
+  // A member's sort key is its family's, a tab and its place.
+  productsNamed: (name) =>
+    selectProducts(
+      db,
+      `SELECT ${PRODUCT_FIELDS} FROM products WHERE archived = 0 AND sort_en BETWEEN ? AND ? ORDER BY +key`,
+      [sortKey(name, 'en'), `${sortKey(name, 'en')}\n`],
     ),
   familySummaries: (familyIds, defaultLowStock) =>
     db.all(

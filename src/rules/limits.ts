@@ -6,6 +6,7 @@ export const LIMITS = {
   quantity: 999_999_999,
   lines: 2000,
   codes: 50,
+  familyMembers: 400,
   instalments: 60,
   termDays: 999,
   name: 80,

@@ -45,9 +45,3 @@ export function spread(amount: Money, weights: Money[]): Money[] {
 /** A whole percentage for display, or null where there is nothing to compare with. */
 export const percentOf = (part: number, whole: number): number | null =>
   whole > 0 ? Math.round((part / whole) * 100) : null;
-
-/** A price moved by a signed percentage, to the nearest step. A priced product never becomes free. */
-export function changedPrice(price: Money, percent: number, step: Money): Money {
-  if (price === 0) return 0;
-  return Math.max(1, share(price, HUNDRED_PERCENT + percent, HUNDRED_PERCENT * step)) * step;
-}

@@ -4,6 +4,7 @@ import type { Problem } from '../types/problems';
 import { CATEGORY_COLOURS, LABEL_READINGS, LANGUAGES, PARTY_TYPES, UNITS } from '../types/records';
 import { distinct } from './collections';
 import { ALL_TIME, inRange } from './days';
+import { distinctNames } from './familyGrid';
 import { LIMITS } from './limits';
 import { HUNDRED_PERCENT } from './money';
 
@@ -99,6 +100,23 @@ export const costDraft = z.object({ id, costPrice: price.nullable(), costSince: 
 export const productDraft = productDetails.extend({
   ...costDraft.partial({ costPrice: true }).shape,
   startingQuantity: signed(quantity).nullish(),
+});
+
+const gridNames = z.array(label).transform(distinctNames);
+
+export const familyDraft = z.object({
+  id,
+  name,
+  sizes: gridNames,
+  colours: gridNames,
+  cells: z.array(
+    z.object({
+      size: shortText,
+      colour: shortText,
+      startingQuantity: quantity.nullish(),
+      code: shortText.optional(),
+    }),
+  ),
 });
 
 export const partyDetails = z.object({

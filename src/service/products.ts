@@ -1,10 +1,10 @@
-import { startOfDay } from '../rules/days';
+import { dayOf, startOfDay } from '../rules/days';
 import { kindsWhere } from '../rules/kinds';
 import { fitsUnit } from '../rules/money';
 import { lineFor } from '../rules/records';
 import { Refusal, checked, ensure } from '../rules/refusal';
 import * as schemas from '../rules/schemas';
-import { codesOf } from '../rules/text';
+import { caseKey, codesOf } from '../rules/text';
 import type { CostDraft, ProductDraft } from '../types/drafts';
 import type { Money, Product, RecordKind, ShopRecord, Unit } from '../types/records';
 import type { Tables } from '../types/storage';
@@ -30,10 +30,28 @@ export async function unitProblem(tables: Tables, product: Product, unit: Unit) 
   return lines.every((line) => fitsUnit(line.qty, unit)) ? null : 'unitNeedsWhole';
 }
 
+/** What a form needs to know of a product, or of the family that it stands for. */
+export async function factsOf(tables: Tables, product: Product, members = [product]) {
+  const [typed] = await tables.productHistory(product.id, { kinds: ['cost'], limit: 1 });
+  let [unitLocked, deletable] = [false, true];
+  for (const { id } of members) {
+    unitLocked ||= await isUnitLocked(tables, id);
+    deletable &&= !(await hasHistory(tables, id));
+  }
+  return { product, unitLocked, deletable, costTypedOn: typed?.day ?? dayOf(product.createdAt) };
+}
+
 export async function productFacts({ tables }: Context, id: string) {
   const [product] = await tables.getProducts([id]);
-  if (!product) return null;
-  return { product, unitLocked: await isUnitLocked(tables, id), deletable: !(await hasHistory(tables, id)) };
+  return product ? factsOf(tables, product) : null;
+}
+
+/** Another active product that goes by this one's name, or a member of another family that does. */
+export async function productNamesake({ tables }: Context, own: Pick<Product, 'id' | 'name' | 'family'>) {
+  const same = (name = '') => caseKey(name) === caseKey(own.name);
+  const near = await tables.productsNamed(own.family?.name ?? own.name);
+  const others = near.filter(({ id, family }) => id !== own.id && family?.id !== own.id);
+  return others.find(({ name, family }) => same(name) || same(family?.name)) ?? null;
 }
 
 async function ensureCodesFree(tables: Tables, product: Product) {

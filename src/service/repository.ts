@@ -15,6 +15,7 @@ import * as csv from './exports';
 import { planImport, runImport } from './imports';
 import { overview } from './overview';
 import { familyMembers } from './families';
+import * as familyEdits from './familyEdits';
 import * as parties from './parties';
 import * as payments from './payments';
 import * as picking from './picking';
@@ -23,6 +24,7 @@ import { savePurchase, saveSendBack } from './purchases';
 import * as records from './records';
 import { recordsAbout, recordsBehind } from './reportRecords';
 import * as reports from './reports';
+import * as repricing from './repricing';
 import * as sales from './sales';
 import { getSettings, saveSettings } from './settings';
 import * as stock from './stock';
@@ -65,6 +67,9 @@ function actionsOn({ storage, now, newId, beforeImport }: Dependencies) {
     getSettings: read(getSettings),
 
     productFacts: read(products.productFacts),
+    productNamesake: read(products.productNamesake),
+    lastPriceChange: read(repricing.lastPriceChange),
+    familyFacts: read(familyEdits.familyFacts),
     familyMembers: read(familyMembers),
     priceList: read(catalogue.priceList),
     listProducts: read(catalogue.listProducts),
@@ -126,10 +131,14 @@ function actionsOn({ storage, now, newId, beforeImport }: Dependencies) {
     saveCosts: write(products.saveCosts),
     setProductArchived: write(products.setProductArchived),
     deleteProduct: write(products.deleteProduct),
-    changePrices: write(products.changePrices),
     rankBestSellers: keep(picking.rankBestSellers),
     setPinned: write(picking.setPinned),
     addCode: write(picking.addCode),
+    saveFamily: write(familyEdits.saveFamily),
+    setFamilyArchived: write(familyEdits.setFamilyArchived),
+    deleteFamily: write(familyEdits.deleteFamily),
+    savePriceChange: write(repricing.savePriceChange),
+    takeBackPriceChange: write(repricing.takeBackPriceChange),
 
     keepUnfinished: keep(keepUnfinished),
     adjustStock: write(stock.adjustStock),

@@ -11,6 +11,7 @@ import type { AdjustmentDraft } from '../types/drafts';
 import type { Quantity } from '../types/records';
 import { PAGE_SIZE, activeProduct, newRecord, productsById, withPartyNames, type Context } from './context';
 import { post } from './posting';
+import { forgetCounted } from './unfinished';
 import { preferences } from './settings';
 
 export async function adjustStock(context: Context, draft: AdjustmentDraft): Promise<void> {
@@ -38,6 +39,7 @@ export async function adjustStock(context: Context, draft: AdjustmentDraft): Pro
     }),
   );
   await post(tables, records, { products });
+  if (reason === 'count') await forgetCounted(context, typed.keys());
 }
 
 /** Newest first. The quantity after each movement is walked back from today's. */

@@ -1,6 +1,7 @@
 // A long form that was left half done, kept beside the books until it is saved or given up.
 import { z } from 'zod';
 import * as schemas from '../rules/schemas';
+import { shelfCount, withoutProducts } from '../rules/shelfCount';
 import type { Context } from './context';
 import { readState, writeState } from './settings';
 
@@ -22,4 +23,10 @@ export const keepUnfinished = ({ tables }: Context, kind: UnfinishedKind, docume
 export async function loadUnfinished({ tables }: Context, kind: UnfinishedKind): Promise<Unfinished | null> {
   const document = await readState(tables, keyOf(kind), stored);
   return document && !(await tables.hasRecord(document.id)) ? document : null;
+}
+
+/** A product that is counted by itself leaves the unfinished count, or its difference would be saved twice. */
+export async function forgetCounted(context: Context, productIds: Iterable<string>) {
+  const count = await readState(context.tables, keyOf('count'), shelfCount);
+  if (count) await keepUnfinished(context, 'count', withoutProducts(count, new Set(productIds)));
 }

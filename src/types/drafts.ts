@@ -31,6 +31,23 @@ export interface ProductDraft extends ProductDetails, Partial<CostDraft> {
   startingQuantity?: Quantity | null;
 }
 
+/** A style's whole grid: every size in every colour. */
+export interface FamilyDraft {
+  id: string;
+  name: string;
+  sizes: string[];
+  colours: string[];
+  /** What every member gets. What is left out stays as each has it, and a new member takes after the first. */
+  changes: Partial<Omit<ProductDraft, 'id' | 'name' | 'family' | 'codes' | 'pack' | 'startingQuantity'>>;
+  /** A code takes the place of the member's first one. */
+  cells: {
+    size: string | null;
+    colour: string | null;
+    startingQuantity?: Quantity | null;
+    code?: string | null;
+  }[];
+}
+
 export type PartyDetails = Pick<
   Party,
   'id' | 'type' | 'name' | 'phone' | 'note' | 'creditLimit' | 'wholesale' | 'termDays'

@@ -23,9 +23,12 @@ export type StackRoutes = {
   SalesHistory: undefined;
   Record: { id: string };
   SaleReturn: { saleId: string };
-  ProductEditor: (NewProduct & { id?: string; copyOf?: string; opener?: string }) | undefined;
+  ProductEditor:
+    | (NewProduct & { id?: string; familyId?: string; copyOf?: string; opener?: string })
+    | undefined;
   ProductPage: { id: string };
-  StockCount: undefined;
+  FamilyPage: { id: string };
+  StockCount: { familyId?: string } | undefined;
   PriceChange: undefined;
   Reorder: undefined;
   PurchaseEditor:

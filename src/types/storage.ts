@@ -154,6 +154,8 @@ export interface ProductTables {
   findProducts(query: ProductQuery): Promise<Product[]>;
   /** Products, archived too, with this code but for leading zeros, in entry order. */
   productsByCode(code: string): Promise<Product[]>;
+  /** Active products whose own name, or whose family's, is this one but for case and accents. In entry order. */
+  productsNamed(name: string): Promise<Product[]>;
   /** Of each family's active members. */
   familySummaries(familyIds: string[], defaultLowStock: Quantity): Promise<FamilySummary[]>;
   putProducts(products: Product[]): Promise<void>;

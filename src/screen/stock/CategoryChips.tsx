@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Chip } from '@/components/atom/Chip/Chip';
 import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { useRead } from '@/src/hooks/data';
+import { caseKey } from '@/src/rules/text';
 
 interface Props {
   value: string | null;
@@ -17,15 +18,18 @@ export function CategoryChips({ value, onChange, children }: Props) {
   return (
     <ChipRow>
       {children}
-      {categories.map(({ name, count }) => (
-        <Chip
-          key={name}
-          label={name}
-          count={count}
-          selected={name === value}
-          onPress={() => onChange(name === value ? null : name)}
-        />
-      ))}
+      {categories.map(({ name, count }) => {
+        const chosen = caseKey(name) === caseKey(value ?? '');
+        return (
+          <Chip
+            key={name}
+            label={name}
+            count={count}
+            selected={chosen}
+            onPress={() => onChange(chosen ? null : name)}
+          />
+        );
+      })}
     </ChipRow>
   );
 }

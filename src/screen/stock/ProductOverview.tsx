@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/atom/Badge/Badge';
 import { Button } from '@/components/atom/Button/Button';
 import { Heading } from '@/components/atom/Heading/Heading';
@@ -15,8 +15,8 @@ import { useNav } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useSettings } from '@/src/hooks/useSettings';
 import { ONE, percentOf } from '@/src/rules/money';
+import { listPriceOf } from '@/src/rules/prices';
 import { stockValue } from '@/src/rules/stock';
-import { toast } from '@/src/store/toast';
 import type { Product } from '@/src/types/records';
 import { StockAdjuster } from './form/StockAdjuster';
 import { useStockWords } from './useStockWords';
@@ -40,41 +40,55 @@ export function ProductOverview({ product }: Props) {
 function Shelf({ product }: Props) {
   const { t } = useTranslation();
   const nav = useNav();
-  const { qty } = useFormat();
+  const { qty, packs } = useFormat();
   const badge = useStockWords().badge(product);
-  const archiving = useWrite('setProductArchived');
+  const { id, name, quantity, unit, pack, tracked, counted, archived } = product;
+  const archiving = useWrite('setProductArchived', { saved: t('stock.removal.restored', { name }) });
   const [adjusting, setAdjusting] = useState(false);
-  const { id, name, tracked, archived } = product;
-
-  async function restore() {
-    if (await archiving.run(id, false)) toast(t('stock.removal.restored', { name }));
-  }
 
   return (
     <Panel>
-      <View style={layout.row}>
-        {tracked && (
-          <View style={layout.fill}>
+      <View style={layout.wrap}>
+        {tracked && counted && (
+          <View style={styles.growing}>
             <Text variant="caption">{t('stock.page.inStock')}</Text>
             <Text variant="amount" tone={badge?.tone}>
-              {qty(product.quantity, product.unit)}
+              {packs(quantity, pack?.size, unit)}
             </Text>
+            {pack && quantity >= pack.size && <Text variant="second">{qty(quantity, unit)}</Text>}
           </View>
         )}
         {badge && <Badge {...badge} />}
       </View>
       <Notice text={archiving.error} />
-      {archived && <Button label={t('stock.removal.restore')} busy={archiving.pending} onPress={restore} />}
+      {archived && (
+        <Button
+          label={t('stock.removal.restore')}
+          busy={archiving.pending}
+          onPress={() => archiving.run(id, false)}
+        />
+      )}
       {tracked && !archived && (
-        <View style={layout.columns}>
-          <Button grow label={t('stock.adjust.title')} onPress={() => setAdjusting(true)} />
-          <Button
-            grow
-            kind="secondary"
-            label={t('stock.page.buy')}
-            onPress={() => nav.navigate('PurchaseEditor', { lines: [{ productId: id, qty: ONE }] })}
-          />
-        </View>
+        <>
+          {!counted && <Text variant="second">{t('stock.page.notCountedHint')}</Text>}
+          <Button label={t('stock.adjust.title')} onPress={() => setAdjusting(true)} />
+          <View style={layout.tiles}>
+            <Button
+              kind="secondary"
+              label={t('stock.page.buy')}
+              style={styles.growing}
+              onPress={() =>
+                nav.navigate('PurchaseEditor', { lines: [{ productId: id, qty: pack?.size ?? ONE }] })
+              }
+            />
+            <Button
+              kind="secondary"
+              label={t('stock.page.sendBack')}
+              style={styles.growing}
+              onPress={() => nav.navigate('PurchaseEditor', { sendBack: { productId: id } })}
+            />
+          </View>
+        </>
       )}
       {adjusting && <StockAdjuster product={product} onClose={() => setAdjusting(false)} />}
     </Panel>
@@ -83,25 +97,37 @@ function Shelf({ product }: Props) {
 
 function Particulars({ product }: Props) {
   const { t } = useTranslation();
+  const nav = useNav();
   const { money, qty } = useFormat();
   const { defaultLowStock } = useSettings();
-  const { salePrice, costPrice, lowStock, unit, tracked } = product;
+  const { salePrice, costPrice, wholesalePrice, pack, family, lowStock, unit, tracked, counted } = product;
   const percent = costPrice === null ? null : percentOf(salePrice - costPrice, salePrice);
   const threshold =
     lowStock === null ? t('stock.page.shopDefault', { qty: qty(defaultLowStock) }) : qty(lowStock, unit);
   const rows = [
     ['editor.salePrice', money(salePrice)],
+    ['editor.wholesalePrice', wholesalePrice !== null && money(wholesalePrice)],
+    ['editor.packSize', pack && qty(pack.size, unit)],
+    ['editor.packPrice', pack && money(listPriceOf(product, { inPacks: true }))],
     ['editor.costPrice', costPrice === null ? t('stock.editor.unknown') : money(costPrice)],
     ['page.margin', percent !== null && t('stock.page.percent', { percent })],
-    ['value', tracked && costPrice !== null && money(stockValue(product))],
+    ['value', tracked && counted && costPrice !== null && money(stockValue(product))],
     ['editor.lowStock', tracked && (product.warnLow ? threshold : t('stock.page.warningOff'))],
-    ['editor.code', product.codes.join(', ')],
+    ['editor.code', product.codes.join('\n')],
+    ['editor.packCode', pack?.code],
     ['editor.category', product.category],
   ] as const;
   return (
     <Panel>
       {rows.map(([label, value]) =>
         value ? <ValueRow key={label} label={t(`stock.${label}`)} value={value} /> : null,
+      )}
+      {family && (
+        <ValueRow
+          label={t('stock.family.otherSizes')}
+          value=""
+          onPress={() => nav.navigate('FamilyPage', { id: family.id }, { pop: true })}
+        />
       )}
     </Panel>
   );
@@ -130,3 +156,5 @@ function BoughtFrom({ product }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ growing: { flexGrow: 1, flexShrink: 1 } });

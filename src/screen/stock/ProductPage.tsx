@@ -10,7 +10,7 @@ import { useList, useRead } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
 import { isVoidable } from '@/src/rules/kinds';
-import { type NamedRecord, type Quantity, type Unit } from '@/src/types/records';
+import type { NamedRecord, Product, Quantity } from '@/src/types/records';
 import { ProductOverview } from './ProductOverview';
 import { useStockWords } from './useStockWords';
 
@@ -23,11 +23,13 @@ export function ProductPage() {
 
   const actions = facts.data && (
     <>
-      <IconButton
-        icon="content-copy"
-        label={t('stock.page.duplicate')}
-        onPress={() => nav.navigate('ProductEditor', { copyOf: id })}
-      />
+      {!facts.data.product.family && (
+        <IconButton
+          icon="content-copy"
+          label={t('stock.page.duplicate')}
+          onPress={() => nav.navigate('ProductEditor', { copyOf: id })}
+        />
+      )}
       <IconButton
         icon="pencil-outline"
         label={t('stock.page.edit')}
@@ -50,7 +52,7 @@ export function ProductPage() {
             keyOf={({ record }) => record.id}
             header={<ProductOverview product={product} />}
             empty={<Empty title={t('stock.page.noMovements')} hint={t('stock.page.noMovementsHint')} />}
-            renderItem={(movement) => <MovementRow {...movement} unit={product.unit} />}
+            renderItem={(movement) => <MovementRow {...movement} product={product} />}
           />
         )}
       </Loaded>
@@ -62,10 +64,10 @@ interface MovementProps {
   record: NamedRecord;
   delta: Quantity;
   after: Quantity;
-  unit: Unit;
+  product: Product;
 }
 
-function MovementRow({ record, delta, after, unit }: MovementProps) {
+function MovementRow({ record, delta, after, product: { unit, counted } }: MovementProps) {
   const { t } = useTranslation();
   const nav = useNav();
   const format = useFormat();
@@ -77,12 +79,12 @@ function MovementRow({ record, delta, after, unit }: MovementProps) {
   const figures =
     kind === 'cost'
       ? { value: cost === null ? t('stock.editor.unknown') : format.money(cost) }
-      : delta === 0
+      : !lines.some((line) => line.tracked)
         ? { value: format.qty(lines[0]?.qty ?? 0, unit) }
         : {
             value: change.label,
             valueTone: change.tone,
-            caption: t('stock.page.after', { qty: format.qty(after) }),
+            caption: counted ? t('stock.page.after', { qty: format.qty(after) }) : null,
           };
 
   return (
@@ -90,7 +92,7 @@ function MovementRow({ record, delta, after, unit }: MovementProps) {
       {...figures}
       title={recordTitle(record, t)}
       subtitle={dotted(recordMoment(record, format), partyName)}
-      struck={voidedAt !== null}
+      struck={voidedAt !== null || record.replaced}
       badge={voidedAt === null ? null : { label: t('history.voided') }}
       onPress={opens ? () => nav.push('Record', { id: opens }) : undefined}
     />

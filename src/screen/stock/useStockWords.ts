@@ -14,6 +14,7 @@ export function useStockWords() {
     badge(product: Product): BadgeProps | null {
       if (product.archived) return { label: t('stock.archived'), tone: 'stone' };
       if (!product.tracked) return { label: t('stock.untracked'), tone: 'stone' };
+      if (!product.counted) return { label: t('stock.notCounted'), tone: 'stone' };
       if (product.quantity < 0) return { label: t('stock.negative'), tone: 'red' };
       return isLow(product, defaultLowStock) ? { label: t('stock.low'), tone: 'red' } : null;
     },

@@ -1,138 +1,114 @@
 import { useState } from 'react';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Button } from '@/components/atom/Button/Button';
 import { Chip } from '@/components/atom/Chip/Chip';
+import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { Panel } from '@/components/atom/Panel/Panel';
 import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { FormField } from '@/components/molecules/FormField/FormField';
-import { Notice } from '@/components/molecules/Notice/Notice';
 import { Segments } from '@/components/molecules/Segments/Segments';
-import { SwitchRow } from '@/components/molecules/SwitchRow/SwitchRow';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
 import { useRead } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useSettings } from '@/src/hooks/useSettings';
-import { percentOf } from '@/src/rules/money';
-import { parseTyped } from '@/src/rules/numbers';
+import { LIMITS } from '@/src/rules/limits';
 import { fold } from '@/src/rules/text';
 import { UNITS } from '@/src/types/records';
-import type { CheckedProduct, TypedProduct } from './productFields';
+import { PriceInputs } from './PriceInputs';
+import type { FormPart, FormSection } from './productFields';
 
-interface Part {
-  control: Control<TypedProduct, unknown, CheckedProduct>;
-}
-
-export function ProductInputs({
-  control,
-  isNew,
-  unitLocked,
-}: Part & { isNew: boolean; unitLocked?: boolean }) {
+/** What nearly every product has. */
+export function ProductInputs({ control, facts, asksStock }: FormSection) {
   const { t } = useTranslation();
-  const { currency, qty } = useFormat();
+  const { qty } = useFormat();
   const { defaultLowStock } = useSettings();
   const { field: unit } = useController({ control, name: 'unit' });
-  const { field: tracked } = useController({ control, name: 'tracked' });
-  const { field: warnLow } = useController({ control, name: 'warnLow' });
-  const [unfolded, setUnfolded] = useState(!tracked.value || !warnLow.value);
-  const number = { control, numeric: true, grow: true };
+  const [tracked, sized] = useWatch({ control, name: ['tracked', 'sized'] });
+  const quantity = { control, numeric: true, grow: true, suffix: t(`units.${unit.value}`) };
+  const family = !sized && facts?.product.family;
 
   return (
     <Panel>
-      {isNew && <Text variant="second">{t('stock.editor.hint')}</Text>}
-      <FormField
-        control={control}
-        name="name"
-        label={t('stock.editor.name')}
-        placeholder={t('stock.editor.nameExample')}
-        autoFocus={isNew}
-      />
-      <View style={layout.columns}>
-        <FormField {...number} name="salePrice" label={t('stock.editor.salePrice')} suffix={currency} />
+      {!facts && <Text variant="second">{t('stock.editor.hint')}</Text>}
+      {family ? (
+        <>
+          <Text variant="name">{family.name}</Text>
+          <View style={layout.columns}>
+            <FormField grow control={control} name="size" label={t('stock.family.size')} />
+            <FormField grow control={control} name="colour" label={t('stock.family.colour')} />
+          </View>
+        </>
+      ) : (
         <FormField
-          {...number}
-          name="costPrice"
-          label={t('stock.editor.costPrice')}
-          placeholder={t('stock.editor.unknown')}
-          suffix={currency}
+          control={control}
+          name="name"
+          label={t('stock.editor.name')}
+          placeholder={t(sized ? 'stock.family.nameExample' : 'stock.editor.nameExample')}
+          autoFocus={!facts}
         />
-      </View>
-      <LiveMargin control={control} />
-      <Segments
-        label={t('stock.editor.unit')}
-        options={(unitLocked ? [unit.value] : UNITS).map((value) => ({ value, label: t(`units.${value}`) }))}
-        value={unit.value}
-        onChange={unit.onChange}
-      />
-      {unitLocked && <Text variant="caption">{t('stock.editor.unitLocked')}</Text>}
-      {tracked.value && (
+      )}
+      <PriceInputs control={control} facts={facts} />
+      {facts?.unitLocked ? (
+        <Text variant="caption">{t('stock.editor.unitLocked', { unit: quantity.suffix })}</Text>
+      ) : (
+        <Segments
+          label={t('stock.editor.unit')}
+          options={UNITS.map((value) => ({ value, label: t(`units.${value}`) }))}
+          value={unit.value}
+          onChange={unit.onChange}
+        />
+      )}
+      {tracked && (
         <View style={layout.columns}>
-          {isNew && (
-            <FormField
-              {...number}
-              name="startingQuantity"
-              label={t('stock.editor.startingQuantity')}
-              placeholder="0"
-              suffix={t(`units.${unit.value}`)}
-            />
+          {!facts && asksStock && !sized && (
+            <FormField {...quantity} name="startingQuantity" label={t('stock.editor.startingQuantity')} />
           )}
           <FormField
-            {...number}
+            {...quantity}
             name="lowStock"
             label={t('stock.editor.lowStock')}
-            placeholder={qty(defaultLowStock)}
-            suffix={t(`units.${unit.value}`)}
+            placeholder={qty(sized && !facts ? 0 : defaultLowStock)}
           />
         </View>
       )}
-      <FormField control={control} name="code" label={t('stock.editor.code')} autoCapitalize="none" />
+      {!sized && <CodeInputs control={control} />}
       <CategoryInput control={control} />
-      {unfolded ? (
-        <SwitchRow
-          label={t('stock.editor.tracked')}
-          hint={t('stock.editor.trackedHint')}
-          value={tracked.value}
-          onChange={tracked.onChange}
-        />
-      ) : (
-        <Button
-          kind="text"
-          icon="chevron-down"
-          label={t('stock.editor.more')}
-          onPress={() => setUnfolded(true)}
-        />
-      )}
-      {unfolded && tracked.value && (
-        <SwitchRow label={t('stock.editor.warnLow')} value={warnLow.value} onChange={warnLow.onChange} />
-      )}
     </Panel>
   );
 }
 
-function LiveMargin({ control }: Part) {
+/** A code that is blanked goes. */
+function CodeInputs({ control }: FormPart) {
   const { t } = useTranslation();
-  const { money, language } = useFormat();
-  const typed = useWatch({ control, name: ['salePrice', 'costPrice'] });
-  const price = parseTyped(typed[0], 'money', language);
-  const cost = parseTyped(typed[1], 'money', language);
-  if (price === null || cost === null) return null;
-  if (price < cost)
-    return <Notice tone="amber" text={t('stock.editor.loss', { amount: money(cost - price) })} />;
-  return (
-    <Text variant="second" tone="green">
-      {t('stock.editor.profit', {
-        amount: money(price - cost),
-        percent: percentOf(price - cost, price) ?? 0,
-      })}
-    </Text>
+  const codes = useWatch({ control, name: 'codes' });
+  const [asked, setAsked] = useState(0);
+  const count = Math.max(codes.length, asked);
+  const another = Boolean(codes[count - 1]) && count < LIMITS.codes && (
+    <IconButton
+      icon="plus"
+      tone="accent"
+      label={t('stock.editor.addCode')}
+      onPress={() => setAsked(count + 1)}
+    />
   );
+  return Array.from({ length: count }, (_, index) => (
+    <FormField
+      key={index}
+      control={control}
+      name={`codes.${index}`}
+      label={index === 0 ? t('stock.editor.code') : t('stock.editor.furtherCode', { number: index + 1 })}
+      autoCapitalize="none"
+      autoFocus={index + 1 === asked}
+      after={index + 1 === count && another}
+    />
+  ));
 }
 
 const MOST_SUGGESTIONS = 12;
 
-function CategoryInput({ control }: Part) {
+function CategoryInput({ control }: FormPart) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'category' });
   const typed = field.value ?? '';

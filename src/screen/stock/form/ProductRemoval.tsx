@@ -4,31 +4,29 @@ import { ConfirmDialog } from '@/components/organisms/ConfirmDialog/ConfirmDialo
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { useWrite } from '@/src/hooks/data';
-import { toast } from '@/src/store/toast';
-import type { Product } from '@/src/types/records';
+import type { Facts } from './productFields';
 
 interface Props {
-  product: Product;
-  deletable: boolean;
+  facts: Facts;
   onRemoved: () => void;
 }
 
-/** Offers Delete for a product without history, and Archive for any other. */
-export function ProductRemoval({ product: { id, name, archived }, deletable, onRemoved }: Props) {
+/** Offers Delete for a product or a whole family without history, and Archive for any other. */
+export function ProductRemoval({ facts: { product, members, deletable }, onRemoved }: Props) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
-  const deleting = useWrite('deleteProduct');
-  const archiving = useWrite('setProductArchived');
+  const { id, name } = (members && product.family) ?? product;
   const way = deletable ? 'delete' : 'archive';
+  const options = { saved: t(`stock.removal.${way}d`, { name }) };
+  const deleting = useWrite(members ? 'deleteFamily' : 'deleteProduct', options);
+  const archiving = useWrite(members ? 'setFamilyArchived' : 'setProductArchived', options);
   const { pending, error } = deletable ? deleting : archiving;
 
   async function remove() {
-    if (!(await (deletable ? deleting.run(id) : archiving.run(id, true)))) return;
-    toast(t(`stock.removal.${way}d`, { name }));
-    onRemoved();
+    if (await (deletable ? deleting.run(id) : archiving.run(id, true))) onRemoved();
   }
 
-  if (archived && !deletable) return null;
+  if (product.archived && !deletable) return null;
   return (
     <>
       <Button

@@ -1,0 +1,80 @@
+// A quantity typed as whole packs and loose units, and a count of the shelves that is still under way.
+import { z } from 'zod';
+import type { Language, Product, Quantity } from '../types/records';
+import { byId, sumOf } from './collections';
+import { kindOfUnit, optionalNumber } from './fields';
+import { ONE, worth } from './money';
+import { attempt, checked, type Refusal } from './refusal';
+import * as schemas from './schemas';
+
+const typedQuantity = z.object({ packs: z.string(), loose: z.string() });
+export type TypedQuantity = z.infer<typeof typedQuantity>;
+
+export const NOTHING_TYPED: TypedQuantity = { packs: '', loose: '' };
+
+/** Null while both parts are blank. */
+export const readQuantity = (
+  { unit, pack }: Pick<Product, 'unit' | 'pack'>,
+  typed: TypedQuantity,
+  language: Language,
+): Quantity | null | Refusal =>
+  attempt(() => {
+    const loose = checked(optionalNumber(kindOfUnit(unit), schemas.quantity, language), typed.loose);
+    const packs = pack && checked(optionalNumber('count', schemas.quantity, language), typed.packs);
+    return pack && packs !== null
+      ? checked(schemas.quantity, (packs / ONE) * pack.size + (loose ?? 0))
+      : loose;
+  });
+
+const countEntry = typedQuantity.extend({
+  productId: schemas.id,
+  /** Null while what was typed cannot be read. */
+  quantity: schemas.quantity.nullable(),
+  /** The stock when it was typed, which fixes the difference. */
+  seen: z.int(),
+});
+export type CountEntry = z.infer<typeof countEntry>;
+
+export const shelfCount = z.object({ id: schemas.id, entries: z.array(countEntry) });
+export type ShelfCount = z.infer<typeof shelfCount>;
+
+export const withoutProducts = (count: ShelfCount, ids: ReadonlySet<string>): ShelfCount => ({
+  ...count,
+  entries: count.entries.filter(({ productId }) => !ids.has(productId)),
+});
+
+/** Blanking a product takes it out of the count. */
+export function withTyped(
+  count: ShelfCount,
+  product: Product,
+  typed: TypedQuantity,
+  language: Language,
+): ShelfCount {
+  const rest = withoutProducts(count, new Set([product.id]));
+  const read = readQuantity(product, typed, language);
+  if (read === null) return rest;
+  const quantity = typeof read === 'number' ? read : null;
+  const entry = { ...typed, productId: product.id, quantity, seen: product.quantity };
+  return { ...rest, entries: [...rest.entries, entry] };
+}
+
+/** What a count will save, and what it found short and over at cost. A product that has left the shelves is left out. */
+export function reviewOf({ entries }: ShelfCount, products: Product[]) {
+  const countable = byId(products.filter(({ tracked, archived }) => tracked && !archived));
+  const typed = entries.flatMap((entry) => {
+    const product = countable.get(entry.productId);
+    return product ? { ...entry, product } : [];
+  });
+  const lines = typed.flatMap(({ quantity, ...entry }) => (quantity === null ? [] : { ...entry, quantity }));
+  const valued = (sign: number) =>
+    sumOf(lines, ({ product, quantity, seen }) =>
+      product.counted ? worth(Math.max(sign * (quantity - seen), 0), product.costPrice) : 0,
+    );
+  return {
+    lines,
+    differences: lines.filter(({ product, quantity, seen }) => quantity !== seen || !product.counted),
+    unreadable: typed.find(({ quantity }) => quantity === null)?.product,
+    short: valued(-1),
+    over: valued(1),
+  };
+}
