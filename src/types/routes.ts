@@ -24,8 +24,7 @@ export type StackRoutes = {
   Record: { id: string };
   SaleReturn: { saleId: string };
   ProductEditor:
-    | (NewProduct & { id?: string; familyId?: string; copyOf?: string; opener?: string })
-    | undefined;
+    (NewProduct & { id?: string; familyId?: string; copyOf?: string; opener?: string }) | undefined;
   ProductPage: { id: string };
   FamilyPage: { id: string };
   StockCount: { familyId?: string } | undefined;

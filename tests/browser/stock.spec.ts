@@ -40,14 +40,13 @@ test('a loss, a count and a price change all reach the list', async ({ page }) =
   await button(page, /^Tea 1kg.*10 pieces$/).click();
   await button(page, 'Adjust stock').click();
   await page.getByRole('radio', { name: 'Loss' }).click();
-  await field(page, 'New quantity').fill('8');
+  await field(page, 'Quantity lost').fill('2');
   await expect(page.getByRole('dialog')).toContainText('₺180.00');
   await button(page, 'Save').click();
   await expect(page.getByText('8 left')).toBeVisible();
   await button(page, 'Back').click();
 
-  await button(page, 'Stock tools').click();
-  await button(page, /^Stock count/).click();
+  await button(page, 'Stock count').click();
   await field(page, 'Counted: Tea 1kg').fill('3');
   await button(page, 'Review count (1)').click();
   await expect(page.getByRole('dialog')).toContainText('−5 pieces');
@@ -55,8 +54,10 @@ test('a loss, a count and a price change all reach the list', async ({ page }) =
 
   await button(page, 'Stock tools').click();
   await button(page, /^Change prices/).click();
-  await field(page, 'Percentage').fill('12.5');
-  await button(page, 'Apply the new prices').click();
-  await button(page, 'Save').click();
+  await button(page, 'Select all').click();
+  await button(page, 'Set new prices (1)').click();
+  await expect(field(page, 'Percentage')).toBeFocused();
+  await page.keyboard.type('12.5');
+  await button(page, 'Apply (1)').click();
   await expect(button(page, /^Tea 1kg.*₺135\.00.*3 pieces.*Low stock$/)).toBeVisible();
 });

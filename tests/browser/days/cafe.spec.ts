@@ -5,8 +5,8 @@ async function writeMenu({ page, t, look, tap, open, type, sees, tab, back }) {
   await tab('Stock');
   await look('empty-stock');
   await tap('stock.add');
-  await tap('stock.editor.more');
-  await page.getByRole('switch').first().click();
+  await open(t('stock.editor.more'));
+  await page.getByRole('switch', { name: t('stock.editor.tracked') }).click();
   for (const [name, price, cost] of [
     ['Türk Kahvesi', '60', '12'],
     ['Çay', '20', ''],
@@ -20,11 +20,12 @@ async function writeMenu({ page, t, look, tap, open, type, sees, tab, back }) {
   await back();
   await tap('stock.tools');
   await open(t('stock.prices.title'));
+  await tap('stock.prices.selectAll');
+  await tap('stock.prices.next', { total: 2 });
   await type('stock.prices.percent', '25');
   await look('prices');
-  await tap('stock.prices.apply');
-  await sees(t('stock.prices.confirmBody', { total: 2 }));
-  await tap('common.save');
+  await tap('stock.prices.apply', { total: 2 });
+  await sees(t('stock.prices.saved', { total: 2 }));
 }
 
 async function serveTables({ page, t, look, tap, open, choose, type, sees, tab, money }) {

@@ -115,7 +115,7 @@ async function putThingsRight({
   await open('Süt 1 L');
   await tap('stock.adjust.title');
   await choose('reasons.damage');
-  await type('stock.adjust.quantity', '4');
+  await type('stock.adjust.asks.damage', '1');
   await look('adjust');
   await tap('common.close');
   await sees(t('shell.leaveTitle'));
@@ -124,9 +124,7 @@ async function putThingsRight({
   await sheetsClosed();
   await back();
   await back();
-  await tap('stock.tools');
-  await look('stock-tools');
-  await open(t('stock.count.title'));
+  await tap('stock.count.title');
   await type('stock.count.counted', '38', { name: 'Ekmek' });
   await look('count');
   await tap('stock.count.review', { total: 1 });

@@ -103,7 +103,9 @@ function Editor({ initial, facts }: { initial: TypedProduct; facts?: Facts }) {
       {question && (
         <ConfirmDialog
           visible
-          title={t('stock.editor.namesakeTitle', { name: (question.namesake.family ?? question.namesake).name })}
+          title={t('stock.editor.namesakeTitle', {
+            name: (question.namesake.family ?? question.namesake).name,
+          })}
           message={t('stock.editor.namesakeBody', {
             name: question.namesake.name,
             price: money(question.namesake.salePrice),
