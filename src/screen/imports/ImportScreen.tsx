@@ -30,8 +30,11 @@ export function ImportScreen() {
   // Import keeps its place while it works, so a second tap does not land on Cancel.
   const footer = (
     <>
-      <WorkProgress label={t(saving ? 'csv.saving' : 'csv.reading')} percent={percent} />
-      {percent !== null && <Button label={t('common.cancel')} kind="secondary" onPress={flow.cancel} />}
+      <WorkProgress
+        label={t(saving ? 'csv.saving' : 'csv.reading')}
+        percent={percent}
+        onCancel={flow.cancel}
+      />
       <Notice text={flow.saveError} />
       {ready && (
         <Button
