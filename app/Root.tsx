@@ -2,7 +2,8 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useState } from 'react';
 import { View, useColorScheme, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
@@ -22,6 +23,7 @@ import {
   themedStyles,
   themes,
   useMaterialTheme,
+  useTheme,
 } from '@/lib/theme';
 import { logError, startErrorLog } from '@/src/hooks/errorLog';
 import { Launch } from './Launch';
@@ -49,6 +51,11 @@ function Providers() {
   const materialTheme = useMaterialTheme();
   const [queryClient] = useState(createQueryClient);
   const [fontsLoaded, fontError] = useFonts(fonts);
+  const ground = useTheme().colors.page;
+  // The window shows through while the phone turns or a screen slides.
+  useEffect(() => {
+    setBackgroundColorAsync(ground).catch((error: unknown) => logError('windowColour', error));
+  }, [ground]);
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>

@@ -1,4 +1,5 @@
 import { faultsOn } from './days/inspect';
+import { openSampleShop } from './seeded';
 import { addProduct, button, countTaps, doubleTap, expect, field, openShop, openTab, test } from './shop';
 
 test.use({ viewport: { width: 360, height: 640 } });
@@ -147,4 +148,24 @@ test('the app follows the phone into the dark and back, and every tab can be rea
     }
     await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('color', ink);
   }
+});
+
+test('a list draws the rows in sight, and outlives filters that change faster than it can measure', async ({
+  page,
+}) => {
+  const errors = [];
+  page.on('pageerror', ({ message }) => errors.push(message));
+  await openSampleShop(page, 'en');
+  await openTab(page, 'Stock');
+  const rows = button(page, /₺/);
+  await expect(rows.nth(4)).toBeVisible();
+  expect(await rows.count()).toBeLessThan(14);
+  await expect(page.getByTestId('more-right').filter({ visible: true }).first()).toBeVisible();
+  await button(page, /^(Atıştırmalık|Fırın|İçecek|Manav|Low)[^₺]*$/).evaluateAll(async (chips) => {
+    for (let turn = 0; turn < 60; turn += 1) {
+      await new Promise((next) => requestAnimationFrame(() => setTimeout(next)));
+      chips[turn % chips.length].click();
+    }
+  });
+  expect(errors).toEqual([]);
 });

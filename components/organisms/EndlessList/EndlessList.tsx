@@ -22,6 +22,8 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
 
 /** How far ahead rows are drawn, once the list has been scrolled. Until then only those in sight are. */
 const DRAW_DISTANCE = 250;
+/** FlashList would fill the screen two rows at a time, measuring after each pair. */
+const FIRST_ROWS = { initialDrawBatchSize: 8 };
 
 /** A recycling list that loads more near its end, and shows when it is loading, empty or failed. */
 export function EndlessList<Item>({ list, empty, renderItem, keyExtractor, onScroll, ...rest }: Props<Item>) {
@@ -31,6 +33,7 @@ export function EndlessList<Item>({ list, empty, renderItem, keyExtractor, onScr
     <FlashList
       data={items}
       keyExtractor={keyExtractor}
+      overrideProps={FIRST_ROWS}
       CellRendererComponent={Cell}
       drawDistance={scrolled ? DRAW_DISTANCE : 0}
       onScroll={(event) => {

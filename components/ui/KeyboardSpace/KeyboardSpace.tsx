@@ -23,7 +23,8 @@ export function KeyboardSpace({ children, style }: { children: ReactNode; style?
   const paddingBottom = useKeyboard(({ top }) => Math.max(height - top, 0));
   return (
     <View
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      // A browser reports no keyboard.
+      onLayout={Platform.OS === 'web' ? undefined : ({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={[layout.fill, style, { paddingBottom }]}
     >
       {children}
