@@ -1,16 +1,17 @@
 import { balanceDelta } from '@/src/rules/balance';
 import { groupBy, sumOf } from '@/src/rules/collections';
 import { inRange } from '@/src/rules/days';
-import { lastDueOf } from '@/src/rules/dues';
+import { dueIn, lastDueOf, nextDueOf } from '@/src/rules/dues';
 import { standing } from '@/src/rules/records';
-import { partySearchKey, sortKey } from '@/src/rules/text';
-import type { DayRange, Party } from '@/src/types/records';
+import { fold, ledgerSearchKey, sortKey } from '@/src/rules/text';
+import type { DayRange, Party, PartyType } from '@/src/types/records';
 import type { PartyTables } from '@/src/types/storage';
 import { falling, holds, patch, pick, rising, slice, sorted, type MemoryShop, type Order } from './shop';
 
 export function partyTables(shop: MemoryShop): PartyTables {
   const recordsOf = (partyId: string) =>
     [...shop.records.values()].filter((record) => record.partyId === partyId);
+  const ofType = (type: PartyType) => [...shop.parties.values()].filter((party) => party.type === type);
   const owedFrom = (party: Party, range: DayRange) =>
     sumOf(shop.openDebts.get(party.id) ?? [], (debt) => (inRange(debt.day, range) ? debt.amount : 0));
 
@@ -23,13 +24,17 @@ export function partyTables(shop: MemoryShop): PartyTables {
           (!type || party.type === type) &&
           (archived === undefined || party.archived === archived) &&
           (!owingFrom || owedFrom(party, owingFrom) > 0) &&
-          holds(partySearchKey(party), query.words),
+          (!query.dueIn || dueIn(party, query.dueIn) > 0) &&
+          (!query.inCredit || party.balance < 0) &&
+          (query.named === undefined || fold(party.name) === fold(query.named)) &&
+          holds(ledgerSearchKey(party), query.words),
       );
       const orders: Record<typeof query.sort, Order<Party>[]> = {
         amount: [falling((party) => party.balance)],
         oldest: [rising((party) => party.owedSince ?? 'never')],
         recent: [falling((party) => party.lastDay ?? ''), falling((party) => party.lastAt ?? '')],
         name: [rising((party) => sortKey(party.name, query.language))],
+        due: [rising((party) => nextDueOf(party) ?? '')],
         entry: [],
       };
       return slice(sorted(found, ...orders[query.sort]), query);
@@ -98,15 +103,17 @@ export function partyTables(shop: MemoryShop): PartyTables {
     },
     balanceChangeAfter: async (partyId, day) =>
       sumOf(recordsOf(partyId), (record) => (record.day > day ? balanceDelta(record) : 0)),
-    async ledgerSide(type, bands) {
-      const parties = [...shop.parties.values()].filter((party) => party.type === type);
+    async ledgerSide(type) {
+      const parties = ofType(type);
       return {
         owed: sumOf(parties, (party) => Math.max(party.balance, 0)),
         inCredit: sumOf(parties, (party) => Math.max(-party.balance, 0)),
         count: parties.length,
         archived: parties.filter((party) => party.archived).length,
-        bands: bands.map((band) => sumOf(parties, (party) => owedFrom(party, band))),
+        dueCount: parties.filter((party) => party.dues.length > 0).length,
       };
     },
+    owedIn: async (type, by, ranges) =>
+      ranges.map((range) => sumOf(ofType(type), (party) => (by === 'age' ? owedFrom : dueIn)(party, range))),
   };
 }

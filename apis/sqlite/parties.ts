@@ -1,6 +1,6 @@
 import { ALL_TIME } from '@/src/rules/days';
 import { nextDueOf } from '@/src/rules/dues';
-import { partySearchKey, sortKey } from '@/src/rules/text';
+import { ledgerSearchKey, partySearchKey, sortKey } from '@/src/rules/text';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
 import type { Debt, Party } from '@/src/types/records';
 import type { LedgerSide } from '@/src/types/reports';
@@ -11,10 +11,10 @@ import {
   firstRow,
   forRows,
   fromJson,
-  holdsWords,
   keyOf,
   list,
   replacing,
+  type Clause,
   type Stored,
 } from './sql';
 
@@ -30,13 +30,14 @@ const FIELDS = [
   'termDays',
   'createdAt',
 ] as const;
-const COLUMNS = [...FIELDS, 'nextDue', 'search', 'sort_en', 'sort_tr', 'partySeal', 'accountSeal'] as const;
+const COLUMNS = [...FIELDS, 'nextDue', 'search', 'ledgerSearch', 'sort_en', 'sort_tr', 'partySeal', 'accountSeal'] as const;
 
 const accountRow = (party: Party) => ({ ...party, nextDue: nextDueOf(party) });
 
 const partyRow = (party: Party) => ({
   ...accountRow(party),
   search: partySearchKey(party),
+  ledgerSearch: ledgerSearchKey(party),
   sort_en: sortKey(party.name, 'en'),
   sort_tr: sortKey(party.name, 'tr'),
 });
@@ -86,12 +87,26 @@ export function partyTables(db: SqlDriver): PartyTables {
     }));
   }
 
-  function findParties({ type, archived, owingFrom, words, sort, language, limit, offset }: PartyQuery) {
+  function findParties(query: PartyQuery) {
+    const {
+      type,
+      archived,
+      owingFrom,
+      dueIn,
+      inCredit,
+      named,
+      words = [],
+      sort,
+      language,
+      limit,
+      offset,
+    } = query;
     const order = {
       amount: 'balance DESC, key',
       oldest: 'owedSince IS NULL, owedSince, key',
       recent: 'lastDay DESC, lastAt DESC, key',
       name: `sort_${language}, key`,
+      due: 'nextDue, key',
       entry: 'key',
     }[sort];
     const where = allOf(
@@ -102,7 +117,15 @@ export function partyTables(db: SqlDriver): PartyTables {
         owingFrom.from,
         owingFrom.to,
       ],
-      ...holdsWords(words),
+      dueIn && [
+        'nextDue <= ? AND EXISTS (SELECT 1 FROM due_parts WHERE party = key AND day BETWEEN ? AND ?)',
+        dueIn.to,
+        dueIn.from,
+        dueIn.to,
+      ],
+      inCredit && ['balance < 0'],
+      named !== undefined && ['sort_en = ?', sortKey(named, 'en')],
+      ...words.map((word): Clause => ['instr(ledgerSearch, ?)', word]),
     );
     return select(
       `SELECT ${FIELDS.join()} FROM parties WHERE ${where.sql} ORDER BY ${order} LIMIT ? OFFSET ?`,
@@ -166,23 +189,24 @@ export function partyTables(db: SqlDriver): PartyTables {
       const sql = `SELECT total(balanceDelta) AS change FROM records WHERE party = ${keyOf('parties')} AND day > ?`;
       return (await firstRow<{ change: number }>(db, sql, [partyId, day])).change;
     },
-    async ledgerSide(type, bands) {
-      const sums = await firstRow<Omit<LedgerSide, 'bands'>>(
+    ledgerSide: (type) =>
+      firstRow<LedgerSide>(
         db,
-        `SELECT total(balance) FILTER (WHERE balance > 0) AS owed, count(*) AS count,
+        `SELECT total(balance) FILTER (WHERE balance > 0) AS owed, count(*) AS count, count(nextDue) AS dueCount,
           total(-balance) FILTER (WHERE balance < 0) AS inCredit, count(*) FILTER (WHERE archived) AS archived
         FROM parties WHERE +type = ?`,
         [type],
+      ),
+    async owedIn(type, by, ranges) {
+      const rows = await db.all<{ owed: number }>(
+        `WITH ranges AS MATERIALIZED (SELECT key AS place, value ->> 'from' AS first, value ->> 'to' AS last FROM json_each(?))
+        SELECT (
+          SELECT total(amount) FROM parties CROSS JOIN ${by === 'age' ? 'open_debts' : 'due_parts'} ON party = key
+          WHERE type = ? AND balance > 0 AND day BETWEEN first AND last
+        ) AS owed FROM ranges ORDER BY place`,
+        [JSON.stringify(ranges), type],
       );
-      const columns = bands.map(
-        (_, index) => `total(amount) FILTER (WHERE day BETWEEN ? AND ?) AS band${index}`,
-      );
-      const owed = await firstRow<Record<string, number>>(
-        db,
-        `SELECT ${columns.join()} FROM parties CROSS JOIN open_debts ON party = key WHERE type = ? AND balance > 0`,
-        [...bands.flatMap(({ from, to }) => [from, to]), type],
-      );
-      return { ...sums, bands: bands.map((_, index) => owed[`band${index}`] ?? 0) };
+      return rows.map((row) => row.owed);
     },
   };
 }

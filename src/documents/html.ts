@@ -22,7 +22,10 @@ interface Column {
 
 export interface PrintRow {
   cells: string[];
-  look?: 'strong' | 'struck';
+  /** A `detail` belongs to the row above it. */
+  look?: 'strong' | 'struck' | 'detail';
+  /** In place of its table's. */
+  columns?: Column[];
 }
 
 /** Every string is plain text, but for a drawing's `svg`, whose maker escapes it. */
@@ -79,12 +82,13 @@ svg { display: block; width: 100%; }
 .row { display: flex; gap: 8px; padding: 3px 0; border-bottom: 1px solid ${light.colors.line}; break-inside: avoid; }
 .row > div { min-width: 0; }
 .strong { font-weight: 700; }
+.detail { margin-top: -1px; padding-top: 0; background: ${light.colors.panel}; color: ${light.colors.muted}; }
 .struck { text-decoration: line-through; }`;
 
 const textHeight = (text: string, width: number) =>
   LINE_HEIGHT * Math.max(1, Math.ceil((text.length * LETTER_WIDTH) / width));
 
-function rowPiece(columns: Column[], { cells, look }: PrintRow): Piece {
+function rowPiece(table: Column[], { cells, look, columns = table }: PrintRow): Piece {
   const whole = sumOf(columns, (column) => column.share);
   const drawn = columns.map(({ share, numeric }, index) => {
     const text = cells[index] ?? '';

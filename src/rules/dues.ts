@@ -1,10 +1,10 @@
 // Due dates and instalments.
 import type { DueDraft } from '../types/drafts';
-import type { Account, Day, Debt, DueTerms, Money, Party } from '../types/records';
+import type { Account, Day, DayRange, Debt, DueTerms, Money, Party } from '../types/records';
 import type { DebtRecord } from '../types/storage';
 import { unsettled } from './balance';
 import { ascending, groupBy, sumOf } from './collections';
-import { addDays, addMonths, spanOf } from './days';
+import { ALL_TIME, addDays, addMonths, inRange, oneDay, spanOf } from './days';
 import { spread } from './money';
 import { ensure } from './refusal';
 
@@ -81,5 +81,17 @@ export const overdueOf = ({ dues }: Pick<Account, 'dues'>, today: Day): Money =>
 
 /** What is to be paid by the end of a day, the overdue included. */
 export const dueBy = (account: Pick<Account, 'dues'>, day: Day): Money => overdueOf(account, addDays(day, 1));
+
+export const dueIn = ({ dues }: Pick<Account, 'dues'>, range: DayRange): Money =>
+  sumOf(dues, (due) => (inRange(due.day, range) ? due.amount : 0));
+
+export const DUE_SPANS = ['overdue', 'today', 'week'] as const;
+
+/** The days of each of `DUE_SPANS`. They do not overlap, so on a Sunday the week has none left. */
+export const dueRanges = (today: Day): DayRange[] => [
+  { from: ALL_TIME.from, to: addDays(today, -1) },
+  oneDay(today),
+  { from: addDays(today, 1), to: spanOf(today, 'isoWeek').to },
+];
 
 export const nextDueOf = ({ dues }: Pick<Account, 'dues'>): Day | null => dues[0]?.day ?? null;

@@ -1,8 +1,12 @@
-// Writing in the credit book by hand.
+// The credit book: what is written in it by hand, and what it offers.
 import type { EntryDraft, PurchaseDraft, SaleDraft } from '../types/drafts';
-import type { Day, Money, Party } from '../types/records';
+import type { Day, DayRange, Debt, Money, Party, ShopRecord } from '../types/records';
+import type { LedgerSide } from '../types/reports';
+import type { LedgerView } from '../types/storage';
 import { passesLimit } from './balance';
-import { dueBy, overdueOf } from './dues';
+import { ALL_TIME, inRange } from './days';
+import { dueBy, dueIn, overdueOf } from './dues';
+import { kindOf } from './kinds';
 import { ONE } from './money';
 
 type Written = Omit<EntryDraft, 'reason'>;
@@ -59,3 +63,25 @@ export function balanceWarning(party: Party, change: Money, refund: boolean) {
     return { about: 'overLimit', bound: creditLimit ?? 0 } as const;
   return null;
 }
+
+/** What falls due in a range, and since when. Without a range: all that is due by today, or else the next part. */
+export function toCollect(party: Party, today: Day, range?: DayRange): Debt | null {
+  const first = party.dues.find((due) => inRange(due.day, range ?? ALL_TIME));
+  if (!first) return null;
+  return { day: first.day, amount: range ? dueIn(party, range) : dueBy(party, today) || first.amount };
+}
+
+/** The views of a side that have anyone in them. */
+export function viewsOf({ dueCount, owed, inCredit, archived }: LedgerSide): LedgerView[] {
+  const held: Record<LedgerView, number> = { all: 1, due: dueCount, age: owed, inCredit, archived };
+  return (Object.keys(held) as LedgerView[]).filter((view) => held[view] > 0);
+}
+
+const ORDERS_OFFERED = 8;
+
+/** The first few standing sales or purchases that hold a product. */
+export const recentOrders = (newestFirst: ShopRecord[]): ShopRecord[] =>
+  newestFirst
+    .filter((record) => record.voidedAt === null && kindOf(record).volume > 0)
+    .filter((record) => record.lines.some((line) => line.productId !== null))
+    .slice(0, ORDERS_OFFERED);

@@ -18,8 +18,10 @@ export const searchWords = (text: string): string[] =>
 /** Without case, but with accents: "Drinks" is "drinks", and "Şeker" is not "Seker". */
 export const caseKey = (text: string): string => text.normalize('NFC').replace(/[İı]/g, 'i').toLowerCase();
 
+const digitsOf = (text: string) => text.replace(/\D/g, '');
+
 /** Two phone numbers are the same if their last ten digits are. */
-export const phoneKey = (phone: string): string => phone.replace(/\D/g, '').slice(-10);
+export const phoneKey = (phone: string): string => digitsOf(phone).slice(-10);
 
 /** The product's codes and its pack's. */
 export const codesOf = ({ codes, pack }: Pick<Product, 'codes' | 'pack'>): string[] =>
@@ -29,7 +31,20 @@ export const productSearchKey = (product: Product): string =>
   fold([product.name, ...codesOf(product)].join(' '));
 
 export const partySearchKey = ({ name, phone }: Party): string =>
-  fold(`${name} ${phone ?? ''} ${phone?.replace(/\D/g, '') ?? ''}`);
+  fold(`${name} ${phone ?? ''} ${digitsOf(phone ?? '')}`);
+
+/** The ledger also looks in notes, and finds the digits of a name or a note however they were spaced. */
+export const ledgerSearchKey = (party: Party): string =>
+  [partySearchKey(party), fold(party.note ?? ''), digitsOf(party.name), digitsOf(party.note ?? '')].join(' ');
+
+const PHONE_LIKE = /[+(]*\d[\d\s().-]{2,}\d\)?/g;
+const COUNTRY_CODE = /^\(?(\+|00)\d{1,3}[\s().-]+(?=\d)/;
+
+/** A phone number, or the start of one, becomes one word that every spelling of it holds. */
+export const ledgerSearchWords = (text: string): string[] =>
+  searchWords(
+    text.replace(PHONE_LIKE, (phone) => ` ${phoneKey(phone.replace(COUNTRY_CODE, '')).replace(/^0/, '')} `),
+  );
 
 /** "~" sorts after "z", which puts each Turkish letter right behind the one before it in the alphabet. */
 const TURKISH_PLACE: Record<string, string> = { ç: 'c~', ğ: 'g~', ı: 'h~', ö: 'o~', ş: 's~', ü: 'u~' };

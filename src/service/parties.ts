@@ -1,12 +1,14 @@
 import { EMPTY_ACCOUNT, bandRanges } from '../rules/balance';
 import { byId } from '../rules/collections';
+import { ALL_TIME } from '../rules/days';
+import { dueRanges } from '../rules/dues';
 import { checked, ensure } from '../rules/refusal';
 import * as schemas from '../rules/schemas';
-import { searchWords } from '../rules/text';
+import { ledgerSearchWords } from '../rules/text';
 import type { PartyDraft } from '../types/drafts';
 import type { Party, PartyType, ShopRecord } from '../types/records';
-import type { PartyQuery, Tables } from '../types/storage';
-import { chosenDay, newRecord, one, pageAt, type Context } from './context';
+import type { LedgerView, PartyQuery, Tables } from '../types/storage';
+import { PAGE_SIZE, chosenDay, newRecord, one, pageAt, type Context } from './context';
 import { post } from './posting';
 import { preferences } from './settings';
 
@@ -79,35 +81,51 @@ export async function deleteParty({ tables }: Context, id: string) {
 export const getParties = ({ tables }: Context, ids: string[]) => tables.getParties(ids);
 
 export interface PartyFilter {
-  type: PartyType;
+  /** Left out, both sides are listed. */
+  type?: PartyType;
+  /** Looks in names, phones and notes, and finds the archived too. */
   text?: string;
   sort?: PartyQuery['sort'];
-  /** An index into AGE_BANDS. */
+  view?: LedgerView;
+  /** An index into AGE_BANDS or DUE_SPANS, as the view is. */
   band?: number | null;
-  archived?: boolean;
 }
 
+const RANGES = { age: bandRanges, due: dueRanges };
+
 export async function listParties(context: Context, filter: PartyFilter, cursor?: number) {
-  const { type, text = '', sort = 'name', band, archived = false } = filter;
+  const { type, text = '', sort = 'name', view = 'all', band } = filter;
   const { language } = await preferences(context);
-  const owingFrom = typeof band === 'number' ? bandRanges(context.stamp.day)[band] : undefined;
+  const words = ledgerSearchWords(text);
+  const rangeOf = (by: keyof typeof RANGES) => RANGES[by](context.stamp.day)[band ?? -1] ?? ALL_TIME;
+  const views: Record<LedgerView, () => Partial<PartyQuery>> = {
+    all: () => (words.length > 0 ? {} : { archived: false }),
+    due: () => ({ dueIn: rangeOf('due'), sort: 'due' }),
+    age: () => ({ owingFrom: rangeOf('age'), sort: 'oldest' }),
+    inCredit: () => ({ inCredit: true }),
+    archived: () => ({ archived: true }),
+  };
   return pageAt(cursor ?? 0, (slice) =>
-    context.tables.findParties({
-      type,
-      sort,
-      archived,
-      language,
-      owingFrom,
-      words: searchWords(text),
-      ...slice,
-    }),
+    context.tables.findParties({ type, sort, language, words, ...views[view](), ...slice }),
   );
 }
 
-export async function ledgerSummary({ tables, stamp }: Context) {
-  const bands = bandRanges(stamp.day);
-  return {
-    customer: await tables.ledgerSide('customer', bands),
-    supplier: await tables.ledgerSide('supplier', bands),
-  };
-}
+/** Those who have this name already, the archived too. */
+export const namesakes = ({ tables }: Context, type: PartyType, name: string) =>
+  tables.findParties({
+    type,
+    named: schemas.name.safeParse(name).data ?? '',
+    sort: 'name',
+    language: 'en',
+    offset: 0,
+    limit: PAGE_SIZE,
+  });
+
+export const ledgerSummary = async ({ tables }: Context) => ({
+  customer: await tables.ledgerSide('customer'),
+  supplier: await tables.ledgerSide('supplier'),
+});
+
+/** What is owed in each of AGE_BANDS, or of DUE_SPANS. */
+export const ledgerBands = ({ tables, stamp }: Context, type: PartyType, by: keyof typeof RANGES) =>
+  tables.owedIn(type, by, RANGES[by](stamp.day));

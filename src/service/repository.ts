@@ -96,6 +96,8 @@ function actionsOn({ storage, now, newId, beforeImport }: Dependencies) {
     getParties: read(parties.getParties),
     listParties: read(parties.listParties),
     ledgerSummary: read(parties.ledgerSummary),
+    ledgerBands: read(parties.ledgerBands),
+    partyNamesakes: read(parties.namesakes),
     timeline: read(history.timeline),
     statement: read(history.statement),
     usualProducts: read(history.usualProducts),

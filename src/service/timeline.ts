@@ -1,6 +1,7 @@
 // A party's history. Running balances are walked back from the cached balance, so a page costs the same at any age.
 import { balanceDelta } from '../rules/balance';
 import { groupBy, sumOf } from '../rules/collections';
+import { ALL_TIME, inOrder } from '../rules/days';
 import { LIMITS } from '../rules/limits';
 import { ensure } from '../rules/refusal';
 import type { Day, DayRange, Money, ShopRecord } from '../types/records';
@@ -28,17 +29,21 @@ export async function timeline(
   return { items: rows, next: place && { ...place, balance: before } };
 }
 
-/** Oldest first. */
-export async function statement({ tables }: Context, id: string, range: DayRange) {
+/** Oldest first, without what corrections replaced. A range left open at an end is closed on the records. */
+export async function statement({ tables, stamp }: Context, id: string, range: DayRange) {
   const party = await one(tables.getParties([id]));
   const records = await tables.findRecords({ partyId: id, range, limit: LIMITS.statementRows + 1 });
   ensure(records.length <= LIMITS.statementRows, 'statementTooLong');
   const closing = party.balance - (await tables.balanceChangeAfter(id, range.to));
-  const { rows, before } = walkBack(records, closing);
-  return { party, range, broughtForward: before, rows: rows.reverse(), closing };
+  const shown = records.filter((record) => !record.replaced);
+  const { rows, before } = walkBack(shown, closing);
+  const today = stamp.day;
+  const to = range.to === ALL_TIME.to ? inOrder(today, shown[0]?.day ?? today).to : range.to;
+  const from = range.from === ALL_TIME.from ? (shown.at(-1)?.day ?? to) : range.from;
+  return { party, today, range: { from, to }, broughtForward: before, rows: rows.reverse(), closing };
 }
 
-/** What the party's recent sales or purchases held most often, at the last price. */
+/** What the party's recent sales or purchases held most often, each with its latest line. */
 export async function usualProducts({ tables }: Context, id: string) {
   const records = await tables.findRecords({ partyId: id, kinds: ['sale', 'purchase'], limit: 100 });
   const lines = records.flatMap((record) => (record.voidedAt === null ? record.lines : []));
@@ -47,9 +52,7 @@ export async function usualProducts({ tables }: Context, id: string) {
       const [last] = own;
       if (productId === null || !last) return [];
       const qty = sumOf(own, (line) => line.qty);
-      return [
-        { productId, name: last.name, unit: last.unit, lastPrice: last.unitPrice, qty, times: own.length },
-      ];
+      return [{ productId, last, qty, times: own.length }];
     })
     .sort((a, b) => b.times - a.times || b.qty - a.qty)
     .slice(0, 5);

@@ -126,11 +126,11 @@ export interface StockSummary {
 export interface LedgerSide {
   owed: Money;
   inCredit: Money;
+  /** Those with an unsettled due date, however far off. */
+  dueCount: number;
   /** Archived parties included. */
   count: number;
   archived: number;
-  /** What is owed in each age band. */
-  bands: Money[];
 }
 
 export type Progress = (done: number, total: number) => void;

@@ -63,11 +63,18 @@ export interface ProductQuery extends ListQuery {
 
 export const PARTY_SORTS = ['amount', 'oldest', 'recent', 'name'] as const;
 
+export type LedgerView = 'all' | 'due' | 'age' | 'inCredit' | 'archived';
+
 export interface PartyQuery extends ListQuery {
-  sort: (typeof PARTY_SORTS)[number] | 'entry';
+  sort: (typeof PARTY_SORTS)[number] | 'due' | 'entry';
   type?: PartyType;
   /** Only parties with an unsettled debt from these days. */
   owingFrom?: DayRange;
+  /** Only parties with something unsettled that falls due on these days. */
+  dueIn?: DayRange;
+  inCredit?: boolean;
+  /** The whole name, but for case and accents. */
+  named?: string;
 }
 
 /** Newest first, by day and then entry order. */
@@ -209,7 +216,9 @@ export interface PartyTables {
   /** Dates each party's opening balance back to its earliest record, if that is earlier. */
   alignOpenings(ids: string[]): Promise<void>;
   balanceChangeAfter(partyId: string, day: Day): Promise<Money>;
-  ledgerSide(type: PartyType, bands: DayRange[]): Promise<LedgerSide>;
+  ledgerSide(type: PartyType): Promise<LedgerSide>;
+  /** What is unsettled in each range, by the day of the debt or by its due date. */
+  owedIn(type: PartyType, by: 'age' | 'due', ranges: DayRange[]): Promise<Money[]>;
 }
 
 export interface RecordReads {

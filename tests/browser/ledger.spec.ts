@@ -31,7 +31,7 @@ test('a credit sale is receivable, and a dated payment lowers it', async ({ page
   await button(page, 'New sale').click();
 
   await openTab(page, 'Ledger');
-  await expect(page.getByText('Total receivable').locator('../..')).toContainText('₺250.00');
+  await expect(page.getByRole('radio', { name: 'Total receivable' })).toContainText('₺250.00');
   await row(page, /^Sample Cafe/).click();
   await takePayment(page, '100');
   await expect(balance(page)).toHaveText('₺150.00owes you');

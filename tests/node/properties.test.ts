@@ -38,7 +38,10 @@ const views = (shop, range) =>
     shop.reorderList(),
     shop.listProducts({ sort: 'quantity' }),
     shop.listProducts({ lowOnly: true }),
-    shop.listParties({ type: 'customer', sort: 'oldest', band: 0 }),
+    shop.listParties({ type: 'customer', view: 'age', band: 0 }),
+    shop.listParties({ type: 'customer', view: 'due' }),
+    shop.ledgerBands('customer', 'age'),
+    shop.ledgerBands('customer', 'due'),
     shop.listRecords({ kind: 'sale', text: 'cay' }),
     shop.listRecords({ kind: 'sale', text: 'cafe' }),
     shop.listRecords({ kind: 'purchase' }),
@@ -165,8 +168,8 @@ test('a statement and the age bands add up to the balance', () =>
       expect(whole.broughtForward).toBe(0);
       expect(part.broughtForward).toBe(upTo((day) => day < range.from));
       expect(part.closing).toBe(upTo((day) => day <= range.to));
-      const { customer } = await shop.ledgerSummary();
-      expect(sumOf(customer.bands, (band) => band)).toBe(Math.max(whole.closing, 0));
+      const bands = await shop.ledgerBands('customer', 'age');
+      expect(sumOf(bands, (band) => band)).toBe(Math.max(whole.closing, 0));
     }),
     RUNS,
   ));

@@ -57,7 +57,26 @@ ALTER TABLE parties ADD COLUMN wholesale INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE parties ADD COLUMN termDays INTEGER;
 ALTER TABLE parties ADD COLUMN dues TEXT NOT NULL DEFAULT '[]';
 ALTER TABLE parties ADD COLUMN nextDue TEXT;
+ALTER TABLE parties ADD COLUMN ledgerSearch TEXT NOT NULL DEFAULT '';
 CREATE INDEX parties_due ON parties (type, nextDue) WHERE nextDue IS NOT NULL;
+
+-- An index into each party's dues, which SQLite cannot make on JSON by itself.
+CREATE TABLE due_parts (
+  party INTEGER NOT NULL,
+  day TEXT NOT NULL,
+  amount INTEGER NOT NULL,
+  PRIMARY KEY (party, day)
+) STRICT, WITHOUT ROWID;
+CREATE TRIGGER dues_added AFTER INSERT ON parties WHEN new.nextDue IS NOT NULL BEGIN
+  INSERT INTO due_parts SELECT new.key, value ->> 'day', value ->> 'amount' FROM json_each(new.dues);
+END;
+CREATE TRIGGER dues_changed AFTER UPDATE OF dues ON parties WHEN new.dues <> old.dues BEGIN
+  DELETE FROM due_parts WHERE party = old.key;
+  INSERT INTO due_parts SELECT new.key, value ->> 'day', value ->> 'amount' FROM json_each(new.dues);
+END;
+CREATE TRIGGER dues_removed AFTER DELETE ON parties BEGIN
+  DELETE FROM due_parts WHERE party = old.key;
+END;
 
 -- A place or a turn that is the record's own seq is stored as NULL.
 ALTER TABLE records ADD COLUMN place INTEGER;

@@ -1,108 +1,85 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Chip } from '@/components/atom/Chip/Chip';
+import { StyleSheet, View } from 'react-native';
 import { Fab } from '@/components/atom/Fab/Fab';
-import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { Empty } from '@/components/molecules/Empty/Empty';
-import { Notice } from '@/components/molecules/Notice/Notice';
 import { SearchBox } from '@/components/molecules/SearchBox/SearchBox';
-import { Segments } from '@/components/molecules/Segments/Segments';
-import { StatTile } from '@/components/molecules/StatTile/StatTile';
-import { ToolMenu } from '@/components/organisms/ToolMenu/ToolMenu';
 import { Page } from '@/components/templates/Page/Page';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { useTranslation } from '@/lib/i18n';
-import { layout } from '@/lib/theme';
+import { space } from '@/lib/theme';
 import { useList, useRead } from '@/src/hooks/data';
 import { useNav } from '@/src/hooks/navigation';
-import { useCsvExport } from '@/src/hooks/useCsvExport';
-import { useFormat } from '@/src/hooks/useFormat';
-import { PARTY_TYPES, type PartyType } from '@/src/types/records';
-import { PARTY_SORTS } from '@/src/types/storage';
-import { AgeBands } from './AgeBands';
+import { useToday } from '@/src/hooks/useToday';
+import { dueRanges } from '@/src/rules/dues';
+import { viewsOf } from '@/src/rules/ledger';
+import type { Party, PartyType } from '@/src/types/records';
+import type { LedgerView } from '@/src/types/storage';
+import { Bands } from './Bands';
+import { DueRow } from './DueRow';
+import { LedgerTools, type PartySort } from './LedgerTools';
 import { PartyRow } from './PartyRow';
+import { SideSwitch } from './SideSwitch';
+import { ViewChips } from './ViewChips';
 
-interface Filter {
-  text: string;
-  band: number | null;
-  archived: boolean;
-}
-
-const EVERYONE: Filter = { text: '', band: null, archived: false };
+const EVERYONE: { view: LedgerView; band: number | null } = { view: 'all', band: null };
 
 export function LedgerScreen() {
   const { t } = useTranslation();
-  const { money } = useFormat();
   const nav = useNav();
-  const csv = useCsvExport();
+  const today = useToday();
   const [type, setType] = useState<PartyType>('customer');
-  const [sort, setSort] = useState<(typeof PARTY_SORTS)[number]>('amount');
-  const [filter, setFilter] = useState(EVERYONE);
-  const summary = useRead('ledgerSummary').data;
-  const list = useList('listParties', { type, sort, ...filter });
-  const side = summary?.[type];
-  const filtered = filter.text !== '' || filter.band !== null || filter.archived;
-  const total = (of: PartyType) => (summary ? money(summary[of].owed) : '…');
-  const nobodyYet = !filtered && side?.count === 0;
-  const importList = () => nav.navigate('Import', { kind: 'parties', type });
+  const [sort, setSort] = useState<PartySort>('amount');
+  const [text, setText] = useState('');
+  const [chosen, choose] = useState(EVERYONE);
+  const summary = useRead('ledgerSummary');
+  const side = summary.data?.[type];
+  // A search looks through the whole book, and gives its room to the results.
+  const searching = text.trim() !== '';
+  const { view, band } = !searching && side && viewsOf(side).includes(chosen.view) ? chosen : EVERYONE;
+  const list = useList('listParties', searching ? { text, sort } : { type, sort, view, band });
   const add = () => nav.navigate('PartyEditor', { type });
 
-  function showSide(next: PartyType) {
-    setType(next);
-    setFilter({ ...EVERYONE, text: filter.text });
+  function rowOf(party: Party) {
+    const row = { party, today, onPress: () => nav.navigate('PartyPage', { id: party.id }) };
+    if (view === 'due') return <DueRow {...row} range={dueRanges(today)[band ?? -1]} />;
+    return (
+      <PartyRow
+        {...row}
+        detail={searching ? 'contact' : view === 'age' || sort === 'oldest' ? 'age' : 'last'}
+      />
+    );
   }
 
-  const totals = (
-    <>
-      <View style={layout.tiles}>
-        <StatTile label={t('ledger.receivable')} value={total('customer')} tone="accent" />
-        <StatTile label={t('ledger.payable')} value={total('supplier')} tone="blue" />
-      </View>
-      <Segments
-        options={PARTY_TYPES.map((value) => ({ value, label: t(`ledger.${value}.many`) }))}
-        value={type}
-        onChange={showSide}
-      />
-      {side && (side.owed > 0 || filter.band !== null) && (
-        <AgeBands
-          amounts={side.bands}
-          chosen={filter.band}
-          onChoose={(band) => setFilter({ ...filter, band, archived: false })}
-        />
+  const header = (
+    <View style={styles.header}>
+      <SideSwitch sides={summary.data} value={type} onChange={setType} />
+      {side && side.count > 0 && (
+        <ViewChips side={side} value={view} onChange={(next) => choose({ view: next, band: null })} />
       )}
-      {side && side.inCredit > 0 && (
-        <Notice tone="teal" text={t(`ledger.${type}.held`, { amount: money(side.inCredit) })} />
+      {(view === 'due' || view === 'age') && (
+        <Bands type={type} by={view} chosen={band} onChoose={(next) => choose({ view, band: next })} />
       )}
-    </>
+    </View>
   );
 
-  const finder = (
-    <>
-      <SearchBox
-        label={t('ledger.search')}
-        value={filter.text}
-        onChangeText={(text) => setFilter({ ...filter, text })}
-      />
-      <ChipRow>
-        {PARTY_SORTS.map((each) => (
-          <Chip
-            key={each}
-            label={t(`ledger.sorts.${each}`)}
-            selected={each === sort}
-            onPress={() => setSort(each)}
-          />
-        ))}
-        {side && (side.archived > 0 || filter.archived) && (
-          <Chip
-            icon="archive-outline"
-            label={t('ledger.archived')}
-            count={side.archived}
-            selected={filter.archived}
-            onPress={() => setFilter({ ...filter, band: null, archived: !filter.archived })}
-          />
-        )}
-      </ChipRow>
-    </>
+  const empty = searching ? (
+    <Empty
+      title={t('ledger.noMatch')}
+      hint={t('ledger.noMatchHint')}
+      action={{ label: t('ledger.clearFilters'), onPress: () => setText('') }}
+    />
+  ) : band !== null ? (
+    <Empty
+      title={t('ledger.noneInBand')}
+      action={{ label: t('ledger.clearFilters'), onPress: () => choose({ view, band: null }) }}
+    />
+  ) : (
+    <Empty
+      icon="notebook-outline"
+      title={t(`ledger.${type}.empty`)}
+      hint={t(`ledger.${type}.emptyHint`)}
+      action={{ label: t(`ledger.${type}.addFirst`), onPress: add }}
+    />
   );
 
   return (
@@ -110,48 +87,24 @@ export function LedgerScreen() {
       title={t('ledger.title')}
       scroll={false}
       actions={
-        <ToolMenu
-          title={t('ledger.tools')}
-          tools={[
-            ['tray-arrow-down', t(`csv.title.${type}`), t('ledger.importHint'), importList],
-            ['tray-arrow-up', t('ledger.exportCsv'), t('ledger.exportHint'), csv.ledger],
-          ]}
-        />
+        <LedgerTools type={type} sort={view === 'due' || view === 'age' ? null : sort} onSort={setSort} />
       }
+      controls={<SearchBox label={t('ledger.search')} value={text} onChangeText={setText} />}
     >
-      <PagedList
-        list={list}
-        header={
-          <>
-            {totals}
-            {!nobodyYet && finder}
-          </>
-        }
-        renderItem={(party) => (
-          <PartyRow
-            party={party}
-            byAge={sort === 'oldest' || filter.band !== null}
-            onPress={() => nav.navigate('PartyPage', { id: party.id })}
-          />
-        )}
-        empty={
-          filtered ? (
-            <Empty
-              title={t('ledger.noMatch')}
-              hint={t('ledger.noMatchHint')}
-              action={{ label: t('ledger.clearFilters'), onPress: () => setFilter(EVERYONE) }}
-            />
-          ) : (
-            <Empty
-              icon="notebook-outline"
-              title={t(`ledger.${type}.empty`)}
-              hint={t(`ledger.${type}.emptyHint`)}
-              action={{ label: t(`ledger.${type}.addFirst`), onPress: add }}
-            />
-          )
-        }
-      />
+      {/* The list measures its header, so it waits for both answers and is laid out once. */}
+      {!summary.isPending && !list.isPending && (
+        <PagedList
+          key={String(searching)}
+          list={list}
+          header={!searching && header}
+          renderItem={rowOf}
+          empty={empty}
+        />
+      )}
       <Fab icon="account-plus-outline" label={t(`ledger.${type}.add`)} onPress={add} />
     </Page>
   );
 }
+
+// The chips bring room of their own.
+const styles = StyleSheet.create({ header: { marginBottom: -space.md } });

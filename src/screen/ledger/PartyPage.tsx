@@ -1,29 +1,24 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
-import { Heading } from '@/components/atom/Heading/Heading';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { Empty } from '@/components/molecules/Empty/Empty';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { Page } from '@/components/templates/Page/Page';
-import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
+import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
 import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
 import { useList, useRead, useWrite } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useSaleLoader } from '@/src/hooks/useSaleLoader';
+import { recentOrders } from '@/src/rules/ledger';
 import type { Party } from '@/src/types/records';
-import { DebtSheet } from './form/DebtSheet';
-import { EntrySheet } from './form/EntrySheet';
-import { PaymentSheet } from './form/PaymentSheet';
-import { PartyStanding } from './PartyStanding';
-import { ReminderSheet } from './ReminderSheet';
-import { StatementSheet } from './StatementSheet';
+import { AccountPanel } from './AccountPanel';
+import { PartyMenu } from './PartyMenu';
+import { PartySheets, type PartyTask } from './PartySheets';
+import { Shortcuts } from './Shortcuts';
 import { TimelineRow } from './TimelineRow';
-import { UsualProducts } from './UsualProducts';
-
-type SheetName = 'debt' | 'payment' | 'refund' | 'entry' | 'statement' | 'reminder';
 
 export function PartyPage() {
   const { t } = useTranslation();
@@ -37,37 +32,31 @@ function PartyAccount({ party }: { party: Party }) {
   const { t } = useTranslation();
   const nav = useNav();
   const { startFor } = useSaleLoader();
-  const { id, type, balance, archived } = party;
-  const timeline = useList('timeline', id);
-  const restore = useWrite('setPartyArchived');
-  const [sheet, setSheet] = useState<SheetName | null>(null);
-  const close = () => setSheet(null);
-
-  function trade() {
-    if (type === 'supplier') return nav.navigate('PurchaseEditor', { partyId: id });
-    startFor(id);
-  }
-
-  const action = (label: string, opens: SheetName) => (
-    <Button grow kind="secondary" label={label} onPress={() => setSheet(opens)} />
-  );
+  const { id: partyId, type, balance, archived } = party;
+  const timeline = useList('timeline', partyId);
+  const restore = useWrite('setPartyArchived', { saved: t('ledger.page.restored', { name: party.name }) });
+  const [task, setTask] = useState<PartyTask | null>(null);
+  const orders = recentOrders(timeline.items.map((row) => row.record));
+  const [buys, supplies] = [!archived && type === 'customer', !archived && type === 'supplier'];
+  const purchase = (sendBack?: object) => nav.navigate('PurchaseEditor', { partyId, sendBack });
 
   const header = (
     <>
-      <PartyStanding party={party} />
-      <View style={layout.columns}>
-        {!archived && <Button grow kind="secondary" label={t(`ledger.${type}.trade`)} onPress={trade} />}
-        {action(t('ledger.page.statement'), 'statement')}
-      </View>
-      {!archived && (
-        <View style={layout.columns}>
-          {action(t('ledger.page.adjust'), 'entry')}
-          {balance < 0 && action(t(`ledger.${type}.refund`), 'refund')}
-          {balance > 0 && type === 'customer' && action(t('ledger.page.remind'), 'reminder')}
-        </View>
-      )}
-      <UsualProducts party={party} />
-      <Heading>{t('ledger.page.timeline')}</Heading>
+      <AccountPanel party={party} onDues={() => setTask('dues')} />
+      <Shortcuts
+        actions={[
+          buys && [
+            'cart-outline',
+            t('ledger.customer.trade'),
+            () => startFor(partyId),
+          ],
+          buys && orders.length > 0 && ['repeat', t('ledger.repeat.start'), () => setTask('repeat')],
+          supplies && ['truck-outline', t('ledger.supplier.trade'), () => purchase()],
+          supplies && ['keyboard-return', t('ledger.page.sendBack'), () => purchase({})],
+          ['file-document-outline', t('ledger.page.statement'), () => setTask('statement')],
+          buys && balance > 0 && ['message-text-outline', t('ledger.page.remind'), () => setTask('reminder')],
+        ]}
+      />
     </>
   );
 
@@ -78,13 +67,13 @@ function PartyAccount({ party }: { party: Party }) {
         large
         label={t('ledger.page.restore')}
         busy={restore.pending}
-        onPress={() => restore.run(id, false)}
+        onPress={() => restore.run(partyId, false)}
       />
     </>
   ) : (
     <View style={layout.columns}>
-      <Button large grow kind="tonal" label={t(`ledger.${type}.debt`)} onPress={() => setSheet('debt')} />
-      <Button large grow label={t(`ledger.${type}.pay`)} onPress={() => setSheet('payment')} />
+      <Button large grow kind="tonal" label={t(`ledger.${type}.debt`)} onPress={() => setTask('debt')} />
+      <Button large grow label={t(`ledger.${type}.pay`)} onPress={() => setTask('payment')} />
     </View>
   );
 
@@ -94,11 +83,14 @@ function PartyAccount({ party }: { party: Party }) {
       scroll={false}
       onBack={() => nav.goBack()}
       actions={
-        <IconButton
-          icon="pencil-outline"
-          label={t(`ledger.${type}.edit`)}
-          onPress={() => nav.navigate('PartyEditor', { id, type })}
-        />
+        <>
+          <IconButton
+            icon="pencil-outline"
+            label={t(`ledger.${type}.edit`)}
+            onPress={() => nav.navigate('PartyEditor', { id: partyId, type })}
+          />
+          {!archived && <PartyMenu party={party} hasGoods={orders.length > 0} onTask={setTask} />}
+        </>
       }
       footer={footer}
     >
@@ -109,15 +101,16 @@ function PartyAccount({ party }: { party: Party }) {
         renderItem={(row) => <TimelineRow row={row} type={type} />}
         empty={<Empty title={t('ledger.noMovement')} hint={t(`ledger.${type}.noHistory`)} />}
       />
-      {(sheet === 'payment' || sheet === 'refund') && (
-        <PaymentSheet party={party} refund={sheet === 'refund'} onClose={close} />
+      {task && (
+        <PartySheets
+          task={task}
+          party={party}
+          orders={orders}
+          longHistory={timeline.outgrowsPage}
+          onRepeat={(id) => nav.navigate('Record', { id })}
+          onClose={() => setTask(null)}
+        />
       )}
-      {sheet === 'debt' && <DebtSheet party={party} onClose={close} />}
-      {sheet === 'entry' && <EntrySheet party={party} onClose={close} />}
-      {sheet === 'statement' && (
-        <StatementSheet party={party} start={timeline.outgrowsPage ? 'month' : 'all'} onClose={close} />
-      )}
-      {sheet === 'reminder' && <ReminderSheet party={party} onClose={close} />}
     </Page>
   );
 }

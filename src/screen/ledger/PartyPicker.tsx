@@ -8,8 +8,10 @@ import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
-import { useList, useWrite } from '@/src/hooks/data';
+import { SKIP, useList, useRead, useWrite } from '@/src/hooks/data';
 import { useDevice } from '@/src/hooks/useDevice';
+import { useToday } from '@/src/hooks/useToday';
+import { byId } from '@/src/rules/collections';
 import { fold } from '@/src/rules/text';
 import { PLAIN_PARTY } from '@/src/rules/blanks';
 import type { Party, PartyType } from '@/src/types/records';
@@ -23,7 +25,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Finds a customer or supplier, or adds one by name on the spot. */
+/** Finds a customer or supplier, or adds one by name on the spot. Picking someone archived brings them back. */
 export function PartyPicker({ visible, ...rest }: Props) {
   return visible ? <OpenPicker {...rest} /> : null;
 }
@@ -36,7 +38,15 @@ function OpenPicker({ type, onPick, onClose }: Omit<Props, 'visible'>) {
   const list = useList('listParties', { type, text, sort: 'recent' });
   const save = useWrite('saveParty');
   const name = text.trim();
-  const isNew = name !== '' && !list.items.some((party) => fold(party.name) === fold(name));
+  const today = useToday();
+  const restore = useWrite('setPartyArchived');
+  const namesakes = useRead('partyNamesakes', type, name || SKIP).data ?? [];
+  const items = [...byId([...namesakes, ...list.items]).values()];
+  const isNew = name !== '' && !items.some((party) => fold(party.name) === fold(name));
+
+  async function pick(party: Party) {
+    if (!party.archived || (await restore.run(party.id, false))) onPick({ ...party, archived: false });
+  }
 
   async function add() {
     const saved = await save.run({ id, type, name, ...PLAIN_PARTY });
@@ -47,7 +57,7 @@ function OpenPicker({ type, onPick, onClose }: Omit<Props, 'visible'>) {
     <Sheet visible title={t(`ledger.${type}.pick`)} scroll={false} onClose={onClose}>
       <View style={styles.top}>
         <SearchBox label={t('ledger.search')} value={text} onChangeText={setText} />
-        <Notice text={save.error} />
+        <Notice text={save.error ?? restore.error} />
         {isNew && (
           <Button
             kind="tonal"
@@ -62,8 +72,10 @@ function OpenPicker({ type, onPick, onClose }: Omit<Props, 'visible'>) {
         )}
       </View>
       <PagedList
-        list={list}
-        renderItem={(party) => <PartyRow party={party} onPress={() => onPick(party)} />}
+        list={{ ...list, items }}
+        renderItem={(party) => (
+          <PartyRow party={party} today={today} detail="phone" onPress={() => pick(party)} />
+        )}
         empty={
           name === '' ? (
             <Empty title={t(`ledger.${type}.empty`)} hint={t(`ledger.${type}.pickHint`)} />

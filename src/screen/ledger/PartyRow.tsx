@@ -1,34 +1,39 @@
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { useTranslation } from '@/lib/i18n';
+import { balanceWords, nearDay, partyMarks } from '@/src/documents/ledgerWords';
+import { dotted } from '@/src/documents/recordWords';
 import { useFormat } from '@/src/hooks/useFormat';
-import { passesLimit } from '@/src/rules/balance';
-import type { Party } from '@/src/types/records';
-import { useBalanceWords } from './useBalanceWords';
+import type { Day, Party } from '@/src/types/records';
 
 interface Props {
   party: Party;
-  /** Shows the oldest debt's day in place of the last movement's. */
-  byAge?: boolean;
+  today: Day;
+  /** The second line: the last movement, the oldest debt, the phone, or with it the owner's private note. */
+  detail: 'last' | 'age' | 'phone' | 'contact';
   onPress: () => void;
 }
 
-export function PartyRow({ party, byAge, onPress }: Props) {
+export function PartyRow({ party, today, detail, onPress }: Props) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const describe = useBalanceWords();
-  const { amount, words, tone } = describe(party.type, party.balance);
-  const last = party.lastDay
-    ? t('ledger.lastMovement', { day: format.day(party.lastDay) })
-    : t('ledger.noMovement');
-  const when = byAge && party.owedSince ? t('ledger.owedSince', { day: format.day(party.owedSince) }) : last;
+  const wording = { t, format: useFormat() };
+  const { amount, words, tone } = balanceWords(party.type, party.balance, wording);
+  const [badge] = partyMarks(party, today, t);
+  const dated = (key: 'owedSince' | 'lastMovement', day: Day | null) =>
+    day && t(`ledger.${key}`, { day: nearDay(day, today, wording) });
   return (
     <ListRow
       title={party.name}
-      subtitle={party.phone ? `${party.phone}\n${when}` : when}
+      subtitle={
+        (detail === 'contact' && dotted(party.phone, party.note)) ||
+        (detail === 'phone' && party.phone) ||
+        (detail === 'age' && dated('owedSince', party.owedSince)) ||
+        dated('lastMovement', party.lastDay) ||
+        t('ledger.noMovement')
+      }
       value={amount}
       valueTone={tone}
-      caption={words}
-      badge={passesLimit(party, party.balance) ? { label: t('ledger.overLimit'), tone: 'amber' } : null}
+      caption={badge && detail !== 'contact' ? null : words}
+      badge={badge}
       onPress={onPress}
     />
   );

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { Button } from '@/components/atom/Button/Button';
 import { Field } from '@/components/molecules/Field/Field';
+import { SwitchRow } from '@/components/molecules/SwitchRow/SwitchRow';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
+import { reminderText } from '@/src/documents/reminder';
 import { useFormat } from '@/src/hooks/useFormat';
 import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { useSettings } from '@/src/hooks/useSettings';
@@ -12,22 +14,16 @@ import type { Party } from '@/src/types/records';
 
 export function ReminderSheet({ party, onClose }: { party: Party; onClose: () => void }) {
   const { t } = useTranslation();
-  const { money, day } = useFormat();
-  const { shopName } = useSettings();
+  const format = useFormat();
+  const { shopName, shopDetails } = useSettings();
   const today = useToday();
   const sharing = useShare();
-  const [suggested] = useState<string>(
-    t('ledger.reminder.text', {
-      name: party.name,
-      shop: shopName,
-      day: day(today),
-      amount: money(party.balance),
-    }),
-  );
+  const [suggested] = useState(() => reminderText(party, shopName, today, { t, format }));
   const [text, setText] = useState(suggested);
+  const [withDetails, setWithDetails] = useState(true);
 
   async function share() {
-    if (await sharing.text(text)) onClose();
+    if (await sharing.text(withDetails && shopDetails ? `${text}\n\n${shopDetails}` : text)) onClose();
   }
 
   return (
@@ -47,12 +43,20 @@ export function ReminderSheet({ party, onClose }: { party: Party; onClose: () =>
     >
       <Field
         multiline
-        numberOfLines={7}
+        numberOfLines={8}
         label={t('ledger.reminder.label')}
         hint={t('ledger.reminder.hint')}
         defaultValue={suggested}
         onChangeText={setText}
       />
+      {shopDetails ? (
+        <SwitchRow
+          label={t('ledger.reminder.details')}
+          hint={shopDetails}
+          value={withDetails}
+          onChange={setWithDetails}
+        />
+      ) : null}
     </Sheet>
   );
 }

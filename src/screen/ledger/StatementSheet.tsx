@@ -3,6 +3,7 @@ import { Button } from '@/components/atom/Button/Button';
 import { Chip } from '@/components/atom/Chip/Chip';
 import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { Notice } from '@/components/molecules/Notice/Notice';
+import { SwitchRow } from '@/components/molecules/SwitchRow/SwitchRow';
 import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
 import { RangePicker } from '@/components/organisms/RangePicker/RangePicker';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
@@ -31,16 +32,17 @@ export function StatementSheet({ party, start, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const describe = useBalanceWords();
-  const { shopName } = useSettings();
+  const { shopName, shopDetails } = useSettings();
   const today = useToday();
   const month = spanOf(today, 'month');
   const ranges = {
-    all: { from: ALL_TIME.from, to: today },
+    all: ALL_TIME,
     month: { from: month.from, to: today },
     lastMonth: steppedRange(month, -1),
   };
   const [range, setRange] = useState(ranges[start]);
   const [picking, setPicking] = useState(false);
+  const [withNotes, setWithNotes] = useState(false);
   const period = PERIODS.find((each) => sameRange(ranges[each], range));
   const { data: statement, error } = useRead('statement', party.id, range);
   const sharing = useShare();
@@ -48,8 +50,9 @@ export function StatementSheet({ party, start, onClose }: Props) {
 
   async function share() {
     if (!statement) return;
-    const name = `${t('ledger.statement.title')} ${party.name} ${range.to}`;
-    if (await sharing.pdf({ name, html: statementHtml(statement, shopName, { t, format }) })) onClose();
+    const name = `${t('ledger.statement.title')} ${party.name} ${statement.range.to}`;
+    const html = () => statementHtml(statement, { shopName, shopDetails, withNotes }, { t, format });
+    if (await sharing.pdf(() => ({ name, html: html() }))) onClose();
   }
 
   return (
@@ -93,6 +96,14 @@ export function StatementSheet({ party, start, onClose }: Props) {
           label={t('ledger.statement.closing')}
           value={statement ? describe(party.type, statement.closing).text : '…'}
         />
+        {statement?.rows.some(({ record }) => record.note !== null) && (
+          <SwitchRow
+            label={t('ledger.statement.notes')}
+            hint={t('ledger.statement.notesHint', { name: party.name })}
+            value={withNotes}
+            onChange={setWithNotes}
+          />
+        )}
         <Notice text={unread} />
       </Sheet>
       <RangePicker

@@ -59,9 +59,9 @@ async function ledgerFaults(tables: Tables, recount: Recount): Promise<string[]>
     if (balance > 0 !== (owedSince !== null)) faults.push(`party ${id}: wrong age of debt`);
   }
   for (const type of PARTY_TYPES) {
-    const { bands } = await tables.ledgerSide(type, [ALL_TIME]);
+    const [unsettled] = await tables.owedIn(type, 'age', [ALL_TIME]);
     const owed = sumOf(parties, (party) => (party.type === type ? Math.max(party.balance, 0) : 0));
-    if (bands[0] !== owed) faults.push(`${type}s: unsettled debts do not add up`);
+    if (unsettled !== owed) faults.push(`${type}s: unsettled debts do not add up`);
   }
   return faults;
 }

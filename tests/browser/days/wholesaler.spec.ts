@@ -5,7 +5,7 @@ const OIL = 'Soğuk Sıkım Natürel Sızma Zeytinyağı, Erken Hasat, Teneke, 1
 const HOTEL = 'Sample Turizm Otelcilik ve Gıda Sanayi Ticaret Limited Şirketi';
 const MILL = 'Sample Un ve Yağ Fabrikaları';
 
-async function bringLists({ t, look, tap, open, choose, type, sees, tab, give }) {
+async function bringLists({ page, t, look, tap, open, type, sees, tab, give }) {
   await tab('Stock');
   await tap('stock.import');
   await look('import');
@@ -27,7 +27,7 @@ async function bringLists({ t, look, tap, open, choose, type, sees, tab, give })
   await look('import-question');
   await tap('csv.direction.customer.owed');
   await tap('csv.save', { rows: 1 });
-  await choose('ledger.supplier.many');
+  await page.getByRole('radio', { name: t('ledger.supplier.many') }).click();
   await tap('ledger.supplier.add');
   await type('ledger.form.name', MILL);
   await type('ledger.form.opening', '2500000');
@@ -59,7 +59,7 @@ async function takeDelivery({ t, look, tap, open, choose, type, sees, back, mone
   await look('voided');
   await back();
   await tap('ledger.supplier.pay');
-  await tap('ledger.money.all', { amount: money(250000000) });
+  await tap('ledger.money.quick.all', { amount: money(250000000) });
   await tap('ledger.supplier.savePayment');
   await sheetsClosed();
   await sees(t('ledger.settled'));
@@ -94,7 +94,7 @@ async function sellOnAccount({
   await look('sold');
 
   await tab('Ledger');
-  await choose('ledger.customer.many');
+  await page.getByRole('radio', { name: t('ledger.customer.many') }).click();
   await look('ledger');
   await open(HOTEL);
   await look('customer');
@@ -108,11 +108,12 @@ async function sellOnAccount({
   await tap('common.cancel');
   await tap('ledger.customer.savePayment');
   await hands.sheetsClosed();
-  await tap('ledger.page.adjust');
-  await choose('reasons.writeOff');
+  await tap('ledger.page.more');
+  await look('more-actions');
+  await open(t('ledger.entries.writeOff'));
   await type('ledger.money.amount', '567,89');
   await look('write-off');
-  await tap('ledger.money.saveEntry');
+  await tap('common.save');
   await hands.sheetsClosed();
   await tap('ledger.page.remind');
   await look('reminder');

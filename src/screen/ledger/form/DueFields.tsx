@@ -8,7 +8,7 @@ import { Notice } from '@/components/molecules/Notice/Notice';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
-import { termsText } from '@/src/documents/dueWords';
+import { termsText } from '@/src/documents/ledgerWords';
 import { useFormat } from '@/src/hooks/useFormat';
 import { ALL_TIME, addMonths, oneDay } from '@/src/rules/days';
 import { chosenTerms, quickDues } from '@/src/rules/dues';

@@ -6,21 +6,23 @@ import { Panel } from '@/components/atom/Panel/Panel';
 import { FormField } from '@/components/molecules/FormField/FormField';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { Segments } from '@/components/molecules/Segments/Segments';
-import { DayField } from '@/components/organisms/DayField/DayField';
+import { ConfirmDialog } from '@/components/organisms/ConfirmDialog/ConfirmDialog';
 import { Page } from '@/components/templates/Page/Page';
 import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { useFirstAnswer, useList, useWrite } from '@/src/hooks/data';
+import { useFirstAnswer, useRepository, useWrite } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
 import { useToday } from '@/src/hooks/useToday';
-import { fold } from '@/src/rules/text';
-import { PARTY_TYPES, type PartyType } from '@/src/types/records';
-import { firstValues, partyDraftOf, partyFields, type PartyFacts } from './partyFields';
+import { PARTY_TYPES, type Party, type PartyType } from '@/src/types/records';
+import { PartyRow } from '../PartyRow';
+import { OpeningInputs } from './OpeningInputs';
+import { EDITED, firstValues, partyDraftOf, partyFields, type PartyFacts } from './partyFields';
 import { PartyRemoval } from './PartyRemoval';
+import { TermsInputs } from './TermsInputs';
 
 export function PartyEditor() {
   const { id, type } = useParams('PartyEditor');
@@ -37,31 +39,39 @@ function SavedParty({ id, type }: { id: string; type: PartyType }) {
 
 function PartyInputs({ facts, startType }: { facts: PartyFacts | null; startType: PartyType }) {
   const { t } = useTranslation();
-  const { language, currency, day } = useFormat();
+  const { language } = useFormat();
   const { newId } = useDevice();
   const nav = useNav();
   const today = useToday();
+  const repository = useRepository();
   const save = useWrite('saveParty', { saved: (party) => t('ledger.form.saved', { name: party.name }) });
   const [id] = useState(() => facts?.party.id ?? newId());
+  const [namesakes, setNamesakes] = useState<Party[]>([]);
   const locked = facts?.locked ?? false;
-  const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(partyFields(language, today)),
+  const fields = partyFields(language, today);
+  const form = useForm({
+    resolver: zodResolver(fields),
     defaultValues: firstValues(facts, startType, language, today),
   });
-  const [type, name, opening, inCredit, openingDay] = useWatch({
-    control,
-    name: ['type', 'name', 'opening', 'inCredit', 'openingDay'],
-  });
+  const { control, handleSubmit, setValue, getValues, trigger, formState } = form;
+  const type = useWatch({ control, name: 'type' });
   const release = useLeaveGuard(formState.isDirty);
-  const namesake = useList('listParties', { type, text: name }).items.find(
-    (party) => party.id !== id && fold(party.name) === fold(name.trim()),
-  );
-  const edited = { shouldDirty: true };
 
-  const submit = handleSubmit(async (values) => {
-    if (!(await save.run(partyDraftOf(id, values, locked)))) return;
+  const store = async () =>
+    (await trigger()) && (await save.run(partyDraftOf(id, fields.parse(getValues()), locked))) !== null;
+
+  async function finish() {
+    setNamesakes([]);
+    if (!(await store())) return;
     release();
     nav.goBack();
+  }
+
+  const submit = handleSubmit(async ({ name }) => {
+    const unchanged = name === facts?.party.name && type === facts.party.type;
+    const found = unchanged ? [] : await repository.partyNamesakes(type, name);
+    const others = found.filter((party) => party.id !== id);
+    return others.length > 0 ? setNamesakes(others) : finish();
   });
 
   return (
@@ -80,7 +90,7 @@ function PartyInputs({ facts, startType }: { facts: PartyFacts | null; startType
           <Segments
             options={PARTY_TYPES.map((value) => ({ value, label: t(`ledger.${value}.one`) }))}
             value={type}
-            onChange={(value) => setValue('type', value, edited)}
+            onChange={(value) => setValue('type', value, EDITED)}
           />
         )}
         <FormField
@@ -91,59 +101,48 @@ function PartyInputs({ facts, startType }: { facts: PartyFacts | null; startType
           autoCapitalize="words"
           autoFocus={!facts}
         />
-        <Notice tone="amber" text={namesake && t('ledger.form.sameName', { name: namesake.name })} />
         <FormField control={control} name="phone" label={t('ledger.form.phone')} inputMode="tel" />
-        {!locked && (
-          <FormField
-            numeric
-            control={control}
-            name="opening"
-            label={t('ledger.form.opening')}
-            hint={t('ledger.form.openingHint')}
-            suffix={currency}
-          />
-        )}
-        {!locked && opening.trim() !== '' && (
-          <>
-            <Segments
-              options={[
-                { value: false, label: t(`ledger.${type}.openingOwed`) },
-                { value: true, label: t('ledger.form.openingCredit') },
-              ]}
-              value={inCredit}
-              onChange={(value) => setValue('inCredit', value, edited)}
-            />
-            <DayField
-              label={t('ledger.form.openingDay')}
-              value={openingDay}
-              today={today}
-              formatDay={day}
-              onChange={(value) => setValue('openingDay', value, edited)}
-            />
-          </>
-        )}
-        {type === 'customer' && (
-          <FormField
-            numeric
-            control={control}
-            name="creditLimit"
-            label={t('ledger.form.limit')}
-            hint={t('ledger.form.limitHint')}
-            suffix={currency}
-          />
-        )}
-        <FormField multiline control={control} name="note" label={t('ledger.form.note')} />
+        {!locked && <OpeningInputs form={form} today={today} />}
+        <FormField
+          multiline
+          control={control}
+          name="note"
+          label={t('ledger.form.note')}
+          hint={t('ledger.form.noteHint')}
+        />
+        <TermsInputs form={form} />
         {locked && <Text variant="caption">{t('ledger.form.locked')}</Text>}
       </Panel>
       {facts && (
         <PartyRemoval
           facts={facts}
+          keepEdits={store}
           onRemoved={() => {
             release();
             nav.popToTop();
           }}
         />
       )}
+      <ConfirmDialog
+        visible={namesakes.length > 0}
+        title={t('ledger.form.sameName', { name: namesakes[0]?.name ?? '' })}
+        message={t('ledger.form.sameNameHint')}
+        confirmLabel={t('ledger.form.saveAnyway')}
+        onConfirm={finish}
+        onCancel={() => setNamesakes([])}
+      >
+        <Panel flush>
+          {namesakes.map((party) => (
+            <PartyRow
+              key={party.id}
+              party={party}
+              today={today}
+              detail="contact"
+              onPress={() => nav.push('PartyPage', { id: party.id })}
+            />
+          ))}
+        </Panel>
+      </ConfirmDialog>
     </Page>
   );
 }

@@ -1,28 +1,38 @@
 import { useState } from 'react';
 import { Button } from '@/components/atom/Button/Button';
+import { Notice } from '@/components/molecules/Notice/Notice';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog/ConfirmDialog';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { useWrite } from '@/src/hooks/data';
-import { toast } from '@/src/store/toast';
+import { useBalanceWords } from '../useBalanceWords';
 import type { PartyFacts } from './partyFields';
 
-/** Deletes someone without history, and archives someone with it. */
-export function PartyRemoval({ facts, onRemoved }: { facts: PartyFacts; onRemoved: () => void }) {
-  const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
-  const remove = useWrite('deleteParty');
-  const archive = useWrite('setPartyArchived');
-  const { id, name, balance, archived } = facts.party;
-  const way = facts.locked ? 'archive' : 'delete';
+interface Props {
+  facts: PartyFacts;
+  /** Saves what was typed in the form, and says whether it could. */
+  keepEdits: () => Promise<boolean>;
+  onRemoved: () => void;
+}
 
-  if (facts.locked && archived) return null;
-  if (facts.locked && balance !== 0) return <Text variant="caption">{t('ledger.form.archiveBlocked')}</Text>;
+/** Deletes someone without history, and archives someone with it. */
+export function PartyRemoval({ facts: { party, locked }, keepEdits, onRemoved }: Props) {
+  const { t } = useTranslation();
+  const describe = useBalanceWords();
+  const [asking, setAsking] = useState(false);
+  const { id, type, name, balance, archived } = party;
+  const way = locked ? 'archive' : 'delete';
+  const saved = t(`ledger.form.${way}Done`, { name });
+  const remove = useWrite('deleteParty', { saved });
+  const archive = useWrite('setPartyArchived', { saved });
+
+  if (locked && archived) return null;
+  if (locked && balance !== 0) return <Text variant="caption">{t('ledger.form.archiveBlocked')}</Text>;
 
   async function confirm() {
-    if (!(await (facts.locked ? archive.run(id, true) : remove.run(id)))) return;
+    if (locked && !(await keepEdits())) return setAsking(false);
+    if (!(await (locked ? archive.run(id, true) : remove.run(id)))) return;
     setAsking(false);
-    toast(t(`ledger.form.${way}Done`, { name }));
     onRemoved();
   }
 
@@ -39,7 +49,11 @@ export function PartyRemoval({ facts, onRemoved }: { facts: PartyFacts; onRemove
         error={remove.error ?? archive.error}
         onConfirm={confirm}
         onCancel={() => setAsking(false)}
-      />
+      >
+        {balance !== 0 && (
+          <Notice tone="amber" text={t('ledger.form.deleteOpening', describe(type, balance))} />
+        )}
+      </ConfirmDialog>
     </>
   );
 }

@@ -1,3 +1,4 @@
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { optionalNumber, pastDay } from '@/src/rules/fields';
 import { plainMoney } from '@/src/rules/numbers';
@@ -14,12 +15,22 @@ export interface PartyFacts {
 export const partyFields = (language: Language, today: Day) =>
   schemas.partyDetails.omit({ id: true }).extend({
     creditLimit: optionalNumber('money', schemas.total, language),
+    termDays: z
+      .string()
+      .trim()
+      .regex(/^\d*$/, schemas.says('badTerm'))
+      .transform((text) => (text === '' ? null : Number(text)))
+      .pipe(schemas.termDays.nullable()),
     opening: optionalNumber('money', schemas.total, language),
     inCredit: z.boolean(),
     openingDay: pastDay(today),
   });
 
 type Fields = ReturnType<typeof partyFields>;
+
+export type PartyForm = UseFormReturn<z.input<Fields>, unknown, z.output<Fields>>;
+
+export const EDITED = { shouldDirty: true };
 
 export function firstValues(
   facts: PartyFacts | null,
@@ -35,7 +46,7 @@ export function firstValues(
     phone: party?.phone ?? '',
     note: party?.note ?? '',
     wholesale: party?.wholesale ?? false,
-    termDays: party?.termDays ?? null,
+    termDays: String(party?.termDays ?? ''),
     creditLimit: party && party.creditLimit !== null ? plainMoney(party.creditLimit, language) : '',
     opening: opening ? plainMoney(Math.abs(opening.amount), language) : '',
     inCredit: (opening?.amount ?? 0) < 0,
@@ -50,6 +61,7 @@ export function partyDraftOf(id: string, values: z.output<Fields>, locked: boole
     ...details,
     id,
     creditLimit: details.type === 'customer' ? creditLimit : null,
+    wholesale: details.type === 'customer' && details.wholesale,
     opening: locked ? undefined : { amount: inCredit ? 0 - amount : amount, day: openingDay },
   };
 }

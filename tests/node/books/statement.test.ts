@@ -1,0 +1,137 @@
+import { expect, test } from '@jest/globals';
+import { createFormat } from '@/lib/format';
+import { i18n } from '@/lib/i18n';
+import { reminderText } from '@/src/documents/reminder';
+import { statementHtml } from '@/src/documents/statement';
+import { ALL_TIME } from '@/src/rules/days';
+import { workedCases } from '../support/books';
+import { partyDraft } from '../support/shop';
+
+const credit = { method: 'credit', partyId: 'cafe' };
+const wording = (language = 'en') => ({ t: i18n.getFixedT(language), format: createFormat(language, '₺') });
+
+/** The statement's rows, with a bar between the cells that hold something. */
+async function printed(shop, id, { range = ALL_TIME, ...choices } = {}) {
+  const html = statementHtml(
+    await shop.statement(id, range),
+    { shopName: 'Shop', shopDetails: null, ...choices },
+    wording(),
+  );
+  const rows = html.slice(html.indexOf('<body')).split(/(?=<div class="row|<h2)/);
+  return rows.map((row) =>
+    row
+      .split(/<[^>]*>/)
+      .filter(Boolean)
+      .join(' | '),
+  );
+}
+
+workedCases((inShop) => {
+  test(
+    'a statement has a line for each of the goods, and names what is overdue',
+    inShop(async ({ shop, at, stock, sell, pay }) => {
+      await stock('sugar');
+      await sell(
+        's',
+        [
+          ['tea', 2000],
+          ['sugar', 1000, 7000],
+        ],
+        { ...credit, discount: { kind: 'amount', value: 1000 }, due: '2026-03-05', instalments: 3 },
+      );
+      at(9);
+      await pay('p', 'cafe', 4000);
+      const rows = await printed(shop, 'cafe', { shopDetails: 'Market Street 1\nTR00 <IBAN>' });
+      expect(rows[0]).toMatch(/Market Street 1.*TR00 &#60;IBAN&#62;/);
+      expect(rows).toEqual(
+        expect.arrayContaining([
+          'Amount due · 9 Mar 2026 | ₺260.00',
+          'Of which overdue | ₺60.00',
+          '2 Mar 2026 | Sale #1 · On credit | ₺300.00 | ₺300.00',
+          'tea | 2 pieces × ₺120.00 = ₺240.00',
+          'sugar | 1 piece × ₺70.00 = ₺70.00',
+          'Discount | −₺10.00',
+          '3 instalments from 5 Mar 2026',
+          '5 Mar 2026 | 4 days late | ₺60.00',
+          '5 May 2026 | ₺100.00',
+        ]),
+      );
+    }),
+  );
+
+  test(
+    'the owner’s notes are printed only when chosen',
+    inShop(async ({ shop, pay }) => {
+      await shop.saveParty(partyDraft('cafe', 'customer', { note: 'haggles' }));
+      await pay('p', 'cafe', 100, { note: 'pays badly, no more credit' });
+      expect((await printed(shop, 'cafe')).join()).not.toMatch(/pays badly|haggles/);
+      expect(await printed(shop, 'cafe', { withNotes: true })).toContain('pays badly, no more credit');
+    }),
+  );
+
+  test(
+    'an opening balance comes before a payment dated earlier, and goods sent back come off',
+    inShop(async ({ shop, pay, sendBack }) => {
+      await shop.saveParty(partyDraft('mill', 'supplier', { opening: { amount: 500000 } }));
+      await pay('p', 'mill', 200000, { day: '2026-03-01' });
+      await sendBack('k', [['tea', 2000, 9000]], { method: 'credit', partyId: 'mill' });
+      await sendBack('cash', [['tea', 1000, 9000]], { partyId: 'mill' });
+      expect((await printed(shop, 'mill')).slice(-7)).toEqual([
+        '1 Mar 2026 | Opening balance | ₺5,000.00 | ₺5,000.00',
+        '1 Mar 2026 | Payment · Cash | ₺2,000.00 | ₺3,000.00',
+        '2 Mar 2026 | Goods sent back | ₺180.00 | ₺2,820.00',
+        'tea | 2 pieces × ₺90.00 = ₺180.00',
+        '2 Mar 2026 | Goods sent back · Cash (₺90.00, not on the account) | ₺2,820.00',
+        'tea | 1 piece × ₺90.00 = ₺90.00',
+        '2 Mar 2026 | Closing balance | ₺2,820.00',
+      ]);
+    }),
+  );
+
+  test(
+    'a corrected record shows once, and a voided one stays',
+    inShop(async ({ shop, sell, pay }) => {
+      const paidNow = { amount: 1000, method: 'cash' };
+      await sell('wrong', [['tea', 5000]], { ...credit, paidNow });
+      await sell('right', [['tea', 1000]], { ...credit, paidNow, corrects: 'wrong' });
+      await pay('p', 'cafe', 700);
+      await shop.voidRecord('p');
+      const { rows, broughtForward } = await shop.statement('cafe', ALL_TIME);
+      expect([broughtForward, ...rows.map(({ record, balance }) => [record.total, balance])]).toEqual([
+        0,
+        [12000, 12000],
+        [1000, 11000],
+        [700, 11000],
+      ]);
+    }),
+  );
+
+  test(
+    'a sale made with the clock a year ahead is in the statement of everything',
+    inShop(async ({ shop, at, sell }) => {
+      at(2 + 365);
+      await sell('ahead', [['tea', 1000]], credit);
+      at(3);
+      await sell('now', [['tea', 2000]], credit);
+      expect(await shop.statement('cafe', ALL_TIME)).toMatchObject({
+        range: { from: '2026-03-03', to: '2027-03-02' },
+        rows: [{ balance: 24000 }, { balance: 36000 }],
+        closing: 36000,
+      });
+    }),
+  );
+
+  test(
+    'a reminder names what is overdue and what comes next',
+    inShop(async ({ sell, party }) => {
+      await sell('s', [['tea', 3000]], { ...credit, due: '2026-03-05', instalments: 3 });
+      const text = async (today, language) =>
+        reminderText(await party('cafe'), 'Shop', today, wording(language));
+      expect(await text('2026-03-06')).toContain(
+        '₺360.00. ₺120.00 is overdue, going back to 5 Mar 2026. ₺120.00 falls due on 5 Apr 2026.',
+      );
+      expect(await text('2026-03-06', 'tr')).toContain('Geciken tutar ₺120,00 (ilk vade 5 Mar 2026).');
+      expect(await text('2026-03-05')).toContain('₺360.00. ₺120.00 falls due on 5 Mar 2026. Thank you!');
+    }),
+  );
+});
