@@ -31,7 +31,7 @@ export function PartyPage() {
 function PartyAccount({ party }: { party: Party }) {
   const { t } = useTranslation();
   const nav = useNav();
-  const { startFor } = useSaleLoader();
+  const { startFor, repeat } = useSaleLoader();
   const { id: partyId, type, balance, archived } = party;
   const timeline = useList('timeline', partyId);
   const restore = useWrite('setPartyArchived', { saved: t('ledger.page.restored', { name: party.name }) });
@@ -107,7 +107,7 @@ function PartyAccount({ party }: { party: Party }) {
           party={party}
           orders={orders}
           longHistory={timeline.outgrowsPage}
-          onRepeat={(id) => nav.navigate('Record', { id })}
+          onRepeat={repeat}
           onClose={() => setTask(null)}
         />
       )}
