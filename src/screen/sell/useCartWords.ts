@@ -1,5 +1,5 @@
 import { useTranslation } from '@/lib/i18n';
-import { termsText } from '@/src/documents/dueWords';
+import { termsText } from '@/src/documents/ledgerWords';
 import { dotted } from '@/src/documents/recordWords';
 import { useFormat } from '@/src/hooks/useFormat';
 import { cartSums } from '@/src/rules/cart';
