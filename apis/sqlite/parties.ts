@@ -30,7 +30,16 @@ const FIELDS = [
   'termDays',
   'createdAt',
 ] as const;
-const COLUMNS = [...FIELDS, 'nextDue', 'search', 'ledgerSearch', 'sort_en', 'sort_tr', 'partySeal', 'accountSeal'] as const;
+const COLUMNS = [
+  ...FIELDS,
+  'nextDue',
+  'search',
+  'ledgerSearch',
+  'sort_en',
+  'sort_tr',
+  'partySeal',
+  'accountSeal',
+] as const;
 
 const accountRow = (party: Party) => ({ ...party, nextDue: nextDueOf(party) });
 

@@ -19,20 +19,29 @@ const printed = (page) => page.locator('#print-frame').getAttribute('srcdoc');
 async function wholeRows(rows, foot) {
   await rows.first().waitFor();
   const { y } = await foot.boundingBox();
-  return rows.evaluateAll((all, end) => all.filter((one) => one.getBoundingClientRect().bottom <= end).length, y);
+  return rows.evaluateAll(
+    (all, end) => all.filter((one) => one.getBoundingClientRect().bottom <= end).length,
+    y,
+  );
 }
 
 /** The café owes 900 in three instalments, one of them overdue. It ends on the Ledger, or on a party's page. */
 async function openBook(page, partyName, more) {
-  await openSeededShop(page, async (shop, clock) => {
-    const enrol = (id, type, name, fields) => shop.saveParty({ ...PLAIN_PARTY, id, type, name, ...fields });
-    clock.now = new Date(2026, 2, 2, 9);
-    await enrol('cafe', 'customer', 'Sample Cafe', { phone: '0555 000 11 22' });
-    await enrol('barber', 'customer', 'Sample Barber', { opening: { amount: -5000 } });
-    await enrol('mill', 'supplier', 'Sample Mill', { opening: { amount: 500000 } });
-    await shop.saveSale(saleByAmount({ id: 's', partyId: 'cafe', amount: 90000, due: '2026-03-09', instalments: 3 }));
-    await more?.(shop);
-  }, NOW);
+  await openSeededShop(
+    page,
+    async (shop, clock) => {
+      const enrol = (id, type, name, fields) => shop.saveParty({ ...PLAIN_PARTY, id, type, name, ...fields });
+      clock.now = new Date(2026, 2, 2, 9);
+      await enrol('cafe', 'customer', 'Sample Cafe', { phone: '0555 000 11 22' });
+      await enrol('barber', 'customer', 'Sample Barber', { opening: { amount: -5000 } });
+      await enrol('mill', 'supplier', 'Sample Mill', { opening: { amount: 500000 } });
+      await shop.saveSale(
+        saleByAmount({ id: 's', partyId: 'cafe', amount: 90000, due: '2026-03-09', instalments: 3 }),
+      );
+      await more?.(shop);
+    },
+    NOW,
+  );
   await openTab(page, 'Ledger');
   if (!partyName) return;
   await field(page, 'Search by name or phone').fill(partyName);
@@ -40,9 +49,17 @@ async function openBook(page, partyName, more) {
 }
 
 const stock = (shop, count) =>
-  shop.saveProducts(Array.from({ length: count }, (_, index) => ({
-    ...PLAIN_PRODUCT, id: `p${index}`, name: `Flour ${index}`, salePrice: 1200, wholesalePrice: 1100, costPrice: 800, startingQuantity: 50000,
-  })));
+  shop.saveProducts(
+    Array.from({ length: count }, (_, index) => ({
+      ...PLAIN_PRODUCT,
+      id: `p${index}`,
+      name: `Flour ${index}`,
+      salePrice: 1200,
+      wholesalePrice: 1100,
+      costPrice: 800,
+      startingQuantity: 50000,
+    })),
+  );
 
 test('a debt takes two taps, a payment two, and its receipt one more', async ({ page }) => {
   await openBook(page, 'Sample Cafe');
@@ -98,12 +115,18 @@ for (const [language, last, ages, band, history, pay] of [
   ['en', /Last movement/, 'Debt age', /^(\d+–\d+|Over 90) days/, /Balance ₺/, 'Take payment'],
   ['tr', /Son hareket/, 'Borç yaşı', /^(\d+–)?\d+ gün/, /Bakiye ₺/, 'Tahsilat'],
 ]) {
-  test(`a small phone shows six customers, four age bands and three rows of history, ${language}`, async ({ page }) => {
+  test(`a small phone shows six customers, four age bands and three rows of history, ${language}`, async ({
+    page,
+  }) => {
     await openSampleShop(page, language, NOW);
     await openTab(page, 'Ledger');
-    await expect.poll(() => wholeRows(row(page, last), page.getByTestId('tab-Ledger'))).toBeGreaterThanOrEqual(6);
+    await expect
+      .poll(() => wholeRows(row(page, last), page.getByTestId('tab-Ledger')))
+      .toBeGreaterThanOrEqual(6);
     await row(page, last).first().click();
-    await expect.poll(() => wholeRows(row(page, history), button(page, pay).locator('../..'))).toBeGreaterThanOrEqual(3);
+    await expect
+      .poll(() => wholeRows(row(page, history), button(page, pay).locator('../..')))
+      .toBeGreaterThanOrEqual(3);
     await button(page, language === 'en' ? 'Back' : 'Geri').click();
     await button(page, ages).click();
     await expect(button(page, band)).toHaveCount(4);
@@ -111,11 +134,21 @@ for (const [language, last, ages, band, history, pay] of [
   });
 }
 
-test('a note stays off the statement unless chosen, and a reminder offers the shop’s details', async ({ page, context }) => {
+test('a note stays off the statement unless chosen, and a reminder offers the shop’s details', async ({
+  page,
+  context,
+}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await openBook(page, 'Sample Cafe', async (shop) => {
     await shop.saveSettings({ shopDetails: 'IBAN TR00 0000' });
-    await shop.recordPayment({ id: 'p', partyId: 'cafe', amount: 10000, method: 'cash', refund: false, note: 'pays badly' });
+    await shop.recordPayment({
+      id: 'p',
+      partyId: 'cafe',
+      amount: 10000,
+      method: 'cash',
+      refund: false,
+      note: 'pays badly',
+    });
   });
   await button(page, 'Share statement').click();
   await button(page, 'Share PDF').click();
@@ -128,12 +161,15 @@ test('a note stays off the statement unless chosen, and a reminder offers the sh
 
   await button(page, 'Remind').click();
   await button(page, 'Share message').click();
-  await expect.poll(() => page.evaluate('navigator.clipboard.readText()')).toMatch(/₺200.00 is overdue.*\s+IBAN TR00 0000$/);
+  await expect
+    .poll(() => page.evaluate('navigator.clipboard.readText()'))
+    .toMatch(/₺200.00 is overdue.*\s+IBAN TR00 0000$/);
 });
 
 test('a note typed before Archive is kept, and search finds the archived by it', async ({ page }) => {
   await openBook(page, 'Sample Barber', (shop) =>
-    shop.recordPayment({ id: 'p', partyId: 'barber', amount: 5000, method: 'cash', refund: true }));
+    shop.recordPayment({ id: 'p', partyId: 'barber', amount: 5000, method: 'cash', refund: true }),
+  );
   await button(page, 'Edit customer').click();
   await field(page, 'Note (optional)').fill('Monday route');
   await button(page, 'Archive').click();
@@ -143,7 +179,9 @@ test('a note typed before Archive is kept, and search finds the archived by it',
   await expect(row(page, /^Sample/)).toHaveText([/^Sample BarberMonday route.*Archived$/]);
 });
 
-test('a namesake, a refund of more than is held and a deleted opening debt each get a warning', async ({ page }) => {
+test('a namesake, a refund of more than is held and a deleted opening debt each get a warning', async ({
+  page,
+}) => {
   await openBook(page);
   await button(page, 'Add customer').click();
   await field(page, 'Name').fill('sample cafe');

@@ -45,11 +45,7 @@ function PartyAccount({ party }: { party: Party }) {
       <AccountPanel party={party} onDues={() => setTask('dues')} />
       <Shortcuts
         actions={[
-          buys && [
-            'cart-outline',
-            t('ledger.customer.trade'),
-            () => startFor(partyId),
-          ],
+          buys && ['cart-outline', t('ledger.customer.trade'), () => startFor(partyId)],
           buys && orders.length > 0 && ['repeat', t('ledger.repeat.start'), () => setTask('repeat')],
           supplies && ['truck-outline', t('ledger.supplier.trade'), () => purchase()],
           supplies && ['keyboard-return', t('ledger.page.sendBack'), () => purchase({})],

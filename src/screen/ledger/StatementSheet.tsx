@@ -107,7 +107,7 @@ export function StatementSheet({ party, start, onClose }: Props) {
         <Notice text={unread} />
       </Sheet>
       <RangePicker
- formatRange={(days) => rangeText(days, format)}
+        formatRange={(days) => rangeText(days, format)}
         visible={picking}
         value={period === 'all' ? ranges.month : range}
         today={today}
