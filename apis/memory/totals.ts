@@ -41,13 +41,16 @@ export function totalTables(shop: MemoryShop): TotalTables {
     [...shop.records.values()].filter((record) => inRange(record.day, range));
 
   function productRows(range: DayRange): ProductFigures[] {
-    const sales = standing(within(range), 'sale');
-    const returns = standing(within(range), 'return');
+    const linesOf = (kind: 'sale' | 'return') =>
+      groupBy(
+        standing(within(range), kind).flatMap(({ id, lines }) => lines.map((line) => ({ ...line, id }))),
+        (line) => line.productId,
+      );
+    const [sales, returns] = [linesOf('sale'), linesOf('return')];
     return [null, ...shop.products.values()].map((product) => {
       const productId = product?.id ?? null;
-      const own = (record: ShopRecord) => record.lines.filter((line) => line.productId === productId);
-      const kept = (value: (line: Line) => number) =>
-        sumOf(sales.flatMap(own), value) - sumOf(returns.flatMap(own), value);
+      const [sold = [], returned = []] = [sales.get(productId), returns.get(productId)];
+      const kept = (value: (line: Line) => number) => sumOf(sold, value) - sumOf(returned, value);
       return {
         productId,
         name: product?.name ?? '',
@@ -56,7 +59,7 @@ export function totalTables(shop: MemoryShop): TotalTables {
         revenue: kept((line) => line.net),
         cost: kept(lineCost),
         uncosted: kept(uncostedNet),
-        sales: sales.filter((sale) => own(sale).length > 0).length,
+        sales: new Set(sold.map((line) => line.id)).size,
       };
     });
   }

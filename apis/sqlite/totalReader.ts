@@ -9,6 +9,9 @@ import { IS_LOW, PRODUCT_FIELDS, selectProducts, toProduct } from './products';
 import { productTotals } from './productTotals';
 import { LIST, fromJson, list, type Clause, type Stored } from './sql';
 
+/** The first page of slow movers is nearly always among this many products, which spares sorting the catalogue. */
+const DEAREST = 400;
+
 export function totalReader(db: SqlDriver): Omit<TotalTables, 'addTally' | 'clearTotals'> {
   /** Which rows of `figure_totals` make up a range, and the bucket into which each goes. */
   async function bucketing(range: DayRange, grain: Grain): Promise<[bucket: string, ...rows: Clause]> {
@@ -52,21 +55,21 @@ export function totalReader(db: SqlDriver): Omit<TotalTables, 'addTally' | 'clea
     },
 
     async unsoldProducts(range, { limit, offset }) {
-      const [longest = 0, ...others] = await coverOf(db, range);
-      // The longest period rules most products out. With ORDER BY, SQLite merges the two lists in one pass.
-      return selectProducts(
-        db,
-        `SELECT ${PRODUCT_FIELDS} FROM products WHERE key IN (
-          SELECT key FROM (
-            SELECT key FROM products WHERE +archived = 0 AND tracked AND quantity > 0
-            EXCEPT SELECT product FROM product_totals WHERE period = ? AND sales > 0 ORDER BY 1 LIMIT -1
-          ) AS unsold CROSS JOIN products USING (key)
+      const periods = list(await coverOf(db, range));
+      const amongDearest = (count: number) =>
+        selectProducts(
+          db,
+          `SELECT ${PRODUCT_FIELDS} FROM (
+            SELECT key AS dear, stockValue AS tiedUp FROM products WHERE +archived = 0 AND tracked AND quantity > 0
+            ORDER BY tiedUp DESC, dear LIMIT ?
+          ) CROSS JOIN products ON key = dear
           WHERE createdAt < ?
-            AND NOT EXISTS (SELECT 1 FROM product_totals WHERE period IN ${LIST} AND product = unsold.key AND sales > 0)
-          ORDER BY stockValue DESC, key LIMIT ? OFFSET ?
-        ) ORDER BY stockValue DESC, key`,
-        [longest, endOfDay(range.to), list(others), limit, offset],
-      );
+            AND NOT EXISTS (SELECT 1 FROM product_totals WHERE period IN ${LIST} AND product = dear AND sales > 0)
+          ORDER BY tiedUp DESC, dear LIMIT ? OFFSET ?`,
+          [count, endOfDay(range.to), periods, limit, offset],
+        );
+      const found = await amongDearest(DEAREST);
+      return found.length === limit ? found : amongDearest(-1);
     },
 
     async scarceProducts(range, times, defaultLowStock) {

@@ -39,31 +39,48 @@ function countTable(count: DrawerCount, wording: Wording): FigureTable {
     rows:
       expected === null || difference === null
         ? [counted]
-        : [{ label: t('reports.drawer.wasExpected'), value: format.money(expected) }, counted, differenceRow(difference, wording)],
+        : [
+            { label: t('reports.drawer.wasExpected'), value: format.money(expected) },
+            counted,
+            differenceRow(difference, wording),
+          ],
   };
 }
 
-function runningTable({ day, latest, expected }: Drawer, today: Day, wording: Wording): FigureTable {
+function runningTable({ day, latest, emptied, expected }: Drawer, today: Day, wording: Wording): FigureTable {
   const { t, format } = wording;
   const heading = t('reports.drawer.heading');
   if (!latest || expected === null) return { heading, rows: [], note: t('reports.drawer.notCounted') };
   const sameDay = latest.day === day;
   const moment = sameDay ? format.time(latest) : recordMoment(latest, format);
-  const label = sameDay && latest.reason === 'dayBegan' ? t('reasons.dayBegan') : t('reports.drawer.lastCount', { moment });
+  const label =
+    sameDay && latest.reason === 'dayBegan'
+      ? t('reasons.dayBegan')
+      : t('reports.drawer.lastCount', { moment });
   return {
     heading,
     rows: [
       { label, value: format.money(latest.total) },
-      { label: t('reports.drawer.since'), value: format.money(expected - latest.total) },
+      ...(emptied ? [{ label: t('reports.drawer.emptied'), value: format.money(-emptied) }] : []),
+      { label: t('reports.drawer.since'), value: format.money(expected - latest.total + emptied) },
       expectedRow(expected, day >= today, wording),
     ],
   };
 }
 
-export function endOfDayTables(drawer: Drawer, today: Day, openTabs: FigureRow[], wording: Wording): FigureTable[] {
+export function endOfDayTables(
+  drawer: Drawer,
+  today: Day,
+  openTabs: FigureRow[],
+  wording: Wording,
+): FigureTable[] {
   const { t } = wording;
   const { figures, counts, latest } = drawer;
-  const tabs = { heading: t('reports.drawer.openTabs'), rows: openTabs, note: t('reports.drawer.openTabsHint') };
+  const tabs = {
+    heading: t('reports.drawer.openTabs'),
+    rows: openTabs,
+    note: t('reports.drawer.openTabsHint'),
+  };
   // The drawer's own table says all that there is to say about a first count.
   const compared = counts.filter((count) => count.expected !== null || count.id !== latest?.id);
   return [

@@ -2,7 +2,15 @@
 import type { Wording } from '@/lib/format';
 import type { Tone } from '@/lib/theme/palettes';
 import type { Results } from '@/src/rules/figures';
-import { apartLines, cashSum, earningsSum, expenseSum, isUpperBound, methodSum, type SumLine } from '@/src/rules/sums';
+import {
+  apartLines,
+  cashSum,
+  earningsSum,
+  expenseSum,
+  isUpperBound,
+  methodSum,
+  type SumLine,
+} from '@/src/rules/sums';
 import { PAY_METHODS, type PayMethod } from '@/src/types/records';
 import type { Figure } from '@/src/types/reports';
 
@@ -21,7 +29,11 @@ export interface FigureTable {
   note?: string;
 }
 
-export function figureRow({ name, amount, figure }: SumLine, figures: Results, { t, format }: Wording): FigureRow {
+export function figureRow(
+  { name, amount, figure }: SumLine,
+  figures: Results,
+  { t, format }: Wording,
+): FigureRow {
   const label = t(`reports.figures.${name}`);
   return {
     label: isUpperBound(name, figures) ? t('reports.atMost', { figure: label }) : label,
@@ -62,7 +74,9 @@ export const BREAKDOWNS = {
   earnings(figures, wording) {
     const { t, format } = wording;
     const note =
-      figures.uncosted > 0 ? t('reports.uncostedHint', { amount: format.money(figures.uncosted) }) : t('reports.earningsHint');
+      figures.uncosted > 0
+        ? t('reports.uncostedHint', { amount: format.money(figures.uncosted) })
+        : t('reports.earningsHint');
     return [
       ...tableOf(earningsSum, figures, wording, { heading: t('reports.breakdown.earnings'), note }),
       ...apartTables(figures, wording),

@@ -18,6 +18,8 @@ const LIST_COLUMNS = [
   { label: '', share: 1.2, numeric: true },
 ];
 
+const SHORT_LIST = 12;
+
 const printed = ({ heading, rows, note }: FigureTable): Section[] => [
   valueTable(
     rows.map(({ label, value, strong }) => ({ cells: [label, value], look: strong ? 'strong' : undefined })),
@@ -54,6 +56,7 @@ function chartSections(report: Report, { t, format }: Wording): Section[] {
 const listSection = (heading: string, rows: words.RankedRow[]): Section => ({
   heading,
   columns: LIST_COLUMNS,
+  unbroken: rows.length <= SHORT_LIST,
   rows: rows.map(({ title, subtitle, caption, badge, value }) => ({
     cells: [title, dotted(subtitle, caption, badge?.label), value],
   })),
@@ -64,7 +67,9 @@ function volumeSection({ rows, others, unnamed }: Volumes, type: PartyType, word
   return listSection(t(`reports.volume.${type}`), [
     ...rows.map((row) => words.volumeRow(row, type, wording)),
     ...(others ? [{ title: t('reports.others'), value: format.money(others) }] : []),
-    ...(unnamed ? [words.volumeRow({ partyId: null, name: '', amount: unnamed, count: 0 }, type, wording)] : []),
+    ...(unnamed
+      ? [words.volumeRow({ partyId: null, name: '', amount: unnamed, count: 0 }, type, wording)]
+      : []),
   ]);
 }
 
@@ -89,12 +94,21 @@ export function reportHtml(shopName: string, report: PrintedReport, wording: Wor
       valueTable(isCompared(report) ? changes : [], words.comparisonText(report, wording)),
       ...moneyTables(figures, wording).flatMap(printed),
       ...(['topByRevenue', 'topByQuantity'] as const).map((list) =>
-        listSection(t(`reports.${list}`), report[list].map((row) => words.topRow(row, list, wording))),
+        listSection(
+          t(`reports.${list}`),
+          report[list].map((row) => words.topRow(row, list, wording)),
+        ),
       ),
       ...report.groups.map(({ by, rows }) =>
-        listSection(t(`reports.by.${by}`), rows.map((row) => words.performanceRow(row, by, wording))),
+        listSection(
+          t(`reports.by.${by}`),
+          rows.map((row) => words.performanceRow(row, by, wording)),
+        ),
       ),
-      listSection(t('reports.slowMovers'), report.slowMovers.map((row) => words.slowMoverRow(row, wording))),
+      listSection(
+        t('reports.slowMovers'),
+        report.slowMovers.map((row) => words.slowMoverRow(row, wording)),
+      ),
       volumeSection(report.customers, 'customer', wording),
       volumeSection(report.suppliers, 'supplier', wording),
     ],
@@ -102,7 +116,12 @@ export function reportHtml(shopName: string, report: PrintedReport, wording: Wor
 }
 
 /** The tables that End of day shows, and then the day's sales and earnings. */
-export const endOfDayHtml = (shopName: string, drawer: Drawer, shown: FigureTable[], wording: Wording): string =>
+export const endOfDayHtml = (
+  shopName: string,
+  drawer: Drawer,
+  shown: FigureTable[],
+  wording: Wording,
+): string =>
   a4Document({
     title: wording.t('reports.drawer.title'),
     subtitles: [shopName, wording.format.day(drawer.day)],

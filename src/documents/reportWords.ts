@@ -5,7 +5,14 @@ import { percentOf } from '@/src/rules/money';
 import type { Summary } from '@/src/rules/report';
 import { stockValue } from '@/src/rules/stock';
 import type { DayRange, Money, PartyType } from '@/src/types/records';
-import type { GroupFigures, Grouping, Highlights, ProductFigures, SlowMover, Volume } from '@/src/types/reports';
+import type {
+  GroupFigures,
+  Grouping,
+  Highlights,
+  ProductFigures,
+  SlowMover,
+  Volume,
+} from '@/src/types/reports';
 import { dotted } from './recordWords';
 
 export interface RankedRow {
@@ -49,7 +56,10 @@ export function performanceRow(
     ),
     value: format.money(row.revenue),
     caption: percent === null ? undefined : t('reports.marginOf', { percent }),
-    badge: row.uncosted > 0 ? { label: t(costed ? 'reports.someNoCost' : 'reports.noCost'), tone: 'amber' } : undefined,
+    badge:
+      row.uncosted > 0
+        ? { label: t(costed ? 'reports.someNoCost' : 'reports.noCost'), tone: 'amber' }
+        : undefined,
   };
 }
 
@@ -59,10 +69,15 @@ export const slowMoverRow = (product: SlowMover, { t, format }: Wording): Ranked
     format.qty(product.quantity, product.unit),
     product.lastSold ? t('reports.lastSold', { day: format.day(product.lastSold) }) : t('reports.neverSold'),
   ),
-  value: format.money(stockValue(product)),
+  value: product.costPrice === null ? '' : format.money(stockValue(product)),
+  badge: product.costPrice === null ? { label: t('reports.noCost'), tone: 'amber' } : undefined,
 });
 
-export function volumeRow({ partyId, name, amount, count }: Volume, type: PartyType, { t, format }: Wording): RankedRow {
+export function volumeRow(
+  { partyId, name, amount, count }: Volume,
+  type: PartyType,
+  { t, format }: Wording,
+): RankedRow {
   const value = format.money(amount);
   if (partyId === null) return { title: t(`ledger.${type}.none`), value };
   const subtitle = t(type === 'customer' ? 'reports.salesOf' : 'reports.purchasesOf', { number: count });

@@ -13,6 +13,8 @@ export interface Drawer {
   counts: DrawerCount[];
   /** The count from which the drawer runs. It may be from an earlier day. */
   latest: DrawerCount | null;
+  /** What did not stay in the drawer after that count, and was saved with it as taken out. */
+  emptied: Money;
   /** Now, or at the end of an earlier day. Null before the first count. */
   expected: Money | null;
 }

@@ -27,12 +27,17 @@ const linesOf = (figures: Figures, terms: Terms): SumLine[] =>
     .filter(([figure]) => figures[figure] !== 0 || ALWAYS_SHOWN.includes(figure))
     .map(([figure, sign]) => ({ name: figure, figure, amount: sign * figures[figure] }));
 
-const listed = (figures: Figures, names: Figure[]) => linesOf(figures, names.map((name) => [name, 1]));
+const listed = (figures: Figures, names: Figure[]) =>
+  linesOf(
+    figures,
+    names.map((name) => [name, 1]),
+  );
 
 const resultOf = (figures: Results, name: keyof Results): SumLine => ({ name, amount: figures[name] });
 
+/** One line is its own total. */
 const withTotal = (lines: SumLine[], name: SumLine['name']): SumLine[] =>
-  lines.length > 0 ? [...lines, { name, amount: sumOf(lines, (line) => line.amount) }] : [];
+  lines.length > 1 ? [...lines, { name, amount: sumOf(lines, (line) => line.amount) }] : lines;
 
 /** Lines of unknown cost count as costing nothing, so these can only turn out lower. */
 export const isUpperBound = (name: SumLine['name'], { uncosted }: Figures): boolean =>
@@ -68,13 +73,24 @@ export const earningsSum = (figures: Results): SumLine[] => [
   ...resultSum(figures),
 ];
 
-export const apartLines = (figures: Figures): SumLine[] => listed(figures, ['ownUse', 'countShort', 'countOver']);
+export const apartLines = (figures: Figures): SumLine[] =>
+  listed(figures, ['ownUse', 'countShort', 'countOver']);
 
 export const expenseSum = (figures: Figures): SumLine[] =>
-  withTotal(listed(figures, EXPENSE_CATEGORIES.map((category) => `${category}Spent` as const)), 'expenses');
+  withTotal(
+    listed(
+      figures,
+      EXPENSE_CATEGORIES.map((category) => `${category}Spent` as const),
+    ),
+    'expenses',
+  );
 
 export function methodSum(figures: Figures, method: PayMethod): SumLine[] {
-  const side = (wanted: 1 | -1) => linesOf(figures, methodTerms(method).filter(([, sign]) => sign === wanted));
+  const side = (wanted: 1 | -1) =>
+    linesOf(
+      figures,
+      methodTerms(method).filter(([, sign]) => sign === wanted),
+    );
   return [...withTotal(side(1), 'received'), ...withTotal(side(-1), 'paid')];
 }
 

@@ -40,6 +40,11 @@ async function expectedAfter(tables: Tables, count: DrawerCount | undefined, to:
   );
 }
 
+async function emptiedAfter(tables: Tables, count: DrawerCount): Promise<Money> {
+  const own = (await tables.childRecords(count.id)).filter((record) => isAfter(record, count));
+  return sumOf(own, (record) => figuresOf(record).takenOut ?? 0);
+}
+
 export async function drawer({ tables, stamp }: Context, day: Day): Promise<Drawer> {
   const to = day < stamp.day ? day : ALL_TIME.to;
   const counts = await lastCounts(tables, to);
@@ -50,6 +55,7 @@ export async function drawer({ tables, stamp }: Context, day: Day): Promise<Draw
     counts:
       latest && latest.day > day ? await countsOn(tables, day) : counts.filter((count) => count.day === day),
     latest: latest ?? null,
+    emptied: latest ? await emptiedAfter(tables, latest) : 0,
     expected: await expectedAfter(tables, latest, to),
   };
 }

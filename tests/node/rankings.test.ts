@@ -32,11 +32,15 @@ const ranges = fc
   .tuple(fc.nat(50), fc.nat(50))
   .map(([start, days]) => ({ from: addDays(today, -start), to: addDays(today, days - start) }));
 
-test('top lists and slow movers are those of the plain sums', () =>
+test('top lists, groups, slow movers and their records are those of the plain sums', () =>
   fc.assert(
     fc.asyncProperty(ranges, fc.constantFrom(...PERFORMANCE_SORTS), async (range, sort) => {
+      const bestSeller = (await sql.topProducts(range)).topByRevenue[0]?.productId ?? null;
       const views = (shop) =>
-        Promise.all([shop.report(range), shop.productPerformance(range, sort), shop.slowMovers(range, 40)]);
+        Promise.all([shop.report(range), shop.productPerformance(range, sort), shop.slowMovers(range, 40),
+shop.overview(range), shop.groupPerformance(range, sort, 'category'), shop.groupPerformance(range, sort, 'family'),
+shop.groupPerformance(range, sort, { by: 'category', id: 'reyon 3' }), shop.partyVolumes(range, 'customer'),
+shop.recordsAbout({ about: 'customer', id: null }, range), shop.recordsAbout({ about: 'product', id: bestSeller }, range)]);
       expect(await views(sql)).toEqual(await views(memory));
     }),
     { seed: 20260630, numRuns: 20 },

@@ -35,7 +35,9 @@ function RangeCalendar({ value, today, formatRange, onPick }: Omit<Props, 'visib
   return (
     <>
       <View aria-live="polite">
-        <Text variant="name" tone="accent">{formatRange(range)}</Text>
+        <Text variant="name" tone="accent">
+          {formatRange(range)}
+        </Text>
         <Text variant="second">{t(started ? 'kit.pickEnd' : 'kit.pickStart')}</Text>
       </View>
       <MonthGrid

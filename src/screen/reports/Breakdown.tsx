@@ -30,7 +30,11 @@ export function Breakdown() {
         {!namesake && <Text variant="second">{days}</Text>}
         <FigureTables tables={[namesake ? { ...first, heading: days } : first, ...others]} range={range} />
         {of === 'earnings' && needsCosts && (
-          <Button kind="tonal" label={t('reports.costs.enter')} onPress={() => nav.push('MissingCosts', { range })} />
+          <Button
+            kind="tonal"
+            label={t('reports.costs.enter')}
+            onPress={() => nav.push('MissingCosts', { range })}
+          />
         )}
       </>
     );

@@ -40,7 +40,12 @@ export function DrawerPanel({ overview: { drawer, figures }, today }: { overview
         )}
       </View>
       <View style={layout.tiles}>
-        <Button grow kind="secondary" label={t('reports.drawer.ownCash')} onPress={() => setMovingCash(true)} />
+        <Button
+          grow
+          kind="secondary"
+          label={t('reports.drawer.ownCash')}
+          onPress={() => setMovingCash(true)}
+        />
         <Button grow label={t('reports.drawer.title')} onPress={() => nav.push('EndOfDay', { day })} />
       </View>
       {movingCash && <OwnCashSheet onClose={() => setMovingCash(false)} />}

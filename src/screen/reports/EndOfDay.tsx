@@ -51,7 +51,11 @@ export function EndOfDay() {
     <>
       <Text variant="name">{rangeText(oneDay(day), format)}</Text>
       {day === today && drawer.counts.length === 0 && (
-        <Button kind="secondary" label={t('reports.drawer.dayBegan')} onPress={() => setCounting('dayBegan')} />
+        <Button
+          kind="secondary"
+          label={t('reports.drawer.dayBegan')}
+          onPress={() => setCounting('dayBegan')}
+        />
       )}
       <FigureTables tables={tables} range={oneDay(day)} />
       <BackupDue />
@@ -60,7 +64,12 @@ export function EndOfDay() {
   );
   const footer = (
     <View style={layout.tiles}>
-      <Button kind="secondary" label={t('reports.exportPdf')} busy={pdf.busy} onPress={() => pdf.endOfDay(drawer, tables)} />
+      <Button
+        kind="secondary"
+        label={t('reports.exportPdf')}
+        busy={pdf.busy}
+        onPress={() => pdf.endOfDay(drawer, tables)}
+      />
       <Button
         grow
         label={t(day === today ? 'reports.drawer.count' : 'reports.drawer.countNow')}
@@ -71,7 +80,12 @@ export function EndOfDay() {
 
   return (
     <Page {...frame} footer={footer} scroll={false}>
-      <PagedList key={saves} list={counts} header={header} renderItem={(count) => <PastCount count={count} />} />
+      <PagedList
+        key={saves}
+        list={counts}
+        header={header}
+        renderItem={(count) => <PastCount count={count} />}
+      />
       {counting && <CountSheet reason={counting} onSaved={showCount} onClose={() => setCounting(null)} />}
     </Page>
   );

@@ -38,7 +38,13 @@ export function Expenses() {
         list={list}
         amountOf={(record) => partAbout(BOTH, record)}
         header={list.items.length > 0 && <ThisMonth />}
-        empty={<Empty icon="wallet-outline" title={t('reports.expense.none')} hint={t('reports.expense.noneHint')} />}
+        empty={
+          <Empty
+            icon="wallet-outline"
+            title={t('reports.expense.none')}
+            hint={t('reports.expense.noneHint')}
+          />
+        }
       />
       {adding === 'income' && <IncomeSheet onClose={close} />}
       {adding === 'expense' && <ExpenseSheet onClose={close} />}
@@ -59,7 +65,10 @@ function ThisMonth() {
   });
   return (
     <View style={layout.tiles}>
-      <StatTile {...tileOf('income')} onPress={() => nav.push('FigureRecords', { figure: 'income', range })} />
+      <StatTile
+        {...tileOf('income')}
+        onPress={() => nav.push('FigureRecords', { figure: 'income', range })}
+      />
       <StatTile {...tileOf('expenses')} onPress={() => nav.push('Breakdown', { of: 'expenses', range })} />
     </View>
   );

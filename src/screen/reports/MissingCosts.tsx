@@ -33,7 +33,8 @@ export function MissingCosts() {
   const query = useRead('missingCosts', useParams('MissingCosts').range);
   const rows = query.data;
   if (!rows) return <WaitingPage {...frame} query={query} />;
-  if (rows.length > 0) return <CostForm key={rows.map(({ product }) => product.id).join()} rows={rows} {...frame} />;
+  if (rows.length > 0)
+    return <CostForm key={rows.map(({ product }) => product.id).join()} rows={rows} {...frame} />;
   return (
     <Page {...frame}>
       <Empty icon="check" title={t('reports.costs.none')} hint={t('reports.costs.noneHint')} />
@@ -46,7 +47,9 @@ function CostForm({ rows, ...frame }: { rows: Uncosted[]; title: string; onBack:
   const { language } = useFormat();
   const write = useWrite('saveCosts', { saved: true });
   // A cost that a product got in format 1 has not reached its earlier sales, and is offered.
-  const known = rows.map(({ product }) => (product.costPrice === null ? '' : plainMoney(product.costPrice, language)));
+  const known = rows.map(({ product }) =>
+    product.costPrice === null ? '' : plainMoney(product.costPrice, language),
+  );
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ costs: z.array(costField(language)) })),
     defaultValues: { costs: known },

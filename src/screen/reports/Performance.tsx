@@ -8,7 +8,12 @@ import { performanceRow } from '@/src/documents/reportWords';
 import { SKIP, useList } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
-import { PERFORMANCE_SORTS, type GroupFigures, type PerformanceSort, type ProductFigures } from '@/src/types/reports';
+import {
+  PERFORMANCE_SORTS,
+  type GroupFigures,
+  type PerformanceSort,
+  type ProductFigures,
+} from '@/src/types/reports';
 import { useRangeList } from './useRangeList';
 
 /** Products, families or categories. A family or a category opens its products, and a product its records. */

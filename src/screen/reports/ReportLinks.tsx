@@ -33,7 +33,9 @@ export function ReportLinks({ summary: { figures, range } }: { summary: Summary 
       <Panel flush>
         {sold && link('chart-line', t('reports.performance'), () => nav.push('Performance', { range }))}
         {sold &&
-          groupings.map((of) => link(GROUP_ICONS[of], t(`reports.by.${of}`), () => nav.push('Performance', { of, range })))}
+          groupings.map((of) =>
+            link(GROUP_ICONS[of], t(`reports.by.${of}`), () => nav.push('Performance', { of, range })),
+          )}
         {link('sleep', t('reports.slowMovers'), () => nav.push('SlowMovers', { range }))}
         {breakdown('credit-card-outline', 'methods')}
         {figures.expenses !== 0 && breakdown('wallet-outline', 'expenses')}

@@ -70,7 +70,8 @@ function Headline({ overview, today }: { overview: Overview; today: Day }) {
   const { t } = useTranslation();
   const format = useFormat();
   const nav = useNav();
-  const openAhead = () => nav.push('SubjectRecords', { subject: { about: 'anything' }, range: daysAfter(today) });
+  const openAhead = () =>
+    nav.push('SubjectRecords', { subject: { about: 'anything' }, range: daysAfter(today) });
   return (
     <>
       {overview.aheadDay && (

@@ -36,7 +36,8 @@ export function SalesChart({ summary }: { summary: Summary }) {
   function open(bar: Bar) {
     const range = daysOfBar(bar, summary);
     setChosen(bar.label);
-    if (grain === 'hour') nav.push('SubjectRecords', { subject: { about: 'hour', hour: Number(bar.label) }, range });
+    if (grain === 'hour')
+      nav.push('SubjectRecords', { subject: { about: 'hour', hour: Number(bar.label) }, range });
     else nav.push('FigureRecords', { figure: 'sales', range });
   }
 
@@ -79,7 +80,13 @@ function Plot({ summary, shown, onOpen }: { summary: Summary; shown: Bar; onOpen
       <Svg width={width} height={CHART.height}>
         <Path d={`M0 ${CHART.baseline}H${width}`} stroke={colors.line} />
         {standing.map(({ bar, box }) => (
-          <Rect key={bar.label} {...box} rx={2} fill={colors.accent} opacity={bar === shown ? 1 : RESTING_OPACITY} />
+          <Rect
+            key={bar.label}
+            {...box}
+            rx={2}
+            fill={colors.accent}
+            opacity={bar === shown ? 1 : RESTING_OPACITY}
+          />
         ))}
         {placed.map(
           ({ bar, middle, axisLabel }) =>

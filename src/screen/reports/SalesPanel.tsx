@@ -36,7 +36,9 @@ export function SalesPanel({ summary }: { summary: Summary }) {
             </Text>
           )}
           {figures.returns !== 0 && (
-            <Text variant="caption">{t('reports.afterReturns', { amount: format.money(netSales(figures)) })}</Text>
+            <Text variant="caption">
+              {t('reports.afterReturns', { amount: format.money(netSales(figures)) })}
+            </Text>
           )}
         </View>
         <Icon name="chevron-right" size={16} />
@@ -47,7 +49,10 @@ export function SalesPanel({ summary }: { summary: Summary }) {
         <>
           <View style={styles.bar}>
             {methods.map((method) => (
-              <View key={method} style={{ backgroundColor: methodFills[method], flexGrow: figures[method] }} />
+              <View
+                key={method}
+                style={{ backgroundColor: methodFills[method], flexGrow: figures[method] }}
+              />
             ))}
           </View>
           <View style={layout.wrap}>
@@ -75,7 +80,13 @@ export function SalesPanel({ summary }: { summary: Summary }) {
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: space.md, paddingBottom: space.xs, borderRadius: radius.tile },
   total: { flexDirection: 'row', paddingTop: space.md, paddingBottom: space.sm, marginRight: -space.xs },
-  bar: { flexDirection: 'row', height: space.sm, marginBottom: 2, overflow: 'hidden', borderRadius: radius.pill },
+  bar: {
+    flexDirection: 'row',
+    height: space.sm,
+    marginBottom: 2,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+  },
   method: { flexGrow: 1, minWidth: size.touch, minHeight: size.touch, justifyContent: 'center' },
   half: { minWidth: '48%' },
   legend: { ...layout.row, gap: space.xs },

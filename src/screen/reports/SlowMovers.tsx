@@ -19,7 +19,10 @@ export function SlowMovers() {
         {...useRangeList(range)}
         list={useList('slowMovers', range)}
         renderItem={(product) => (
-          <ListRow {...slowMoverRow(product, { t, format })} onPress={() => nav.push('ProductPage', { id: product.id })} />
+          <ListRow
+            {...slowMoverRow(product, { t, format })}
+            onPress={() => nav.push('ProductPage', { id: product.id })}
+          />
         )}
       />
     </Page>

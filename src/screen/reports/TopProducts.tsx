@@ -32,7 +32,11 @@ export function TopProducts({ range }: { range: DayRange }) {
             <Segments options={choices} value={list} onChange={setList} />
             <Panel flush role="group" aria-label={t(`reports.${list}`)}>
               {top[list].map((row) => (
-                <ListRow key={row.productId} {...topRow(row, list, { t, format })} onPress={() => open(row)} />
+                <ListRow
+                  key={row.productId}
+                  {...topRow(row, list, { t, format })}
+                  onPress={() => open(row)}
+                />
               ))}
             </Panel>
           </Section>

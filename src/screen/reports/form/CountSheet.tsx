@@ -42,7 +42,10 @@ export function CountSheet({ reason, onSaved, onClose }: Props) {
   const amount = optionalNumber('money', schemas.total, format.language);
   const fields = z
     .object({ counted: requiredNumber('money', schemas.total, format.language), left: amount })
-    .refine(({ counted, left }) => (left ?? 0) <= counted, { ...schemas.says('leftTooMuch'), path: ['left'] });
+    .refine(({ counted, left }) => (left ?? 0) <= counted, {
+      ...schemas.says('leftTooMuch'),
+      path: ['left'],
+    });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(fields),
     defaultValues: { counted: '', left: '' },
@@ -55,7 +58,16 @@ export function CountSheet({ reason, onSaved, onClose }: Props) {
   const goesHome = counted !== null && left !== null ? counted - left : 0;
 
   const save = handleSubmit(async (count) => {
-    if (!(await write.run({ id, dayBegan, tookShortage, counted: count.counted, left: count.left ?? undefined }))) return;
+    if (
+      !(await write.run({
+        id,
+        dayBegan,
+        tookShortage,
+        counted: count.counted,
+        left: count.left ?? undefined,
+      }))
+    )
+      return;
     onSaved();
     onClose();
   });
@@ -75,7 +87,12 @@ export function CountSheet({ reason, onSaved, onClose }: Props) {
   );
 
   return (
-    <Sheet visible title={t(`reasons.${reason}`)} onClose={askingFirst(formState.isDirty, onClose)} footer={footer}>
+    <Sheet
+      visible
+      title={t(`reasons.${reason}`)}
+      onClose={askingFirst(formState.isDirty, onClose)}
+      footer={footer}
+    >
       <FormField {...money} name="counted" label={t('reports.drawer.counted')} hint={countHint()} />
       {!dayBegan && shortage > 0 && (
         <SwitchRow
