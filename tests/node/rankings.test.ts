@@ -37,10 +37,18 @@ test('top lists, groups, slow movers and their records are those of the plain su
     fc.asyncProperty(ranges, fc.constantFrom(...PERFORMANCE_SORTS), async (range, sort) => {
       const bestSeller = (await sql.topProducts(range)).topByRevenue[0]?.productId ?? null;
       const views = (shop) =>
-        Promise.all([shop.report(range), shop.productPerformance(range, sort), shop.slowMovers(range, 40),
-shop.overview(range), shop.groupPerformance(range, sort, 'category'), shop.groupPerformance(range, sort, 'family'),
-shop.groupPerformance(range, sort, { by: 'category', id: 'reyon 3' }), shop.partyVolumes(range, 'customer'),
-shop.recordsAbout({ about: 'customer', id: null }, range), shop.recordsAbout({ about: 'product', id: bestSeller }, range)]);
+        Promise.all([
+          shop.report(range),
+          shop.productPerformance(range, sort),
+          shop.slowMovers(range, 40),
+          shop.overview(range),
+          shop.groupPerformance(range, sort, 'category'),
+          shop.groupPerformance(range, sort, 'family'),
+          shop.groupPerformance(range, sort, { by: 'category', id: 'reyon 3' }),
+          shop.partyVolumes(range, 'customer'),
+          shop.recordsAbout({ about: 'customer', id: null }, range),
+          shop.recordsAbout({ about: 'product', id: bestSeller }, range),
+        ]);
       expect(await views(sql)).toEqual(await views(memory));
     }),
     { seed: 20260630, numRuns: 20 },

@@ -28,22 +28,47 @@ describe.each(Object.entries(STORAGES))('the views of a report on %s', (_name, o
       productDraft('cake', { costPrice: null }),
     ]);
     const listed = async (subject, range = WEEK) =>
-      (await opened.shop.recordsAbout(subject, range)).items.map((record) => [record.id, partAbout(subject, record)]);
+      (await opened.shop.recordsAbout(subject, range)).items.map((record) => [
+        record.id,
+        partAbout(subject, record),
+      ]);
     return { ...opened, listed };
   }
 
   test('sizes add up to their family, and spellings of a category to one', async () => {
     const { shop } = await boutique();
-    await shop.saveSale(saleDraft('a', [['S', 2000], ['M', 3000], ['belt', 3000], ['cake', 1000]]));
+    await shop.saveSale(
+      saleDraft('a', [
+        ['S', 2000],
+        ['M', 3000],
+        ['belt', 3000],
+        ['cake', 1000],
+      ]),
+    );
     await shop.saveSale(openAmount('b', 500));
     await giveBack(shop, 'r', 'a');
     const rows = async (of, sort = 'revenue') =>
       (await shop.groupPerformance(WEEK, sort, of)).items.map((row) => [row.name, row.revenue, row.cost]);
 
-    expect(await rows('family')).toEqual([['Shirt', 48000, 36000], ['belt', 36000, 27000], ['cake', 12000, 0], ['', 500, 0]]);
-    expect(await rows('category', 'profit')).toEqual([['Tops', 48000, 36000], ['Extras', 36000, 27000], ['', 12500, 0]]);
-    expect(await rows({ by: 'family', id: 'shirt' })).toEqual([['M', 36000, 27000], ['S', 12000, 9000]]);
-    expect(await rows({ by: 'category', id: null })).toEqual([['cake', 12000, 0], ['', 500, 0]]);
+    expect(await rows('family')).toEqual([
+      ['Shirt', 48000, 36000],
+      ['belt', 36000, 27000],
+      ['cake', 12000, 0],
+      ['', 500, 0],
+    ]);
+    expect(await rows('category', 'profit')).toEqual([
+      ['Tops', 48000, 36000],
+      ['Extras', 36000, 27000],
+      ['', 12500, 0],
+    ]);
+    expect(await rows({ by: 'family', id: 'shirt' })).toEqual([
+      ['M', 36000, 27000],
+      ['S', 12000, 9000],
+    ]);
+    expect(await rows({ by: 'category', id: null })).toEqual([
+      ['cake', 12000, 0],
+      ['', 500, 0],
+    ]);
   });
 
   test('only the groupings that a shop uses are offered', async () => {
@@ -86,7 +111,12 @@ describe.each(Object.entries(STORAGES))('the views of a report on %s', (_name, o
   test('an hour, a product and "no customer" each list their own standing records', async () => {
     const { shop, clock, listed } = await boutique();
     await shop.saveParty(partyDraft('cafe'));
-    await shop.saveSale(saleDraft('nine', [['belt', 2000], ['S', 1000]]));
+    await shop.saveSale(
+      saleDraft('nine', [
+        ['belt', 2000],
+        ['S', 1000],
+      ]),
+    );
     await shop.saveSale(saleDraft('voided', [['belt', 1000]]));
     await shop.voidRecord('voided');
     clock.now = new Date(2026, 2, 2, 10);
@@ -96,10 +126,16 @@ describe.each(Object.entries(STORAGES))('the views of a report on %s', (_name, o
     await giveBack(shop, 'back', 'nine');
 
     expect(await listed({ about: 'hour', hour: 9 }, MONDAY)).toEqual([['nine', 36000]]);
-    expect(await listed({ about: 'product', id: 'belt' })).toEqual([['back', -12000], ['nine', 24000]]);
+    expect(await listed({ about: 'product', id: 'belt' })).toEqual([
+      ['back', -12000],
+      ['nine', 24000],
+    ]);
     expect(await listed({ about: 'product', id: 'belt' }, MONDAY)).toEqual([['nine', 24000]]);
     expect(await listed({ about: 'product', id: null })).toEqual([['open', 500]]);
-    expect(await listed({ about: 'customer', id: null })).toEqual([['open', 500], ['nine', 36000]]);
+    expect(await listed({ about: 'customer', id: null })).toEqual([
+      ['open', 500],
+      ['nine', 36000],
+    ]);
     expect(await listed({ about: 'customer', id: 'cafe' })).toEqual([['named', 12000]]);
   });
 
@@ -107,8 +143,13 @@ describe.each(Object.entries(STORAGES))('the views of a report on %s', (_name, o
     const { shop, listed } = await boutique();
     await shop.savePurchase(purchaseDraft('in', [['belt', 5000, 9000]]));
     await shop.saveSendBack(purchaseDraft('out', [['belt', 1000, 9000]]));
-    expect((await shop.partyVolumes(WEEK, 'supplier')).items).toMatchObject([{ partyId: null, amount: 36000 }]);
-    expect(await listed({ about: 'supplier', id: null })).toEqual([['out', -9000], ['in', 45000]]);
+    expect((await shop.partyVolumes(WEEK, 'supplier')).items).toMatchObject([
+      { partyId: null, amount: 36000 },
+    ]);
+    expect(await listed({ about: 'supplier', id: null })).toEqual([
+      ['out', -9000],
+      ['in', 45000],
+    ]);
   });
 
   test('income and expenses are one list by date, with no row lost between its pages', async () => {
@@ -119,7 +160,7 @@ describe.each(Object.entries(STORAGES))('the views of a report on %s', (_name, o
     }
     const subject = { about: 'incomeAndExpenses' };
     const rows = [];
-    for (let cursor; cursor !== null; ) {
+    for (let cursor; cursor !== null;) {
       const page = await shop.recordsAbout(subject, ALL_TIME, cursor);
       rows.push(...page.items);
       cursor = page.next;

@@ -12,7 +12,9 @@ import { openShop, partyDraft, productDraft, purchaseDraft, saleDraft } from './
 const TODAY = '2026-03-02';
 const wording = { t: i18n.getFixedT('en'), format: createFormat('en', '₺') };
 const read = (tables) =>
-  Object.fromEntries(tables.map(({ heading, rows }) => [heading, rows.map((row) => `${row.label} ${row.value}`)]));
+  Object.fromEntries(
+    tables.map(({ heading, rows }) => [heading, rows.map((row) => `${row.label} ${row.value}`)]),
+  );
 
 /** Tea sells at 120.00 and costs 90.00. */
 async function busyDay() {
@@ -30,7 +32,8 @@ async function busyDay() {
   await shop.recordIncome({ id: 'fridge', amount: 4000, method: 'cash' });
   await shop.recordOwnCash({ id: 'home', amount: 10000, reason: 'takenOut' });
   await shop.saveSendBack(purchaseDraft('stale', [['tea', 1000, 9500]]));
-  for (const reason of ['loss', 'own']) await shop.adjustStock({ id: reason, reason, lines: [{ productId: 'tea', lost: 1000 }] });
+  for (const reason of ['loss', 'own'])
+    await shop.adjustStock({ id: reason, reason, lines: [{ productId: 'tea', lost: 1000 }] });
   return opened;
 }
 
@@ -38,15 +41,28 @@ test('the result, the expenses and each method’s money add up line by line', a
   const { figures } = await (await busyDay()).shop.overview(oneDay(TODAY));
   expect(read(Object.values(BREAKDOWNS).flatMap((tables) => tables(figures, wording)))).toEqual({
     'How your earnings add up': [
-      'Sales ₺840.00', 'Returns −₺120.00', 'Cost of the goods sold −₺630.00', 'Cost of the goods returned ₺90.00',
-      'Gross profit ₺180.00', 'Expenses −₺60.00', 'Net earnings ₺120.00', 'Other income ₺40.00', 'Stock losses −₺90.00',
-      'Gain on goods sent back ₺5.00', 'Result ₺75.00',
+      'Sales ₺840.00',
+      'Returns −₺120.00',
+      'Cost of the goods sold −₺630.00',
+      'Cost of the goods returned ₺90.00',
+      'Gross profit ₺180.00',
+      'Expenses −₺60.00',
+      'Net earnings ₺120.00',
+      'Other income ₺40.00',
+      'Stock losses −₺90.00',
+      'Gain on goods sent back ₺5.00',
+      'Result ₺75.00',
     ],
     'Not in the result': ['Own use ₺90.00'],
     'Expenses by category': ['Rent ₺50.00', 'Transport ₺10.00', 'Expenses ₺60.00'],
     Cash: [
-      'Cash sales ₺500.00', 'Other income in cash ₺40.00', 'Cash for goods sent back ₺95.00', 'Received ₺635.00',
-      'Cash refunds −₺120.00', 'Cash expenses −₺10.00', 'Paid −₺130.00',
+      'Cash sales ₺500.00',
+      'Other income in cash ₺40.00',
+      'Cash for goods sent back ₺95.00',
+      'Received ₺635.00',
+      'Cash refunds −₺120.00',
+      'Cash expenses −₺10.00',
+      'Paid −₺130.00',
     ],
     Card: ['Card sales ₺100.00', 'Payments taken by card ₺30.00', 'Received ₺130.00'],
     Transfer: ['Sales by transfer ₺240.00', 'Expenses by transfer −₺50.00'],
@@ -62,12 +78,18 @@ test('End of day keeps a count’s difference through a later sale, and its PDF 
   const tables = endOfDayTables(drawer, TODAY, [{ label: 'Table 4', value: '₺35.00' }], wording);
   expect(read(tables)).toMatchObject({
     'Drawer count · 21:00': ['Expected ₺605.00', 'Counted ₺600.00', 'Short ₺5.00'],
-    'The drawer': ['Last count, 21:00 ₺600.00', 'You took out then −₺400.00', 'In and out since ₺120.00', 'Should be in the drawer ₺320.00'],
+    'The drawer': [
+      'Last count, 21:00 ₺600.00',
+      'You took out then −₺400.00',
+      'In and out since ₺120.00',
+      'Should be in the drawer ₺320.00',
+    ],
     'Open tabs': ['Table 4 ₺35.00'],
     'Cash in and out': expect.arrayContaining(['Change in cash ₺625.00', 'Cash you took out −₺500.00']),
   });
   const printed = endOfDayHtml('Shop', drawer, tables, wording).replace(/(<[^>]*>)+/g, ' ');
-  for (const row of [...Object.values(read(tables)).flat(), 'Sales less returns ₺840.00']) expect(printed).toContain(row);
+  for (const row of [...Object.values(read(tables)).flat(), 'Sales less returns ₺840.00'])
+    expect(printed).toContain(row);
 });
 
 test('nine cakes without a cost and one with give that one’s margin, and a profit "at most"', async () => {
@@ -78,7 +100,10 @@ test('nine cakes without a cost and one with give that one’s margin, and a pro
     caption: '20% margin',
     badge: { label: 'Partly no cost' },
   });
-  expect(row({ cost: 0, uncosted: 100000 })).toMatchObject({ caption: undefined, badge: { label: 'No cost' } });
+  expect(row({ cost: 0, uncosted: 100000 })).toMatchObject({
+    caption: undefined,
+    badge: { label: 'No cost' },
+  });
   expect(row({ cost: 0, uncosted: 0 })).toMatchObject({ caption: '100% margin', badge: undefined });
 
   const { shop } = await openShop();
@@ -90,7 +115,11 @@ test('nine cakes without a cost and one with give that one’s margin, and a pro
 
 test('the chart leaves out the hours of the night, and a month’s bar keeps to the range', async () => {
   const { shop, clock } = await busyDay();
-  const ends = async () => drawnBars(await shop.overview(oneDay(TODAY))).map((bar) => bar.label).join().replace(/,.*,/, '–');
+  const ends = async () =>
+    drawnBars(await shop.overview(oneDay(TODAY)))
+      .map((bar) => bar.label)
+      .join()
+      .replace(/,.*,/, '–');
   expect(await ends()).toBe('08–20');
   clock.now = new Date(2026, 2, 2, 23);
   await shop.saveSale(saleDraft('late', [['tea', 1000]]));
