@@ -6,7 +6,8 @@ test('an unknown code becomes a product in the cart, paid partly by card', async
   await openTab(page, 'Sell');
   await field(page, 'Search or scan a code').fill('8690001');
   await page.keyboard.press('Enter');
-  await button(page, 'Add product').first().click();
+  await button(page, 'Add').click();
+  await button(page, 'New product').click();
   await field(page, 'Name').fill('Soap');
   await field(page, 'Sale price').fill('50');
   await field(page, 'Starting quantity').fill('9');

@@ -61,6 +61,44 @@ async function serveTables({ page, t, look, tap, open, choose, type, sees, tab, 
   await sees(t('sell.receipt', { number: 2 }));
 }
 
+async function keepTabs({ page, t, look, tap, open, type, sees, money, sheetsClosed }) {
+  const openCart = (n) => page.viewportSize().width < 768 && tap('sell.cartCount', { n });
+  const table = t('sell.table', { n: 1 });
+  await open('Çay,');
+  await openCart(1);
+  await tap('sell.name');
+  await tap('sell.table', { n: 1 });
+  await open('Çay,');
+  await openCart(1);
+  await tap('sell.name');
+  await type('sell.nameLabel', 'Bahçe');
+  await look('name');
+  await tap('sell.park');
+  await sheetsClosed();
+  await open(table);
+  await open('Çay,');
+  await open('Çay,');
+  await look('tabs');
+
+  await page.clock.setSystemTime(new Date(2026, 2, 12, 11, 45));
+  await page.reload();
+  await sees(`${money(7500)} · ${t('sell.hours', { n: 1 })}`);
+  await openCart(3);
+  await tap('sell.split');
+  await open('Çay');
+  await look('split');
+  await tap('sell.payChosen', { amount: money(2500) });
+  await look('part');
+  await tap('sell.confirm', { amount: money(2500) });
+  await sees(t('sell.receipt', { number: 3 }));
+  await open(table);
+  await tap('sell.confirm', { amount: money(5000) });
+  await sees(t('sell.receipt', { number: 4 }));
+  await open('Bahçe');
+  await tap('sell.confirm', { amount: money(2500) });
+  await sees(t('sell.receipt', { number: 5 }));
+}
+
 async function review({ page, t, look, press, tap, open, sees, tab, back, money, download, sheetsClosed }) {
   await tab('Reports');
   await page.getByText(t('reports.custom')).click();
@@ -137,5 +175,5 @@ async function lockUp({ page, t, look, tap, open, type, sees, tab, back, downloa
 }
 
 shopDay('cafe', ['en', 'dark'], async (hands) => {
-  for (const part of [writeMenu, serveTables, review, lockUp]) await part(hands);
+  for (const part of [writeMenu, serveTables, keepTabs, review, lockUp]) await part(hands);
 });

@@ -1,0 +1,115 @@
+import { button, expect, field, openTab, test } from '../shop';
+import { CODES, openCounter } from './counter';
+
+test('a scan is added at any moment, with no click on the box and no keyboard', async ({ page }) => {
+  const { scan, add, asks, confirm, box, openCart, press } = await openCounter(page);
+  await scan(CODES.milk);
+  await asks('34.90');
+  await add('Bread');
+  await scan(CODES.milk);
+  await confirm('82.30');
+  await scan(CODES.gum);
+  await openCart();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await scan(CODES.gum);
+  await asks('10.00');
+  await press('Close');
+  await scan(CODES.waterCase);
+  await asks('210.00');
+  await openTab(page, 'Stock');
+  await page.getByRole('textbox').click();
+  await openTab(page, 'Sell');
+  await scan(CODES.shirtL);
+  await asks('1,309.00');
+  await expect(box).toHaveAttribute('inputmode', 'none');
+});
+
+test('typed words never run into a scan, and a count multiplies it', async ({ page }) => {
+  const { scan, add, asks, confirm, box, tile } = await openCounter(page);
+  await box.click();
+  await expect(box).toHaveAttribute('inputmode', 'text');
+  await page.keyboard.type('bre');
+  await expect(tile('Milk')).toBeHidden();
+  await add('Bread');
+  await scan(CODES.milk);
+  await asks('47.40');
+  await scan(`che${CODES.milk}`);
+  await confirm('82.30');
+  await expect(box).toHaveAttribute('inputmode', 'none');
+
+  await scan(`3*${CODES.gum}`);
+  await asks('15.00');
+  await page.keyboard.type('3*');
+  await add('Water');
+  await asks('45.00');
+  await page.keyboard.type('2 bread\n');
+  await asks('70.00');
+  await page.keyboard.type('2*\n');
+  await scan(CODES.gum);
+  await asks('80.00');
+});
+
+test('weighed goods: their code asks the weight, a scan is no weight, and a label is asked about once', async ({ page }) => {
+  const { scan, asks, sees, press, answer } = await openCounter(page);
+  await scan(CODES.cheese);
+  await expect(field(page, 'Quantity (kg)')).toBeFocused();
+  await scan(CODES.gum);
+  await expect(field(page, 'Quantity (kg)')).toHaveValue('');
+  await answer('Quantity (kg)', '0,25');
+  await press('Weigh Cheese');
+  await answer('Quantity (kg)', '0.5');
+  await asks('150.00');
+  await scan(CODES.cheeseLabel);
+  await sees('₺7.35');
+  await press(/^Weight 0.735 kg/);
+  await asks('297.00');
+  await scan(CODES.cheeseLabel);
+  await asks('444.00');
+  await sees('Cart · 4');
+
+  await openTab(page, 'More');
+  await press(/^Settings/);
+  await page.getByRole('radio', { name: 'Price' }).click();
+  await press('Back');
+  await openTab(page, 'Sell');
+  await scan(CODES.cheeseLabel);
+  await asks('451.35');
+});
+
+test('missed scans stay in view until each is dealt with, or the sale ends', async ({ page }) => {
+  const { scan, asks, sees, press, confirm } = await openCounter(page);
+  const about = (code, name) => button(page.getByRole('group', { name: code }), name).click();
+  await scan(CODES.archived);
+  await sees('Old Soap is archived');
+  await press('Bring back');
+  await asks('22.00');
+
+  for (const code of ['11111111', '22222222', '11111111', '33333333']) await scan(code);
+  await sees('Unknown code 11111111 (×2)');
+  await sees('Unknown code 22222222');
+  await press('Add');
+  await about('11111111', 'New product');
+  await field(page, 'Name').fill('Candle');
+  await field(page, 'Sale price').fill('7');
+  await press('Save');
+  await about('22222222', 'Add to a product');
+  await press(/^Milk/);
+  await sees('Code added to Milk');
+  await press('Close');
+  await asks('70.90');
+  await scan('11111111');
+  await scan('22222222');
+  await sees('Unknown code 33333333');
+  await confirm('112.80');
+  await expect(page.getByText('Unknown code')).toHaveCount(0);
+});
+
+test('words that find nothing become the new product’s name', async ({ page }) => {
+  const { press, asks } = await openCounter(page);
+  await page.keyboard.type('Green Olives');
+  await press('Add product');
+  await expect(field(page, 'Name')).toHaveValue('Green Olives');
+  await field(page, 'Sale price').fill('80');
+  await press('Save');
+  await asks('80.00');
+});
