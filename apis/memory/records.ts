@@ -1,6 +1,6 @@
 import { inRange } from '@/src/rules/days';
 import { standing } from '@/src/rules/records';
-import { partySearchKey, productSearchKey } from '@/src/rules/text';
+import { partySearchKey, productSearchKey, recordSearchKey } from '@/src/rules/text';
 import type { RecordKind, ShopRecord } from '@/src/types/records';
 import type { RecordReads, RecordWrites } from '@/src/types/storage';
 import { falling, holds, patch, pick, sorted, type MemoryShop } from './shop';
@@ -57,16 +57,24 @@ export function recordReads(shop: MemoryShop): RecordReads {
         .slice(0, limit)
         .map((record) => (headsOnly ? { ...record, lines: [] } : record));
     },
-    async searchSales({ words, number, before = Infinity, limit }) {
-      const matches = (sale: ShopRecord) =>
-        sale.number === number ||
-        pick(shop.parties, [sale.partyId ?? '']).some((party) => holds(partySearchKey(party), words)) ||
-        pick(
-          shop.products,
-          sale.lines.map((line) => line.productId ?? ''),
-        ).some((product) => holds(productSearchKey(product), words));
+    async searchRecords({ kind, words, number, range, method, before = Infinity, limit }) {
+      const holdsWords = (record: ShopRecord, productId: string | null) => {
+        const party = pick(shop.parties, [record.partyId ?? '']).map(partySearchKey);
+        const product = pick(shop.products, [productId ?? '']).map(productSearchKey);
+        return holds([recordSearchKey(record), ...party, ...product].join(' '), words);
+      };
+      const isPaidSo = (record: ShopRecord) =>
+        record.voidedAt === null && (record.method === method || (method === 'card' && record.cardPart > 0));
       return all()
-        .filter((record) => record.kind === 'sale' && record.seq < before && matches(record))
+        .filter(
+          (record) =>
+            record.kind === kind &&
+            record.seq < before &&
+            (!range || inRange(record.day, range)) &&
+            (!method || isPaidSo(record)) &&
+            ((number !== null && record.number === number) ||
+              record.lines.some((line) => holdsWords(record, line.productId))),
+        )
         .reverse()
         .slice(0, limit);
     },
@@ -89,10 +97,17 @@ export function recordReads(shop: MemoryShop): RecordReads {
           ? { productId, day: last.day, turn: last.turn, baseline: last.lines.some((line) => line.baseline) }
           : [];
       }),
-    lastSuppliers: async (ids) =>
-      ids.flatMap((productId) => {
-        const partyId = latest(productId, 'purchase')?.partyId;
-        return partyId ? [{ productId, partyId }] : [];
+    lastBought: async (ids, supplierId = null) =>
+      [...ids].sort().flatMap((productId) => {
+        const purchases = standing(historyOf(shop, productId), 'purchase');
+        const last = purchases.filter(({ partyId }) => partyId === (supplierId ?? partyId)).at(-1);
+        const [line] = sorted(
+          last?.lines ?? [],
+          falling(({ total }) => total),
+        );
+        if (!last || !line) return [];
+        const { packSize, unitPrice, unitCost } = line;
+        return { productId, partyId: last.partyId, packSize, unitPrice, unitCost };
       }),
     lastSoldDays: async (ids) =>
       ids.flatMap((productId) => {
@@ -108,6 +123,8 @@ export const recordWrites = (shop: MemoryShop): RecordWrites => ({
     records.forEach(({ id, voidedAt, replaced, turn }) =>
       patch(shop.records, id, () => ({ voidedAt, replaced, turn })),
     ),
+  // This storage keeps no keys.
+  putRecordKeys: async () => {},
   reserveSeq: async (seq) => void (shop.counters.reservedSeq = Math.max(seq, lastSeq(shop))),
   async deleteRecords(ids) {
     shop.counters.reservedSeq = lastSeq(shop);

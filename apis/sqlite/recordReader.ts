@@ -1,20 +1,16 @@
+import { LIMITS } from '@/src/rules/limits';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
-import type { Day, Line, RecordKind, ShopRecord } from '@/src/types/records';
-import type { HistoryQuery, RecordQuery, RecordReads, SaleSearch } from '@/src/types/storage';
+import type { Day, Line, ShopRecord } from '@/src/types/records';
+import type { HistoryQuery, RecordQuery, RecordReads } from '@/src/types/storage';
 import { holdsSold } from './productTotals';
 import { LINE_FIELDS, RECORD_FIELDS } from './recordFields';
-import { LIST, allOf, firstRow, holdsWords, keyOf, kindIn, list, type Clause, type Stored } from './sql';
+import { matchingRecords } from './recordSearch';
+import { LIST, allOf, firstRow, keyOf, kindIn, list, movementsOf, type Stored } from './sql';
 
 const RECORD_COLUMNS = `${RECORD_FIELDS.join()}, coalesce(place, seq) AS place, coalesce(turn, seq) AS turn,
   (SELECT id FROM parties WHERE key = records.party) AS partyId,
   (SELECT id FROM records AS parents WHERE parents.seq = records.parent) AS parentId`;
 
-/** Without statistics, SQLite would go through all of a product's sales to find its few other records. */
-const movementsOf = (kinds?: readonly RecordKind[]) =>
-  kinds && !kinds.includes('sale') ? 'movements INDEXED BY movements_kind' : 'movements';
-
-/** Up to this many matching products or customers, a search follows each one's own index. */
-const FEW_MATCHES = 200;
 const NO_END = Number.MAX_SAFE_INTEGER;
 
 export function recordReader(db: SqlDriver): RecordReads {
@@ -90,63 +86,6 @@ export function recordReader(db: SqlDriver): RecordReads {
     );
   }
 
-  async function searchSales({ words, number, before = NO_END, limit }: SaleSearch) {
-    const holds = allOf(...holdsWords(words));
-    const matches = async (table: string, condition: string) => {
-      const sql = `SELECT key FROM ${table} WHERE ${condition} AND ${holds.sql} LIMIT ${FEW_MATCHES + 1}`;
-      return (await db.all<{ key: number }>(sql, holds.params)).map((row) => row.key);
-    };
-    const products = await matches('products', '1');
-    const customers = await matches('parties', `+type = 'customer'`);
-    const newest = (condition: string) =>
-      `SELECT seq FROM records WHERE +kind = 'sale' AND seq < ? AND ${condition} ORDER BY seq DESC LIMIT ?`;
-
-    // Words that match many names match many sales, so reading back from the newest sale soon fills a page.
-    const sources: Clause[] = [
-      [newest('number = ?'), before, number, limit],
-      customers.length > FEW_MATCHES
-        ? [newest(`+party IN (SELECT key FROM parties WHERE ${holds.sql})`), before, ...holds.params, limit]
-        : [
-            `SELECT seq FROM records INDEXED BY records_customer
-            WHERE kind = 'sale' AND party IS NOT NULL AND party IN ${LIST} AND seq < ? ORDER BY seq DESC LIMIT ?`,
-            list(customers),
-            before,
-            limit,
-          ],
-      products.length > FEW_MATCHES
-        ? [
-            newest(`EXISTS (SELECT 1 FROM lines CROSS JOIN products ON key = product
-              WHERE record = seq AND ${holds.sql})`),
-            before,
-            ...holds.params,
-            limit,
-          ]
-        : [
-            `SELECT DISTINCT record FROM json_each(?) CROSS JOIN movements ON product = value AND record IN (
-              SELECT record FROM movements WHERE product = value AND record < ? AND kind = 'sale'
-              ORDER BY record DESC LIMIT ?
-            ) ORDER BY record DESC LIMIT ?`,
-            list(products),
-            before,
-            limit,
-            limit,
-          ],
-    ];
-    const found = sources.map(([sql]) => `SELECT * FROM (${sql})`).join(' UNION ');
-    return select(`SELECT ${RECORD_COLUMNS} FROM records WHERE seq IN (${found}) ORDER BY seq DESC LIMIT ?`, [
-      ...sources.flatMap(([, ...params]) => params),
-      limit,
-    ]);
-  }
-
-  /** For each product, a column of its latest standing record of a kind. */
-  const latest = (kind: 'sale' | 'purchase', column: string, alias: string) =>
-    `SELECT * FROM (SELECT id AS productId, (
-      SELECT ${column} FROM ${movementsOf([kind])}
-      CROSS JOIN records ON seq = record
-      WHERE product = products.key AND ${kindIn([kind], 'movements')} AND voidedAt IS NULL ORDER BY record DESC LIMIT 1
-    ) AS ${alias} FROM products WHERE id IN ${LIST}) WHERE ${alias} IS NOT NULL`;
-
   return {
     lastNumbers: () =>
       firstRow(
@@ -170,7 +109,13 @@ export function recordReader(db: SqlDriver): RecordReads {
         [seq, mostLines < NO_END ? seq : NO_END, mostLines, limit],
       ),
     findRecords,
-    searchSales,
+    async searchRecords(search) {
+      const [found, ...params] = await matchingRecords(db, search);
+      return select(
+        `SELECT ${RECORD_COLUMNS} FROM records WHERE seq IN (${found}) ORDER BY seq DESC LIMIT ?`,
+        [...params, search.limit],
+      );
+    },
     productHistory,
     async productsWith(kinds, ids) {
       const rows = await db.all<{ id: string }>(
@@ -195,8 +140,28 @@ export function recordReader(db: SqlDriver): RecordReads {
       );
       return rows.map((row) => ({ ...row, baseline: row.baseline === 1 }));
     },
-    lastSuppliers: (ids) =>
-      db.all(latest('purchase', '(SELECT id FROM parties WHERE key = party)', 'partyId'), [list(ids)]),
-    lastSoldDays: (ids) => db.all(latest('sale', 'day', 'day'), [list(ids)]),
+    lastBought: (ids, partyId = null) =>
+      db.all(
+        `SELECT productId, partyId, packSize, unitPrice, unitCost FROM (
+          SELECT products.id AS productId, (SELECT id FROM parties WHERE key = party) AS partyId,
+            packSize, unitPrice, unitCost, max(lines.total * ${LIMITS.lines} - position)
+          FROM products CROSS JOIN records ON seq = (
+            SELECT record FROM ${movementsOf(['purchase'])} CROSS JOIN records ON seq = record
+            WHERE product = products.key AND ${kindIn(['purchase'], 'movements')} AND voidedAt IS NULL
+              AND (? IS NULL OR party = ${keyOf('parties')})
+            ORDER BY record DESC LIMIT 1
+          ) CROSS JOIN lines ON record = seq AND product = products.key
+          WHERE products.id IN ${LIST} GROUP BY products.id
+        )`,
+        [partyId, partyId, list(ids)],
+      ),
+    lastSoldDays: (ids) =>
+      db.all(
+        `SELECT * FROM (SELECT id AS productId, (
+          SELECT day FROM movements CROSS JOIN records ON seq = record
+          WHERE product = products.key AND movements.kind = 'sale' AND voidedAt IS NULL ORDER BY record DESC LIMIT 1
+        ) AS day FROM products WHERE id IN ${LIST}) WHERE day IS NOT NULL`,
+        [list(ids)],
+      ),
   };
 }

@@ -1,6 +1,7 @@
 import { balanceDelta } from '@/src/rules/balance';
 import { distinct } from '@/src/rules/collections';
 import { lastDueOf } from '@/src/rules/dues';
+import { recordSearchKey } from '@/src/rules/text';
 import type { SqlDriver } from '@/src/types/platform';
 import type { ShopRecord } from '@/src/types/records';
 import type { RecordWrites } from '@/src/types/storage';
@@ -13,6 +14,7 @@ const RECORD_COLUMNS = [
   'turn',
   'balanceDelta',
   'lastDue',
+  'search',
   'recordSeal',
   'markSeal',
 ] as const;
@@ -24,6 +26,7 @@ const recordRow = (record: ShopRecord) => ({
   turn: record.turn === record.seq ? null : record.turn,
   balanceDelta: balanceDelta(record),
   lastDue: lastDueOf(record),
+  search: recordSearchKey(record),
 });
 
 const writeRecords = forRows(
@@ -53,6 +56,10 @@ const writeMarks = forRows(
     balanceDelta = given.balanceDelta, markSeal = given.markSeal
   FROM given WHERE records.seq = given.seq`,
 );
+const writeKeys = forRows(
+  ['seq', 'search'],
+  'UPDATE records SET search = given.search FROM given WHERE records.seq = given.seq',
+);
 
 export function recordWriter(db: SqlDriver): RecordWrites {
   async function insertRecords(records: ShopRecord[]) {
@@ -76,6 +83,7 @@ export function recordWriter(db: SqlDriver): RecordWrites {
   return {
     insertRecords,
     amendRecords: (records) => writeMarks(db, records.map(recordRow)),
+    putRecordKeys: (records) => writeKeys(db, records.filter(recordSearchKey).map(recordRow)),
     reserveSeq: (seq) => db.run('UPDATE counters SET reservedSeq = ? WHERE reservedSeq < ?', [seq, seq]),
     async deleteRecords(ids) {
       const params = [list(ids)];

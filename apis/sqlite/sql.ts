@@ -33,6 +33,10 @@ export function kindIn(kinds: readonly RecordKind[], table: 'records' | 'movemen
   return kinds.includes('sale') ? among : `${among} AND ${table}.kind <> 'sale'`;
 }
 
+/** Without statistics, SQLite would go through all of a product's sales to find its few other records. */
+export const movementsOf = (kinds?: readonly RecordKind[]): string =>
+  kinds && !kinds.includes('sale') ? 'movements INDEXED BY movements_kind' : 'movements';
+
 export const replacing = (columns: readonly string[]): string =>
   columns.map((column) => `${column} = excluded.${column}`).join(', ');
 

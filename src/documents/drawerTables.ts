@@ -29,23 +29,22 @@ export const expectedRow = (expected: Money, isNow: boolean, { t, format }: Word
   strong: true,
 });
 
-function countTable(count: DrawerCount, wording: Wording): FigureTable {
+export function countRows(count: Parameters<typeof differenceOf>[0], wording: Wording): FigureRow[] {
   const { t, format } = wording;
-  const { total, expected, reason } = count;
-  const counted = { label: t('reports.drawer.counted'), value: format.money(total) };
+  const counted = { label: t('reports.drawer.counted'), value: format.money(count.total) };
   const difference = differenceOf(count);
-  return {
-    heading: dotted(t(`reasons.${reason}`), reason === 'counted' && format.time(count)),
-    rows:
-      expected === null || difference === null
-        ? [counted]
-        : [
-            { label: t('reports.drawer.wasExpected'), value: format.money(expected) },
-            counted,
-            differenceRow(difference, wording),
-          ],
-  };
+  if (count.expected === null || difference === null) return [counted];
+  const expected = { label: t('reports.drawer.wasExpected'), value: format.money(count.expected) };
+  return [expected, counted, differenceRow(difference, wording)];
 }
+
+const countTable = (count: DrawerCount, wording: Wording): FigureTable => ({
+  heading: dotted(
+    wording.t(`reasons.${count.reason}`),
+    count.reason === 'counted' && wording.format.time(count),
+  ),
+  rows: countRows(count, wording),
+});
 
 function runningTable({ day, latest, emptied, expected }: Drawer, today: Day, wording: Wording): FigureTable {
   const { t, format } = wording;

@@ -6,10 +6,13 @@ import type { Language } from '@/src/types/records';
 
 /** In CSS pixels, with room to spare on A4 at either platform's scale. */
 export const PAGE_WIDTH = 520;
-const PAGE_HEIGHT = 720;
+const PAGE_HEIGHT = 750;
 const LINE_HEIGHT = 13;
 const CELL_PADDING = 7;
+const DENSE_PADDING = 2;
 const HEADING_HEIGHT = 32;
+/** A title's letters against those of the text. */
+const TITLE_SCALE = 1.7;
 /** Wider than most letters, so that an estimate errs towards an early break. */
 const LETTER_WIDTH = 6;
 
@@ -39,6 +42,8 @@ interface Printout {
   /** Lines under the title, on every page. */
   subtitles: string[];
   language: Language;
+  /** Rows stand closer. */
+  dense?: boolean;
   sections: Section[];
 }
 
@@ -47,12 +52,14 @@ interface Piece {
   html: string;
   height: number;
   lead?: Piece;
+  /** It starts no page: the piece before it comes along. */
+  follows?: boolean;
 }
 
 export const escapeHtml = (text: string): string =>
   text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
-/** A table of labels and values, without a header row. It stays on one page. */
+/** A table of labels and values, without a header row. It stays on one page, and without a heading never alone. */
 export const valueTable = (rows: PrintRow[], heading?: string): Section => ({
   heading,
   columns: [
@@ -80,15 +87,16 @@ h2 { margin: 0; padding: 14px 0 2px; font-size: 12px; line-height: 16px; }
 p { margin: 0; padding-top: ${CELL_PADDING}px; }
 svg { display: block; width: 100%; }
 .row { display: flex; gap: 8px; padding: 3px 0; border-bottom: 1px solid ${light.colors.line}; break-inside: avoid; }
+.dense .row { padding: 1px 0 0; }
 .row > div { min-width: 0; }
 .strong { font-weight: 700; }
 .detail { margin-top: -1px; padding-top: 0; background: ${light.colors.panel}; color: ${light.colors.muted}; }
 .struck { text-decoration: line-through; }`;
 
 const textHeight = (text: string, width: number) =>
-  LINE_HEIGHT * Math.max(1, Math.ceil((text.length * LETTER_WIDTH) / width));
+  LINE_HEIGHT * (text === '' ? 1 : Math.ceil((text.length * LETTER_WIDTH) / width));
 
-function rowPiece(table: Column[], { cells, look, columns = table }: PrintRow): Piece {
+function rowPiece(table: Column[], { cells, look, columns = table }: PrintRow, padding: number): Piece {
   const whole = sumOf(columns, (column) => column.share);
   const drawn = columns.map(({ share, numeric }, index) => {
     const text = cells[index] ?? '';
@@ -99,14 +107,14 @@ function rowPiece(table: Column[], { cells, look, columns = table }: PrintRow): 
   });
   return {
     html: `<div class="row ${look ?? ''}">${drawn.map((cell) => cell.html).join('')}</div>`,
-    height: Math.max(...drawn.map((cell) => cell.height)) + CELL_PADDING,
+    height: Math.max(...drawn.map((cell) => cell.height)) + padding,
   };
 }
 
-function piecesOf(section: Section): Piece[] {
+function piecesOf(section: Section, padding: number): Piece[] {
   if ('note' in section) {
     const height = textHeight(section.note, PAGE_WIDTH) + CELL_PADDING;
-    return [{ html: `<p>${escapeHtml(section.note)}</p>`, height }];
+    return [{ html: `<p>${escapeHtml(section.note)}</p>`, height, follows: true }];
   }
   const lead = section.heading
     ? { html: `<h2>${escapeHtml(section.heading)}</h2>`, height: HEADING_HEIGHT }
@@ -115,24 +123,34 @@ function piecesOf(section: Section): Piece[] {
 
   const { columns, rows } = section;
   if (columns.some((column) => column.label !== '')) {
-    const labels = rowPiece(columns, { cells: columns.map((column) => column.label), look: 'strong' });
+    const labels = rowPiece(
+      columns,
+      { cells: columns.map((column) => column.label), look: 'strong' },
+      padding,
+    );
     lead.html += labels.html;
     lead.height += labels.height;
   }
-  const pieces = rows.map((row) => ({ ...rowPiece(columns, row), lead }));
+  const pieces = rows.map((row) => ({ ...rowPiece(columns, row, padding), lead }));
   if (!section.unbroken || pieces.length === 0) return pieces;
-  return [
-    { html: pieces.map(({ html }) => html).join(''), height: sumOf(pieces, ({ height }) => height), lead },
-  ];
+  const html = pieces.map((piece) => piece.html).join('');
+  return [{ html, height: sumOf(pieces, ({ height }) => height), lead, follows: !section.heading }];
+}
+
+/** The height of the pieces, from this one on, that must share a page with the one before. */
+function heightFollowing(pieces: Piece[], at: number): number {
+  const piece = pieces[at];
+  return piece?.follows ? (piece.lead?.height ?? 0) + piece.height + heightFollowing(pieces, at + 1) : 0;
 }
 
 function paginate(pieces: Piece[], room: number): string[] {
   const pages: string[] = [];
   let page = { html: '', height: 0 };
   let shownLead: Piece | undefined;
-  for (const piece of pieces) {
+  for (const [at, piece] of pieces.entries()) {
     let lead = piece.lead === shownLead ? undefined : piece.lead;
-    if (page.height > 0 && page.height + (lead?.height ?? 0) + piece.height > room) {
+    const needed = (lead?.height ?? 0) + piece.height + heightFollowing(pieces, at + 1);
+    if (page.height > 0 && page.height + needed > room) {
       pages.push(page.html);
       page = { html: '', height: 0 };
       lead = piece.lead;
@@ -145,9 +163,11 @@ function paginate(pieces: Piece[], room: number): string[] {
 }
 
 /** A table without rows is left out, with its heading. */
-export function a4Document({ title, subtitles, language, sections }: Printout): string {
-  const headerHeight = 2 * HEADING_HEIGHT + sumOf(subtitles, (line) => textHeight(line, PAGE_WIDTH));
-  const pages = paginate(sections.flatMap(piecesOf), PAGE_HEIGHT - headerHeight);
+export function a4Document({ title, subtitles, language, dense, sections }: Printout): string {
+  const titleHeight = TITLE_SCALE * textHeight(title, PAGE_WIDTH / TITLE_SCALE) + CELL_PADDING;
+  const headerHeight = titleHeight + sumOf(subtitles, (line) => textHeight(line, PAGE_WIDTH));
+  const pieces = sections.flatMap((section) => piecesOf(section, dense ? DENSE_PADDING : CELL_PADDING));
+  const pages = paginate(pieces, PAGE_HEIGHT - headerHeight);
   const titles = `<div><h1>${escapeHtml(title)}</h1>${subtitles.map(escapeHtml).join('<br>')}</div>`;
   const body = pages.map(
     (page, index) =>
@@ -155,5 +175,5 @@ export function a4Document({ title, subtitles, language, sections }: Printout): 
   );
   return `<!DOCTYPE html><html lang="${language}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escapeHtml(title)}</title><style>${STYLE}</style></head><body>${body.join('')}</body></html>`;
+<title>${escapeHtml(title)}</title><style>${STYLE}</style></head><body class="${dense ? 'dense' : ''}">${body.join('')}</body></html>`;
 }

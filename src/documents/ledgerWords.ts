@@ -4,7 +4,7 @@ import type { Wording } from '@/lib/format';
 import { passesLimit } from '@/src/rules/balance';
 import { daysBetween } from '@/src/rules/days';
 import { overdueOf } from '@/src/rules/dues';
-import { kindOf } from '@/src/rules/kinds';
+import { goesBack } from '@/src/rules/kinds';
 import type { Day, DueTerms, Line, Money, Party, PartyType, ShopRecord } from '@/src/types/records';
 import { dotted, methodName, recordTitle } from './recordWords';
 
@@ -55,7 +55,7 @@ export const partyMarks = (party: Party, today: Day, t: TFunction) =>
 
 /** Goods that came off an account were not had on credit, so their method goes unsaid. */
 export function ledgerTitle(record: ShopRecord, t: TFunction): string {
-  const offAccount = record.method === 'credit' && kindOf(record).balance(record) < 0;
+  const offAccount = record.method === 'credit' && goesBack(record);
   return dotted(recordTitle(record, t), !offAccount && methodName(record, t));
 }
 

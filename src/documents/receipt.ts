@@ -1,80 +1,94 @@
-// The rows of a receipt. The screen and the PDF show the same ones.
+// A record as its receipt has it. The screen, the PDF and the plain text show the same rows; notes stay private.
+import type { TFunction } from 'i18next';
 import type { Wording } from '@/lib/format';
-import { balanceDelta } from '@/src/rules/balance';
-import { sumOf } from '@/src/rules/collections';
-import { cashDue, changeDue } from '@/src/rules/sale';
-import type { NamedRecord, ShopRecord } from '@/src/types/records';
-import { a4Document, valueTable } from './html';
-import { dotted, lineDetail, lineName, methodName, recordMoment, recordTitle, voidNote } from './recordWords';
+import { isKind } from '@/src/rules/records';
+import { beforeDiscount, returnedQuantities } from '@/src/rules/sale';
+import type { LinkedRecord, Settings } from '@/src/types/records';
+import { a4Document, valueTable, type PrintRow, type Section } from './html';
+import { sumRows } from './receiptSums';
+import { dotted, lineDetail, lineName, recordMoment, recordTitle, voidNote } from './recordWords';
 
-/** Everything under the lines: the sum, how it was paid, and what it did to the balance. */
-export function sumRows(record: ShopRecord, children: ShopRecord[], { t, format }: Wording) {
-  const { total, discount, method, cardPart, tendered, balanceBefore } = record;
-  const rows: { label: string; value: string; strong: boolean }[] = [];
-  const add = (label: string, amount: number, strong = false) =>
-    rows.push({ label, value: format.money(amount), strong });
+type Shop = Pick<Settings, 'shopName' | 'shopDetails'>;
 
-  if (discount > 0) {
-    add(t('history.subtotal'), total + discount);
-    add(t('history.discount'), -discount);
-  }
-  add(t('history.total'), total, true);
-  if (method !== null) add(methodName(record, t), cashDue(total, cardPart));
-  if (cardPart > 0) add(t('methods.card'), cardPart);
-  const change = changeDue(total, record);
-  if (tendered !== null && change !== null) {
-    add(t('history.handedOver'), tendered);
-    add(t('history.change'), change, true);
-  }
-  // A part paid that was voided on its own no longer counts; one voided with the record is shown as it was.
-  const paid = children.filter((child) => child.kind === 'payment' && child.voidedAt === record.voidedAt);
-  for (const part of paid)
-    add(t('history.paidNow', { method: t(`methods.${part.method ?? 'cash'}`) }), part.total);
-  const left = total - sumOf(paid, (part) => part.total);
-  if (paid.length > 0) add(t('history.leftOnAccount'), left);
-  if (balanceBefore !== null) {
-    add(t('history.balanceBefore'), balanceBefore);
-    add(
-      t('history.balanceAfter'),
-      balanceBefore + balanceDelta({ ...record, voidedAt: null }) - (total - left),
-      true,
-    );
-  }
-  return rows;
+/** With more lines than this, the rows move closer, so that thirty fit on a page. */
+const ROOMY_LINES = 15;
+
+/** A return names its sale. */
+export const receiptTitle = ({ record, parent }: LinkedRecord, t: TFunction): string =>
+  isKind(record, 'return') ? t('history.returnOf', { number: parent?.number }) : recordTitle(record, t);
+
+export function receiptLines({ record, parent, children }: LinkedRecord, { t, format }: Wording) {
+  const returned = returnedQuantities(children);
+  return record.lines.map((line) => {
+    const { position, listPrice, packSize, unit } = line;
+    const back = returned.get(position);
+    return {
+      name: lineName(line, t),
+      detail: lineDetail(line, format),
+      amount: format.money(beforeDiscount(line, parent)),
+      usualPrice: isKind(record, 'sale') && listPrice !== null ? format.money(listPrice) : '',
+      returned: back ? t('history.cameBack', { qty: format.packs(back, packSize, unit) }) : '',
+    };
+  });
 }
 
-export function receiptHtml(
-  shopName: string,
-  { record, children }: { record: NamedRecord; children: ShopRecord[] },
-  words: Wording,
-): string {
-  const { t, format } = words;
+function headLines(linked: LinkedRecord, wording: Wording): string[] {
+  const { record } = linked;
+  const title = dotted(receiptTitle(linked, wording.t), recordMoment(record, wording.format));
+  return [title, record.partyName ?? '', voidNote(record, wording)].filter(Boolean);
+}
+
+/** The address, phone and IBAN, on one line. */
+export const detailsNote = ({ shopDetails }: Shop): Section[] =>
+  shopDetails ? [{ note: dotted(...shopDetails.split('\n')) }] : [];
+
+export function receiptHtml(shop: Shop, linked: LinkedRecord, wording: Wording): string {
+  const { t, format } = wording;
+  const lines = receiptLines(linked, wording);
+  const reduced = lines.some((line) => line.usualPrice);
+  const sums = sumRows(linked, wording).map(({ label, value, strong }): PrintRow => ({
+    cells: [label, value],
+    look: strong ? 'strong' : undefined,
+  }));
   return a4Document({
-    title: shopName,
+    title: shop.shopName,
     language: format.language,
-    subtitles: [
-      dotted(recordTitle(record, t), recordMoment(record, format)),
-      ...(record.partyName === null ? [] : [record.partyName]),
-      ...(record.voidedAt === null ? [] : [voidNote(record.voidedAt, words)]),
-    ],
+    subtitles: headLines(linked, wording),
+    dense: lines.length > ROOMY_LINES,
     sections: [
       {
         columns: [
-          { label: t('history.item'), share: 4 },
-          { label: t('history.quantity'), share: 3, numeric: true },
-          { label: t('history.amount'), share: 2, numeric: true },
+          { label: t('history.item'), share: 7 },
+          { label: reduced ? t('history.usualPrice') : '', share: reduced ? 2.5 : 0, numeric: true },
+          { label: t('history.quantity'), share: 4.5, numeric: true },
+          { label: t('history.amount'), share: 2.5, numeric: true },
         ],
-        rows: record.lines.map((line) => ({
-          cells: [lineName(line, t), lineDetail(line, format), format.money(line.total)],
-        })),
+        rows: lines.flatMap(({ name, usualPrice, detail, amount, returned }): PrintRow[] => [
+          { cells: [name, usualPrice, detail, amount] },
+          ...(returned ? [{ look: 'detail' as const, cells: [returned] }] : []),
+        ]),
       },
-      valueTable(
-        sumRows(record, children, words).map(({ label, value, strong }) => ({
-          cells: [label, value],
-          look: strong ? 'strong' : undefined,
-        })),
-      ),
+      valueTable(sums),
+      ...detailsNote(shop),
       { note: t('history.notTax') },
     ],
   });
+}
+
+export function receiptText(shop: Shop, linked: LinkedRecord, wording: Wording): string {
+  const { t } = wording;
+  const goods = receiptLines(linked, wording).map(({ name, detail, amount, usualPrice, returned }) => {
+    const remark = dotted(usualPrice && t('sell.usually', { price: usualPrice }), returned);
+    return `${name}: ${detail && `${detail} = `}${amount}${remark && ` (${remark})`}`;
+  });
+  const paragraphs = [
+    [shop.shopName, ...headLines(linked, wording)],
+    goods,
+    sumRows(linked, wording).map(({ label, value }) => `${label}: ${value}`),
+    [shop.shopDetails, t('history.notTax')],
+  ];
+  return paragraphs
+    .map((paragraph) => paragraph.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
 }

@@ -2,8 +2,9 @@
 import type { TFunction } from 'i18next';
 import type { Format, Wording } from '@/lib/format';
 import { dayOf } from '@/src/rules/days';
+import { goesBack } from '@/src/rules/kinds';
 import { ONE } from '@/src/rules/money';
-import type { Line, ShopRecord } from '@/src/types/records';
+import type { Line, RecordKind, ShopRecord } from '@/src/types/records';
 
 /** More than fit on a row's line. */
 const LINES_NAMED = 6;
@@ -12,36 +13,58 @@ const LINES_NAMED = 6;
 export const dotted = (...parts: (string | null | undefined | false)[]): string =>
   parts.filter(Boolean).join(' · ');
 
+/** Their reasons say what they are. */
+const NAMED_BY_REASON: RecordKind[] = ['payment', 'entry', 'expense', 'ownCash', 'drawer'];
+
 export function recordTitle({ kind, number, reason, side }: ShopRecord, t: TFunction): string {
   const name = t(`kinds.${kind}`);
   if (reason === null) return number === null ? name : `${name} #${number}`;
   if (reason === 'settlement' && side === 'customer') return t('history.collection');
-  const reasonSaysAll = kind === 'payment' || kind === 'entry' || (kind === 'expense' && reason !== 'other');
+  const reasonSaysAll = NAMED_BY_REASON.includes(kind) && reason !== 'other';
   return reasonSaysAll ? t(`reasons.${reason}`) : `${name}: ${t(`reasons.${reason}`)}`;
 }
 
 export function methodName({ kind, method }: Pick<ShopRecord, 'kind' | 'method'>, t: TFunction): string {
   if (method === null) return '';
-  return method === 'credit' && kind !== 'sale' ? t('history.onAccount') : t(`methods.${method}`);
+  if (method !== 'credit' || kind === 'sale') return t(`methods.${method}`);
+  return t(goesBack({ kind }) ? 'history.toAccount' : 'purchase.onAccount');
 }
 
 /** Empty for a record that was dated back, whose time of entry says nothing about its day. */
 export const recordTime = (record: ShopRecord, format: Format): string =>
-  record.lines.length > 0 || dayOf(record.createdAt) === record.day ? format.time(record) : '';
+  dayOf(record.createdAt) === record.day ? format.time(record) : '';
 
 export const recordMoment = (record: ShopRecord, format: Format): string =>
   `${format.day(record.day)} ${recordTime(record, format)}`.trim();
 
-export const voidNote = (voidedAt: string, { t, format }: Wording): string =>
-  t('history.voidedAt', { moment: format.moment(voidedAt) });
+/** Empty while the record stands. */
+export const voidNote = ({ voidedAt, replaced }: ShopRecord, { t, format }: Wording): string =>
+  voidedAt === null
+    ? ''
+    : t(replaced ? 'history.correctedAt' : 'history.voidedAt', { moment: format.moment(voidedAt) });
+
+export const voidBadge = ({ voidedAt, replaced }: ShopRecord, t: TFunction) =>
+  voidedAt === null ? null : { label: t(replaced ? 'history.corrected' : 'history.voided') };
 
 export const lineName = ({ name }: Pick<Line, 'name'>, t: TFunction): string => name || t('sell.openAmount');
 
-export const lineDetail = (
-  line: Pick<Line, 'productId' | 'qty' | 'unit' | 'unitPrice'>,
-  format: Format,
-): string =>
-  line.productId === null ? '' : `${format.qty(line.qty, line.unit)} × ${format.money(line.unitPrice)}`;
+/** "2 cases × ₺200.00". For a part of a pack, the price is said to be that of a whole one. */
+export function lineDetail(
+  {
+    productId,
+    qty,
+    unit,
+    packSize,
+    unitPrice,
+  }: Pick<Line, 'productId' | 'qty' | 'unit' | 'packSize' | 'unitPrice'>,
+  { packs, money }: Format,
+): string {
+  if (productId === null) return '';
+  const [quantity, price] = [packs(qty, packSize, unit), money(unitPrice)];
+  return packSize !== null && qty % packSize !== 0
+    ? `${quantity} (${packs(packSize, packSize, unit)} ${price})`
+    : `${quantity} × ${price}`;
+}
 
 /** "Bread, 2 × Milk". */
 export const goodsNamed = (lines: Pick<Line, 'name' | 'qty'>[], { t, format }: Wording): string =>

@@ -3,6 +3,7 @@ import { overdueOf } from '@/src/rules/dues';
 import type { Day, DayRange, Money, Party, Settings, ShopRecord } from '@/src/types/records';
 import { a4Document, valueTable, type PrintRow, type Section } from './html';
 import { dueMark, ledgerTitle, namedLines, termsText } from './ledgerWords';
+import { detailsNote } from './receipt';
 import { dotted, lineDetail, lineName } from './recordWords';
 
 /** A record with what it did to the balance, and the balance after it. */
@@ -106,7 +107,7 @@ export function statementHtml(statement: Statement, choices: Choices, wording: W
     subtitles: [choices.shopName, dotted(party.name, party.phone), `${day(range.from)} – ${day(range.to)}`],
     language,
     sections: [
-      ...(choices.shopDetails ? [{ note: dotted(...choices.shopDetails.split('\n')) }] : []),
+      ...detailsNote(choices),
       totals(statement, wording),
       {
         heading: t('ledger.statement.movements'),

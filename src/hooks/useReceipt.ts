@@ -1,6 +1,5 @@
 import { useTranslation } from '@/lib/i18n';
-import { receiptHtml } from '@/src/documents/receipt';
-import { recordTitle } from '@/src/documents/recordWords';
+import { receiptHtml, receiptText, receiptTitle } from '@/src/documents/receipt';
 import { useRepository } from './data';
 import { useFormat } from './useFormat';
 import { useSettings } from './useSettings';
@@ -9,15 +8,20 @@ import { useShare } from './useShare';
 export function useReceipt() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { shopName } = useSettings();
-  const repository = useRepository();
-  const { pdf, busy } = useShare();
+  const shop = useSettings();
+  const { getRecord } = useRepository();
+  const { pdf, text, busy } = useShare();
 
   async function receiptOf(recordId: string) {
-    const found = await repository.getRecord(recordId);
-    const name = `${shopName} ${recordTitle(found.record, t).replace('#', '')} ${found.record.day}`;
-    return { name, html: receiptHtml(shopName, found, { t, format }) };
+    const linked = await getRecord(recordId);
+    const name = `${shop.shopName} ${receiptTitle(linked, t).replace('#', '')} ${linked.record.day}`;
+    return { name, html: receiptHtml(shop, linked, { t, format }) };
   }
 
-  return { busy, share: (recordId: string) => pdf(() => receiptOf(recordId)) };
+  return {
+    busy,
+    share: (recordId: string) => pdf(() => receiptOf(recordId)),
+    shareText: (recordId: string) =>
+      text(async () => receiptText(shop, await getRecord(recordId), { t, format })),
+  };
 }

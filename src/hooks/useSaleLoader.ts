@@ -2,6 +2,8 @@ import { newId } from '@/apis/platform/crypto';
 import { i18n, problemText } from '@/lib/i18n';
 import { cartSums, emptyCart } from '@/src/rules/cart';
 import { byId, distinct } from '@/src/rules/collections';
+import { correctedDay } from '@/src/rules/correction';
+import { dayOf } from '@/src/rules/days';
 import { isKind } from '@/src/rules/records';
 import { Refusal, ensure } from '@/src/rules/refusal';
 import {
@@ -60,7 +62,8 @@ export function useSaleLoader() {
       }),
     correct: (saleId: string) =>
       load(async () => {
-        const fresh = correctionCart(await savedSale(repository, saleId), newId());
+        const saved = await savedSale(repository, saleId);
+        const fresh = { ...correctionCart(saved, newId()), day: correctedDay(saved.sale, dayOf(new Date())) };
         const { open, parked } = useCartStore.getState();
         const cart = [open, ...parked].find(({ corrects }) => corrects === saleId) ?? fresh;
         switchCart(cart);

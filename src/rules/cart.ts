@@ -139,8 +139,10 @@ export const quantityIn = ({ lines }: Cart, id: string): Quantity =>
 export const itemCount = ({ lines }: Cart): number =>
   sumOf(lines, (line) => (isWeighed(line.unit) && line.packSize === null ? 1 : line.qty / stepOf(line)));
 
+type Goods = Pick<CartLine, 'productId' | 'qty'>[];
+
 /** How much of each product the sale takes from the stock, less what a correction or an exchange brings back. */
-export function takenBy({ lines, back = [] }: Cart): Map<string | null, Quantity> {
+export function takenBy({ lines, back = [] }: { lines: Goods; back?: Goods }): Map<string | null, Quantity> {
   const taken = new Map<string | null, Quantity>();
   for (const { productId, qty } of lines) taken.set(productId, (taken.get(productId) ?? 0) + qty);
   for (const { productId, qty } of back) taken.set(productId, (taken.get(productId) ?? 0) - qty);
@@ -148,8 +150,8 @@ export function takenBy({ lines, back = [] }: Cart): Map<string | null, Quantity
 }
 
 /** The products that the sale would take below zero, each with the stock it would leave. */
-export function shortages(cart: Cart, products: Product[]): Product[] {
-  const taken = takenBy(cart);
+export function shortages(goods: Parameters<typeof takenBy>[0], products: Product[]): Product[] {
+  const taken = takenBy(goods);
   return products.flatMap((product) => {
     const quantity = product.quantity - (taken.get(product.id) ?? 0);
     return hasRealStock(product) && quantity < Math.min(0, product.quantity) ? { ...product, quantity } : [];

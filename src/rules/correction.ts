@@ -11,12 +11,15 @@ import type {
   SaleDraft,
   SaleLineDraft,
 } from '../types/drafts';
-import type { Line, RecordOf, ShopRecord } from '../types/records';
+import type { Day, Line, RecordOf, ShopRecord } from '../types/records';
 import { priceOfLine } from './money';
 import { standing } from './records';
 
 /** The caller gives it a new id. */
 type Correction<Draft> = Omit<Draft, 'id'>;
+
+/** The day that a correction starts from. What a wrong clock dated ahead is offered today. */
+export const correctedDay = ({ day }: ShopRecord, today: Day): Day => (day < today ? day : today);
 
 const replacing = ({ id, day, note }: ShopRecord) => ({ corrects: id, day, note });
 const replacingAmount = (record: ShopRecord) => ({ ...replacing(record), amount: Math.abs(record.total) });
@@ -41,7 +44,8 @@ export const saleCorrection = (sale: RecordOf<'sale'>, children: ShopRecord[]): 
   lines: sale.lines.map(saleLineDraft),
   discount: sale.discount === 0 ? null : { kind: 'amount', value: sale.discount },
   cardPart: sale.cardPart === 0 ? null : sale.cardPart,
-  tendered: sale.tendered,
+  // In an exchange, the cash was handed over for the difference alone.
+  tendered: sale.parentId === null ? sale.tendered : null,
 });
 
 export function purchaseLineDraft(line: Line): PurchaseLineDraft {

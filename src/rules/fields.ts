@@ -1,9 +1,9 @@
 // Schemas for typed text: each reads what was typed, then applies the value's own rule.
 import { z } from 'zod';
 import type { Problem } from '../types/problems';
-import type { Day, Language, Unit } from '../types/records';
-import { isWeighed } from './money';
-import { parseTyped, type NumberKind } from './numbers';
+import type { Day, Language, Line, Unit } from '../types/records';
+import { ONE, isWeighed, share } from './money';
+import { parseTyped, plainQuantity, type NumberKind } from './numbers';
 import * as schemas from './schemas';
 
 type FieldKind = NumberKind | 'percent';
@@ -31,6 +31,17 @@ export const optionalNumber = (kind: FieldKind, rule: z.ZodNumber, language: Lan
 
 export const requiredNumber = (kind: FieldKind, rule: z.ZodNumber, language: Language) =>
   optionalNumber(kind, rule, language).pipe(z.number(schemas.says('required')));
+
+type Measured = Pick<Line, 'qty' | 'unit' | 'packSize'>;
+
+/** On a line in packs, the quantity that is typed is the number of packs. */
+export const quantityField = ({ unit, packSize }: Measured, language: Language) =>
+  requiredNumber(packSize === null ? kindOfUnit(unit) : 'count', schemas.someQuantity, language)
+    .transform((steps) => share(steps, packSize ?? ONE, ONE))
+    .pipe(schemas.someQuantity);
+
+export const typedQuantity = ({ qty, packSize }: Measured, language: Language): string =>
+  plainQuantity(share(qty, ONE, packSize ?? ONE), language);
 
 export const pastDay = (today: Day) => schemas.day.refine((day) => day <= today, schemas.says('futureDay'));
 

@@ -9,6 +9,7 @@ import {
   OWN_CASH_REASONS,
   PAYMENT_REASONS,
   PAY_METHODS,
+  type PartyType,
   type RecordKind,
   type RecordOf,
   type ShopRecord,
@@ -258,3 +259,13 @@ export const kindsWhere = (holds: (description: KindDescription) => unknown): Re
 
 export const isVoidable = <Own extends ShopRecord>(record: Own): record is Own & RecordOf<VoidableKind> =>
   kindOf(record).voided !== null;
+
+/** The side of the ledger on which its party is, or would be. */
+export function sideOf(record: ShopRecord): PartyType | null {
+  const { party } = kindOf(record);
+  return party === 'stated' ? record.side : party;
+}
+
+/** Whether it undoes a part of a sale or a purchase. */
+export const goesBack = (record: Pick<ShopRecord, 'kind'>): boolean =>
+  kindOf(record).sold + kindOf(record).volume < 0;

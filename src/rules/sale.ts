@@ -106,9 +106,42 @@ export function returnedQuantities(children: ShopRecord[]): Map<number | null, Q
   return returned;
 }
 
+/** The sale's lines that have not all come back. */
+export function leftToReturn({ lines }: ShopRecord, children: ShopRecord[]) {
+  const returned = returnedQuantities(children);
+  return lines.flatMap((line) => {
+    const before = returned.get(line.position) ?? 0;
+    return before < line.qty ? { line, before, left: line.qty - before } : [];
+  });
+}
+
+/** A credit sale goes back to the account while the customer owes anything. Once it is paid, the money goes back. */
+export const usualRefund = (method: Method, balance: Money): Method =>
+  method === 'credit' && balance <= 0 ? 'cash' : method;
+
 /** Part refunds are differences of rounded running sums, so that they add up to the line. */
 export const refundFor = (sold: Line, before: Quantity, qty: Quantity): Money =>
   share(sold.net, before + qty, sold.qty) - share(sold.net, before, sold.qty);
+
+/** A return's lines are stored after their sale's discount, so its own line gives what they came to before it. */
+export function beforeDiscount(line: Line, parent: ShopRecord | null): Money {
+  const sold = line.source === null ? undefined : parent?.lines[line.source];
+  return sold
+    ? Math.max(refundFor({ ...sold, net: sold.total }, line.returnedBefore, line.qty), line.net)
+    : line.total;
+}
+
+/** Of a sale, or of the part of one that a return took back. */
+export const discountIn = ({ lines }: ShopRecord, parent: ShopRecord | null): Money =>
+  sumOf(lines, (line) => beforeDiscount(line, parent) - line.net);
+
+/** What the customer saved against the list prices, the discount included. */
+export const savingIn = ({ lines }: ShopRecord): Money =>
+  sumOf(
+    lines,
+    (line) =>
+      (line.listPrice === null ? line.total : priceOfLine({ ...line, unitPrice: line.listPrice })) - line.net,
+  );
 
 export function returnLines(
   sale: ShopRecord,

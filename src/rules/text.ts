@@ -1,5 +1,5 @@
 // SQLite compares only ASCII sensibly, and localeCompare is slow on Android, so rows carry keys made here.
-import type { Language, Party, Product } from '../types/records';
+import type { Language, Party, Product, ShopRecord } from '../types/records';
 
 /** Without case or accents. I, İ, ı and i are one letter. */
 export const fold = (text: string): string =>
@@ -32,6 +32,12 @@ export const productSearchKey = (product: Product): string =>
 
 export const partySearchKey = ({ name, phone }: Party): string =>
   fold(`${name} ${phone ?? ''} ${digitsOf(phone ?? '')}`);
+
+/** The words that are a record's own: its note and the labels of its open lines. Most records have none. */
+export function recordSearchKey({ note, lines }: ShopRecord): string | null {
+  const labels = lines.map((line) => (line.productId === null ? line.name : null));
+  return fold([note, ...labels].filter(Boolean).join(' ')) || null;
+}
 
 /** The ledger also looks in notes, and finds the digits of a name or a note however they were spaced. */
 export const ledgerSearchKey = (party: Party): string =>

@@ -75,3 +75,9 @@ export async function withPartyNames(tables: Tables, records: ShopRecord[]): Pro
   const parties = byId(await tables.getParties(distinct(records.map((record) => record.partyId))));
   return records.map((record) => ({ ...record, partyName: parties.get(record.partyId ?? '')?.name ?? null }));
 }
+
+/** The first page of these records, which are in order. */
+export async function pageOfRecords(tables: Tables, records: ShopRecord[]) {
+  const page = records.slice(0, PAGE_SIZE);
+  return { items: await withPartyNames(tables, page), next: placeAfter(page) };
+}

@@ -1,7 +1,7 @@
 // What every record with a chosen date goes through: saving once, dating back, and taking another's place.
 import { distinct, groupBy } from '../rules/collections';
 import { isAfter } from '../rules/drawer';
-import { kindOf } from '../rules/kinds';
+import { sideOf } from '../rules/kinds';
 import { LAST, TURNS, lineFor, linesByProduct, standing } from '../rules/records';
 import { ensure } from '../rules/refusal';
 import { stockDelta } from '../rules/stock';
@@ -54,8 +54,8 @@ export type Materials = ReturnType<typeof materials>;
 /** The part of a credit sale or purchase paid on the spot: an ordinary payment, linked to it and dated with it. */
 function partPaid(context: Context, parent: ShopRecord, paidNow?: PaidNow | null): ShopRecord[] {
   const { id: parentId, partyId, createdAt, day, hour, turn } = parent;
-  const side = kindOf(parent).party;
-  if (!paidNow || partyId === null || side === null || side === 'stated') return [];
+  const side = sideOf(parent);
+  if (!paidNow || partyId === null || side === null) return [];
   const { method, amount: total } = paidNow;
   const fields = { parentId, partyId, side, createdAt, day, hour, turn, method, total };
   return [newRecord(context, 'payment', { ...fields, reason: 'settlement' })];

@@ -3,11 +3,12 @@ import { ascending } from '../rules/collections';
 import { addDays, oneDay } from '../rules/days';
 import { figuresOf, kindsBehind } from '../rules/figures';
 import { filterFor } from '../rules/subjects';
-import type { Day, DayRange, ShopRecord } from '../types/records';
+import type { Day, DayRange, RecordKind, ShopRecord } from '../types/records';
 import type { Figure, RecordSubject } from '../types/reports';
-import { PAGE_SIZE, placeAfter, withPartyNames, type Context } from './context';
+import type { RecordQuery } from '../types/storage';
+import { PAGE_SIZE, pageOfRecords, withPartyNames, type Context } from './context';
 
-type Cursor = Pick<ShopRecord, 'day' | 'seq'>;
+export type Cursor = Pick<ShopRecord, 'day' | 'seq'>;
 
 /** The standing records that add to a figure, newest first. Days on which it is zero are not read. */
 export async function recordsBehind({ tables }: Context, figure: Figure, range: DayRange, cursor?: Cursor) {
@@ -27,19 +28,19 @@ export async function recordsBehind({ tables }: Context, figure: Figure, range: 
 }
 
 /** Newest first. Each kind is read by itself, because its own index passes over the sales in between. */
-export async function recordsAbout(
+export async function recordsOfKinds(
   { tables }: Context,
-  subject: RecordSubject,
-  range: DayRange,
-  cursor?: Cursor,
+  { kinds, ...query }: Partial<RecordQuery> & { kinds: RecordKind[] },
 ) {
-  const { kinds, ...filter } = filterFor(subject);
   const found: ShopRecord[] = [];
   for (const kind of kinds) {
-    found.push(
-      ...(await tables.findRecords({ ...filter, kinds: [kind], range, before: cursor, limit: PAGE_SIZE })),
-    );
+    found.push(...(await tables.findRecords({ ...query, kinds: [kind], limit: PAGE_SIZE })));
   }
-  const page = found.sort((a, b) => ascending(b.day, a.day) || b.seq - a.seq).slice(0, PAGE_SIZE);
-  return { items: await withPartyNames(tables, page), next: placeAfter(page) };
+  return pageOfRecords(
+    tables,
+    found.sort((a, b) => ascending(b.day, a.day) || b.seq - a.seq),
+  );
 }
+
+export const recordsAbout = (context: Context, subject: RecordSubject, range: DayRange, before?: Cursor) =>
+  recordsOfKinds(context, { ...filterFor(subject), range, before });

@@ -28,6 +28,7 @@ import * as repricing from './repricing';
 import * as sales from './sales';
 import { getSettings, saveSettings } from './settings';
 import * as stock from './stock';
+import * as supply from './supply';
 import * as history from './timeline';
 import { keepUnfinished, loadUnfinished } from './unfinished';
 import { pricesSetBy, voidRecord } from './voids';
@@ -83,6 +84,9 @@ function actionsOn({ storage, now, newId, beforeImport }: Dependencies) {
     loadUnfinished: read(loadUnfinished),
     listMovements: read(stock.listMovements),
     productSuppliers: read(stock.productSuppliers),
+    supplyOf: read(supply.supplyOf),
+    goodsBought: read(supply.goodsBought),
+    startGoodsForm: read(supply.startGoodsForm),
     reorderList: read(stock.reorderList),
 
     loadCarts: read(carts.loadCarts),

@@ -5,7 +5,7 @@ import { LIMITS } from '../rules/limits';
 import { fitsUnit } from '../rules/money';
 import { lineFor, standing } from '../rules/records';
 import { checked, ensure } from '../rules/refusal';
-import { PACE_DAYS, WARNING_DAYS, outlookOf } from '../rules/reorder';
+import { PACE_DAYS, WARNING_DAYS, outlookOf, urgencyOf } from '../rules/reorder';
 import { stockDelta } from '../rules/stock';
 import type { AdjustmentDraft } from '../types/drafts';
 import type { Quantity } from '../types/records';
@@ -86,10 +86,10 @@ export async function reorderList(context: Context) {
   const items = rows
     .map(({ product, sold }) => ({ product, ...outlookOf(product, sold, stamp.day, defaultLowStock) }))
     .filter(({ due }) => due)
-    .sort((a, b) => (a.daysLeft ?? Number.MAX_SAFE_INTEGER) - (b.daysLeft ?? Number.MAX_SAFE_INTEGER));
-  const last = await tables.lastSuppliers(items.map((item) => item.product.id));
+    .sort((a, b) => urgencyOf(a) - urgencyOf(b));
+  const last = await tables.lastBought(items.map((item) => item.product.id));
   const suppliers = byId(await tables.getParties(distinct(last.map((row) => row.partyId))));
-  const supplierOf = new Map(last.map((row) => [row.productId, suppliers.get(row.partyId)]));
+  const supplierOf = new Map(last.map((row) => [row.productId, suppliers.get(row.partyId ?? '')]));
   return [...groupBy(items, (item) => supplierOf.get(item.product.id) ?? null)].map(([supplier, own]) => ({
     supplier,
     items: own,

@@ -26,6 +26,7 @@ async function rebuild(tables: Tables, progress?: Progress) {
       if (party) party.balance += balanceDelta(record);
     }
     await tables.addTally(tallyOf(records));
+    await tables.putRecordKeys(records);
     progress?.(lastSeq, seq);
   });
   await tables.putParties([...parties.values()]);

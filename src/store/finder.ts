@@ -35,5 +35,3 @@ interface FinderState {
 
 export const createFinderStore = () =>
   createStore<FinderState>(() => ({ ...EMPTY_BOX, keyboard: false, misses: [], labels: [], making: null }));
-
-export type FinderStore = ReturnType<typeof createFinderStore>;

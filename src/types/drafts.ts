@@ -152,6 +152,16 @@ export interface PurchaseDraft extends SendBackDraft, DueDraft {
   lines: PurchaseLineDraft[];
 }
 
+/** What the form of a purchase is opened for. */
+export interface GoodsRequest {
+  partyId?: string;
+  lines?: { productId: string; qty: Quantity }[];
+  /** The purchase, or the goods sent back, to replace. */
+  corrects?: string;
+  /** Sends goods back instead, starting from a purchase's goods or from one product if either is given. */
+  sendBack?: { purchaseId?: string; productId?: string };
+}
+
 interface AmountDraft extends RecordDraft {
   amount: Money;
 }

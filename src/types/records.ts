@@ -177,6 +177,12 @@ export interface Line {
   returnedBefore: Quantity;
 }
 
+/** How a product was last bought. */
+export interface LastBought extends Pick<Line, 'packSize' | 'unitPrice' | 'unitCost'> {
+  productId: string;
+  partyId: string | null;
+}
+
 export interface Stamp {
   createdAt: string;
   day: Day;
@@ -292,3 +298,10 @@ export type ShopRecord = RecordOf<RecordKind>;
 export type Reason = NonNullable<ShopRecord['reason']>;
 
 export type NamedRecord = ShopRecord & { partyName: string | null };
+
+export interface LinkedRecord {
+  record: NamedRecord;
+  parent: ShopRecord | null;
+  /** Its returns, and what was saved with it. */
+  children: ShopRecord[];
+}

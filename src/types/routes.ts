@@ -1,4 +1,5 @@
-import type { DayRange, PartyType, Quantity } from './records';
+import type { GoodsRequest } from './drafts';
+import type { DayRange, PartyType } from './records';
 import type { Figure, Grouping, ProductGroup, RecordSubject } from './reports';
 
 export type TabRoutes = {
@@ -30,16 +31,7 @@ export type StackRoutes = {
   StockCount: { familyId?: string } | undefined;
   PriceChange: undefined;
   Reorder: undefined;
-  PurchaseEditor:
-    | {
-        partyId?: string;
-        lines?: { productId: string; qty: Quantity }[];
-        /** The purchase, or the goods sent back, to replace. */
-        corrects?: string;
-        /** Sends goods back instead, starting from a purchase's lines or from one product if either is given. */
-        sendBack?: { purchaseId?: string; productId?: string };
-      }
-    | undefined;
+  PurchaseEditor: GoodsRequest | undefined;
   Purchases: undefined;
   PartyEditor: { id?: string; type: PartyType };
   PartyPage: { id: string };

@@ -7,6 +7,8 @@ import type {
   FamilySummary,
   Line,
   Language,
+  LastBought,
+  Method,
   Money,
   Party,
   PartyType,
@@ -128,9 +130,13 @@ export interface Changes {
   unsavedSince: string | null;
 }
 
-export interface SaleSearch {
+export interface RecordSearch {
+  kind: RecordKind;
   words: string[];
   number: number | null;
+  range?: DayRange;
+  /** Only standing records that were paid this way, or partly so. */
+  method?: Method;
   before?: number;
   limit: number;
 }
@@ -231,8 +237,8 @@ export interface RecordReads {
   /** It stops early, with the record that passes `mostLines` in all. */
   recordsAfter(seq: number, limit: number, mostLines?: number): Promise<ShopRecord[]>;
   findRecords(query: RecordQuery): Promise<ShopRecord[]>;
-  /** Sales with this number, or whose customer or one of whose products holds the words; latest entered first. */
-  searchSales(search: SaleSearch): Promise<ShopRecord[]>;
+  /** Records with this number, or whose own text, party and one product hold the words; latest entered first. */
+  searchRecords(search: RecordSearch): Promise<ShopRecord[]>;
   /** The records that name a product, each with that product's lines alone. */
   productHistory(productId: string, query: HistoryQuery): Promise<ShopRecord[]>;
   /** Those of the products that a standing record of these kinds names. */
@@ -241,8 +247,8 @@ export interface RecordReads {
   lastCounts(
     productIds: string[],
   ): Promise<(Pick<ShopRecord, 'day' | 'turn'> & { productId: string; baseline: boolean })[]>;
-  /** The supplier of each product's latest standing purchase, where it had one. */
-  lastSuppliers(productIds: string[]): Promise<{ productId: string; partyId: string }[]>;
+  /** Each product's largest line in its latest standing purchase, from this supplier or from anyone. */
+  lastBought(productIds: string[], partyId?: string | null): Promise<LastBought[]>;
   lastSoldDays(productIds: string[]): Promise<{ productId: string; day: Day }[]>;
 }
 
@@ -250,6 +256,8 @@ export interface RecordWrites {
   insertRecords(records: ShopRecord[]): Promise<void>;
   /** Writes whether each is voided or replaced, and its turn. */
   amendRecords(records: ShopRecord[]): Promise<void>;
+  /** Works their search keys out again. */
+  putRecordKeys(records: ShopRecord[]): Promise<void>;
   deleteRecords(ids: string[]): Promise<void>;
   /** Keeps the numbers up to this one from being given out. */
   reserveSeq(seq: number): Promise<void>;

@@ -136,7 +136,7 @@ describe.each(Object.entries(STORAGES))('picking on %s', (_name, open) => {
     await shop.saveProducts([productDraft('Tea', { codes: ['111'] }), productDraft('Salt')]);
     expect(await shop.addCode('Tea', '222')).toMatchObject({ codes: ['111', '222'], quantity: 10000 });
     expect((await shop.scan('222')).product.id).toBe('Tea');
-    expect((await shop.listRecords({ kind: 'cost' })).items).toEqual([]);
+    expect((await shop.listRecords({ kinds: ['cost'] })).items).toEqual([]);
     await expect(shop.addCode('Salt', '222')).rejects.toMatchObject({ problem: 'codeTaken' });
   });
 

@@ -10,7 +10,10 @@ import { STORAGES, openShop, productDraft } from '../node/support/shop';
 import { providersOf, tap, wait } from './providers';
 
 jest.unmock('react-native/Libraries/Components/TextInput/TextInput');
-jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({ dispatchCommand: jest.fn(), findNodeHandle: () => null }));
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  dispatchCommand: jest.fn(),
+  findNodeHandle: () => null,
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Error: 'error' },
@@ -34,7 +37,11 @@ async function openTill(others = 0) {
   const db = nodeDriver();
   const { shop, storage } = await openShop(() => STORAGES.sqlite(db));
   const fillers = Array.from({ length: others }, (_, at) => productDraft(`Zinc ${at}`));
-  await shop.saveProducts([productDraft('Bread', { salePrice: 1250 }), productDraft('Tea', { codes: [CODE], lowStock: 9000 }), ...fillers]);
+  await shop.saveProducts([
+    productDraft('Bread', { salePrice: 1250 }),
+    productDraft('Tea', { codes: [CODE], lowStock: 9000 }),
+    ...fillers,
+  ]);
   await render(<Gate />, { wrapper: providersOf(shop) });
   await screen.findByText('Tea');
   await wait(100);
@@ -52,7 +59,9 @@ async function scan(code) {
 
 /** The focus commands since the last look, and whether a focus raises the keyboard. */
 function focusing() {
-  const commands = dispatchCommand.mock.calls.map(([, name]) => name).filter((name) => /focus|blur/.test(name));
+  const commands = dispatchCommand.mock.calls
+    .map(([, name]) => name)
+    .filter((name) => /focus|blur/.test(name));
   dispatchCommand.mockClear();
   return [commands.join(), box().props.showSoftInputOnFocus];
 }
@@ -113,7 +122,9 @@ test('while the database is busy, Confirm locks the cart and says so, and a late
 
   await act(async () => release());
   await wait();
-  expect((await shop.listRecords({ kind: 'sale' })).items).toMatchObject([{ total: 12000, method: 'cash' }]);
+  expect((await shop.listRecords({ kinds: ['sale'] })).items).toMatchObject([
+    { total: 12000, method: 'cash' },
+  ]);
   expect(screen.getByText('Sale #1 saved. This is a new cart.')).toBeVisible();
   shows('Confirm ₺12.50');
 });
@@ -122,7 +133,8 @@ test('Confirm is one commit of at most 18 statements at any depth, and patches t
   const { db, shop } = await openTill(160);
   const spies = ['all', 'run', 'exec'].map((name) => jest.spyOn(db, name));
   const statements = () => spies.flatMap((spy) => spy.mock.calls);
-  for (let page = 0; page < 4; page += 1) await fireEvent(screen.getByTestId('shelf'), 'endReached').then(() => wait());
+  for (let page = 0; page < 4; page += 1)
+    await fireEvent(screen.getByTestId('shelf'), 'endReached').then(() => wait());
   expect(statements().some(([, params]) => params.at(-1) === 160)).toBe(true);
   await press(/^Tea, /);
   spies.forEach((spy) => spy.mockClear());

@@ -4,14 +4,21 @@ import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { space, themedStyles, type Tone } from '@/lib/theme';
-import { dotted, goodsNamed, methodName, recordTime, recordTitle } from '@/src/documents/recordWords';
+import {
+  dotted,
+  goodsNamed,
+  methodName,
+  recordTime,
+  recordTitle,
+  voidBadge,
+} from '@/src/documents/recordWords';
 import { rangeText } from '@/src/documents/reportWords';
 import { useNav } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
 import { oneDay } from '@/src/rules/days';
 import type { Method, Money, NamedRecord } from '@/src/types/records';
 
-const METHOD_TONES: Record<Method, Tone> = { cash: 'green', card: 'blue', transfer: 'blue', credit: 'amber' };
+const METHOD_TONES: Record<Method, Tone> = { cash: 'green', card: 'blue', transfer: 'teal', credit: 'amber' };
 
 interface Props extends Omit<ComponentProps<typeof PagedList<NamedRecord>>, 'renderItem'> {
   /** The part of a record that the list is about. Left out, it is the total. */
@@ -47,8 +54,8 @@ function RecordRow({ record, amount, startsDay }: RowProps) {
   const format = useFormat();
   const nav = useNav();
   const { id, method, day, total, partyName } = record;
-  const voided = record.voidedAt !== null;
-  const paid = method && { label: methodName(record, t), tone: METHOD_TONES[method] };
+  const cardPart = record.cardPart > 0 ? ` + ${t('methods.card')}` : '';
+  const paid = method && { label: methodName(record, t) + cardPart, tone: METHOD_TONES[method] };
 
   return (
     <>
@@ -61,9 +68,13 @@ function RecordRow({ record, amount, startsDay }: RowProps) {
         title={dotted(recordTitle(record, t), partyName)}
         subtitle={dotted(recordTime(record, format), record.note ?? goodsNamed(record.lines, { t, format }))}
         value={format.money(amount)}
-        caption={total > 0 && amount !== total ? t('history.ofTotal', { total: format.money(total) }) : null}
-        badge={voided ? { label: t('history.voided') } : paid}
-        struck={voided}
+        caption={
+          total > 0 && Math.abs(amount) !== total
+            ? t('history.ofTotal', { total: format.money(total) })
+            : null
+        }
+        badge={voidBadge(record, t) ?? paid}
+        struck={record.voidedAt !== null}
         onPress={() => nav.push('Record', { id })}
       />
     </>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { Panel } from '@/components/atom/Panel/Panel';
 import { Field } from '@/components/molecules/Field/Field';
@@ -8,19 +9,22 @@ import { Page } from '@/components/templates/Page/Page';
 import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
 import { Text } from '@/components/ui/Text/Text';
 import { problemText, useTranslation } from '@/lib/i18n';
+import { layout } from '@/lib/theme';
 import { lineName, methodName } from '@/src/documents/recordWords';
-import { useFirstAnswer, useWrite } from '@/src/hooks/data';
+import { SKIP, useFirstAnswer, useWrite } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
-import { sumOf } from '@/src/rules/collections';
+import { useSaleLoader } from '@/src/hooks/useSaleLoader';
+import { distinct, sumOf } from '@/src/rules/collections';
 import { kindOfUnit, optionalNumber } from '@/src/rules/fields';
-import { refundFor, returnedQuantities } from '@/src/rules/sale';
+import { leftToReturn, refundFor, usualRefund } from '@/src/rules/sale';
 import * as schemas from '@/src/rules/schemas';
-import { METHODS, type Line, type Quantity, type Method, type ShopRecord } from '@/src/types/records';
+import { METHODS, type Line, type LinkedRecord, type Money, type Quantity } from '@/src/types/records';
 
-function ReturnForm({ sale, earlier }: { sale: ShopRecord; earlier: ShopRecord[] }) {
+function ReturnForm({ linked, balance }: { linked: LinkedRecord; balance: Money }) {
+  const { record: sale, children: earlier } = linked;
   const { t } = useTranslation();
   const format = useFormat();
   const nav = useNav();
@@ -28,21 +32,19 @@ function ReturnForm({ sale, earlier }: { sale: ShopRecord; earlier: ShopRecord[]
   const [id] = useState(newId);
   const [typed, setTyped] = useState<Record<number, string>>({});
   const methods = METHODS.filter((method) => method !== 'credit' || sale.partyId !== null);
-  const [method, setMethod] = useState<Method>(methods.find((option) => option === sale.method) ?? 'cash');
-  const save = useWrite('saveReturn');
+  const [method, setMethod] = useState(usualRefund(sale.method ?? 'cash', balance));
+  const save = useWrite('saveReturn', { saved: t('history.returnSaved') });
+  const till = useSaleLoader();
   const release = useLeaveGuard(Object.values(typed).some(Boolean));
 
-  const returned = returnedQuantities(earlier);
-  const rows = sale.lines.flatMap((line) => {
-    const before = returned.get(line.position) ?? 0;
-    const left = line.qty - before;
+  const rows = leftToReturn(sale, earlier).map(({ line, before, left }) => {
     const rule = schemas.quantity.max(left, schemas.says('returnTooMuch'));
     const read = optionalNumber(kindOfUnit(line.unit), rule, format.language).safeParse(
       typed[line.position] ?? '',
     );
     const qty = read.data ?? 0;
     const problem = read.error?.issues[0]?.message;
-    return left > 0 ? [{ line, left, qty, problem, refund: refundFor(line, before, qty) }] : [];
+    return { line, left, qty, problem, refund: refundFor(line, before, qty) };
   });
   const lines = rows.flatMap(({ line, qty }) => (qty > 0 ? [{ position: line.position, qty }] : []));
   const type = (position: number, text: string) => setTyped((all) => ({ ...all, [position]: text }));
@@ -54,6 +56,12 @@ function ReturnForm({ sale, earlier }: { sale: ShopRecord; earlier: ShopRecord[]
     nav.goBack();
   }
 
+  function exchange() {
+    release();
+    till.exchange(sale.id, lines);
+  }
+
+  const unready = lines.length === 0 || rows.some((row) => row.problem);
   const footer = (
     <>
       <Notice text={save.error} />
@@ -66,13 +74,17 @@ function ReturnForm({ sale, earlier }: { sale: ShopRecord; earlier: ShopRecord[]
           label: methodName({ kind: 'return', method: value }, t),
         }))}
       />
-      <Button
-        large
-        label={t('history.refund', { amount: format.money(sumOf(rows, (row) => row.refund)) })}
-        disabled={lines.length === 0 || rows.some((row) => row.problem)}
-        busy={save.pending}
-        onPress={submit}
-      />
+      <View style={layout.tiles}>
+        <Button large grow kind="tonal" label={t('history.exchange')} disabled={unready} onPress={exchange} />
+        <Button
+          large
+          grow
+          label={t('history.refund', { amount: format.money(sumOf(rows, (row) => row.refund)) })}
+          disabled={unready}
+          busy={save.pending}
+          onPress={submit}
+        />
+      </View>
     </>
   );
 
@@ -105,7 +117,11 @@ function ReturnForm({ sale, earlier }: { sale: ShopRecord; earlier: ShopRecord[]
 export function SaleReturn() {
   const { t } = useTranslation();
   const nav = useNav();
-  const query = useFirstAnswer('getRecord', useParams('SaleReturn').saleId);
-  if (!query.data) return <WaitingPage title={t('history.return')} onBack={nav.goBack} query={query} />;
-  return <ReturnForm sale={query.data.record} earlier={query.data.children} />;
+  const sale = useFirstAnswer('getRecord', useParams('SaleReturn').saleId);
+  const customers = useFirstAnswer('getParties', sale.data ? distinct([sale.data.record.partyId]) : SKIP);
+  if (!sale.data || !customers.data)
+    return (
+      <WaitingPage title={t('history.return')} onBack={nav.goBack} query={sale.data ? customers : sale} />
+    );
+  return <ReturnForm linked={sale.data} balance={customers.data[0]?.balance ?? 0} />;
 }

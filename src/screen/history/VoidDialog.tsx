@@ -1,48 +1,62 @@
+import { useState } from 'react';
+import { SwitchRow } from '@/components/molecules/SwitchRow/SwitchRow';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog/ConfirmDialog';
-import { Loaded } from '@/components/templates/Loaded/Loaded';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { recordTitle } from '@/src/documents/recordWords';
-import { useRead, useWrite } from '@/src/hooks/data';
+import { SKIP, useFirstAnswer, useWrite } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
-import type { ShopRecord } from '@/src/types/records';
+import { kindOf } from '@/src/rules/kinds';
+import { isKind } from '@/src/rules/records';
+import type { LinkedRecord, ShopRecord } from '@/src/types/records';
 
-function RecostedSales({ purchaseId }: { purchaseId: string }) {
+const PRICES_NAMED = 5;
+
+export function VoidDialog({ linked, onClose }: { linked: LinkedRecord; onClose: () => void }) {
   const { t } = useTranslation();
-  const query = useRead('salesRecostedBy', purchaseId);
-  return (
-    <Loaded query={query}>
-      {(sales) => sales > 0 && <Text>{t('history.voidRecosts', { sales })}</Text>}
-    </Loaded>
+  const { money, day } = useFormat();
+  const { record, parent, children } = linked;
+  const { run, pending, error } = useWrite('voidRecord', { saved: t('history.voided') });
+  const [restorePrices, setRestorePrices] = useState(true);
+  const purchaseId = isKind(record, 'purchase') ? record.id : SKIP;
+  const sales = useFirstAnswer('salesRecostedBy', purchaseId).data ?? 0;
+  const { data: prices, error: unread } = useFirstAnswer('pricesSetBy', purchaseId);
+  const oldPrices = (prices ?? []).map(
+    ({ product, priceBefore }) => `${product.name}: ${money(product.salePrice)} → ${money(priceBefore)}`,
   );
-}
+  const named = (own: ShopRecord) =>
+    kindOf(own).total ? `${recordTitle(own, t)}, ${money(own.total)}` : recordTitle(own, t);
+  const companions = [
+    ...(parent && isKind(record, 'sale') ? [parent] : []),
+    ...children.filter((child) => child.voidedAt === null && !isKind(child, 'return')),
+  ];
 
-interface Props {
-  record: ShopRecord;
-  hasPartPaid: boolean;
-  onClose: () => void;
-}
-
-export function VoidDialog({ record, hasPartPaid, onClose }: Props) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { run, pending, error } = useWrite('voidRecord');
   return (
     <ConfirmDialog
-      visible
+      visible={purchaseId === SKIP || Boolean(prices ?? unread)}
       danger
-      title={t('history.voidTitle', { name: recordTitle(record, t), amount: format.money(record.total) })}
-      message={t('history.voidMessage', { day: format.day(record.day) })}
+      title={t('history.voidTitle', { name: named(record) })}
+      message={t('history.voidMessage', { day: day(record.day) })}
       confirmLabel={t('history.voidNow')}
       busy={pending}
       error={error}
       onCancel={onClose}
       onConfirm={async () => {
-        if (await run(record.id)) onClose();
+        if (await run(record.id, { restorePrices: restorePrices && oldPrices.length > 0 })) onClose();
       }}
     >
-      {hasPartPaid && <Text>{t('history.voidPaidNow')}</Text>}
-      {record.kind === 'purchase' && <RecostedSales purchaseId={record.id} />}
+      {companions.map((companion) => (
+        <Text key={companion.id}>{t('history.voidedToo', { name: named(companion) })}</Text>
+      ))}
+      {sales > 0 && <Text>{t('history.voidRecosts', { sales })}</Text>}
+      {oldPrices.length > 0 && (
+        <SwitchRow
+          label={t('history.restorePrices')}
+          hint={oldPrices.slice(0, PRICES_NAMED).join('\n') + (oldPrices.length > PRICES_NAMED ? '\n…' : '')}
+          value={restorePrices}
+          onChange={setRestorePrices}
+        />
+      )}
     </ConfirmDialog>
   );
 }

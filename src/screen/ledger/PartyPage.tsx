@@ -4,6 +4,7 @@ import { Button } from '@/components/atom/Button/Button';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { Empty } from '@/components/molecules/Empty/Empty';
 import { Notice } from '@/components/molecules/Notice/Notice';
+import { Shortcuts } from '@/components/molecules/Shortcuts/Shortcuts';
 import { Page } from '@/components/templates/Page/Page';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
@@ -17,7 +18,6 @@ import type { Party } from '@/src/types/records';
 import { AccountPanel } from './AccountPanel';
 import { PartyMenu } from './PartyMenu';
 import { PartySheets, type PartyTask } from './PartySheets';
-import { Shortcuts } from './Shortcuts';
 import { TimelineRow } from './TimelineRow';
 
 export function PartyPage() {
@@ -48,7 +48,7 @@ function PartyAccount({ party }: { party: Party }) {
           buys && ['cart-outline', t('ledger.customer.trade'), () => startFor(partyId)],
           buys && orders.length > 0 && ['repeat', t('ledger.repeat.start'), () => setTask('repeat')],
           supplies && ['truck-outline', t('ledger.supplier.trade'), () => purchase()],
-          supplies && ['keyboard-return', t('ledger.page.sendBack'), () => purchase({})],
+          supplies && ['keyboard-return', t('purchase.sendBack.title'), () => purchase({})],
           ['file-document-outline', t('ledger.page.statement'), () => setTask('statement')],
           buys && balance > 0 && ['message-text-outline', t('ledger.page.remind'), () => setTask('reminder')],
         ]}

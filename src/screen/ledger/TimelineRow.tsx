@@ -1,7 +1,7 @@
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { useTranslation } from '@/lib/i18n';
 import { balanceWords, ledgerTitle, namedLines, termsText } from '@/src/documents/ledgerWords';
-import { dotted, goodsNamed, recordMoment } from '@/src/documents/recordWords';
+import { dotted, goodsNamed, recordMoment, voidBadge } from '@/src/documents/recordWords';
 import type { LedgerRow } from '@/src/documents/statement';
 import { useNav } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
@@ -24,7 +24,7 @@ export function TimelineRow({ row, type }: { row: LedgerRow; type: PartyType }) 
       value={delta > 0 ? `+${amount}` : amount}
       valueTone={delta === 0 ? 'muted' : delta > 0 ? 'amber' : 'green'}
       caption={voided ? null : balance < 0 ? after : t('ledger.page.balance', { amount: after })}
-      badge={voided ? { label: t(record.replaced ? 'ledger.page.corrected' : 'history.voided') } : null}
+      badge={voidBadge(record, t)}
       struck={voided}
       onPress={() => nav.navigate('Record', { id: record.id })}
     />

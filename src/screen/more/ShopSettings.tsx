@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Button } from '@/components/atom/Button/Button';
 import { Heading } from '@/components/atom/Heading/Heading';
 import { Panel } from '@/components/atom/Panel/Panel';
+import { FormField } from '@/components/molecules/FormField/FormField';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { Page } from '@/components/templates/Page/Page';
@@ -40,6 +41,13 @@ export function ShopSettings() {
           control={control}
           currencyHint={t('more.currencyHint')}
           onLanguage={(language) => void save.run({ language })}
+        />
+        <FormField
+          multiline
+          control={control}
+          name="shopDetails"
+          label={t('more.details')}
+          hint={t('more.detailsHint')}
         />
         <Notice text={save.error} />
         <Button label={t('common.save')} busy={save.pending} onPress={submit} />

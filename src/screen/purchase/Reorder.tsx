@@ -47,7 +47,8 @@ function SupplierHead({ supplier, items }: Group) {
 
   function share() {
     const lines = items.map(
-      ({ product, suggested }) => `${product.name}: ${format.qty(suggested, product.unit)}`,
+      ({ product, suggested }) =>
+        `${product.name}: ${format.packs(suggested, product.pack?.size, product.unit)}`,
     );
     void sharing.text([t('purchase.orderFrom', { shop: shopName }), ...lines].join('\n'));
   }
@@ -89,8 +90,10 @@ function NeedRow({ product, daysLeft, suggested }: Need) {
   return (
     <ListRow
       title={product.name}
-      subtitle={t('purchase.inStock', { quantity: format.qty(product.quantity, product.unit) })}
-      value={`+${format.qty(suggested, product.unit)}`}
+      subtitle={t('purchase.inStock', {
+        quantity: format.packs(product.quantity, product.pack?.size, product.unit),
+      })}
+      value={`+${format.packs(suggested, product.pack?.size, product.unit)}`}
       badge={urgency()}
       onPress={() => nav.navigate('ProductPage', { id: product.id })}
     />

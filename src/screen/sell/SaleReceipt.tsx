@@ -25,7 +25,7 @@ export function SaleReceipt({ sale }: { sale: FinishedSale }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { money } = useFormat();
-  const { share } = useReceipt();
+  const { share, shareText } = useReceipt();
   const [sheet, setSheet] = useState<'details' | 'undo' | null>(null);
   const { cart, number } = sale;
   const { due, change } = cartSums(cart);
@@ -68,6 +68,12 @@ export function SaleReceipt({ sale }: { sale: FinishedSale }) {
       {sheet === 'details' && (
         <Sheet visible title={title} onClose={close} footer={buttons}>
           <RecordDetails id={cart.id} />
+          <Button
+            kind="secondary"
+            icon="message-text-outline"
+            label={t('history.shareText')}
+            onPress={() => void shareText(cart.id)}
+          />
         </Sheet>
       )}
       {sheet === 'undo' && <UndoQuestion sale={sale} onClose={close} />}

@@ -7,8 +7,9 @@ import type { Product } from '@/src/types/records';
 const MOST_NAMED = 5;
 
 interface Props {
-  /** Each with the stock that the sale would leave. */
+  /** Each with the stock that would be left. */
   short: Product[];
+  confirmLabel: string;
   onConfirm: () => void;
   onCancel: () => void;
 }
@@ -17,7 +18,7 @@ export function StockWarning({ short, ...answers }: Props) {
   const { t } = useTranslation();
   const { qty } = useFormat();
   return (
-    <ConfirmDialog visible title={t('sell.negative')} confirmLabel={t('sell.sellAnyway')} {...answers}>
+    <ConfirmDialog visible title={t('sell.negative')} {...answers}>
       {short.slice(0, MOST_NAMED).map(({ id, name, quantity, unit }) => (
         <Text key={id}>{t('sell.leaves', { name, qty: qty(quantity, unit) })}</Text>
       ))}

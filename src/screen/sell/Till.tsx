@@ -71,7 +71,14 @@ export function Till({ wide, brief }: Props) {
           <CartContents />
         </Sheet>
       )}
-      {short && <StockWarning short={short} onConfirm={sellAnyway} onCancel={keepCart} />}
+      {short && (
+        <StockWarning
+          short={short}
+          confirmLabel={t('sell.sellAnyway')}
+          onConfirm={sellAnyway}
+          onCancel={keepCart}
+        />
+      )}
       {write.problem && <CountedSinceQuestion write={write} onAnswer={answerCounts} />}
     </View>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from '@/lib/i18n';
 import { termsText } from '@/src/documents/ledgerWords';
-import { dotted } from '@/src/documents/recordWords';
+import { dotted, lineDetail } from '@/src/documents/recordWords';
 import { useFormat } from '@/src/hooks/useFormat';
 import { cartSums } from '@/src/rules/cart';
 import { sumOf } from '@/src/rules/collections';
@@ -10,15 +10,13 @@ import type { Cart, CartLine } from '@/src/types/drafts';
 export function useCartWords() {
   const { t } = useTranslation();
   const format = useFormat();
-  const { money, packs, day } = format;
+  const { money, day } = format;
   const terms = ({ due = null, instalments = 1 }: Cart) => termsText({ due, instalments }, { t, format });
   return {
     terms,
     /** A line's quantity, price and total, from the parts in which it is charged. */
     charge: (parts: CartLine[]) => ({
-      detail: parts
-        .map((part) => `${packs(part.qty, part.packSize, part.unit)} × ${money(part.unitPrice)}`)
-        .join(' + '),
+      detail: parts.map((part) => lineDetail(part, format)).join(' + '),
       total: money(sumOf(parts, lineTotal)),
     }),
     /** All that sets the sale apart from a plain one. */

@@ -112,7 +112,7 @@ workedCases((inShop) => {
       expect(await ids(shop, { type: 'customer' })).toEqual(['cafe']);
 
       await sell('s', [['tea', 1000]], { partyId: 'cafe' });
-      expect((await shop.listRecords({ kind: 'sale', text: 'monday' })).items).toEqual([]);
+      expect((await shop.listRecords({ kinds: ['sale'], text: 'monday' })).items).toEqual([]);
     }),
   );
 

@@ -16,6 +16,7 @@ import { useFormat } from '@/src/hooks/useFormat';
 import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { useToday } from '@/src/hooks/useToday';
 import { balanceDelta } from '@/src/rules/balance';
+import { correctedDay } from '@/src/rules/correction';
 import { pastDay, peek, requiredNumber } from '@/src/rules/fields';
 import { balanceWarning, quickAmounts } from '@/src/rules/ledger';
 import { plainMoney } from '@/src/rules/numbers';
@@ -73,7 +74,7 @@ export function MoneySheet(props: Props) {
     ),
     defaultValues: {
       amount: corrects ? plainMoney(Math.abs(corrects.total), format.language) : '',
-      day: corrects?.day ?? today,
+      day: corrects ? correctedDay(corrects, today) : today,
       note: corrects?.note ?? '',
     },
   });

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { Segments } from '@/components/molecules/Segments/Segments';
 import { useTranslation } from '@/lib/i18n';
 import { recordTitle } from '@/src/documents/recordWords';
 import { useWrite } from '@/src/hooks/data';
 import { useReceipt } from '@/src/hooks/useReceipt';
+import { MethodChoice } from '@/src/screen/reports/form/MethodChoice';
 import { toast } from '@/src/store/toast';
-import { PAY_METHODS, type PayMethod, type RecordOf } from '@/src/types/records';
+import type { PayMethod, RecordOf } from '@/src/types/records';
 import { MoneySheet, type LedgerSheetProps } from './MoneySheet';
 import { useSavedWords } from './useSavedWords';
 
@@ -41,12 +41,7 @@ export function PaymentSheet({ corrects, refund = corrects?.reason === 'refund',
         onSaved?.(payment);
       }}
     >
-      <Segments
-        label={t('ledger.money.method')}
-        options={PAY_METHODS.map((value) => ({ value, label: t(`methods.${value}`) }))}
-        value={method}
-        onChange={setMethod}
-      />
+      <MethodChoice label={t('ledger.money.method')} value={method} onChange={setMethod} />
     </MoneySheet>
   );
 }

@@ -19,14 +19,19 @@ const LANGUAGE_OPTIONS = [
 ] as const;
 
 export function useShopForm() {
-  const { shopName, currency, defaultLowStock } = useSettings();
+  const { shopName, currency, defaultLowStock, shopDetails } = useSettings();
   const format = useFormat();
   const schema = schemas.settings
-    .pick({ shopName: true, currency: true })
+    .pick({ shopName: true, currency: true, shopDetails: true })
     .extend({ defaultLowStock: requiredNumber('weight', schemas.quantity, format.language) });
   return useForm({
     resolver: zodResolver(schema),
-    defaultValues: { shopName, currency, defaultLowStock: format.qty(defaultLowStock) },
+    defaultValues: {
+      shopName,
+      currency,
+      shopDetails: shopDetails ?? '',
+      defaultLowStock: format.qty(defaultLowStock),
+    },
   });
 }
 

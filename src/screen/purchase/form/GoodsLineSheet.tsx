@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
@@ -9,98 +10,153 @@ import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
-import { useRead } from '@/src/hooks/data';
+import { SKIP, useRead } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
 import { askingFirst } from '@/src/hooks/useLeaveGuard';
-import { plainMoney } from '@/src/rules/numbers';
-import { purchaseAmounts } from '@/src/rules/purchase';
-import type { Money } from '@/src/types/records';
-import { lineFields, type GoodsLine } from './lines';
+import { suppliedLine, type GoodsKind, type LooseGoods } from '@/src/rules/goodsForm';
+import { isWeighed } from '@/src/rules/money';
+import { purchaseAmounts, usualCost } from '@/src/rules/purchase';
+import { goodsFields, typedGoods, typedMoney } from './goodsFields';
+import type { GoodsEditing } from './useGoodsForm';
 
 interface Props {
-  line: GoodsLine;
-  onKeep: (line: GoodsLine) => void;
-  onRemove?: () => void;
-  onClose: () => void;
+  kind: GoodsKind;
+  first: LooseGoods;
+  editing: GoodsEditing;
 }
 
-export function GoodsLineSheet({ line, onKeep, onRemove, onClose }: Props) {
+/** Quantity and cost of a product's line, or the amount and label of an open one. */
+export function GoodsLineSheet({ kind, first, editing }: Props) {
   const { t } = useTranslation();
-  const { language, currency, money, qty } = useFormat();
-  const { product } = line;
-  const lastPurchase = useRead('productSuppliers', product.id).data?.[0];
-  const schema = lineFields(product.unit, language);
-  const asTyped = (amount: Money | null) => (amount === null ? '' : plainMoney(amount, language));
-  const { control, handleSubmit, setValue, setFocus, formState } = useForm({
+  const { language, currency, money, qty, packs } = useFormat();
+  const { form, finder, putLine, removeLine, closeLine } = editing;
+  const [line, setLine] = useState(first);
+  const { key, productId, unit, packSize, costIs } = line;
+  const supply = useRead('supplyOf', productId === null ? SKIP : [productId], form.partyId).data?.[0];
+  const product = supply?.product;
+  const schema = goodsFields(line, language);
+  const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: {
-      qty: qty(line.qty),
-      costIs: line.costIs,
-      cost: asTyped(line.cost),
-      newSalePrice: asTyped(line.newSalePrice),
-    },
+    defaultValues: typedGoods(first, language),
   });
-  const typed = useWatch({ control });
-  const costIs = typed.costIs ?? 'unit';
-  const read = schema.safeParse(typed).data;
-  const amounts = read && purchaseAmounts({ ...line, ...read });
-  const belowCost = amounts && amounts.unitCost > (read.newSalePrice ?? product.salePrice);
-  const keep = () => void handleSubmit((values) => onKeep({ ...line, ...values }))();
+  const read = schema.safeParse(useWatch({ control })).data;
+  const amounts = read && purchaseAmounts(read);
 
-  const buttons = (
+  const submit = (next?: () => void) =>
+    void handleSubmit((result) => {
+      closeLine();
+      putLine(result);
+      next?.();
+    })();
+
+  function become(next: LooseGoods) {
+    setLine(next);
+    setValue('cost', typedMoney(next.cost, language));
+  }
+
+  /** The line comes to the same, whichever of the two is typed. */
+  function costAs(next: LooseGoods['costIs']) {
+    const cost = (next === 'total' ? amounts?.total : amounts?.unitPrice) ?? null;
+    if (next !== costIs) become({ ...line, costIs: next, cost, typed: true });
+  }
+
+  function measureIn(inPacks: boolean) {
+    if (supply && inPacks !== (packSize !== null)) become({ ...suppliedLine(supply, inPacks), key });
+  }
+
+  const size = packSize ?? product?.pack?.size;
+  const lastCost = supply?.last && usualCost(supply, packSize);
+  const costName = (of: typeof costIs) =>
+    t(`purchase.${of === 'unit' && packSize !== null ? 'packCost' : of}`);
+  const field = { control, onSubmitEditing: () => submit() };
+  const number = {
+    ...field,
+    numeric: true,
+    onScan: (code: string) => submit(() => finder.enter(code, code)),
+  };
+
+  const footer = (
     <View style={layout.columns}>
-      {onRemove && <Button grow kind="danger" label={t('purchase.removeLine')} onPress={onRemove} />}
-      <Button grow label={t('purchase.keepLine')} onPress={keep} />
+      {key !== undefined && (
+        <Button
+          kind="danger"
+          label={t('sell.remove')}
+          onPress={() => {
+            closeLine();
+            removeLine(key);
+          }}
+        />
+      )}
+      <Button grow label={t('sell.done')} onPress={() => submit()} />
     </View>
   );
+  const sheet = { visible: true, footer, onClose: askingFirst(formState.isDirty, closeLine) };
+
+  if (productId === null) {
+    return (
+      <Sheet {...sheet} title={t('sell.openAmount')}>
+        <FormField {...number} name="cost" label={t('sell.amount')} suffix={currency} />
+        <FormField {...field} name="name" label={t('sell.openLabel')} />
+      </Sheet>
+    );
+  }
 
   return (
-    <Sheet visible title={product.name} onClose={askingFirst(formState.isDirty, onClose)} footer={buttons}>
-      <Segments
-        label={t('purchase.costIs')}
-        options={(['unit', 'total'] as const).map((value) => ({ value, label: t(`purchase.${value}`) }))}
-        value={costIs}
-        onChange={(value) => setValue('costIs', value)}
-      />
+    <Sheet {...sheet} title={line.name}>
+      {size !== undefined && (
+        <Segments
+          options={[
+            { value: false, label: t(isWeighed(unit) ? 'sell.byQuantity' : 'sell.singles') },
+            { value: true, label: t('sell.packOf', { size: qty(size, unit) }) },
+          ]}
+          value={packSize !== null}
+          onChange={measureIn}
+        />
+      )}
       <View style={layout.columns}>
         <FormField
-          control={control}
-          name="qty"
-          label={t('purchase.quantity')}
-          suffix={t(`units.${product.unit}`)}
-          hint={t('purchase.inStock', { quantity: qty(product.quantity, product.unit) })}
-          onSubmitEditing={() => setFocus('cost')}
-          autoFocus
-          numeric
+          {...number}
           grow
+          name="qty"
+          label={t('sell.quantity', { unit: packSize === null ? t(`units.${unit}`) : t('sell.pack') })}
+          hint={product && t('purchase.inStock', { quantity: packs(product.quantity, size, unit) })}
         />
         <FormField
-          control={control}
-          name="cost"
-          label={t(`purchase.${costIs}`)}
-          suffix={currency}
-          hint={lastPurchase && t('purchase.lastCost', { cost: money(lastPurchase.unitCost) })}
-          onSubmitEditing={keep}
-          numeric
+          {...number}
           grow
+          name="cost"
+          label={costName(costIs)}
+          suffix={currency}
+          hint={typeof lastCost === 'number' ? t('purchase.lastCost', { cost: money(lastCost) }) : null}
+          onChangeText={() => setLine({ ...line, typed: true })}
         />
       </View>
-      <FormField
-        control={control}
-        name="newSalePrice"
-        label={t('purchase.newPrice')}
-        suffix={currency}
-        hint={t('purchase.priceNow', { price: money(product.salePrice) })}
-        onSubmitEditing={keep}
-        numeric
+      <Segments
+        label={t('purchase.costIs')}
+        options={(['unit', 'total'] as const).map((value) => ({ value, label: costName(value) }))}
+        value={costIs}
+        onChange={costAs}
       />
-      <Notice tone="amber" text={belowCost ? t('purchase.belowCost') : null} />
       <ValueRow
         strong
         tone="accent"
-        label={t(costIs === 'unit' ? 'purchase.total' : 'purchase.unit')}
-        value={amounts ? money(costIs === 'unit' ? amounts.total : amounts.unitCost) : '–'}
+        label={costName(costIs === 'unit' ? 'total' : 'unit')}
+        value={amounts ? money(costIs === 'unit' ? amounts.total : amounts.unitPrice) : '–'}
       />
+      {kind === 'purchase' && product && (
+        <>
+          <FormField
+            {...number}
+            name="newSalePrice"
+            label={t('purchase.newPrice')}
+            suffix={currency}
+            hint={t('purchase.priceNow', { price: money(product.salePrice), unit: t(`units.${unit}`) })}
+          />
+          {amounts && amounts.unitCost > (read.newSalePrice ?? product.salePrice) && (
+            <Notice standing tone="amber" text={t('purchase.belowCost')} />
+          )}
+        </>
+      )}
     </Sheet>
   );
 }

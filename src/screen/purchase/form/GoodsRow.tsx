@@ -1,32 +1,29 @@
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { useTranslation } from '@/lib/i18n';
+import { dotted, lineDetail, lineName } from '@/src/documents/recordWords';
 import { useFormat } from '@/src/hooks/useFormat';
-import { amountsOf, type GoodsLine } from './lines';
+import { amountsOf, type GoodsLine } from '@/src/rules/goodsForm';
+import type { Product } from '@/src/types/records';
 
 export function GoodsRow({ line, onPress }: { line: GoodsLine; onPress: () => void }) {
   const { t } = useTranslation();
-  const { money, qty } = useFormat();
-  const { product, cost, newSalePrice } = line;
-  const quantity = qty(line.qty, product.unit);
+  const format = useFormat();
+  const { qty, packSize, unit, cost, newSalePrice } = line;
+  const row = { title: lineName(line, t), onPress };
   if (cost === null) {
-    return (
-      <ListRow
-        title={product.name}
-        subtitle={quantity}
-        badge={{ label: t('purchase.needsCost'), tone: 'amber' }}
-        onPress={onPress}
-      />
-    );
+    const badge = { label: t('purchase.needsCost'), tone: 'amber' } as const;
+    return <ListRow {...row} subtitle={format.packs(qty, packSize, unit)} badge={badge} />;
   }
-  const { unitCost, total } = amountsOf(line);
-  const repriced =
-    newSalePrice === null ? '' : `\n${t('purchase.newPriceIs', { price: money(newSalePrice) })}`;
-  return (
-    <ListRow
-      title={product.name}
-      subtitle={`${quantity} × ${money(unitCost)}${repriced}`}
-      value={money(total)}
-      onPress={onPress}
-    />
-  );
+  const amounts = amountsOf(line);
+  const repriced = newSalePrice !== null && t('purchase.newPriceIs', { price: format.money(newSalePrice) });
+  const subtitle = dotted(lineDetail({ ...line, ...amounts }, format), repriced);
+  return <ListRow {...row} subtitle={subtitle} value={format.money(amounts.total)} />;
+}
+
+/** A product that can be added. */
+export function OfferRow({ product, onPress }: { product: Product; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { name, quantity, pack, unit } = product;
+  const stock = t('purchase.inStock', { quantity: useFormat().packs(quantity, pack?.size, unit) });
+  return <ListRow icon="plus-circle-outline" title={name} subtitle={stock} onPress={onPress} />;
 }

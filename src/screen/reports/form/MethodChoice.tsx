@@ -3,7 +3,7 @@ import { useTranslation } from '@/lib/i18n';
 import { PAY_METHODS, type PayMethod } from '@/src/types/records';
 
 interface Props {
-  label: string;
+  label?: string;
   value: PayMethod;
   onChange: (method: PayMethod) => void;
 }

@@ -1,8 +1,6 @@
 import { z } from 'zod';
-import { stepOf } from '@/src/rules/cart';
-import { kindOfUnit, optionalNumber, requiredNumber } from '@/src/rules/fields';
-import { ONE, share } from '@/src/rules/money';
-import { plainMoney, plainQuantity } from '@/src/rules/numbers';
+import { optionalNumber, quantityField, requiredNumber, typedQuantity } from '@/src/rules/fields';
+import { plainMoney } from '@/src/rules/numbers';
 import { Refusal, attempt } from '@/src/rules/refusal';
 import { checkedLine } from '@/src/rules/sale';
 import * as schemas from '@/src/rules/schemas';
@@ -11,18 +9,12 @@ import type { Language } from '@/src/types/records';
 
 export const percentField = (language: Language) => optionalNumber('percent', schemas.percent, language);
 
-/** On a line in packs, the quantity that is typed is the number of packs. */
 export function lineFields(line: LooseLine, byAmount: boolean, language: Language) {
   const unused = <Value>(value: Value) => z.string().transform(() => value);
-  const count = requiredNumber(
-    line.packSize === null ? kindOfUnit(line.unit) : 'count',
-    schemas.someQuantity,
-    language,
-  );
   return z
     .object({
       name: schemas.label,
-      qty: byAmount ? unused(line.qty) : count.transform((steps) => share(steps, stepOf(line), ONE)),
+      qty: byAmount ? unused(line.qty) : quantityField(line, language),
       unitPrice: line.productId === null ? unused(0) : requiredNumber('money', schemas.price, language),
       amount: byAmount ? requiredNumber('money', schemas.amount, language) : unused(null),
       percentOff: percentField(language),
@@ -41,7 +33,7 @@ export const typedPrice = ({ unitPrice, typed }: LooseLine, language: Language) 
 
 export const typedLine = (line: LooseLine, blank: boolean, language: Language) => ({
   name: line.name,
-  qty: blank ? '' : plainQuantity(share(line.qty, ONE, stepOf(line)), language),
+  qty: blank ? '' : typedQuantity(line, language),
   unitPrice: typedPrice(line, language),
   amount: line.amount === null ? '' : plainMoney(line.amount, language),
   percentOff: '',

@@ -2,37 +2,40 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon/Icon';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
-import { layout, radius, size, space, themedStyles, useRoom } from '@/lib/theme';
+import { layout, radius, size, space, themedStyles, useRoom, type Tone } from '@/lib/theme';
 
-type Shortcut = [icon: IconName, label: string, start: () => void];
+type Shortcut = [icon: IconName, label: string, start: () => void, tone?: Tone];
 
 /** A caption's longest word, against that of body text. */
 const CAPTION_SHARE = 0.75;
+const MOST_IN_A_ROW = 4;
 
-/** One row of a party's everyday actions. Those that do not apply are `false`. */
+/** A page's everyday actions, side by side. Those that do not apply are `false`. */
 export function Shortcuts({ actions }: { actions: (Shortcut | false)[] }) {
   const styles = useStyles();
   const room = { minWidth: useRoom().forWords.minWidth * CAPTION_SHARE };
+  const offered = actions.filter((action) => action !== false);
+  const style = [styles.action, room, offered.length > MOST_IN_A_ROW && styles.third];
   return (
     <View style={styles.row}>
-      {actions
-        .filter((action) => action !== false)
-        .map(([icon, label, start]) => (
-          <Tap key={label} aria-label={label} onPress={start} style={[styles.action, room]}>
-            <Icon name={icon} tone="accent" />
-            <Text variant="caption" tone="accent" align="center">
-              {label}
-            </Text>
-          </Tap>
-        ))}
+      {offered.map(([icon, label, start, tone = 'accent']) => (
+        <Tap key={label} aria-label={label} onPress={start} style={style}>
+          <Icon name={icon} tone={tone} />
+          <Text variant="caption" tone={tone} align="center">
+            {label}
+          </Text>
+        </Tap>
+      ))}
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
   row: { ...layout.tiles, gap: space.xs },
+  third: { flexBasis: '30%' },
   action: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     minHeight: size.touch,
     alignItems: 'center',
     paddingHorizontal: 2,

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
+import { i18n, problemText } from '@/lib/i18n';
+import { useRepository } from '@/src/hooks/data';
+import { useFinder } from '@/src/hooks/useFinder';
+import { distinct } from '@/src/rules/collections';
+import { lineLike, suppliedLine, withGoods, withSupplier } from '@/src/rules/goodsForm';
+import type { GoodsForm, LooseGoods } from '@/src/rules/goodsForm';
+import { createQueue } from '@/src/rules/queue';
+import { Refusal, ensure } from '@/src/rules/refusal';
+import type { Picked } from '@/src/rules/scan';
+import { toast } from '@/src/store/toast';
+
+/** `count` rises with each line that is asked about, so that its sheet starts afresh. */
+type Asked = { line: LooseGoods; count: number } | null;
+
+/** The form being entered, and the line whose sheet is open. Changes run in turn, as fast as a scanner makes them. */
+export function useGoodsForm(first: GoodsForm, keep: (form: GoodsForm) => void) {
+  const { supplyOf } = useRepository();
+  const [store] = useState(() => createStore(() => first));
+  const [inTurn] = useState(createQueue);
+  const [asked, setAsked] = useState<Asked>(null);
+  const ask = (line: LooseGoods) => setAsked((last) => ({ line, count: (last?.count ?? 0) + 1 }));
+  const present = store.getState;
+
+  function update(change: Partial<GoodsForm>) {
+    store.setState(change);
+    keep(present());
+  }
+
+  const run = (job: () => unknown) =>
+    void inTurn(async () => job()).catch((cause: unknown) =>
+      toast(cause instanceof Refusal ? problemText(cause) : i18n.t('kit.loadFailed')),
+    );
+
+  /** A scan counts at once, so that the next one can follow without a tap. */
+  async function take({ product, inPacks, qty, stated, scanned }: Picked) {
+    const [supply] = await supplyOf([product.id], present().partyId);
+    ensure(supply?.product.tracked, 'productUntracked', product.name);
+    if (!scanned && !stated) return ask(suppliedLine(supply, Boolean(supply.last?.packSize)));
+    const more = suppliedLine(supply, inPacks, qty);
+    if (!scanned || qty === null) return ask(more);
+    const same = lineLike(present(), more);
+    update(withGoods(present(), same ? { ...same, qty: same.qty + qty } : more));
+    ask(lineLike(present(), more) ?? more);
+  }
+
+  return {
+    form: useStore(store),
+    finder: useFinder({ stockFollows: true, onPick: (picked) => run(() => take(picked)) }),
+    asked,
+    ask,
+    update,
+    closeLine: () => setAsked(null),
+    putLine: (line: LooseGoods) => run(() => update(withGoods(present(), line))),
+    removeLine: (key: number) => update({ lines: present().lines.filter((line) => line.key !== key) }),
+    chooseSupplier: (partyId: string | null) =>
+      run(async () => {
+        const supplies = await supplyOf(distinct(present().lines.map((line) => line.productId)), partyId);
+        update(withSupplier(present(), partyId, supplies));
+      }),
+  };
+}
+
+export type GoodsEditing = ReturnType<typeof useGoodsForm>;
