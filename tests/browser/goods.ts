@@ -17,5 +17,7 @@ export async function press(page, ...names) {
 
 export const flip = (page, name) => page.getByRole('switch', { name }).click();
 
+export const choose = (page, name) => page.getByRole('radio', { name, exact: true }).last().click();
+
 export const sees = (page, text) =>
   expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();

@@ -1,4 +1,6 @@
-import { addProduct, button, expect, field, openShop, openTab, test } from './shop';
+import { saleDraft } from '../node/support/shop';
+import { addProduct, button, countTaps, doubleTap, expect, field, openShop, openTab, test } from './shop';
+import { openCounter } from './till/counter';
 
 test('a sale is reprinted, part returned, and voided back into stock', async ({ page }) => {
   await openShop(page);
@@ -18,14 +20,15 @@ test('a sale is reprinted, part returned, and voided back into stock', async ({ 
   await expect(page.frameLocator('#print-frame').locator('body')).toContainText("M&M's <45g>");
 
   const voidRecord = async () => {
-    await button(page, 'Void').last().click();
+    await doubleTap(button(page, 'Void').last());
     await button(page.getByRole('dialog'), 'Void').click();
     await expect(page.getByRole('dialog')).toHaveCount(0);
   };
-  await button(page, 'Take a return').click();
+  await button(page, 'Return or exchange').click();
   await field(page, "M&M's <45g>").fill('2');
-  await button(page, 'Refund ₺240.00').click();
-  await button(page, /^Return/).click();
+  await doubleTap(button(page, 'Refund ₺240.00'));
+  await expect(page.getByText('2 pieces returned')).toBeVisible();
+  await button(page, /^Return \d/).click();
   await voidRecord();
   await button(page, 'Back').last().click();
   await voidRecord();
@@ -34,4 +37,70 @@ test('a sale is reprinted, part returned, and voided back into stock', async ({ 
   await expect(button(page, /^M&M's <45g>, ₺120.00, 10/)).toBeVisible();
   await openTab(page, 'Reports');
   await expect(button(page, /^Sales.{0,2}₺0\.00/)).toBeVisible();
+});
+
+async function openHistory(page) {
+  const hands = await openCounter(page, async (shop) => {
+    const discount = { kind: 'percent', value: 1000 };
+    await shop.saveSale(saleDraft('shirt', [['Shirt · M', 1000, 109900]], { discount, cardPart: 50000 }));
+    await shop.saveSale(
+      saleDraft('milk', [['Milk', 2000, 3490]], { method: 'credit', partyId: 'Sample Cafe' }),
+    );
+  });
+  const again = () => openTab(page, 'More').then(() => hands.press(/^Sales history/));
+  await again();
+  return { ...hands, again, rows: button(page, /^(Sale #|Return)/) };
+}
+
+test('a shirt is exchanged for another size at the price paid, in five taps', async ({ page }) => {
+  const { press, sees, again, rows } = await openHistory(page);
+  await press(/^Sale #1/);
+  const taps = await countTaps(page, async () => {
+    for (const name of ['Return or exchange', 'All of it', 'Exchange', /^Shirt · L/, 'Confirm ₺0.00'])
+      await press(name);
+  });
+  expect(taps).toBe(5);
+  await sees('Exchange saved');
+  await again();
+  await expect(rows).toHaveText([/#3.*₺989\.10/, /^Return.*−₺989\.10/, /#2/, /#1.*Cash \+ Card/]);
+  await press(/^Sale #1/);
+  await sees('1 piece returned');
+  await expect(button(page, 'Return or exchange')).toHaveCount(0);
+});
+
+test('history narrows by method, date and words, and an unpaid sale goes back to the account', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  const { press, sees, rows } = await openHistory(page);
+  await press('Card');
+  await expect(rows).toHaveText([/#1.*₺500\.00.*Total ₺989\.10/]);
+  for (const name of ['Card', 'Date', 'Apply']) await press(name);
+  await expect(rows).toHaveCount(2);
+  await field(page, 'Number, customer or product').fill('cafe milk');
+  await expect(rows).toHaveText([/#2/]);
+  for (const name of [
+    /^Sale #2/,
+    'Return or exchange',
+    'All of it',
+    'Refund ₺69.80',
+    /^Return \d/,
+    'Send as text',
+  ])
+    await press(name);
+  await sees('Text copied');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /Return from sale #2.*Balance after: ₺500\.00/s,
+  );
+});
+
+test('a sale is corrected, and sold again, from its page', async ({ page }) => {
+  const { press, sees, again, rows, asks } = await openHistory(page);
+  for (const name of [/^Sale #2/, 'Correct', 'One more Milk', 'Confirm ₺104.70']) await press(name);
+  await sees('Sale corrected');
+  await again();
+  await expect(rows).toHaveText([/#3.*₺104\.70/, /#2.*Corrected/, /#1/]);
+  for (const name of [/^Sale #3/, 'Sell again']) await press(name);
+  await asks('104.70');
 });

@@ -4,7 +4,7 @@ import { createRepository } from '@/src/service/repository';
 import { NOW, createDice, seedShop } from '@/tools/bench/seed';
 import { restoreShop } from '@/tools/browser';
 import { faultsOn } from './days/inspect';
-import { addProduct, button, expect, field, openShop, openTab, test } from './shop';
+import { addProduct, button, expect, field, openShop, openTab, scrollDown, test } from './shop';
 
 test('a sale and an expense show in the day’s report, its PDF and the drawer count', async ({ page }) => {
   await openShop(page);
@@ -15,26 +15,31 @@ test('a sale and an expense show in the day’s report, its PDF and the drawer c
   await expect(page.getByText('Sale saved')).toBeVisible();
 
   await openTab(page, 'More');
-  await button(page, /Expenses/).click();
+  await button(page, /Income and expenses/).click();
   await button(page, 'Add expense').click();
   await field(page, 'Amount').fill('100');
   await button(page, 'Save').click();
-  await expect(button(page, /Other.*₺100\.00/)).toBeVisible();
+  await expect(button(page, /^Expense: Other.*₺100\.00/)).toBeVisible();
   await button(page, 'Back').click();
 
   await openTab(page, 'Reports');
   await expect(button(page, /^Gross profit/)).toContainText('₺240.00');
   await expect(button(page, /^Net earnings/)).toContainText('₺140.00');
+  await scrollDown(page);
   await expect(page.getByRole('group', { name: 'Top 10 by revenue' })).toContainText('Tea 1kg');
   await button(page, 'Export PDF').click();
   await expect(page.locator('#print-frame')).toHaveAttribute('srcdoc', /₺140\.00.*<svg.*Tea 1kg/);
 
-  await button(page, /count the drawer/).click();
-  await field(page, 'In the drawer at opening').fill('200');
-  await expect(page.getByText('₺1,060.00')).toBeVisible();
-  await field(page, 'Counted').fill('1050');
-  await button(page, 'Save the count').click();
-  await expect(page.getByText(/^Counted on/)).toBeVisible();
+  await button(page, 'End of day').click();
+  for (const [task, amount] of [
+    ['Enter what the day began with', '200'],
+    ['Count the drawer', '1050'],
+  ]) {
+    await button(page, task).click();
+    await field(page, 'Counted').fill(amount);
+    await button(page, 'Save the count').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
   await expect(page.getByText('Short', { exact: true }).locator('..')).toContainText('₺10.00');
 });
 
@@ -62,7 +67,7 @@ test('with the app open, the comparison follows the hour and Today moves on at m
   await expect(sales).toHaveAccessibleName('Sales ₺0.00');
 });
 
-test('customers outside the first ten are one tap away', async ({ page }, testInfo) => {
+test('every customer’s volume is one tap away', async ({ page }, testInfo) => {
   const [storage, dice, pieces] = [createMemoryStorage(), createDice(3), []];
   await seedShop(storage, { products: 20, parties: 30, sales: 200, days: 1 }, dice);
   const shop = createRepository({ storage, now: () => NOW, newId: dice.newId });
@@ -76,9 +81,8 @@ test('customers outside the first ten are one tap away', async ({ page }, testIn
   await page.goto('/');
   await restoreShop(page, testInfo.outputPath('shop.json'));
   await openTab(page, 'Reports');
-  await expect(button(page, /^All the others/)).toBeVisible();
-  await expect(row).toHaveCount(0);
-  await button(page, /^All the others/).click();
+  await scrollDown(page);
+  await button(page, /^Customer volume/).click();
   await expect(row).toBeVisible();
   expect(await faultsOn(page)).toEqual([]);
 });

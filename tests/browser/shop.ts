@@ -36,6 +36,13 @@ export const field = (page: Page, label: string) =>
 export const openTab = (page: Page, tab: 'Sell' | 'Stock' | 'Ledger' | 'Reports' | 'More') =>
   page.getByTestId(`tab-${tab}`).click();
 
+/** Lists and long pages draw what is out of sight only once they are scrolled. */
+export async function scrollDown(page: Page) {
+  await expect(page.getByRole('progressbar').filter({ visible: true })).toHaveCount(0);
+  await page.mouse.move((page.viewportSize()?.width ?? 0) / 2, 300);
+  await page.mouse.wheel(0, 400);
+}
+
 /** Goes through the first run, and ends on the Sell tab. */
 export async function openShop(page: Page, language: 'en' | 'tr' = 'en'): Promise<void> {
   await clickLikeAFinger(page);

@@ -7,7 +7,7 @@ import { format1Folder, launch, refused, sell, trading } from './support/phone';
 import { saleDraft } from './support/shop';
 
 const days = async (keeper) => (await keeper.listCopies()).map((copy) => dayOf(copy.takenAt).slice(5));
-const importNothing = (shop) => shop.runImport({ kind: 'products', rows: [] });
+const importNothing = (shop) => shop.runImport({ kind: 'products', rows: [], problems: [] });
 
 async function trade({ keeper, shop, nextDay }, count) {
   for (let day = 0; day < count; day++) {

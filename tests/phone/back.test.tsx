@@ -15,7 +15,7 @@ const isOnTop = (title) => expect(screen.getAllByRole('heading').at(-1)).toHaveT
 test('Back closes the top sheet first, and asks before typed text is lost', async () => {
   await setUpShop();
   await fireEvent.press(screen.getByTestId('tab-More'));
-  await press('Expenses');
+  await press('Income and expenses');
   await fireEvent.press(await screen.findByLabelText('Add expense'));
   await fireEvent.changeText(await screen.findByLabelText('Amount'), '20');
   await press('Today');
@@ -28,7 +28,7 @@ test('Back closes the top sheet first, and asks before typed text is lost', asyn
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('20');
   await back();
   await press('Leave');
-  isOnTop('Expenses');
+  isOnTop('Income and expenses');
   await back();
 
   await press('Settings');

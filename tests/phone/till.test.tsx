@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
+import TextInputState from 'react-native/Libraries/Components/TextInput/TextInputState';
 import { dispatchCommand } from 'react-native/Libraries/ReactNative/RendererProxy';
 import { Gate } from '@/app/Gate';
 import { nodeDriver } from '@/tools/nodeDriver';
@@ -24,6 +25,12 @@ jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),
 }));
+
+// As a phone's host element does. The preset's does nothing.
+jest.spyOn(TextInputState, 'registerInput').mockImplementation((input) => {
+  input.focus = () => TextInputState.focusTextInput(input);
+  input.blur = () => TextInputState.blurTextInput(input);
+});
 
 const CODE = '8690000000012';
 const box = () => screen.getByLabelText('Search or scan a code', { includeHiddenElements: true });

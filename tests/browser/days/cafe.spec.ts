@@ -99,13 +99,29 @@ async function keepTabs({ page, t, look, tap, open, type, sees, money, sheetsClo
   await sees(t('sell.receipt', { number: 5 }));
 }
 
-async function review({ page, t, look, press, tap, open, sees, tab, back, money, download, sheetsClosed }) {
+async function review({
+  page,
+  t,
+  look,
+  press,
+  tap,
+  open,
+  sees,
+  tab,
+  back,
+  money,
+  download,
+  sheetsClosed,
+  scroll,
+}) {
   await tab('Reports');
   await page.getByText(t('reports.custom')).click();
   await press(/ 2 \S+ 2026$/);
   await press(/ 12 \S+ 2026$/);
   await look('range');
   await tap('kit.apply');
+  await sheetsClosed();
+  await scroll();
   await sees(t('reports.chart.day'));
   await look('range-report');
   expect(await download(() => tap('reports.exportCsv'))).toMatch(/180.00.80.00.100.00/);
@@ -114,6 +130,7 @@ async function review({ page, t, look, press, tap, open, sees, tab, back, money,
   await sees(money(13500));
   await look('performance');
   await open('Çay');
+  await tap('reports.openPage.product');
   await tap('stock.page.edit');
   await tap('stock.removal.archive');
   await look('archive');

@@ -1,7 +1,7 @@
 // A shop's day, lived through the screens by their own words, so that one script serves both languages.
 import { createFormat } from '@/lib/format';
 import { i18n } from '@/lib/i18n';
-import { button, expect, field, openTab, test } from '../shop';
+import { button, expect, field, openTab, scrollDown, test } from '../shop';
 import { enlargeText, faultsOn } from './inspect';
 
 const PHONES = {
@@ -31,6 +31,7 @@ function handsOn(page, language, look) {
     type: (key, text, values) => field(page, t(key, values)).last().fill(text),
     sees: (text) => expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible(),
     tab: (name) => openTab(page, name),
+    scroll: () => scrollDown(page),
     back: () => tap('common.back'),
     sheetsClosed: () => expect(page.getByRole('dialog')).toHaveCount(0),
     async give(key, name, text) {

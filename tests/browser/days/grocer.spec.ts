@@ -34,7 +34,6 @@ async function stockShelves({ t, look, tap, open, choose, type, sees, tab, back 
 
 async function serve({ page, t, look, press, tap, open, choose, type, sees, tab, money }) {
   await tab('Sell');
-  await field(page, t('sell.search')).click();
   await open('Ekmek,');
   await page.keyboard.type('8690001\n');
   await press('Süt ürünleri');
@@ -98,8 +97,8 @@ async function putThingsRight({
   await back();
   await back();
   await open(t('more.expenses'));
-  await tap('reports.expense.add');
-  await type('reports.expense.amount', '20');
+  await tap('reports.form.addExpense');
+  await type('reports.form.amount', '20');
   await look('new-expense');
   await tap('common.save');
   await sheetsClosed();
@@ -132,10 +131,11 @@ async function putThingsRight({
   await tap('stock.count.save');
 }
 
-async function closeUp({ t, look, tap, open, type, sees, tab, back, money, printed }) {
+async function closeUp({ t, look, tap, open, type, sees, tab, back, money, printed, scroll, sheetsClosed }) {
   await tab('Reports');
   await sees(money(18450));
   await look('reports');
+  await scroll();
   await tap('reports.previousBar');
   await sees('09:00–09:59');
   await look('chart');
@@ -144,12 +144,19 @@ async function closeUp({ t, look, tap, open, type, sees, tab, back, money, print
   await open(t('reports.figures.sales'));
   await look('figure-records');
   await back();
-  await tap('reports.drawer.open');
+  await back();
+  await tap('reports.drawer.title');
   await look('end-of-day');
-  await type('reports.drawer.openingFloat', '500');
-  await type('reports.drawer.counted', '630');
-  await tap('reports.drawer.save');
-  await sees(t('common.saved'));
+  for (const [task, amount] of [
+    ['dayBegan', '500'],
+    ['count', '630'],
+  ]) {
+    await tap(`reports.drawer.${task}`);
+    await type('reports.drawer.counted', amount);
+    await look(task);
+    await tap('reports.drawer.save');
+    await sheetsClosed();
+  }
   await look('drawer');
   await tap('reports.exportPdf');
   await printed(money(63450));

@@ -5,20 +5,47 @@ import { openCounter } from './counter';
 
 test('counted taps: cash 2, undo 2, transfer 3, one size 3, a drink for a table 2', async ({ page }) => {
   const { add, confirm, press, method, asks, sees, tile, openCart } = await openCounter(page);
-  const taps = (...steps) => countTaps(page, () => steps.reduce((done, step) => done.then(step), Promise.resolve()));
-  expect(await taps(() => add('Bread'), () => confirm('12.50'))).toBe(2);
+  const taps = (...steps) =>
+    countTaps(page, () => steps.reduce((done, step) => done.then(step), Promise.resolve()));
+  expect(
+    await taps(
+      () => add('Bread'),
+      () => confirm('12.50'),
+    ),
+  ).toBe(2);
   await expect(tile('Bread')).toHaveAccessibleName(/99 pieces$/);
-  expect(await taps(() => press('Undo'), () => press('Undo the sale'))).toBe(2);
+  expect(
+    await taps(
+      () => press('Undo'),
+      () => press('Undo the sale'),
+    ),
+  ).toBe(2);
   await sees('Sale #1 voided');
   await expect(tile('Bread')).toHaveAccessibleName(/100 pieces, 1 in the cart$/);
   await openCart();
   await press('Table or name');
   await press('Table 2');
 
-  expect(await taps(() => add('Gum'), () => method('Transfer'), () => confirm('5.00'))).toBe(3);
-  expect(await taps(() => add('Shirt', 'Shirt · M'), () => confirm('1,099.00'))).toBe(3);
+  expect(
+    await taps(
+      () => add('Gum'),
+      () => method('Transfer'),
+      () => confirm('5.00'),
+    ),
+  ).toBe(3);
+  expect(
+    await taps(
+      () => add('Shirt', 'Shirt · M'),
+      () => confirm('1,099.00'),
+    ),
+  ).toBe(3);
   await expect(tile('Shirt')).toHaveAccessibleName(/19 pieces$/);
-  expect(await taps(() => press(/^Table 2/), () => add('Water'))).toBe(2);
+  expect(
+    await taps(
+      () => press(/^Table 2/),
+      () => add('Water'),
+    ),
+  ).toBe(2);
   await asks('22.50');
 });
 
@@ -143,7 +170,14 @@ test('a price changed in Stock reaches the lines at the list price, and no typed
 test('on credit: what is overdue, instalments, and the new balance', async ({ page }) => {
   const { add, press, sees, method, confirm, openCart } = await openCounter(page, (shop, { now }) => {
     const day = addDays(dayOf(now), -3);
-    return shop.saveSale(saleDraft('late', [['Milk', 1000, 3490]], { partyId: 'Sample Market', method: 'credit', day, due: day }));
+    return shop.saveSale(
+      saleDraft('late', [['Milk', 1000, 3490]], {
+        partyId: 'Sample Market',
+        method: 'credit',
+        day,
+        due: day,
+      }),
+    );
   });
   await add('Tea');
   await method('On credit');

@@ -30,7 +30,11 @@ export async function openCounter(page, live = async (_shop, _clock) => {}) {
       productDraft('Milk', { ...plenty, salePrice: 3490, wholesalePrice: 3000, codes: [CODES.milk] }),
       productDraft('Gum', { salePrice: 500, codes: [CODES.gum], startingQuantity: null }),
       productDraft('Cheese', { ...plenty, salePrice: 20000, unit: 'kg', codes: [CODES.cheese] }),
-      productDraft('Water', { ...plenty, salePrice: 1000, pack: { size: 24000, price: 20000, code: CODES.waterCase } }),
+      productDraft('Water', {
+        ...plenty,
+        salePrice: 1000,
+        pack: { size: 24000, price: 20000, code: CODES.waterCase },
+      }),
       productDraft('Tea', { startingQuantity: 2000, lowStock: 1000 }),
       productDraft('Repair', { salePrice: 0, tracked: false }),
       productDraft('Old Soap', { salePrice: 2200, codes: [CODES.archived] }),

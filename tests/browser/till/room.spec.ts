@@ -10,7 +10,9 @@ const UNDER_KEYBOARD = { width: 360, height: 382 };
 const wholeTiles = (page) =>
   page.getByTestId('shelf').evaluate((shelf) => {
     const room = shelf.getBoundingClientRect();
-    const tiles = [...shelf.querySelectorAll('[aria-label*=", ₺"]')].map((tile) => tile.getBoundingClientRect());
+    const tiles = [...shelf.querySelectorAll('[aria-label*=", ₺"]')].map((tile) =>
+      tile.getBoundingClientRect(),
+    );
     return tiles.filter(({ top, bottom }) => top >= room.top && bottom <= room.bottom).length;
   });
 
@@ -22,7 +24,8 @@ for (const colorScheme of ['light', 'dark']) {
     let count = 10;
     async function look(name) {
       faults.push(...(await faultsOn(page)).map((fault) => `${name}: ${fault}`));
-      if (process.env.SHOTS) await page.screenshot({ path: `${process.env.SHOTS}/till-${colorScheme}/${count++}-${name}.png` });
+      if (process.env.SHOTS)
+        await page.screenshot({ path: `${process.env.SHOTS}/till-${colorScheme}/${count++}-${name}.png` });
     }
     await page.setViewportSize(SMALL);
     await page.emulateMedia({ colorScheme });

@@ -49,7 +49,9 @@ test('typed words never run into a scan, and a count multiplies it', async ({ pa
   await asks('80.00');
 });
 
-test('weighed goods: their code asks the weight, a scan is no weight, and a label is asked about once', async ({ page }) => {
+test('weighed goods: their code asks the weight, a scan is no weight, and a label is asked about once', async ({
+  page,
+}) => {
   const { scan, asks, sees, press, answer } = await openCounter(page);
   await scan(CODES.cheese);
   await expect(field(page, 'Quantity (kg)')).toBeFocused();

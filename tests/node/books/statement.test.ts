@@ -1,29 +1,20 @@
 import { expect, test } from '@jest/globals';
-import { createFormat } from '@/lib/format';
-import { i18n } from '@/lib/i18n';
 import { reminderText } from '@/src/documents/reminder';
 import { statementHtml } from '@/src/documents/statement';
 import { ALL_TIME } from '@/src/rules/days';
 import { workedCases } from '../support/books';
+import { rowsIn, wording } from '../support/documents';
 import { partyDraft } from '../support/shop';
 
 const credit = { method: 'credit', partyId: 'cafe' };
-const wording = (language = 'en') => ({ t: i18n.getFixedT(language), format: createFormat(language, '₺') });
 
-/** The statement's rows, with a bar between the cells that hold something. */
 async function printed(shop, id, { range = ALL_TIME, ...choices } = {}) {
   const html = statementHtml(
     await shop.statement(id, range),
     { shopName: 'Shop', shopDetails: null, ...choices },
     wording(),
   );
-  const rows = html.slice(html.indexOf('<body')).split(/(?=<div class="row|<h2)/);
-  return rows.map((row) =>
-    row
-      .split(/<[^>]*>/)
-      .filter(Boolean)
-      .join(' | '),
-  );
+  return rowsIn(html);
 }
 
 workedCases((inShop) => {

@@ -1,8 +1,19 @@
 import { describe, expect, test } from '@jest/globals';
 import { afterSale } from '@/src/rules/afterSale';
 import {
-  cartSums, emptyCart, itemCount, lastLine, oneOf, quantityIn, repriced, shortages,
-  withCustomer, withLine, withMethod, withMore, withoutLine,
+  cartSums,
+  emptyCart,
+  itemCount,
+  lastLine,
+  oneOf,
+  quantityIn,
+  repriced,
+  shortages,
+  withCustomer,
+  withLine,
+  withMethod,
+  withMore,
+  withoutLine,
 } from '@/src/rules/cart';
 import { byId } from '@/src/rules/collections';
 import { lessPercent } from '@/src/rules/prices';
@@ -10,11 +21,16 @@ import { likelyNotes } from '@/src/rules/sale';
 import { named, splitCart, switched } from '@/src/rules/tabs';
 import { productDraft } from '../support/shop';
 
-const product = (id, fields) => productDraft(id, { quantity: 10_000, counted: true, archived: false, ...fields });
+const product = (id, fields) =>
+  productDraft(id, { quantity: 10_000, counted: true, archived: false, ...fields });
 const tea = product('tea');
 const bread = product('bread', { salePrice: 1250 });
 const cheese = product('cheese', { unit: 'kg', salePrice: 20000 });
-const water = product('water', { salePrice: 1000, wholesalePrice: 800, pack: { size: 24_000, price: 20000 } });
+const water = product('water', {
+  salePrice: 1000,
+  wholesalePrice: 800,
+  pack: { size: 24_000, price: 20000 },
+});
 const shirt = product('shirt M', { family: { id: 'shirt' } });
 
 const some = (item, qty, fields) => ({ ...oneOf(item), qty, ...fields });
@@ -32,7 +48,12 @@ describe('lines', () => {
 
   test('each weighing is a line and one item, and so is a case', () => {
     const inPacks = oneOf(water, { inPacks: true });
-    const weighings = [some(cheese, 250), oneOf(cheese), some(cheese, 250), some(cheese, 0, { amount: 20000 })];
+    const weighings = [
+      some(cheese, 250),
+      oneOf(cheese),
+      some(cheese, 250),
+      some(cheese, 0, { amount: 20000 }),
+    ];
     const cart = cartOf([...weighings, inPacks, some(water, 3000, { unitPrice: 20000 }), inPacks]);
     expect(cart.lines.map(({ qty }) => qty)).toEqual([250, 1000, 250, 1000, 48_000, 3000]);
     expect(itemCount(cart)).toBe(9);
@@ -40,25 +61,60 @@ describe('lines', () => {
   });
 
   test('a cart holds 2,000 lines', () => {
-    const full = { ...emptyCart(''), lines: Array.from({ length: 2000 }, (_, key) => ({ ...oneOf(tea), key })) };
+    const full = {
+      ...emptyCart(''),
+      lines: Array.from({ length: 2000 }, (_, key) => ({ ...oneOf(tea), key })),
+    };
     expect(withLine(full, { ...oneOf(bread), key: 7 }).lines[7].name).toBe('bread');
     expect(() => withLine(full, oneOf(bread))).toThrow('tooManyLines');
   });
 
   test('an emptied cart keeps nothing, unless it corrects a sale', () => {
-    const agreed = { discount: off(2000), partyId: 'cafe', method: 'credit', name: 'Table 4', day: '2026-03-01' };
-    const blank = { discount: null, method: 'cash', partyId: null, cardPart: null, tendered: null, paidNow: null };
-    expect(withoutLine(cartOf([oneOf(tea)], agreed), 1)).toEqual({ id: 'cart', lines: [], wholesale: false, ...blank });
+    const agreed = {
+      discount: off(2000),
+      partyId: 'cafe',
+      method: 'credit',
+      name: 'Table 4',
+      day: '2026-03-01',
+    };
+    const blank = {
+      discount: null,
+      method: 'cash',
+      partyId: null,
+      cardPart: null,
+      tendered: null,
+      paidNow: null,
+    };
+    expect(withoutLine(cartOf([oneOf(tea)], agreed), 1)).toEqual({
+      id: 'cart',
+      lines: [],
+      wholesale: false,
+      ...blank,
+    });
     expect(withoutLine(cartOf([oneOf(tea), oneOf(bread)], agreed), 1)).toMatchObject(agreed);
-    expect(withoutLine(cartOf([oneOf(tea)], { corrects: 'sale' }), 1)).toMatchObject({ corrects: 'sale', lines: [] });
+    expect(withoutLine(cartOf([oneOf(tea)], { corrects: 'sale' }), 1)).toMatchObject({
+      corrects: 'sale',
+      lines: [],
+    });
   });
 });
 
 describe('prices', () => {
-  const today = byId([{ ...tea, salePrice: 13000 }, { ...bread, salePrice: 0 }, { ...cheese, salePrice: 1 }, water]);
+  const today = byId([
+    { ...tea, salePrice: 13000 },
+    { ...bread, salePrice: 0 },
+    { ...cheese, salePrice: 1 },
+    water,
+  ]);
 
   test('a line at the list price follows it; a typed price, an amount and a price gone to 0 stay', () => {
-    const lines = [oneOf(tea), some(tea, 1000, { unitPrice: 100, typed: true }), some(cheese, 0, { amount: 5000 }), oneOf(bread), oneOf(shirt)];
+    const lines = [
+      oneOf(tea),
+      some(tea, 1000, { unitPrice: 100, typed: true }),
+      some(cheese, 0, { amount: 5000 }),
+      oneOf(bread),
+      oneOf(shirt),
+    ];
     const cart = repriced(cartOf(lines), today);
     expect(cart.lines.map(({ unitPrice }) => unitPrice)).toEqual([13000, 100, 20000, 1250, 12000]);
     expect(cart.lines[1].listPrice).toBe(13000);
@@ -67,19 +123,26 @@ describe('prices', () => {
 
   test('a price stays typed when more is added to its line', () => {
     const typed = some(tea, 1000, { typed: true });
-    for (const lines of [[typed, oneOf(tea)], [oneOf(tea), typed]])
+    for (const lines of [
+      [typed, oneOf(tea)],
+      [oneOf(tea), typed],
+    ])
       expect(shown(repriced(cartOf(lines), today))).toEqual(['tea 2000 12000']);
   });
 
   test('a wholesale customer’s prices come and go with them', () => {
-    const cart = repriced(cartOf([oneOf(water), oneOf(water, { inPacks: true })]), today, { wholesale: true });
+    const cart = repriced(cartOf([oneOf(water), oneOf(water, { inPacks: true })]), today, {
+      wholesale: true,
+    });
     expect(shown(cart)).toEqual(['water 1000 800', 'water 24000 19200']);
     expect(shown(repriced(cart, today))).toEqual(['water 1000 1000', 'water 24000 20000']);
     expect(repriced(emptyCart(''), today, { wholesale: true }).wholesale).toBe(true);
   });
 
   test('a case of another size, and a sale being corrected, are left as they were', () => {
-    const cart = cartOf([some(water, 12_000, { packSize: 12_000 }), some(tea, 1000, { typed: true })], { corrects: 'sale' });
+    const cart = cartOf([some(water, 12_000, { packSize: 12_000 }), some(tea, 1000, { typed: true })], {
+      corrects: 'sale',
+    });
     expect(repriced(cart, today)).toBe(cart);
   });
 
@@ -87,7 +150,13 @@ describe('prices', () => {
 });
 
 describe('payment', () => {
-  const onCredit = { method: 'credit', partyId: 'cafe', paidNow: { amount: 10000 }, due: '2026-04-01', instalments: 3 };
+  const onCredit = {
+    method: 'credit',
+    partyId: 'cafe',
+    paidNow: { amount: 10000 },
+    due: '2026-04-01',
+    instalments: 3,
+  };
   const nothingAgreed = { paidNow: null, due: undefined, instalments: undefined };
 
   test('what was agreed goes with its method and its customer', () => {
@@ -140,7 +209,11 @@ describe('stock', () => {
 });
 
 describe('tabs', () => {
-  const table = cartOf([some(bread, 3000), oneOf(tea)], { name: 'Table 4', since: 'noon', discount: off(1000) });
+  const table = cartOf([some(bread, 3000), oneOf(tea)], {
+    name: 'Table 4',
+    since: 'noon',
+    discount: off(1000),
+  });
 
   test('a part and its rest add up to the whole, and rejoin if the part is not paid', () => {
     const { part, rest } = splitCart(table, { 1: 1000 }, 'part');
@@ -156,7 +229,11 @@ describe('tabs', () => {
   });
 
   test('a cart given an open tab’s name joins it', () => {
-    const { open, parked } = named({ open: { ...cartOf([oneOf(tea)]), id: 'new' }, parked: [table] }, 'TABLE 4', '');
+    const { open, parked } = named(
+      { open: { ...cartOf([oneOf(tea)]), id: 'new' }, parked: [table] },
+      'TABLE 4',
+      '',
+    );
     expect([open.name, shown(open), parked]).toEqual(['Table 4', ['bread 3000 1250', 'tea 2000 12000'], []]);
   });
 });
