@@ -169,7 +169,7 @@ const tr: typeof en = {
   customer: 'Müşteri',
   choose: 'Seç',
   owes: 'Borcu {{amount}}',
-  inCredit: '{{amount}} alacaklı',
+  inCredit: '{{amount}} fazla ödeme',
   settled: 'Borcu yok',
   overLimit: 'Borcu {{balance}} olacak; veresiye limiti {{limit}}.',
   tendered: 'Alınan nakit',

@@ -1,5 +1,16 @@
 import { saleDraft } from '../node/support/shop';
-import { addProduct, button, countTaps, doubleTap, expect, field, openShop, openTab, test } from './shop';
+import {
+  addProduct,
+  button,
+  countTaps,
+  doubleTap,
+  expect,
+  field,
+  listed,
+  openShop,
+  openTab,
+  test,
+} from './shop';
 import { openCounter } from './till/counter';
 
 test('a sale is reprinted, part returned, and voided back into stock', async ({ page }) => {
@@ -49,11 +60,11 @@ async function openHistory(page) {
   });
   const again = () => openTab(page, 'More').then(() => hands.press(/^Sales history/));
   await again();
-  return { ...hands, again, rows: button(page, /^(Sale #|Return)/) };
+  return { ...hands, again, lists: (texts) => listed(button(page, /^(Sale #|Return)/), texts) };
 }
 
 test('a shirt is exchanged for another size at the price paid, in five taps', async ({ page }) => {
-  const { press, sees, again, rows } = await openHistory(page);
+  const { press, sees, again, lists } = await openHistory(page);
   await press(/^Sale #1/);
   const taps = await countTaps(page, async () => {
     for (const name of ['Return or exchange', 'All of it', 'Exchange', /^Shirt · L/, 'Confirm ₺0.00'])
@@ -62,7 +73,7 @@ test('a shirt is exchanged for another size at the price paid, in five taps', as
   expect(taps).toBe(5);
   await sees('Exchange saved');
   await again();
-  await expect(rows).toHaveText([/#3.*₺989\.10/, /^Return.*−₺989\.10/, /#2/, /#1.*Cash \+ Card/]);
+  await lists([/#3.*₺989\.10/, /^Return.*−₺989\.10/, /#2/, /#1.*Cash \+ Card/]);
   await press(/^Sale #1/);
   await sees('1 piece returned');
   await expect(button(page, 'Return or exchange')).toHaveCount(0);
@@ -73,13 +84,13 @@ test('history narrows by method, date and words, and an unpaid sale goes back to
   context,
 }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  const { press, sees, rows } = await openHistory(page);
+  const { press, sees, lists } = await openHistory(page);
   await press('Card');
-  await expect(rows).toHaveText([/#1.*₺500\.00.*Total ₺989\.10/]);
-  for (const name of ['Card', 'Date', 'Apply']) await press(name);
-  await expect(rows).toHaveCount(2);
+  await lists([/#1.*₺500\.00.*Total ₺989\.10/]);
+  for (const name of ['Card', 'Date', 'Show these days']) await press(name);
+  await lists([/#2/, /#1/]);
   await field(page, 'Number, customer or product').fill('cafe milk');
-  await expect(rows).toHaveText([/#2/]);
+  await lists([/#2/]);
   for (const name of [
     /^Sale #2/,
     'Return or exchange',
@@ -96,11 +107,11 @@ test('history narrows by method, date and words, and an unpaid sale goes back to
 });
 
 test('a sale is corrected, and sold again, from its page', async ({ page }) => {
-  const { press, sees, again, rows, asks } = await openHistory(page);
+  const { press, sees, again, lists, asks } = await openHistory(page);
   for (const name of [/^Sale #2/, 'Correct', 'One more Milk', 'Confirm ₺104.70']) await press(name);
   await sees('Sale corrected');
   await again();
-  await expect(rows).toHaveText([/#3.*₺104\.70/, /#2.*Corrected/, /#1/]);
+  await lists([/#3.*₺104\.70/, /#2.*Corrected/, /#1/]);
   for (const name of [/^Sale #3/, 'Sell again']) await press(name);
   await asks('104.70');
 });

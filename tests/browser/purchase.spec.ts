@@ -1,6 +1,17 @@
 import { partyDraft, purchaseDraft } from '../node/support/shop';
 import { choose, openStock, press, sees } from './goods';
-import { addProduct, button, countTaps, doubleTap, expect, field, openShop, openTab, test } from './shop';
+import {
+  addProduct,
+  button,
+  countTaps,
+  doubleTap,
+  expect,
+  field,
+  listed,
+  openShop,
+  openTab,
+  test,
+} from './shop';
 
 const search = (page, text) => field(page, 'Search or scan a product').fill(text);
 const fromBakery = { partyId: 'Bakery', method: 'credit' };
@@ -78,10 +89,7 @@ test('a short name is found first, a line total converts, and a new product is s
   await openStock(page, { ...Object.fromEntries(longer), Su: { costPrice: 2800 } });
   await press(page, 'New purchase');
   await search(page, 'Su');
-  await expect(button(page, /In stock/)).toHaveText([
-    /Su\s*In stock/,
-    ...longer.map(([name]) => new RegExp(name)),
-  ]);
+  await listed(button(page, /In stock/), [/Su\s*In stock/, ...longer.map(([name]) => new RegExp(name))]);
   await press(page, /^Su In stock/);
   await field(page, 'Quantity (piece)').fill('10');
   await choose(page, 'Line total');

@@ -36,6 +36,17 @@ export const field = (page: Page, label: string) =>
 export const openTab = (page: Page, tab: 'Sell' | 'Stock' | 'Ledger' | 'Reports' | 'More') =>
   page.getByTestId(`tab-${tab}`).click();
 
+/** From top to bottom. A list recycles its rows, so their order in the page's markup says nothing. */
+export async function listed(rows: Locator, texts: RegExp[]) {
+  const shown = () =>
+    rows.evaluateAll((all) =>
+      all
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((row) => row.textContent),
+    );
+  await expect.poll(shown).toEqual(texts.map((text) => expect.stringMatching(text)));
+}
+
 /** Lists and long pages draw what is out of sight only once they are scrolled. */
 export async function scrollDown(page: Page) {
   await expect(page.getByRole('progressbar').filter({ visible: true })).toHaveCount(0);

@@ -80,7 +80,10 @@ test('the box holds the focus with the keyboard down, until it is touched', asyn
     () => press(/^Tea, /).then(() => press('Confirm ₺120.00')),
     () => act(async () => DeviceEventEmitter.emit('keyboardDidHide', {})),
     // A drag dismisses the keyboard, and the native view then reports its blur.
-    () => act(async () => Keyboard.dismiss()).then(() => fireEvent(box(), 'blur', {})),
+    async () => {
+      await act(async () => Keyboard.dismiss());
+      await fireEvent(box(), 'blur', {});
+    },
     () => press('Cart · 0').then(() => press('Close')),
   ];
   for (const close of closings.reverse()) {
@@ -136,6 +139,18 @@ test('while the database is busy, Confirm locks the cart and says so, and a late
   shows('Confirm ₺12.50');
 });
 
+test('a tab that is opened while a sale is being saved shows that sale', async () => {
+  const { storage } = await openTill();
+  await press(/^Bread, /);
+  let release;
+  void storage.read(() => new Promise((resolve) => (release = resolve)));
+  await press('Confirm ₺12.50');
+  await fireEvent.press(screen.getByTestId('tab-Stock'));
+  await act(async () => release());
+  await wait(100);
+  shows(/^Bread ₺12.50 9 pieces/);
+});
+
 test('Confirm is one commit of at most 18 statements at any depth, and patches the tile and the badge', async () => {
   const { db, shop } = await openTill(160);
   const spies = ['all', 'run', 'exec'].map((name) => jest.spyOn(db, name));
@@ -155,7 +170,6 @@ test('Confirm is one commit of at most 18 statements at any depth, and patches t
     const plan = await db.all(`EXPLAIN QUERY PLAN ${sql}`, params);
     expect(plan.map(({ detail }) => detail).join()).not.toMatch(/SCAN products\b|products_(en|tr)/);
   }
-  console.log(run.length);
   shows('Tea, ₺120.00, 9 pieces, Low');
   expect(screen.getByTestId('tab-Stock')).toHaveTextContent(/1$/);
   expect(await shop.loadCarts()).toEqual({ open: null, parked: [] });

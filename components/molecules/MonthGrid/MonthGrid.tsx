@@ -5,7 +5,7 @@ import { space } from '@/lib/theme';
 import { DayCell, DayChoiceContext, type DayChoice } from './DayCell';
 import { MonthHeader } from './MonthHeader';
 
-const theme = { weekVerticalMargin: 0 };
+const theme = { weekVerticalMargin: 0, calendarBackground: 'transparent' };
 /** Takes back a little of the sheet's padding, so that seven days of 48 fit a phone 360 wide. */
 const fullWidth = { paddingLeft: 0, paddingRight: 0, marginHorizontal: space.md - space.lg };
 

@@ -47,8 +47,13 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: space.sm,
     paddingVertical: space.sm / 2,
   },
-  bar: { ...layout.row, paddingLeft: space.md, borderRadius: radius.control, backgroundColor: colors.text },
-  text: { flex: 1, paddingVertical: space.sm, paddingRight: space.xs, color: colors.panel },
-  action: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.lg },
+  bar: { ...layout.wrap, paddingLeft: space.md, borderRadius: radius.control, backgroundColor: colors.text },
+  text: { flex: 1, minWidth: '50%', paddingVertical: space.sm, paddingRight: space.xs, color: colors.panel },
+  action: {
+    ...layout.trailing,
+    minHeight: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+  },
   actionText: { color: colors.accentTint },
 }));

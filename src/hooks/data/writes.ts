@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { i18n, problemText } from '@/lib/i18n';
 import { Refusal } from '@/src/rules/refusal';
 import { toast } from '@/src/store/toast';
@@ -39,11 +40,13 @@ interface Options<N extends WriteName> {
 export function useWrite<N extends WriteName>(name: N, { hurry, saved, patch }: Options<N> = {}) {
   const repository = useRepository();
   const client = useQueryClient();
+  const screen = use(NavigationContext);
   const [pending, alone] = useOneAtATime();
   const [failure, setFailure] = useState<{ cause: unknown } | null>(null);
 
   function refresh(value: Answer<N>, args: Args<N>) {
-    if (!patch) return client.invalidateQueries();
+    // A patch knows only its own screen, which the owner may have left during the save.
+    if (!patch || screen?.isFocused() === false) return client.invalidateQueries();
     return patchAnswers(client, (cached) => patch(cached, value, ...args)).catch((error: unknown) => {
       logError('patchAnswers', error);
       return client.invalidateQueries();

@@ -25,6 +25,7 @@ async function stockShelves({ t, look, tap, open, choose, type, sees, tab, back 
   await open('Ekmek');
   await tap('stock.page.duplicate');
   await type('stock.editor.name', 'Kepekli Ekmek');
+  await type('stock.editor.startingQuantity', '0');
   await tap('common.save');
   await look('product');
   await back();

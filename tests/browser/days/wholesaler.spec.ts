@@ -51,7 +51,7 @@ async function takeDelivery({ t, look, tap, open, choose, type, sees, back, mone
   await look('purchase-terms');
   await tap('sell.done');
   await look('purchase');
-  await tap('purchase.save', { total: money(240000000) });
+  await tap('purchase.purchase.save', { total: money(240000000) });
   await sees(money(450000000));
   await look('supplier');
   await open(t('kinds.purchase'));

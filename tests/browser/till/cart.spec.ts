@@ -185,7 +185,8 @@ test('on credit: what is overdue, instalments, and the new balance', async ({ pa
   await sees('₺34.90 overdue since');
   await openCart();
   await press('Due date or instalments');
-  await press(/^3( |$)/);
+  await press('More instalments');
+  await press('More instalments');
   await press('Done');
   await sees(/^3 instalments/);
   await confirm('120.00');

@@ -31,6 +31,7 @@ for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
     await openSampleShop(page);
     await expect(button(page, 'Sepet · 0')).toBeVisible();
+    await expect(page.getByText(/geri yüklendi$/)).toHaveCount(0);
     await look('launch');
 
     await scan(`2*${barcodeOf(10)}`);

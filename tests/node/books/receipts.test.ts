@@ -99,7 +99,7 @@ workedCases((inShop) => {
         'Tutar: ₺150,00',
         'Nakit: ₺150,00',
         'Önceki bakiye: ₺120,00',
-        'Yeni bakiye: ₺30,00 alacaklı',
+        'Yeni bakiye: ₺30,00 fazla ödeme',
       ]);
       const printed = rowsIn(await pdfOf(shop, 'p')).join();
       expect(printed).toContain('Balance after | ₺30.00 in credit | Market Street 1 · TR00 &#60;IBAN&#62;');
