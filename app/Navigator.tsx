@@ -42,8 +42,8 @@ export function Navigator() {
           }}
         >
           <Stack.Screen name="Tabs" component={Tabs} />
-          {stackScreens.map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
+          {stackScreens.map(([name, getComponent]) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} />
           ))}
         </Stack.Navigator>
         <LeaveDialog />

@@ -16,8 +16,8 @@ export function Tabs() {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
     >
-      {tabScreens.map(([name, component]) => (
-        <Tab.Screen key={name} name={name} component={component} />
+      {tabScreens.map(([name, getComponent]) => (
+        <Tab.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Tab.Navigator>
   );

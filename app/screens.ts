@@ -31,41 +31,42 @@ import { StockTab } from '@/src/screen/stock/StockTab';
 import { ImportScreen } from '@/src/screen/imports/ImportScreen';
 import type { StackRoutes, TabRoutes } from '@/src/types/routes';
 
-const listed = <Name extends string>(screens: Record<Name, ComponentType>) =>
-  Object.entries(screens) as [Name, ComponentType][];
+/** Each is behind a function, so that its module runs only when it is first opened. */
+const listed = <Name extends string>(screens: Record<Name, () => ComponentType>) =>
+  Object.entries(screens) as [Name, () => ComponentType][];
 
 export const tabScreens = listed<keyof TabRoutes>({
-  Sell: SellScreen,
-  Stock: StockTab,
-  Ledger: LedgerScreen,
-  Reports,
-  More: MoreMenu,
+  Sell: () => SellScreen,
+  Stock: () => StockTab,
+  Ledger: () => LedgerScreen,
+  Reports: () => Reports,
+  More: () => MoreMenu,
 });
 
 export const stackScreens = listed<Exclude<keyof StackRoutes, 'Tabs'>>({
-  SalesHistory,
-  Record: RecordPage,
-  SaleReturn,
-  ProductEditor,
-  ProductPage,
-  FamilyPage,
-  StockCount,
-  PriceChange,
-  Reorder,
-  PurchaseEditor,
-  Purchases,
-  PartyEditor,
-  PartyPage,
-  FigureRecords,
-  SubjectRecords,
-  Breakdown,
-  MissingCosts,
-  Performance,
-  SlowMovers,
-  PartyVolumes,
-  EndOfDay,
-  Expenses,
-  Import: ImportScreen,
-  Backup: BackupScreen,
-  Settings: ShopSettings,
+  SalesHistory: () => SalesHistory,
+  Record: () => RecordPage,
+  SaleReturn: () => SaleReturn,
+  ProductEditor: () => ProductEditor,
+  ProductPage: () => ProductPage,
+  FamilyPage: () => FamilyPage,
+  StockCount: () => StockCount,
+  PriceChange: () => PriceChange,
+  Reorder: () => Reorder,
+  PurchaseEditor: () => PurchaseEditor,
+  Purchases: () => Purchases,
+  PartyEditor: () => PartyEditor,
+  PartyPage: () => PartyPage,
+  FigureRecords: () => FigureRecords,
+  SubjectRecords: () => SubjectRecords,
+  Breakdown: () => Breakdown,
+  MissingCosts: () => MissingCosts,
+  Performance: () => Performance,
+  SlowMovers: () => SlowMovers,
+  PartyVolumes: () => PartyVolumes,
+  EndOfDay: () => EndOfDay,
+  Expenses: () => Expenses,
+  Import: () => ImportScreen,
+  Backup: () => BackupScreen,
+  Settings: () => ShopSettings,
 });

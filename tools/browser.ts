@@ -1,5 +1,5 @@
-// Steps in the web build that the benchmark and the screenshots share.
-import type { FileChooser, Page } from '@playwright/test';
+// Steps in the web build that the tests, the benchmark and the screenshots share.
+import { expect, type FileChooser, type Page } from '@playwright/test';
 import { chromiumPath } from './chromium';
 import { clickLikeAFinger } from './finger';
 
@@ -21,4 +21,11 @@ export async function restoreShop(page: Page, backup: Parameters<FileChooser['se
   await page.getByLabel('Type RESTORE to confirm').fill('RESTORE', { timeout });
   await page.getByRole('button', { name: 'Replace all data' }).click();
   await page.getByTestId('tab-Sell').waitFor({ timeout });
+}
+
+/** Lists and long pages draw what is out of sight only once they are scrolled. */
+export async function scrollDown(page: Page) {
+  await expect(page.getByRole('progressbar').filter({ visible: true })).toHaveCount(0);
+  await page.mouse.move((page.viewportSize()?.width ?? 0) / 2, 300);
+  await page.mouse.wheel(0, 400);
 }

@@ -12,12 +12,12 @@ const TYPES: Record<string, string> = {
 };
 
 /** Serves the exported web build to this computer alone. Port 0 takes any free one. */
-export async function serveBuild(port: number) {
+export async function serveBuild(port: number, folder = join(__dirname, '../dist')) {
   const server = createServer(async (request, response) => {
     try {
       const { pathname } = new URL(request.url ?? '', 'http://localhost');
       const path = pathname === '/' ? '/index.html' : pathname;
-      const body = await readFile(join(__dirname, '../dist', path));
+      const body = await readFile(join(folder, path));
       response
         .writeHead(200, { 'content-type': TYPES[extname(path)] ?? 'application/octet-stream' })
         .end(body);

@@ -1,6 +1,7 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import { clickLikeAFinger } from '@/tools/finger';
 
+export { scrollDown } from '@/tools/browser';
 export { countTaps, doubleTap } from '@/tools/finger';
 export { expect };
 
@@ -45,13 +46,6 @@ export async function listed(rows: Locator, texts: RegExp[]) {
         .map((row) => row.textContent),
     );
   await expect.poll(shown).toEqual(texts.map((text) => expect.stringMatching(text)));
-}
-
-/** Lists and long pages draw what is out of sight only once they are scrolled. */
-export async function scrollDown(page: Page) {
-  await expect(page.getByRole('progressbar').filter({ visible: true })).toHaveCount(0);
-  await page.mouse.move((page.viewportSize()?.width ?? 0) / 2, 300);
-  await page.mouse.wheel(0, 400);
 }
 
 /** Goes through the first run, and ends on the Sell tab. */
