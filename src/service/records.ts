@@ -31,6 +31,8 @@ export async function listRecords(context: Context, filter: RecordFilter, cursor
       ? recordsBehind(context, method, range ?? ALL_TIME, cursor)
       : recordsOfKinds(context, { kinds, range, before: cursor });
   }
+  if (method && !(await context.tables.lastDayWith(method, range ?? ALL_TIME)))
+    return { items: [], next: null };
   const digits = /^#?(\d{1,15})$/.exec(text.trim())?.[1];
   const number = digits === undefined ? null : Number(digits);
   const search = { words, number, range, method, before: cursor?.seq, limit: PAGE_SIZE };

@@ -63,9 +63,9 @@ workedCases((inShop) => {
       await buy('p', [['tea', 1000, 9000]], { partyId: 'mill', note: 'FTR-2026/41' });
       await buy('q', [['tea', 1000, 9000]]);
       await sendBack('k', [['tea', 1000, 9000]], { partyId: 'mill' });
-      const texts = ['ftr-2026', '41', 'mill', 'tea', 'mill 41'];
+      const texts = ['ftr-2026', '41', 'mill', 'tea', 'mill 41', 'tea 41', 'tea mill'];
       expect(await Promise.all(texts.map((text) => found(shop, { text }, ['purchase', 'sendBack'])))).toEqual(
-        ['p', 'p', 'k p', 'k q p', 'p'],
+        ['p', 'p', 'k p', 'k q p', 'p', 'p', 'k p'],
       );
     }),
   );
