@@ -1,4 +1,5 @@
 const en = {
+  balanceOn: 'Balance now ({{day}})',
   reminder: {
     label: 'Message',
     hint: 'You choose the app and send it yourself.',
@@ -29,13 +30,15 @@ const en = {
     date: 'Date',
     details: 'Details',
     added: 'Added',
-    taken: 'Paid or taken off',
+    taken: 'Paid or deducted',
     balance: 'Balance',
     notOnAccount: '{{amount}}, not on the account',
+    continued: '{{title}} (continued)',
   },
 };
 
 const tr: typeof en = {
+  balanceOn: 'Şimdiki bakiye ({{day}})',
   reminder: {
     label: 'Mesaj',
     hint: 'Uygulamayı siz seçer, mesajı siz gönderirsiniz.',
@@ -69,6 +72,7 @@ const tr: typeof en = {
     taken: 'Ödenen / düşülen',
     balance: 'Bakiye',
     notOnAccount: '{{amount}}, hesaba yazılmadı',
+    continued: '{{title}} (devamı)',
   },
 };
 

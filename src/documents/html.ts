@@ -7,16 +7,18 @@ import type { Language } from '@/src/types/records';
 /** In CSS pixels, with room to spare on A4 at either platform's scale. */
 export const PAGE_WIDTH = 520;
 const PAGE_HEIGHT = 750;
-const LINE_HEIGHT = 13;
-const CELL_PADDING = 7;
-const DENSE_PADDING = 2;
+const GAP = 8;
 const HEADING_HEIGHT = 32;
-/** A title's letters against those of the text. */
-const TITLE_SCALE = 1.7;
-/** Wider than most letters, so that an estimate errs towards an early break. */
-const LETTER_WIDTH = 6;
 
-interface Column {
+/** A font's size, the height of its lines, and the room around a row of them. */
+const BODY = { size: 10, line: 13, padding: 7 };
+const DENSE = { size: 9, line: 11, padding: 2 };
+const DETAIL = { ...DENSE, padding: 3 };
+const TITLE = { size: 17, line: 22, padding: 8 };
+
+type Type = typeof BODY;
+
+export interface Column {
   label: string;
   /** The column's part of the width, against the other columns'. */
   share: number;
@@ -29,6 +31,10 @@ export interface PrintRow {
   look?: 'strong' | 'struck' | 'detail';
   /** In place of its table's. */
   columns?: Column[];
+  /** It starts no page: the row before it comes along. */
+  follows?: boolean;
+  /** Printed above it where it starts a page. */
+  continues?: PrintRow;
 }
 
 /** Every string is plain text, but for a drawing's `svg`, whose maker escapes it. */
@@ -42,7 +48,7 @@ interface Printout {
   /** Lines under the title, on every page. */
   subtitles: string[];
   language: Language;
-  /** Rows stand closer. */
+  /** Rows are smaller, and stand closer. */
   dense?: boolean;
   sections: Section[];
 }
@@ -52,8 +58,8 @@ interface Piece {
   html: string;
   height: number;
   lead?: Piece;
-  /** It starts no page: the piece before it comes along. */
   follows?: boolean;
+  continues?: Piece;
 }
 
 export const escapeHtml = (text: string): string =>
@@ -73,7 +79,7 @@ export const valueTable = (rows: PrintRow[], heading?: string): Section => ({
 const STYLE = `
 @page { size: A4; margin: 12mm; }
 * { box-sizing: border-box; }
-body { margin: 0; color: ${light.colors.text}; font: 10px/${LINE_HEIGHT}px -apple-system, Roboto, Arial, sans-serif;
+body { margin: 0; color: ${light.colors.text}; font: ${BODY.size}px/${BODY.line}px -apple-system, Roboto, Arial, sans-serif;
   font-variant-numeric: tabular-nums; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
 /* Chromium and Android fit 96 pixels in an inch. iOS, the only one with this property, prints them larger. */
 @supports not (-webkit-touch-callout: none) { body { zoom: 1.3; } }
@@ -82,91 +88,106 @@ header { display: flex; gap: 12px; justify-content: space-between; padding-botto
   border-bottom: 2px solid ${light.colors.accent}; }
 header > span, .numeric { text-align: right; }
 header > span { white-space: nowrap; }
-h1 { margin: 0; font-size: 17px; line-height: 22px; color: ${light.colors.accent}; }
+h1 { margin: 0; font-size: ${TITLE.size}px; line-height: ${TITLE.line}px; color: ${light.colors.accent}; }
 h2 { margin: 0; padding: 14px 0 2px; font-size: 12px; line-height: 16px; }
-p { margin: 0; padding-top: ${CELL_PADDING}px; }
+p { margin: 0; padding-top: ${BODY.padding}px; white-space: pre-line; }
 svg { display: block; width: 100%; }
-.row { display: flex; gap: 8px; padding: 3px 0; border-bottom: 1px solid ${light.colors.line}; break-inside: avoid; }
+.row { display: flex; gap: ${GAP}px; padding: 3px 0; border-bottom: 1px solid ${light.colors.line}; break-inside: avoid; }
 .dense .row { padding: 1px 0 0; }
+.dense .row, .detail { font-size: ${DENSE.size}px; line-height: ${DENSE.line}px; }
 .row > div { min-width: 0; }
 .strong { font-weight: 700; }
 .detail { margin-top: -1px; padding-top: 0; background: ${light.colors.panel}; color: ${light.colors.muted}; }
 .struck { text-decoration: line-through; }`;
 
-const textHeight = (text: string, width: number) =>
-  LINE_HEIGHT * (text === '' ? 1 : Math.ceil((text.length * LETTER_WIDTH) / width));
+/** In em: a little more than the phones' fonts take, so that an estimate errs towards an early break. */
+const letterWidth = (letter: string) =>
+  /[ .,:;'fiıİIjl]/.test(letter)
+    ? 0.33
+    : /[mwMW]/.test(letter)
+      ? 0.9
+      : letter === letter.toLowerCase()
+        ? 0.6
+        : 0.72;
 
-function rowPiece(table: Column[], { cells, look, columns = table }: PrintRow, padding: number): Piece {
-  const whole = sumOf(columns, (column) => column.share);
+export const textWidth = (text: string, { size } = BODY): number => size * sumOf([...text], letterWidth);
+
+const textHeight = (text: string, width: number, type = BODY) =>
+  type.line * sumOf(text.split('\n'), (line) => (line === '' ? 1 : Math.ceil(textWidth(line, type) / width)));
+
+const joined = (pieces: (Piece | undefined)[]): Piece => ({
+  html: pieces.map((piece) => piece?.html ?? '').join(''),
+  height: sumOf(pieces, (piece) => piece?.height ?? 0),
+});
+
+function rowPiece(table: Column[], row: PrintRow, usual: Type): Piece {
+  const { cells, look, columns = table, follows, continues } = row;
+  const type = look === 'detail' ? DETAIL : usual;
+  const perShare = (PAGE_WIDTH - GAP * (columns.length - 1)) / sumOf(columns, (column) => column.share);
   const drawn = columns.map(({ share, numeric }, index) => {
     const text = cells[index] ?? '';
     return {
       html: `<div style="flex:${share}"${numeric ? ' class="numeric"' : ''}>${escapeHtml(text)}</div>`,
-      height: textHeight(text, (PAGE_WIDTH * share) / whole),
+      height: textHeight(text, share * perShare, type),
     };
   });
   return {
     html: `<div class="row ${look ?? ''}">${drawn.map((cell) => cell.html).join('')}</div>`,
-    height: Math.max(...drawn.map((cell) => cell.height)) + padding,
+    height: Math.max(...drawn.map((cell) => cell.height)) + type.padding,
+    follows,
+    continues: continues && rowPiece(table, continues, usual),
   };
 }
 
-function piecesOf(section: Section, padding: number): Piece[] {
+function piecesOf(section: Section, type: Type): Piece[] {
   if ('note' in section) {
-    const height = textHeight(section.note, PAGE_WIDTH) + CELL_PADDING;
+    const height = textHeight(section.note, PAGE_WIDTH) + BODY.padding;
     return [{ html: `<p>${escapeHtml(section.note)}</p>`, height, follows: true }];
   }
-  const lead = section.heading
+  const heading = section.heading
     ? { html: `<h2>${escapeHtml(section.heading)}</h2>`, height: HEADING_HEIGHT }
-    : { html: '<p></p>', height: CELL_PADDING };
-  if ('svg' in section) return [{ html: section.svg, height: section.height, lead }];
+    : { html: '<p></p>', height: BODY.padding };
+  if ('svg' in section) return [{ html: section.svg, height: section.height, lead: heading }];
 
   const { columns, rows } = section;
-  if (columns.some((column) => column.label !== '')) {
-    const labels = rowPiece(
-      columns,
-      { cells: columns.map((column) => column.label), look: 'strong' },
-      padding,
-    );
-    lead.html += labels.html;
-    lead.height += labels.height;
-  }
-  const pieces = rows.map((row) => ({ ...rowPiece(columns, row, padding), lead }));
+  const labels = columns.map((column) => column.label);
+  const lead = labels.some(Boolean)
+    ? joined([heading, rowPiece(columns, { cells: labels, look: 'strong' }, type)])
+    : heading;
+  const pieces = rows.map((row) => ({ ...rowPiece(columns, row, type), lead }));
   if (!section.unbroken || pieces.length === 0) return pieces;
-  const html = pieces.map((piece) => piece.html).join('');
-  return [{ html, height: sumOf(pieces, ({ height }) => height), lead, follows: !section.heading }];
+  return [{ ...joined(pieces), lead, follows: !section.heading }];
 }
 
-/** The height of the pieces, from this one on, that must share a page with the one before. */
-function heightFollowing(pieces: Piece[], at: number): number {
-  const piece = pieces[at];
-  return piece?.follows ? (piece.lead?.height ?? 0) + piece.height + heightFollowing(pieces, at + 1) : 0;
+/** Each piece with those that follow it, and the leads that come between them. */
+function runsOf(pieces: Piece[]) {
+  const runs: { first: Piece; startsSection: boolean; parts: (Piece | undefined)[] }[] = [];
+  for (const [at, piece] of pieces.entries()) {
+    const startsSection = piece.lead !== pieces[at - 1]?.lead;
+    const run = runs.at(-1);
+    if (run && piece.follows) run.parts.push(startsSection ? piece.lead : undefined, piece);
+    else runs.push({ first: piece, startsSection, parts: [piece] });
+  }
+  return runs;
 }
 
 function paginate(pieces: Piece[], room: number): string[] {
   const pages: string[] = [];
-  let page = { html: '', height: 0 };
-  let shownLead: Piece | undefined;
-  for (const [at, piece] of pieces.entries()) {
-    let lead = piece.lead === shownLead ? undefined : piece.lead;
-    const needed = (lead?.height ?? 0) + piece.height + heightFollowing(pieces, at + 1);
-    if (page.height > 0 && page.height + needed > room) {
-      pages.push(page.html);
-      page = { html: '', height: 0 };
-      lead = piece.lead;
-    }
-    page.html += (lead?.html ?? '') + piece.html;
-    page.height += (lead?.height ?? 0) + piece.height;
-    shownLead = piece.lead;
+  let page = joined([]);
+  for (const { first, startsSection, parts } of runsOf(pieces)) {
+    const longer = joined([page, startsSection ? first.lead : undefined, ...parts]);
+    const breaks = page.height > 0 && longer.height > room;
+    if (breaks) pages.push(page.html);
+    page = breaks ? joined([first.lead, first.continues, ...parts]) : longer;
   }
   return [...pages, page.html];
 }
 
 /** A table without rows is left out, with its heading. */
 export function a4Document({ title, subtitles, language, dense, sections }: Printout): string {
-  const titleHeight = TITLE_SCALE * textHeight(title, PAGE_WIDTH / TITLE_SCALE) + CELL_PADDING;
-  const headerHeight = titleHeight + sumOf(subtitles, (line) => textHeight(line, PAGE_WIDTH));
-  const pieces = sections.flatMap((section) => piecesOf(section, dense ? DENSE_PADDING : CELL_PADDING));
+  const headerHeight =
+    textHeight(title, PAGE_WIDTH, TITLE) + TITLE.padding + textHeight(subtitles.join('\n'), PAGE_WIDTH);
+  const pieces = sections.flatMap((section) => piecesOf(section, dense ? DENSE : BODY));
   const pages = paginate(pieces, PAGE_HEIGHT - headerHeight);
   const titles = `<div><h1>${escapeHtml(title)}</h1>${subtitles.map(escapeHtml).join('<br>')}</div>`;
   const body = pages.map(

@@ -5,17 +5,23 @@ import { isKind } from '@/src/rules/records';
 import { beforeDiscount, returnedQuantities } from '@/src/rules/sale';
 import type { LinkedRecord, Settings } from '@/src/types/records';
 import { a4Document, valueTable, type PrintRow, type Section } from './html';
-import { sumRows } from './receiptSums';
+import { sumRows, type Receipt } from './receiptSums';
 import { dotted, lineDetail, lineName, recordMoment, recordTitle, voidNote } from './recordWords';
 
 type Shop = Pick<Settings, 'shopName' | 'shopDetails'>;
 
-/** With more lines than this, the rows move closer, so that thirty fit on a page. */
+/** With more lines than this, the rows get smaller, so that thirty fit on a page. */
 const ROOMY_LINES = 15;
 
 /** A return names its sale. */
 export const receiptTitle = ({ record, parent }: LinkedRecord, t: TFunction): string =>
   isKind(record, 'return') ? t('history.returnOf', { number: parent?.number }) : recordTitle(record, t);
+
+/** A payment has no goods to show what the paper is, so its title says so. */
+export function sharedTitle(linked: LinkedRecord, t: TFunction): string {
+  const { reason, side } = linked.record;
+  return reason === 'settlement' && side ? t(`ledger.${side}.receipt`) : receiptTitle(linked, t);
+}
 
 export function receiptLines({ record, parent, children }: LinkedRecord, { t, format }: Wording) {
   const returned = returnedQuantities(children);
@@ -34,15 +40,14 @@ export function receiptLines({ record, parent, children }: LinkedRecord, { t, fo
 
 function headLines(linked: LinkedRecord, wording: Wording): string[] {
   const { record } = linked;
-  const title = dotted(receiptTitle(linked, wording.t), recordMoment(record, wording.format));
+  const title = dotted(sharedTitle(linked, wording.t), recordMoment(record, wording.format));
   return [title, record.partyName ?? '', voidNote(record, wording)].filter(Boolean);
 }
 
-/** The address, phone and IBAN, on one line. */
-export const detailsNote = ({ shopDetails }: Shop): Section[] =>
-  shopDetails ? [{ note: dotted(...shopDetails.split('\n')) }] : [];
+/** The address, phone and IBAN, in the lines in which they were typed. */
+export const detailsNote = ({ shopDetails }: Shop): Section[] => (shopDetails ? [{ note: shopDetails }] : []);
 
-export function receiptHtml(shop: Shop, linked: LinkedRecord, wording: Wording): string {
+export function receiptHtml(shop: Shop, linked: Receipt, wording: Wording): string {
   const { t, format } = wording;
   const lines = receiptLines(linked, wording);
   const reduced = lines.some((line) => line.usualPrice);
@@ -58,7 +63,7 @@ export function receiptHtml(shop: Shop, linked: LinkedRecord, wording: Wording):
     sections: [
       {
         columns: [
-          { label: t('history.item'), share: 7 },
+          { label: t('history.item'), share: 9 },
           { label: reduced ? t('history.usualPrice') : '', share: reduced ? 2.5 : 0, numeric: true },
           { label: t('history.quantity'), share: 4.5, numeric: true },
           { label: t('history.amount'), share: 2.5, numeric: true },
@@ -75,7 +80,7 @@ export function receiptHtml(shop: Shop, linked: LinkedRecord, wording: Wording):
   });
 }
 
-export function receiptText(shop: Shop, linked: LinkedRecord, wording: Wording): string {
+export function receiptText(shop: Shop, linked: Receipt, wording: Wording): string {
   const { t } = wording;
   const goods = receiptLines(linked, wording).map(({ name, detail, amount, usualPrice, returned }) => {
     const remark = dotted(usualPrice && t('sell.usually', { price: usualPrice }), returned);

@@ -4,11 +4,16 @@ import { sumOf } from '@/src/rules/collections';
 import { kindOf, sideOf } from '@/src/rules/kinds';
 import { isKind, standing } from '@/src/rules/records';
 import { cashDue, changeDue, discountIn, savingIn } from '@/src/rules/sale';
-import type { LinkedRecord, Money, RecordOf } from '@/src/types/records';
+import type { Debt, LinkedRecord, Money, RecordOf } from '@/src/types/records';
 import { countRows } from './drawerTables';
 import type { FigureRow } from './figureTables';
 import { balanceWords, termsText } from './ledgerWords';
 import { methodName } from './recordWords';
+
+export interface Receipt extends LinkedRecord {
+  /** The party's balance on the day on which the receipt is shared. */
+  balanceNow?: Debt;
+}
 
 type Sum = [label: string, amount: Money, strong?: boolean] | false;
 
@@ -53,24 +58,30 @@ function paymentSums(linked: LinkedRecord, wording: Wording): Sum[] {
   ];
 }
 
-function balanceRows(linked: LinkedRecord, wording: Wording): FigureRow[] {
-  const { record } = linked;
+/** The balance when the record was entered and, if later records or voids have moved it, what it is now. */
+function balanceRows(linked: Receipt, wording: Wording): { entered?: FigureRow[]; now?: FigureRow[] } {
+  const { t, format } = wording;
+  const { record, balanceNow } = linked;
   const side = sideOf(record);
-  if (record.balanceBefore === null || side === null) return [];
+  if (record.balanceBefore === null || side === null) return {};
   const before = exchangedIn(linked)?.balanceBefore ?? record.balanceBefore;
   const after =
     record.balanceBefore + kindOf(record).balance(record) - sumOf(partsPaid(linked), (part) => part.total);
-  return [
-    { label: wording.t('history.balanceBefore'), value: balanceWords(side, before, wording).text },
-    {
-      label: wording.t('history.balanceAfter'),
-      value: balanceWords(side, after, wording).text,
-      strong: true,
-    },
-  ];
+  const row = (label: string, balance: Money, strong?: boolean) => ({
+    label,
+    value: balanceWords(side, balance, wording).text,
+    strong,
+  });
+  const moved = balanceNow !== undefined && balanceNow.amount !== after;
+  return {
+    entered: [row(t('history.balanceBefore'), before), row(t('history.balanceAfter'), after, !moved)],
+    now: moved
+      ? [row(t('ledger.balanceOn', { day: format.day(balanceNow.day) }), balanceNow.amount, true)]
+      : [],
+  };
 }
 
-export function sumRows(linked: LinkedRecord, wording: Wording): FigureRow[] {
+export function sumRows(linked: Receipt, wording: Wording): FigureRow[] {
   const { t, format } = wording;
   const { record, children } = linked;
   if (isKind(record, 'drawer')) return countRows(record, wording);
@@ -83,9 +94,11 @@ export function sumRows(linked: LinkedRecord, wording: Wording): FigureRow[] {
     t('history.returnedOn', { day: format.day(day) }),
     -total,
   ]);
+  const { entered = [], now = [] } = balanceRows(linked, wording);
   return [
     ...worded([...totalSums(linked, wording), ...paymentSums(linked, wording)]),
-    ...balanceRows(linked, wording),
+    ...entered,
     ...worded(returns),
+    ...now,
   ];
 }

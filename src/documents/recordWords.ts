@@ -1,6 +1,7 @@
 // A record in words, for lists, receipts and statements.
 import type { TFunction } from 'i18next';
 import type { Format, Wording } from '@/lib/format';
+import { otherWay } from '@/src/rules/balance';
 import { dayOf } from '@/src/rules/days';
 import { goesBack } from '@/src/rules/kinds';
 import { ONE } from '@/src/rules/money';
@@ -16,10 +17,12 @@ export const dotted = (...parts: (string | null | undefined | false)[]): string 
 /** Their reasons say what they are. */
 const NAMED_BY_REASON: RecordKind[] = ['payment', 'entry', 'expense', 'ownCash', 'drawer'];
 
-export function recordTitle({ kind, number, reason, side }: ShopRecord, t: TFunction): string {
+export function recordTitle({ kind, number, reason, side, balanceBefore }: ShopRecord, t: TFunction): string {
   const name = t(`kinds.${kind}`);
   if (reason === null) return number === null ? name : `${name} #${number}`;
   if (reason === 'settlement' && side === 'customer') return t('history.collection');
+  if (reason === 'refund' && side && balanceBefore !== null && otherWay(balanceBefore) === 'loan')
+    return t(`ledger.${side}.lent`);
   const reasonSaysAll = NAMED_BY_REASON.includes(kind) && reason !== 'other';
   return reasonSaysAll ? t(`reasons.${reason}`) : `${name}: ${t(`reasons.${reason}`)}`;
 }

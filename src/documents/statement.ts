@@ -1,7 +1,8 @@
 import type { Wording } from '@/lib/format';
 import { overdueOf } from '@/src/rules/dues';
+import { isKind } from '@/src/rules/records';
 import type { Day, DayRange, Money, Party, Settings, ShopRecord } from '@/src/types/records';
-import { a4Document, valueTable, type PrintRow, type Section } from './html';
+import { a4Document, textWidth, valueTable, type Column, type PrintRow, type Section } from './html';
 import { dueMark, ledgerTitle, namedLines, termsText } from './ledgerWords';
 import { detailsNote } from './receipt';
 import { dotted, lineDetail, lineName } from './recordWords';
@@ -27,40 +28,70 @@ interface Choices extends Pick<Settings, 'shopName' | 'shopDetails'> {
   withNotes?: boolean;
 }
 
-const UNDER_DATE = { label: '', share: 3 };
-const REMARK_COLUMNS = [UNDER_DATE, { label: '', share: 19 }];
-const GOODS_COLUMNS = [
-  UNDER_DATE,
-  { label: '', share: 7.5 },
-  { label: '', share: 7.5, numeric: true },
-  { label: '', share: 4 },
-];
+const [WHOLE_WIDTH, DATE_WIDTH, LEAST_AMOUNT_WIDTH, INDENT] = [480, 62, 52, 6];
+const NAME_PART = 0.42;
 
-/** A line for each of the goods, then the terms and the note. */
-function detailRows(record: ShopRecord, { withNotes }: Choices, wording: Wording): PrintRow[] {
-  const { t, format } = wording;
-  const goods = namedLines(record).map((line) => [
-    lineName(line, t),
-    [lineDetail(line, format), format.money(line.total)].filter(Boolean).join(' = '),
-  ]);
-  if (record.discount > 0) goods.push([t('history.discount'), format.money(-record.discount)]);
-  const remarks = [termsText(record, wording), (withNotes && record.note) || ''].filter(Boolean);
-  return [
-    ...goods.map((cells): PrintRow => ({ look: 'detail', columns: GOODS_COLUMNS, cells: ['', ...cells] })),
-    ...remarks.map((remark): PrintRow => ({ look: 'detail', columns: REMARK_COLUMNS, cells: ['', remark] })),
+/**
+ * The columns of amounts are as wide as the largest needs. The goods stay inside the details' column, where their
+ * sums cannot be read as payments.
+ */
+function columnsOf({ rows, broughtForward }: Statement, { t, format }: Wording) {
+  const amounts = [broughtForward, ...rows.flatMap((row) => [row.delta, row.balance])];
+  const widest = textWidth(format.money(-Math.max(...amounts.map(Math.abs))));
+  const amount = Math.max(Math.ceil(widest), LEAST_AMOUNT_WIDTH);
+  const details = WHOLE_WIDTH - DATE_WIDTH - 3 * amount;
+  const underDetails = (forName: number): Column[] => [
+    { label: '', share: DATE_WIDTH + INDENT },
+    { label: '', share: forName - INDENT },
+    { label: '', share: details - forName, numeric: true },
+    ...Array<Column>(3).fill({ label: '', share: amount }),
   ];
+  return {
+    records: [
+      { label: t('ledger.statement.date'), share: DATE_WIDTH },
+      { label: t('ledger.statement.details'), share: details },
+      { label: t('ledger.statement.added'), share: amount, numeric: true },
+      { label: t('ledger.statement.taken'), share: amount, numeric: true },
+      { label: t('ledger.statement.balance'), share: amount, numeric: true },
+    ],
+    goods: underDetails(Math.round(details * NAME_PART)),
+    remarks: underDetails(details),
+  };
 }
 
-function printRows({ record, delta, balance }: LedgerRow, choices: Choices, wording: Wording): PrintRow[] {
+type Layout = ReturnType<typeof columnsOf> & Choices;
+
+/** Goods come back at what was paid after any discount, so a return leaves their price out. */
+function goodsOf(record: ShopRecord, { t, format }: Wording): string[][] {
+  const goods = namedLines(record).map((line) => {
+    const cameBack = isKind(record, 'return') && line.productId !== null;
+    const detail = cameBack ? format.packs(line.qty, line.packSize, line.unit) : lineDetail(line, format);
+    return [lineName(line, t), [detail, format.money(line.total)].filter(Boolean).join(' = ')];
+  });
+  return record.discount > 0 ? [...goods, [t('history.discount'), format.money(-record.discount)]] : goods;
+}
+
+/** The record, a line for each of its goods, then its terms and its note. */
+function printRows({ record, delta, balance }: LedgerRow, layout: Layout, wording: Wording): PrintRow[] {
   const { t, format } = wording;
   const { money } = format;
   const [day, title, total] = [format.day(record.day), ledgerTitle(record, t), money(Math.abs(record.total))];
   if (record.voidedAt !== null)
     return [{ look: 'struck', cells: [day, `${title} (${total}, ${t('history.voided')})`] }];
   const details = delta === 0 ? `${title} (${t('ledger.statement.notOnAccount', { amount: total })})` : title;
+  const continues = { cells: [day, t('ledger.statement.continued', { title })] };
+  const under = (columns: Column[], cells: string[], follows: boolean): PrintRow => ({
+    look: 'detail',
+    cells: ['', ...cells],
+    columns,
+    follows,
+    continues,
+  });
+  const remarks = [termsText(record, wording), (layout.withNotes && record.note) || ''].filter(Boolean);
   return [
     { cells: [day, details, delta > 0 ? total : '', delta < 0 ? total : '', money(balance)] },
-    ...detailRows(record, choices, wording),
+    ...goodsOf(record, wording).map((cells, index) => under(layout.goods, cells, index === 0)),
+    ...remarks.map((remark) => under(layout.remarks, [dotted(...remark.split('\n'))], true)),
   ];
 }
 
@@ -93,15 +124,17 @@ function schedule({ party, today }: Statement, wording: Wording): Section {
   };
 }
 
-/** Worded for the customer or supplier who receives it. What is owed comes first, so it never stands alone at the end. */
+/** Worded for the customer or supplier who receives it. What is owed comes first. */
 export function statementHtml(statement: Statement, choices: Choices, wording: Wording): string {
   const { t, format } = wording;
   const { party, range, broughtForward, rows, closing } = statement;
   const { money, day, language } = format;
+  const layout = { ...choices, ...columnsOf(statement, wording) };
   const balanceRow = (on: Day, label: string, balance: Money): PrintRow => ({
     look: 'strong',
     cells: [day(on), label, '', '', money(balance)],
   });
+  const opensItself = rows[0]?.record.kind === 'opening';
   return a4Document({
     title: t('ledger.statement.title'),
     subtitles: [choices.shopName, dotted(party.name, party.phone), `${day(range.from)} – ${day(range.to)}`],
@@ -111,17 +144,13 @@ export function statementHtml(statement: Statement, choices: Choices, wording: W
       totals(statement, wording),
       {
         heading: t('ledger.statement.movements'),
-        columns: [
-          { label: t('ledger.statement.date'), share: 3 },
-          { label: t('ledger.statement.details'), share: 7.5 },
-          { label: t('ledger.statement.added'), share: 3.75, numeric: true },
-          { label: t('ledger.statement.taken'), share: 3.75, numeric: true },
-          { label: t('ledger.statement.balance'), share: 4, numeric: true },
-        ],
+        columns: layout.records,
         rows: [
-          balanceRow(range.from, t('ledger.statement.broughtForward'), broughtForward),
-          ...rows.flatMap((row) => printRows(row, choices, wording)),
-          balanceRow(range.to, t('ledger.statement.closing'), closing),
+          ...(opensItself
+            ? []
+            : [balanceRow(range.from, t('ledger.statement.broughtForward'), broughtForward)]),
+          ...rows.flatMap((row) => printRows(row, layout, wording)),
+          { ...balanceRow(range.to, t('ledger.statement.closing'), closing), follows: true },
         ],
       },
       schedule(statement, wording),

@@ -32,5 +32,8 @@ export const bandRanges = (today: Day): DayRange[] =>
     };
   });
 
+/** Money that goes the other way pays back what was held. If nothing was, it is lent. */
+export const otherWay = (balanceBefore: Money) => (balanceBefore < 0 ? 'refund' : 'loan');
+
 export const passesLimit = ({ creditLimit }: Party, balanceAfter: Money): boolean =>
   creditLimit !== null && balanceAfter > creditLimit;

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import { ToolMenu } from '@/components/organisms/ToolMenu/ToolMenu';
 import { useTranslation } from '@/lib/i18n';
+import { otherWay } from '@/src/rules/balance';
 import { ENTRY_REASONS, type Party } from '@/src/types/records';
 import type { PartyTask } from './PartySheets';
 
@@ -19,7 +20,7 @@ interface Props {
 /** What is seldom needed, each with what it does to the books. */
 export function PartyMenu({ party: { type, balance }, hasGoods, onTask }: Props) {
   const { t } = useTranslation();
-  const way = balance < 0 ? 'refund' : 'loan';
+  const way = otherWay(balance);
   const tools: ComponentProps<typeof ToolMenu>['tools'] = [
     ['cash-refund', t(`ledger.${type}.${way}`), t(`ledger.${type}.${way}Hint`), () => onTask('refund')],
   ];

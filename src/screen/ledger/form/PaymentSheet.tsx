@@ -3,6 +3,7 @@ import { useTranslation } from '@/lib/i18n';
 import { recordTitle } from '@/src/documents/recordWords';
 import { useWrite } from '@/src/hooks/data';
 import { useReceipt } from '@/src/hooks/useReceipt';
+import { otherWay } from '@/src/rules/balance';
 import { MethodChoice } from '@/src/screen/reports/form/MethodChoice';
 import { toast } from '@/src/store/toast';
 import type { PayMethod, RecordOf } from '@/src/types/records';
@@ -19,7 +20,7 @@ export function PaymentSheet({ corrects, refund = corrects?.reason === 'refund',
   const { t } = useTranslation();
   const { type, balance } = sheet.party;
   const [method, setMethod] = useState<PayMethod>(corrects?.method ?? 'cash');
-  const [way] = useState<'refund' | 'loan'>(balance < 0 ? 'refund' : 'loan');
+  const [way] = useState<'refund' | 'loan'>(otherWay(balance));
   const write = useWrite('recordPayment');
   const savedWords = useSavedWords();
   const receipt = useReceipt();
