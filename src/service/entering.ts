@@ -9,7 +9,7 @@ import type { PaidNow, RecordDraft } from '../types/drafts';
 import type { Party, PartyType, Product, ShopRecord } from '../types/records';
 import { activeProduct, chosenDay, newRecord, one, productsById, type Context } from './context';
 import { post } from './posting';
-import { companionsOf, voiding } from './voids';
+import { blankAgain, companionsOf, voiding } from './voids';
 
 const NAMES_IN_QUESTION = 3;
 
@@ -21,8 +21,8 @@ function placeOf(context: Context, { id, day, note = null }: RecordDraft, old: S
   }
   const { stamp } = context;
   const chosen = chosenDay(context, day);
-  const turn = chosen < stamp.day ? TURNS.backDated : LAST;
-  return { id, note, ...stamp, day: chosen, turn, place: old?.place ?? LAST };
+  const place = old?.place ?? LAST;
+  return { id, note, ...stamp, day: chosen, place, turn: chosen < stamp.day ? TURNS.backDated : place };
 }
 
 /** What a record is built from. A correction may keep a product or a party that has been archived since. */
@@ -65,10 +65,14 @@ function partPaid(context: Context, parent: ShopRecord, paidNow?: PaidNow | null
 async function countOffsets(context: Context, record: ShopRecord, old: ShopRecord | null, keep?: boolean) {
   if (record.turn === LAST || record.lines.length === 0) return [];
   const [now, then] = [linesByProduct(record.lines), linesByProduct(old?.lines ?? [])];
-  const offsetOf = (id: string) =>
-    stockDelta(record, then.get(id) ?? []) - stockDelta(record, now.get(id) ?? []);
-  const moved = distinct([...now.keys(), ...then.keys()]).filter((id) => offsetOf(id) !== 0);
-  const counts = (await context.tables.lastCounts(moved)).filter((count) => !isAfter(record, count));
+  const counts = (await context.tables.lastCounts(distinct([...now.keys(), ...then.keys()])))
+    .map((count) => {
+      // The count allows for the corrected record, unless that was both dated and entered after it.
+      const missed = old && isAfter(old, count) && old.place > count.turn;
+      const allowed = missed ? 0 : stockDelta(record, then.get(count.productId) ?? []);
+      return { ...count, qty: allowed - stockDelta(record, now.get(count.productId) ?? []) };
+    })
+    .filter((count) => count.qty !== 0 && !isAfter(record, count));
   if (counts.length === 0 || keep === false) return [];
   const products = await productsById(
     context.tables,
@@ -78,9 +82,9 @@ async function countOffsets(context: Context, record: ShopRecord, old: ShopRecor
   const more = names.length > NAMES_IN_QUESTION ? ['…'] : [];
   ensure(keep, 'countedSince', [...names.slice(0, NAMES_IN_QUESTION), ...more].join(', '));
   return [...groupBy(counts, (count) => count.day)].map(([day, own]) => {
-    const lines = own.flatMap(({ productId, baseline }, position) => {
+    const lines = own.flatMap(({ productId, qty, baseline }, position) => {
       const product = products.get(productId);
-      return product ? lineFor(product, position, { qty: offsetOf(productId), tracked: true, baseline }) : [];
+      return product ? lineFor(product, position, { qty, tracked: true, baseline }) : [];
     });
     return newRecord(context, 'adjust', {
       parentId: record.id,
@@ -114,16 +118,15 @@ export async function enter(
   const { first = [], paidNow, products, record: fresh } = await build(materials(context, draft, old));
   ensure(!old || old.kind === fresh.kind, 'invalid');
   const record = { ...fresh, balanceBefore: old && old.partyId === fresh.partyId ? old.balanceBefore : null };
-  const carried = standing(companions, 'adjust').map((offset) => ({
-    ...offset,
-    id: context.newId(),
-    parentId: record.id,
-  }));
+  const carried = standing(companions, 'adjust')
+    .filter((offset) => record.day === old?.day || !isAfter(record, offset))
+    .map((offset) => ({ ...offset, id: context.newId(), parentId: record.id }));
   const offsets = await countOffsets(context, record, old, draft.keepCounts);
   const all = [voids, first, record, partPaid(context, record, paidNow), carried, offsets].flat();
   const saved = await post(tables, all, { amended, products });
+  if (!old) return one(Promise.resolve(saved.filter(({ id }) => id === record.id)));
+  const kept = linesByProduct(record.lines);
+  await blankAgain(tables, { ...old, lines: old.lines.filter((line) => !kept.has(line.productId ?? '')) });
   // A correction's costs are settled only after it is in the history.
-  return one(
-    old ? tables.getRecords([record.id]) : Promise.resolve(saved.filter(({ id }) => id === record.id)),
-  );
+  return one(tables.getRecords([record.id]));
 }

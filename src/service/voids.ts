@@ -35,8 +35,8 @@ export function voiding(context: Context, records: ShopRecord[], { replaced = fa
   return { voids: voids.reverse(), amended };
 }
 
-/** The products whose quantity was real only because of this record. */
-async function blankAgain(tables: Tables, record: ShopRecord): Promise<Product[]> {
+/** A quantity that was real only because of this record's lines is blank again. */
+export async function blankAgain(tables: Tables, record: ShopRecord): Promise<void> {
   const ids = distinct(record.lines.map((line) => (line.baseline ? line.productId : null)));
   const blank: Product[] = [];
   for (const product of (await productsById(tables, record.parentId === null ? ids : [])).values()) {
@@ -45,7 +45,7 @@ async function blankAgain(tables: Tables, record: ShopRecord): Promise<Product[]
     const stillReal = later.some((other) => other.voidedAt === null && makesReal(other, product.quantity));
     if (!stillReal) blank.push({ ...product, counted: false });
   }
-  return blank;
+  await tables.putStock(blank);
 }
 
 /** The sale prices that a purchase set and that still apply, each with the price that it replaced. */
@@ -81,7 +81,7 @@ export async function voidRecord(
 
   const { voids, amended } = voiding(context, [record, ...(await companionsOf(tables, record))]);
   await post(tables, voids, { amended });
-  await tables.putStock(await blankAgain(tables, record));
+  await blankAgain(tables, record);
   if (!restorePrices) return;
   const prices = await pricesSetBy(context, id);
   await changePrices(

@@ -46,6 +46,68 @@ workedCases((inShop) => {
   );
 
   test(
+    'what is moved to today stays before a count that it was entered before',
+    inShop(async ({ shop, at, sell, drawer }) => {
+      const rent = { category: 'rent', amount: 10000, method: 'cash' };
+      at(367);
+      await sell('ahead', tea);
+      at(3);
+      await shop.recordExpense({ ...rent, id: 'early', day: '2026-03-02' });
+      await shop.countDrawer({ id: 'count', counted: 50000 });
+      await shop.recordExpense({ ...rent, id: 'late', day: '2026-03-02' });
+      await sell('sale', tea, { corrects: 'ahead', day: '2026-03-03' });
+      await shop.recordExpense({ ...rent, id: 'before', corrects: 'early', day: '2026-03-03' });
+      expect((await drawer()).expected).toBe(50000);
+      await shop.recordExpense({ ...rent, id: 'after', corrects: 'late', day: '2026-03-03' });
+      expect((await drawer()).expected).toBe(40000);
+    }),
+  );
+
+  test(
+    'a sale whose date is corrected across a stock count gains or loses its offset',
+    inShop(async ({ at, sell, adjust, product, figures }) => {
+      const stockAndSurplus = async () => [(await product('tea')).quantity, (await figures(3)).countOver];
+      at(3);
+      await adjust('count', 'count', 'tea', { quantity: 9000 });
+      at(4);
+      await sell('undated', tea);
+      const back = { corrects: 'undated', day: '2026-03-02' };
+      await refused(sell('back', tea, back), 'countedSince');
+      await sell('back', tea, { ...back, keepCounts: true });
+      expect(await stockAndSurplus()).toEqual([9000, 9000]);
+      await sell('forth', tea, { corrects: 'back', day: '2026-03-04' });
+      expect(await stockAndSurplus()).toEqual([8000, 0]);
+    }),
+  );
+
+  test(
+    'a sale entered before a stock count needs no offset, whatever its date was',
+    inShop(async ({ at, sell, adjust, product }) => {
+      at(367);
+      await sell('ahead', tea);
+      at(3);
+      await adjust('count', 'count', 'tea', { quantity: 9000 });
+      await sell('right', tea, { corrects: 'ahead', day: '2026-03-02' });
+      expect((await product('tea')).quantity).toBe(9000);
+    }),
+  );
+
+  test(
+    'a blank quantity is blank again when its product is corrected out of the purchase',
+    inShop(async ({ stock, sell, buy, product }) => {
+      for (const id of ['salt', 'sugar']) await stock(id, { startingQuantity: null });
+      const sugar = ['sugar', 1000, 500];
+      await buy('wrong', [['salt', 5000, 500], sugar]);
+      await sell('s', [['sugar', 1000]]);
+      await buy('right', [['tea', 5000, 500], sugar], { corrects: 'wrong' });
+      expect([await product('salt'), await product('sugar')]).toMatchObject([
+        { quantity: 0, counted: false },
+        { quantity: 0, counted: true },
+      ]);
+    }),
+  );
+
+  test(
     'a back-dated line asks whether a later count stands, and is offset if it does',
     inShop(async ({ shop, at, sell, adjust, product, figures }) => {
       const quantity = async () => (await product('tea')).quantity;
