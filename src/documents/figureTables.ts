@@ -64,11 +64,12 @@ const methodTables = (method: PayMethod, figures: Results, wording: Wording) =>
   });
 
 /** Cash as it moves the drawer, and then the methods that the terminal and the bank can confirm. */
-export const moneyTables = (figures: Results, wording: Wording) => [
-  ...tableOf(cashSum, figures, wording, { heading: wording.t('reports.drawer.cash') }),
-  ...methodTables('card', figures, wording),
-  ...methodTables('transfer', figures, wording),
-];
+export const moneyTables = (figures: Results, wording: Wording) =>
+  PAY_METHODS.flatMap((method) =>
+    method === 'cash'
+      ? tableOf(cashSum, figures, wording, { heading: wording.t('reports.drawer.cash') })
+      : methodTables(method, figures, wording),
+  );
 
 export const BREAKDOWNS = {
   earnings(figures, wording) {

@@ -65,7 +65,7 @@ export async function countDrawer(context: Context, input: DrawerDraft): Promise
   const { id, counted, dayBegan, tookShortage, left = counted } = checked(drawerDraft, input);
   if (await tables.hasRecord(id)) return one(tables.getRecords([id]));
   ensure(left <= counted, 'leftTooMuch');
-  ensure(!dayBegan || (!tookShortage && left === counted), 'invalid');
+  ensure(!dayBegan || left === counted, 'invalid');
 
   const to = dayBegan ? addDays(stamp.day, -1) : ALL_TIME.to;
   const due = await expectedAfter(tables, (await lastCounts(tables, to)).at(-1), to);
@@ -80,6 +80,7 @@ export async function countDrawer(context: Context, input: DrawerDraft): Promise
   });
   const takenOut = (total: Money, fields = {}) =>
     total === 0 ? [] : newRecord(context, 'ownCash', { parentId: id, reason: 'takenOut', total, ...fields });
-  // With the count's own turn, what the owner took is not after it.
-  return one(post(tables, [count, takenOut(took, { turn }), takenOut(counted - left)].flat()));
+  // What the owner took is not after the count: it ends the day before, or has the count's own turn.
+  const justBefore = dayBegan ? { day: to } : { turn };
+  return one(post(tables, [count, takenOut(took, justBefore), takenOut(counted - left)].flat()));
 }

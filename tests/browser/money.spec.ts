@@ -85,6 +85,28 @@ test('a count after midnight stands, whatever is sold after it or dated back bef
   await expect(page.getByText(/^(Short|Over)\b/)).toHaveCount(0);
 });
 
+test('cash that went home overnight is no shortage in the morning', async ({ page }) => {
+  await openOn(page, at(8, 8), countedOnFriday);
+  await openTab(page, 'Reports');
+  await press(page, 'End of day', 'Enter what the day began with');
+  await field(page, 'Counted').fill('200');
+  await shows(page, 'Short', '₺480.00');
+  await flip(page, /^I took it/);
+  await press(page, 'Save the count');
+  await closed(page);
+  await shows(page, 'Should be in the drawer', '₺200.00');
+  await expect(page.getByText(/^Short\b/)).toHaveCount(0);
+});
+
+test('End of day names each open tab', async ({ page }) => {
+  await openOn(page, at(6));
+  await press(page, /^Tea, /, 'Cart · 1', 'Table or name', 'Table 2');
+  await closed(page);
+  await openTab(page, 'Reports');
+  await press(page, 'End of day');
+  await expect(page.getByRole('group', { name: 'Open tabs' })).toContainText('Table 2₺120.00');
+});
+
 test('cash goes home at noon without a count, and a mistyped amount is corrected', async ({ page }) => {
   await openOn(page, at(7, 13), countedOnFriday);
   await openTab(page, 'Reports');

@@ -2,7 +2,7 @@ import { useTranslation } from '@/lib/i18n';
 import type { FigureRow } from '@/src/documents/figureTables';
 import { goodsNamed } from '@/src/documents/recordWords';
 import { useFormat } from '@/src/hooks/useFormat';
-import { saleTotals } from '@/src/rules/sale';
+import { cartSums } from '@/src/rules/cart';
 import { useCartStore } from '@/src/store/cart';
 
 /** The carts that hold goods and are not paid, the one on the till included. */
@@ -14,7 +14,7 @@ export function useOpenTabs(): FigureRow[] {
   return [...parked, open]
     .filter((cart) => cart.lines.length > 0 && !cart.corrects)
     .map((cart) => ({
-      label: goodsNamed(cart.lines, { t, format }),
-      value: format.money(saleTotals(cart.lines, cart.discount).total),
+      label: cart.name ?? goodsNamed(cart.lines, { t, format }),
+      value: format.money(cartSums(cart).due),
     }));
 }

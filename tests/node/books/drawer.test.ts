@@ -76,6 +76,22 @@ workedCases((inShop) => {
   );
 
   test(
+    'what the owner took overnight is no shortage in the morning',
+    inShop(async ({ shop, at, sell, drawer }) => {
+      await shop.countDrawer({ id: 'evening', counted: 200000 });
+      at(3);
+      await sell('s', tea);
+      await shop.countDrawer({ id: 'morning', counted: 20000, dayBegan: true, tookShortage: true });
+      expect([await shop.drawer('2026-03-02'), await drawer()]).toMatchObject([
+        { expected: 20000, figures: { takenOut: 180000 } },
+        { expected: 32000, figures: { takenOut: 0 }, latest: { total: 20000, expected: 20000 } },
+      ]);
+      await shop.voidRecord('morning');
+      expect((await drawer()).expected).toBe(212000);
+    }),
+  );
+
+  test(
     'the clock is doubted behind the latest standing record, and months ahead of it',
     inShop(async ({ shop, at, sell }) => {
       at(367);

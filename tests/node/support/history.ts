@@ -123,7 +123,7 @@ function actionsOf(opened, id, { products, qty, money, choice }) {
       shop.countDrawer({
         id,
         counted: money,
-        ...oneOf([{}, { dayBegan: true }, { left: 1000, tookShortage: true }]),
+        ...oneOf([{}, { dayBegan: true, tookShortage: qty % 2 === 0 }, { left: 1000, tookShortage: true }]),
       }),
     adjust() {
       const [reason, change] = oneOf([

@@ -58,16 +58,8 @@ export function CountSheet({ reason, onSaved, onClose }: Props) {
   const goesHome = counted !== null && left !== null ? counted - left : 0;
 
   const save = handleSubmit(async (count) => {
-    if (
-      !(await write.run({
-        id,
-        dayBegan,
-        tookShortage,
-        counted: count.counted,
-        left: count.left ?? undefined,
-      }))
-    )
-      return;
+    const draft = { id, dayBegan, tookShortage, counted: count.counted, left: count.left ?? undefined };
+    if (!(await write.run(draft))) return;
     onSaved();
     onClose();
   });
@@ -94,7 +86,7 @@ export function CountSheet({ reason, onSaved, onClose }: Props) {
       footer={footer}
     >
       <FormField {...money} name="counted" label={t('reports.drawer.counted')} hint={countHint()} />
-      {!dayBegan && shortage > 0 && (
+      {shortage > 0 && (
         <SwitchRow
           label={t('reports.drawer.took')}
           hint={took ? t('reports.drawer.tookHint', { amount: format.money(shortage) }) : undefined}
