@@ -4,7 +4,7 @@ const en = {
   ownCash: 'Cash in or out',
   heading: 'The drawer',
   expected: 'Should be in the drawer',
-  atDayEnd: 'In the drawer at the day’s end',
+  atDayEnd: 'Drawer at closing',
   lastCount: 'Last count, {{moment}}',
   emptied: 'You took out then',
   since: 'In and out since',

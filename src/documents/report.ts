@@ -109,6 +109,7 @@ export function reportHtml(shopName: string, report: PrintedReport, wording: Wor
         t('reports.slowMovers'),
         report.slowMovers.map((row) => words.slowMoverRow(row, wording)),
       ),
+      ...(report.slowMovers.length > 0 ? [{ note: t('reports.slowMoversHint') }] : []),
       volumeSection(report.customers, 'customer', wording),
       volumeSection(report.suppliers, 'supplier', wording),
     ],

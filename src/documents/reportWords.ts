@@ -65,11 +65,11 @@ export function performanceRow(
 
 export const slowMoverRow = (product: SlowMover, { t, format }: Wording): RankedRow => ({
   title: product.name,
-  subtitle: dotted(
-    format.qty(product.quantity, product.unit),
-    product.lastSold ? t('reports.lastSold', { day: format.day(product.lastSold) }) : t('reports.neverSold'),
-  ),
+  subtitle: product.lastSold
+    ? t('reports.lastSold', { day: format.day(product.lastSold) })
+    : t('reports.neverSold'),
   value: product.costPrice === null ? '' : format.money(stockValue(product)),
+  caption: format.qty(product.quantity, product.unit),
   badge: product.costPrice === null ? { label: t('reports.noCost'), tone: 'amber' } : undefined,
 });
 

@@ -4,7 +4,7 @@ import { useList } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { figuresOf } from '@/src/rules/figures';
 import { RecordList } from '@/src/screen/history/RecordList';
-import { useRangeList } from './useRangeList';
+import { useRangeRecords } from './useRangeList';
 
 export function FigureRecords() {
   const { figure, range } = useParams('FigureRecords');
@@ -12,7 +12,7 @@ export function FigureRecords() {
   return (
     <Page title={t(`reports.figures.${figure}`)} onBack={useNav().goBack} scroll={false}>
       <RecordList
-        {...useRangeList(range)}
+        {...useRangeRecords(range)}
         list={useList('recordsBehind', figure, range)}
         amountOf={figure === 'saleCount' ? undefined : (record) => figuresOf(record)[figure] ?? 0}
       />

@@ -16,7 +16,7 @@ export function SlowMovers() {
   return (
     <Page title={t('reports.slowMovers')} onBack={nav.goBack} scroll={false}>
       <PagedList
-        {...useRangeList(range)}
+        {...useRangeList(range, t('reports.slowMoversHint'))}
         list={useList('slowMovers', range)}
         renderItem={(product) => (
           <ListRow

@@ -8,7 +8,7 @@ import { useList } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { partAbout } from '@/src/rules/subjects';
 import { RecordList } from '@/src/screen/history/RecordList';
-import { useRangeList } from './useRangeList';
+import { useRangeRecords } from './useRangeList';
 
 /** The records of an hour, a product or a party; or all of them, which Reports asks for after today. */
 export function SubjectRecords() {
@@ -39,7 +39,7 @@ export function SubjectRecords() {
   return (
     <Page title={title()} onBack={nav.goBack} actions={ownPage()} scroll={false}>
       <RecordList
-        {...useRangeList(range)}
+        {...useRangeRecords(range)}
         {...ahead}
         list={useList('recordsAbout', subject, range)}
         amountOf={(record) => partAbout(subject, record)}
