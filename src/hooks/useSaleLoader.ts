@@ -23,11 +23,11 @@ import { useNav } from './navigation';
 import { useOneAtATime } from './useOneAtATime';
 
 async function savedSale(repository: Repository, id: string): Promise<SavedSale> {
-  const { record: sale, children } = await repository.getRecord(id);
+  const { record: sale, parent, children } = await repository.getRecord(id);
   ensure(isKind(sale, 'sale'), 'notFound');
   const products = await repository.getProducts(distinct(sale.lines.map((line) => line.productId)));
   const [customer] = await repository.getParties(distinct([sale.partyId]));
-  return { sale, children, products: byId(products), wholesale: customer?.wholesale ?? false };
+  return { sale, parent, children, products: byId(products), wholesale: customer?.wholesale ?? false };
 }
 
 const samePrices = (one: Cart, other: Cart) =>
@@ -85,10 +85,10 @@ export function useSaleLoader() {
         else showSheet({ is: 'prices', carts });
       }),
     /** These lines of the sale come back. Goods that have sizes open their grid. */
-    exchange: (saleId: string, lines: ReturnDraft['lines']) =>
+    exchange: ({ saleId, lines, method }: Omit<ReturnDraft, 'id'>) =>
       load(async () => {
         const saved = await savedSale(repository, saleId);
-        const cart = exchangeCart(saved, lines, newId);
+        const cart = { ...exchangeCart(saved, lines, newId), method };
         switchCart(cart);
         const [family] = (cart.back ?? []).flatMap(
           ({ productId }) => saved.products.get(productId ?? '')?.family ?? [],

@@ -35,15 +35,15 @@ export function chargedLines({ lines, exchange, back = [] }: Cart): CartLine[] {
   }
 
   return lines.flatMap((line) => {
-    if (line.typed || line.amount !== null) return line;
     const isSame = (goods: GoodsBack) => goods.productId === line.productId;
     const isSibling = (goods: GoodsBack) =>
       !isSame(goods) && line.familyId !== null && goods.familyId === line.familyId;
     const kin = [...back.filter(isSame), ...back.filter(isSibling)];
     const room = Math.min(line.qty, sumOf(kin, leftOf));
     const qty = room - (room % (line.packSize ?? 1));
-    if (qty === 0) return line;
-    const parts = [...comingTo(paidFor(qty, kin), { ...line, qty }), { ...line, qty: line.qty - qty }];
+    const paid = paidFor(qty, kin);
+    if (qty === 0 || line.typed || line.amount !== null) return line;
+    const parts = [...comingTo(paid, { ...line, qty }), { ...line, qty: line.qty - qty }];
     return parts.filter((part) => part.qty > 0);
   });
 }

@@ -1,15 +1,17 @@
 // A saved sale as a cart again: to correct it, to repeat it, or to exchange some of its goods.
-import type { Cart, CartLine, ReturnDraft } from '../types/drafts';
+import type { Cart, CartLine, Exchange, ReturnDraft } from '../types/drafts';
 import type { Line, Product, RecordOf, ShopRecord } from '../types/records';
 import { emptyCart, oneOf } from './cart';
 import { sumOf } from './collections';
 import { saleCorrection, saleLineDraft } from './correction';
-import { standing } from './records';
+import { isKind, standing } from './records';
 import { ensure } from './refusal';
 import { returnLines } from './sale';
 
 export interface SavedSale {
   sale: RecordOf<'sale'>;
+  /** The return that was saved with it, if it is an exchange. */
+  parent: ShopRecord | null;
   children: ShopRecord[];
   /** Its products and its customer as they are today. */
   products: Map<string, Product>;
@@ -46,12 +48,24 @@ const takingBack = (saved: SavedSale, lines: Line[], id: string): Cart => ({
   })),
 });
 
+const exchangeOf = ({ id, parentId, lines, total }: RecordOf<'return'>): Exchange => ({
+  id,
+  saleId: parentId,
+  lines: lines.flatMap(({ source, qty }) => (source === null ? [] : { position: source, qty })),
+  refund: total,
+});
+
 export function correctionCart(saved: SavedSale, id: string): Cart {
-  const { sale, children } = saved;
+  const { sale, parent, children } = saved;
   ensure(sale.voidedAt === null, 'alreadyVoided');
   ensure(standing(children, 'return').length === 0, 'returnsFirst');
   const lines = sale.lines.map((line) => asSold(saved, line));
-  return { ...takingBack(saved, sale.lines, id), ...saleCorrection(sale, children), lines };
+  // The cart has the sale's discount, which must not come off twice.
+  const undiscounted = sale.lines.map((line) => ({ ...line, net: line.total }));
+  const cart = { ...takingBack(saved, undiscounted, id), ...saleCorrection(sale, children), lines };
+  return parent && isKind(parent, 'return')
+    ? { ...cart, exchange: exchangeOf(parent), tendered: sale.tendered }
+    : cart;
 }
 
 export function exchangeCart(saved: SavedSale, lines: ReturnDraft['lines'], newId: () => string): Cart {

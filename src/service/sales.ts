@@ -1,13 +1,15 @@
 import { sumOf } from '../rules/collections';
 import * as drafts from '../rules/draftSchemas';
 import { dueTerms } from '../rules/dues';
-import { lineFor, openLine } from '../rules/records';
+import { LAST, isKind, lineFor, openLine, standing } from '../rules/records';
 import { checked, ensure } from '../rules/refusal';
 import { ensureWhole, pricedSale, returnLines } from '../rules/sale';
 import type { ReturnDraft, SaleDraft } from '../types/drafts';
-import type { ShopRecord } from '../types/records';
+import type { Day, Method, ShopRecord } from '../types/records';
 import { newRecord, one, productsById, type Context } from './context';
-import { enter } from './entering';
+import { enter, type Materials } from './entering';
+import { post } from './posting';
+import { voiding } from './voids';
 
 async function returnOf(context: Context, { id, saleId, method, lines: wanted }: ReturnDraft) {
   const { tables } = context;
@@ -25,12 +27,28 @@ export async function saveReturn(context: Context, input: ReturnDraft): Promise<
   return enter(context, draft, async () => ({ record: await returnOf(context, draft) }));
 }
 
+/** The return of an exchange that is being corrected. If its method or its day is to change, it is replaced too. */
+async function keptReturn(context: Context, id: string, method: Method, day: Day) {
+  const { tables, stamp } = context;
+  const old = await one(tables.getRecords([id]));
+  ensure(isKind(old, 'return'), 'notFound');
+  if (old.method === method && old.day === day) return old;
+  const newest = standing(await tables.childRecords(old.parentId), 'return').at(-1);
+  ensure(newest?.id === id, 'newerReturnFirst');
+  const { voids, amended } = voiding(context, [old], { replaced: true });
+  await post(tables, voids, { amended });
+  return { ...old, id: context.newId(), method, ...(old.day !== day && { ...stamp, turn: LAST }) };
+}
+
 /** An exchange's return goes by the sale's method, on the sale's day and, on credit, to the sale's account. */
-async function exchangedIn(context: Context, { exchange, method, partyId, day }: SaleDraft) {
-  if (!exchange) return undefined;
-  const returned = await returnOf(context, { ...exchange, method });
-  ensure(returned.total === exchange.refund, 'returnTooMuch');
-  ensure(returned.day === (day ?? returned.day), 'exchangeIsToday');
+async function exchangedIn(context: Context, draft: SaleDraft, { old, fields: { day } }: Materials) {
+  const { exchange, method, partyId } = draft;
+  const returned = old?.parentId
+    ? await keptReturn(context, old.parentId, method, day)
+    : exchange && (await returnOf(context, { ...exchange, method }));
+  if (!returned) return undefined;
+  ensure(!exchange || returned.total === exchange.refund, 'returnTooMuch');
+  ensure(returned.day === day, 'exchangeIsToday');
   ensure(method !== 'credit' || returned.partyId === partyId, 'exchangeCustomer');
   return returned;
 }
@@ -54,11 +72,12 @@ export async function saveSale(context: Context, input: SaleDraft): Promise<Shop
       const listPrice = line.listPrice !== null && unitPrice < line.listPrice ? line.listPrice : null;
       return lineFor(product, position, { ...amounts, packSize, unitPrice, listPrice });
     });
-    const first = await exchangedIn(context, draft);
+    const returned = await exchangedIn(context, draft, from);
+    const first = returned?.id === from.old?.parentId ? undefined : returned;
     const record = newRecord(context, 'sale', {
       ...from.fields,
       ...(customer && method === 'credit' ? dueTerms(draft, from.fields.day, customer) : {}),
-      parentId: first?.id ?? from.old?.parentId ?? null,
+      parentId: returned?.id ?? null,
       cardPart: draft.cardPart ?? 0,
       method,
       partyId,

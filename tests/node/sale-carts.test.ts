@@ -1,10 +1,11 @@
-import { beforeEach, expect, test } from '@jest/globals';
+import { beforeEach, describe, expect, test } from '@jest/globals';
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { cartSums, emptyCart, oneOf, saleOf, withMore } from '@/src/rules/cart';
+import { cartSums, emptyCart, oneOf, saleOf, withMethod, withMore, withoutLine } from '@/src/rules/cart';
 import { byId, sumOf } from '@/src/rules/collections';
 import { correctionCart, exchangeCart, repeatCart } from '@/src/rules/saleCarts';
-import { openShop, partyDraft, productDraft, saleDraft } from './support/shop';
+import { refused } from './support/books';
+import { openShop, partyDraft, productDraft, purchaseDraft, saleDraft } from './support/shop';
 
 const TODAY = { from: '2026-03-02', to: '2026-03-02' };
 const jeans = (size, position) =>
@@ -13,16 +14,16 @@ const jeans = (size, position) =>
     family: { id: 'jeans', name: 'Jeans', size, colour: null, position },
   });
 
-let shop;
+let shop, clock;
 beforeEach(async () => {
-  ({ shop } = await openShop());
+  ({ shop, clock } = await openShop());
   await shop.saveProducts([jeans('30', 0), jeans('32', 1), productDraft('belt')]);
   await shop.saveParty(partyDraft('cafe'));
 });
 
 async function saved(id) {
-  const { record: sale, children } = await shop.getRecord(id);
-  return { sale, children, products: byId(await shop.getProducts(['30', '32', 'belt'])), wholesale: false };
+  const { record: sale, ...linked } = await shop.getRecord(id);
+  return { sale, ...linked, products: byId(await shop.getProducts(['30', '32', 'belt'])), wholesale: false };
 }
 const adding = async (cart, id, qty) => withMore(cart, { ...oneOf((await shop.getProducts([id]))[0]), qty });
 
@@ -89,6 +90,65 @@ test('a sale corrected through the cart with nothing edited changes no figure', 
   expect(await books()).toEqual(before);
   const replaced = await saved('sale');
   expect(() => correctionCart(replaced, 'third')).toThrow('alreadyVoided');
+});
+
+describe('correcting an exchange of jeans bought for 989.10, with a belt for 120.00 on top', () => {
+  const correction = async (id = 'again', of = 'out') => correctionCart(await saved(of), id);
+  const figures = async (day = TODAY.from) => (await shop.drawer(day)).figures;
+  const goods = () => shop.getProducts(['30', '32', 'belt']);
+
+  beforeEach(async () => {
+    const terms = { partyId: 'cafe', discount: { kind: 'percent', value: 10_00 } };
+    await shop.saveSale(saleDraft('sale', [['30', 2000, 109900]], terms));
+    await shop.savePurchase(purchaseDraft('more', [['30', 3000, 50000]], { method: 'card' }));
+    const back = exchangeCart(await saved('sale'), [{ position: 0, qty: 1000 }], randomUUID);
+    const cart = await adding(await adding(back, '32', 1000), 'belt', 1000);
+    await shop.saveSale(saleOf({ ...cart, id: 'out', tendered: 20000 }));
+  });
+
+  test('with nothing edited it asks for the difference, and changes no figure', async () => {
+    const before = await figures();
+    const cart = await correction();
+    expect(cartSums(cart)).toMatchObject({ due: 12000, change: 8000 });
+    await shop.saveSale(saleOf(cart));
+    expect(await figures()).toEqual(before);
+  });
+
+  test('another method moves only the difference, even a day later', async () => {
+    const before = await goods();
+    clock.now = new Date(2026, 2, 3, 9);
+    await shop.saveSale(saleOf(withMethod(await correction(), 'card')));
+    expect(await figures()).toMatchObject({ cashChange: 197820, returns: 98910 });
+    await shop.saveSale(saleOf(withMethod(await correction('third', 'again'), 'credit')));
+    expect(await shop.getParties(['cafe'])).toMatchObject([{ balance: 12000 }]);
+    expect([await goods(), await shop.audit()]).toEqual([before, []]);
+    await shop.voidRecord('third');
+    expect(await figures()).toMatchObject({ sales: 197820, returns: 0 });
+    expect(await shop.audit()).toEqual([]);
+  });
+
+  test('the right size takes the place of the wrong one at the price paid, and a second pair does not', async () => {
+    const both = await adding(await correction(), '30', 1000);
+    expect([both, withoutLine(both, 1)].map((cart) => cartSums(cart).due)).toEqual([121900, 12000]);
+  });
+
+  test('both halves can move to today, but not back', async () => {
+    await refused(shop.saveSale(saleOf({ ...(await correction()), day: '2026-03-01' })), 'exchangeIsToday');
+    clock.now = new Date(2026, 2, 3, 9);
+    await shop.saveSale(saleOf({ ...(await correction()), day: '2026-03-03' }));
+    expect(await figures('2026-03-03')).toMatchObject({ cashChange: 12000, returns: 98910 });
+    expect(await shop.audit()).toEqual([]);
+  });
+
+  test('its method stays while a later return of the same sale stands', async () => {
+    await shop.saveReturn({
+      id: 'later',
+      saleId: 'sale',
+      method: 'cash',
+      lines: [{ position: 0, qty: 1000 }],
+    });
+    await refused(shop.saveSale(saleOf(withMethod(await correction(), 'card'))), 'newerReturnFirst');
+  });
 });
 
 test('an order is repeated at last time’s prices or today’s, without what is archived', async () => {

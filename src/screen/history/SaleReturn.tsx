@@ -10,7 +10,7 @@ import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
 import { Text } from '@/components/ui/Text/Text';
 import { problemText, useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
-import { lineName, methodName } from '@/src/documents/recordWords';
+import { dotted, lineName, methodName } from '@/src/documents/recordWords';
 import { SKIP, useFirstAnswer, useWrite } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useDevice } from '@/src/hooks/useDevice';
@@ -44,7 +44,14 @@ function ReturnForm({ linked, balance }: { linked: LinkedRecord; balance: Money 
     );
     const qty = read.data ?? 0;
     const problem = read.error?.issues[0]?.message;
-    return { line, left, qty, problem, refund: refundFor(line, before, qty) };
+    return {
+      line,
+      left,
+      qty,
+      problem,
+      refund: refundFor(line, before, qty),
+      worth: refundFor(line, before, left),
+    };
   });
   const lines = rows.flatMap(({ line, qty }) => (qty > 0 ? [{ position: line.position, qty }] : []));
   const type = (position: number, text: string) => setTyped((all) => ({ ...all, [position]: text }));
@@ -58,7 +65,7 @@ function ReturnForm({ linked, balance }: { linked: LinkedRecord; balance: Money 
 
   function exchange() {
     release();
-    till.exchange(sale.id, lines);
+    till.exchange({ saleId: sale.id, method, lines });
   }
 
   const unready = lines.length === 0 || rows.some((row) => row.problem);
@@ -95,12 +102,12 @@ function ReturnForm({ linked, balance }: { linked: LinkedRecord; balance: Money 
         {rows.length > 1 && (
           <Button kind="tonal" label={t('history.returnEverything')} onPress={() => rows.forEach(takeAll)} />
         )}
-        {rows.map(({ line, left, problem }) => (
+        {rows.map(({ line, left, worth, problem }) => (
           <Field
             key={line.position}
             numeric
             label={lineName(line, t)}
-            hint={t('history.returnable', { qty: format.qty(left, line.unit) })}
+            hint={dotted(t('history.returnable', { qty: format.qty(left, line.unit) }), format.money(worth))}
             value={typed[line.position] ?? ''}
             onChangeText={(text) => type(line.position, text)}
             error={problem && problemText(problem)}

@@ -13,8 +13,8 @@ export function CartPurpose() {
   const actions = useCartActions();
   const rest = useCartStore(({ open, parked }) => parked.find(({ id }) => id === open.partOf));
   const text = useCartStore(({ open: { corrects, exchange, saleNumber: number } }) => {
-    if (exchange) return t('sell.exchanging', { number, amount: money(exchange.refund) });
     if (corrects) return t('sell.correcting', { number });
+    if (exchange) return t('sell.exchanging', { number, amount: money(exchange.refund) });
     return rest && t('sell.partOf', { name: rest.name ?? t('sell.cart') });
   });
   if (!text) return null;
