@@ -65,7 +65,7 @@ export function useFinder({ onPick, stockFollows, inTurn = atOnce, ownerId }: Op
   async function lookUp(text: string, burst: string | null) {
     const { count, rest } = requestIn(text);
     if (rest === '') return setState({ search: text });
-    const ending = barcodeEnding(rest);
+    const ending = barcodeEnding(rest, burst);
     const found = await firstScan(repository, [text, rest, ending, burst]);
     if (found) {
       const { code, scan } = found;

@@ -41,8 +41,11 @@ export function wordForms(word: string): string[] {
 
 export const looksLikeCode = (text: string): boolean => /\d/.test(text) && !/\s/.test(text);
 
-/** A barcode that was scanned behind something typed. */
-export const barcodeEnding = (text: string): string | null => /\D(\d{8,})$/.exec(text)?.[1] ?? null;
+/** A barcode that was scanned behind something typed. `burst` came at a scanner's pace, so it has no typed digit. */
+export function barcodeEnding(text: string, burst: string | null): string | null {
+  const digits = /\D(\d{8,})$/.exec(text)?.[1] ?? null;
+  return burst !== null && digits?.endsWith(burst) ? burst : digits;
+}
 
 /** What a new product takes from a search that found nothing: digits as its code, and words as its name. */
 export function productFromSearch(typed: string): { code?: string; name: string } {

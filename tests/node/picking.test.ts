@@ -24,13 +24,14 @@ describe('what the box holds', () => {
     expect(countFor('2 7 up', { name: '7 Up 330 ml' })).toBe(2000);
   });
 
-  test('a barcode is found behind typed letters', () => {
-    expect(['bre8690000000012', '8690000000012', 'su 500'].map(barcodeEnding)).toEqual([
-      '8690000000012',
-      null,
-      null,
-    ]);
-  });
+  test.each([
+    ['bre8690000000012', null, '8690000000012'],
+    ['su 58690000000012', '8690000000012', '8690000000012'],
+    ['8690000000012', '8690000000012', null],
+    ['su 500', null, null],
+  ])('the barcode behind what was typed in %s', (text, burst, code) =>
+    expect(barcodeEnding(text, burst)).toBe(code),
+  );
 
   test('a new product takes digits as its code and words as its name', () => {
     expect(['8690001', 'Süt 1000 ml', '3*Kek 86900017'].map(productFromSearch)).toEqual([
