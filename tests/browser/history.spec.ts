@@ -79,6 +79,30 @@ test('a shirt is exchanged for another size at the price paid, in five taps', as
   await expect(button(page, 'Return or exchange')).toHaveCount(0);
 });
 
+test('an exchange takes the chosen method, is corrected as a whole, and leaves the till when it is voided', async ({
+  page,
+}) => {
+  const { add, press, sees, method, confirm, again, lists } = await openHistory(page);
+  for (const name of [/^Sale #1/, 'Return or exchange', 'All of it']) await press(name);
+  await method('Card');
+  await doubleTap(button(page, 'Exchange'));
+  await add('Shirt · L', 'Bread');
+  await confirm('12.50');
+  await again();
+  for (const name of [/^Sale #3.*Card/, 'Correct']) await press(name);
+  await sees('Correcting sale #3');
+  await method('Transfer');
+  await confirm('12.50');
+  await again();
+  await lists([/#4.*Transfer/, /^Return.*Transfer/, /#3.*Corrected/, /^Return.*Corrected/, /#2/, /#1/]);
+  for (const name of [/^Sale #4/, 'Void']) await press(name);
+  await doubleTap(button(page.getByRole('dialog'), 'Void'));
+  await sees(/^Voided on/);
+  for (const name of ['Back', 'Back']) await press(name);
+  await openTab(page, 'Sell');
+  await expect(page.getByText('Sale corrected')).toHaveCount(0);
+});
+
 test('history narrows by method, date and words, and an unpaid sale goes back to the account', async ({
   page,
   context,

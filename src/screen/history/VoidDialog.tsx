@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { SwitchRow } from '@/components/molecules/SwitchRow/SwitchRow';
 import { ConfirmDialog } from '@/components/organisms/ConfirmDialog/ConfirmDialog';
 import { Text } from '@/components/ui/Text/Text';
-import { useTranslation } from '@/lib/i18n';
+import { problemText, useTranslation } from '@/lib/i18n';
 import { recordTitle } from '@/src/documents/recordWords';
 import { SKIP, useFirstAnswer, useWrite } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
 import { kindOf } from '@/src/rules/kinds';
-import { isKind } from '@/src/rules/records';
+import { isKind, standing } from '@/src/rules/records';
+import { dismissReceipt } from '@/src/store/cart';
 import type { LinkedRecord, ShopRecord } from '@/src/types/records';
 
 const PRICES_NAMED = 5;
@@ -30,6 +31,7 @@ export function VoidDialog({ linked, onClose }: { linked: LinkedRecord; onClose:
     ...(parent && isKind(record, 'sale') ? [parent] : []),
     ...children.filter((child) => child.voidedAt === null && !isKind(child, 'return')),
   ];
+  const blocked = standing(children, 'return').length > 0;
 
   return (
     <ConfirmDialog
@@ -39,10 +41,14 @@ export function VoidDialog({ linked, onClose }: { linked: LinkedRecord; onClose:
       message={t('history.voidMessage', { day: day(record.day) })}
       confirmLabel={t('history.voidNow')}
       busy={pending}
-      error={error}
+      disabled={blocked}
+      error={blocked ? problemText('returnsFirst') : error}
       onCancel={onClose}
       onConfirm={async () => {
-        if (await run(record.id, { restorePrices: restorePrices && oldPrices.length > 0 })) onClose();
+        if (!(await run(record.id, { restorePrices: restorePrices && oldPrices.length > 0 }))) return;
+        // The till may still say that it is saved.
+        dismissReceipt();
+        onClose();
       }}
     >
       {companions.map((companion) => (
