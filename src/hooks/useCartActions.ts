@@ -2,12 +2,12 @@ import { newId } from '@/apis/platform/crypto';
 import { buzz, tick } from '@/apis/platform/haptics';
 import { i18n, problemText } from '@/lib/i18n';
 import { lineName } from '@/src/documents/recordWords';
-import { emptyCart, oneOf, withLine, withMethod, withMore, withoutLine } from '@/src/rules/cart';
+import { emptyCart, isPlain, oneOf, withLine, withMethod, withMore, withoutLine } from '@/src/rules/cart';
 import { isWeighed } from '@/src/rules/money';
 import { Refusal, attempt } from '@/src/rules/refusal';
 import type { Picked } from '@/src/rules/scan';
-import { splitCart } from '@/src/rules/tabs';
-import { changeCart, nameCart, openCart, switchCart, useCartStore } from '@/src/store/cart';
+import { handedBack, splitCart, type Tab } from '@/src/rules/tabs';
+import { changeCart, nameCart, openCart, setCarts, switchCart, useCartStore } from '@/src/store/cart';
 import { askAboutLine, foldCart } from '@/src/store/till';
 import { toast } from '@/src/store/toast';
 import type { Cart, CartLine, LooseLine } from '@/src/types/drafts';
@@ -27,17 +27,26 @@ const unlessSaving =
     if (!useCartStore.getState().saving) orSayWhyNot(() => action(...args));
   };
 
-/** Undo lapses at the next change, so that nothing of this cart lands in someone else's sale. */
-function changeWithUndo(text: string, change: (cart: Cart) => Cart) {
-  const before = openCart();
-  changeCart(change);
-  const after = openCart();
-  if (after.lines.length === 0) foldCart();
-  toast(text, {
-    label: i18n.t('sell.undo'),
-    onPress: () => changeCart(() => before),
-    onlyWhile: { store: useCartStore, holds: () => openCart() === after && !useCartStore.getState().saving },
-  });
+/** The offer lapses at the next change, so that nothing of this cart lands in someone else's sale. */
+function offer(text: string, label: string, onPress: () => void) {
+  const shown = openCart();
+  const holds = () => openCart() === shown && !useCartStore.getState().saving;
+  toast(text, { label, onPress: () => orSayWhyNot(onPress), onlyWhile: { store: useCartStore, holds } });
+}
+
+/** With `undoable`, a toast says that and offers Undo. */
+function edit(change: (cart: Cart) => Cart, undoable?: string) {
+  const before = useCartStore.getState();
+  const next = change(before.open);
+  const back = handedBack(before, next);
+  if (next.lines.length === 0 && before.open.lines.length > 0) foldCart();
+  if (back) {
+    setCarts(back);
+    const text = i18n.t('sell.handedBack', { name: back.rest.name ?? i18n.t('sell.cart') });
+    return offer(text, i18n.t('sell.remove'), () => setCarts({ ...before, open: next }));
+  }
+  changeCart(() => next);
+  if (undoable) offer(undoable, i18n.t('sell.undo'), () => changeCart(() => before.open));
 }
 
 /** A tap or a scan, in its turn. What has no quantity or no price yet is asked about first. */
@@ -58,12 +67,23 @@ function open(cart: Cart) {
 }
 
 const park = () => open(emptyCart(newId()));
-const change = unlessSaving(changeCart);
+const change = unlessSaving(edit);
 
 const actions = {
   add,
   change,
   open: unlessSaving(open),
+  /** Goods that were tapped just before a table's chip may have been meant for that table. */
+  openTab: unlessSaving((tab: Tab) => {
+    const { name } = tab;
+    const left = openCart();
+    open(tab);
+    if (left.lines.length === 0 || left.name !== undefined || !isPlain(left)) return;
+    offer(i18n.t('sell.justParked'), i18n.t('sell.joinTab', { name }), () => {
+      switchCart(left);
+      nameCart(name);
+    });
+  }),
   park: unlessSaving(park),
   update: (part: Partial<Cart>) => change((cart) => ({ ...cart, ...part })),
   setMethod: (method: Method) => change((cart) => withMethod(cart, method)),
@@ -77,12 +97,10 @@ const actions = {
       const line = cart.lines.find((each) => each.key === key);
       return line && line.qty + by > 0 ? withLine(cart, { ...line, qty: line.qty + by }) : cart;
     }),
-  removeLine: unlessSaving((line: CartLine) =>
-    changeWithUndo(i18n.t('sell.removed', { name: lineName(line, i18n.t) }), (cart) =>
-      withoutLine(cart, line.key),
-    ),
-  ),
-  clear: unlessSaving(() => changeWithUndo(i18n.t('sell.cleared'), ({ id }) => emptyCart(id))),
+  removeLine: (line: CartLine) =>
+    change((cart) => withoutLine(cart, line.key), i18n.t('sell.removed', { name: lineName(line, i18n.t) })),
+  /** The new id leaves the missed scans behind too. */
+  clear: () => change(() => emptyCart(newId()), i18n.t('sell.cleared')),
   parkAs: unlessSaving((name: string) => {
     nameCart(name);
     park();

@@ -72,6 +72,9 @@ export function withMore(cart: Cart, more: LooseLine): Cart {
 /** A correction or an exchange, which lasts until it is saved or given up. */
 export const followsSale = ({ corrects, exchange }: Cart): boolean => Boolean(corrects ?? exchange);
 
+/** Neither that nor a part of another cart, so it can be named, joined and split. */
+export const isPlain = (cart: Cart): boolean => !followsSale(cart) && cart.partOf === undefined;
+
 /** With its last line goes everything else, so that nothing reaches the next customer. */
 export function withoutLine(cart: Cart, key: number): Cart {
   const lines = cart.lines.filter((line) => line.key !== key);

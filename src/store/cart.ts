@@ -41,6 +41,8 @@ export const restoreCarts = (carts: Carts) => setState({ ...carts, restored: tru
 export const changeCart = (change: (cart: Cart) => Cart) =>
   setState(({ open }) => ({ open: change(open), finished: null }));
 
+export const setCarts = ({ open, parked }: Carts) => setState({ open, parked });
+
 export const finishSale = (finished: FinishedSale, nextId: string) =>
   setState({ open: emptyCart(nextId), finished, saving: false });
 

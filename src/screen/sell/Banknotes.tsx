@@ -22,7 +22,14 @@ export function Banknotes({ cart: { cardPart, tendered }, due }: { cart: Cart; d
   const typed = tendered !== null && !notes.includes(tendered);
 
   const note = (label: string, chosen: boolean, onPress: () => void) => (
-    <Tap key={label} aria-label={label} {...chosenProps(chosen)} onPress={onPress} style={styles.target}>
+    <Tap
+      key={label}
+      aria-label={label}
+      meaning={String(chosen)}
+      {...chosenProps(chosen)}
+      onPress={onPress}
+      style={styles.target}
+    >
       <Text
         variant="label"
         align="center"

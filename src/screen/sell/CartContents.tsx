@@ -8,7 +8,7 @@ import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
-import { cartSums, followsSale, itemCount } from '@/src/rules/cart';
+import { cartSums, isPlain, itemCount } from '@/src/rules/cart';
 import { groupBy } from '@/src/rules/collections';
 import { chargedLines } from '@/src/rules/exchange';
 import { plainPercent } from '@/src/rules/numbers';
@@ -96,7 +96,6 @@ function Offers({ cart }: { cart: Cart }) {
   const { clear } = useCartActions();
   const terms = useCartWords().terms(cart);
   const { method, partyId, name } = cart;
-  const isPlain = !followsSale(cart) && cart.partOf === undefined;
   const offer = (icon: IconName, label: string, sheet: TillSheet, selected?: boolean) => (
     <Chip icon={icon} label={label} selected={selected} onPress={() => showSheet(sheet)} />
   );
@@ -109,8 +108,9 @@ function Offers({ cart }: { cart: Cart }) {
       {method === 'credit' &&
         partyId !== null &&
         offer('calendar-clock-outline', terms || t('sell.due'), { is: 'due' }, terms !== '')}
-      {isPlain && offer('table-chair', t(name === undefined ? 'sell.name' : 'sell.rename'), { is: 'name' })}
-      {isPlain && itemCount(cart) > 1 && offer('call-split', t('sell.split'), { is: 'split' })}
+      {isPlain(cart) &&
+        offer('table-chair', t(name === undefined ? 'sell.name' : 'sell.rename'), { is: 'name' })}
+      {isPlain(cart) && itemCount(cart) > 1 && offer('call-split', t('sell.split'), { is: 'split' })}
       {!cart.exchange &&
         offer(
           'calendar-blank-outline',

@@ -1,30 +1,27 @@
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { Chip } from '@/components/atom/Chip/Chip';
 import { Panel } from '@/components/atom/Panel/Panel';
 import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
+import { Icon } from '@/components/ui/Icon/Icon';
 import { Tap, chosenProps } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { radius, size, space, themedStyles } from '@/lib/theme';
+import { layout, radius, size, space, themedStyles } from '@/lib/theme';
 import { dotted, goodsNamed } from '@/src/documents/recordWords';
 import { useRead } from '@/src/hooks/data';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
 import { cartSums, itemCount } from '@/src/rules/cart';
-import { ascending, distinct } from '@/src/rules/collections';
-import { fold } from '@/src/rules/text';
+import { distinct } from '@/src/rules/collections';
+import { tabsIn } from '@/src/rules/tabs';
 import { useCartStore } from '@/src/store/cart';
 import { closeSheet, showSheet } from '@/src/store/till';
 import type { Cart } from '@/src/types/drafts';
 import { Lockable } from './Lockable';
 
 const MINUTE = 60_000;
-
-/** "Table 2" comes before "Table 10". */
-const orderOf = ({ name = '' }: Cart) => fold(name).replace(/\d+/g, (digits) => digits.padStart(6, '0'));
 
 /** How long a cart has waited, in words. */
 function useAge() {
@@ -51,49 +48,59 @@ export function CartTabs() {
 
 function Chips() {
   const styles = useStyles();
-  const { t } = useTranslation();
   const { money } = useFormat();
   const actions = useCartActions();
   const age = useAge();
   const parked = useCartStore((state) => state.parked);
   const openTab = useCartStore(({ open }) => (open.name === undefined ? null : open));
-  const named = parked.filter(({ name }) => name !== undefined);
-  const nameless = parked.length - named.length;
-  const tabs = distinct([...named, openTab]).sort((a, b) => ascending(orderOf(a), orderOf(b)));
+  const nameless = parked.filter(({ name }) => name === undefined).length;
+  const tabs = tabsIn(distinct([...parked, openTab]));
 
   return (
     <Lockable style={styles.row}>
-      <ChipRow>
-        {tabs.map((cart) => {
-          const chosen = cart === openTab;
-          return (
-            <Tap
-              key={cart.id}
-              {...chosenProps(chosen)}
-              onPress={() => chosen || actions.open(cart)}
-              style={styles.target}
-            >
-              <View style={[styles.tab, chosen && styles.chosen]}>
-                <Text variant="label" tone={chosen ? 'onAccent' : 'text'} numberOfLines={1}>
-                  {cart.name}
-                </Text>
-                <Text variant="caption" tone={chosen ? 'onAccent' : 'muted'}>
-                  {dotted(money(cartSums(cart).total), age(cart))}
-                </Text>
-              </View>
-            </Tap>
-          );
-        })}
-        {nameless > 0 && (
-          <Chip
-            icon="pause"
-            label={t('sell.parkedChip')}
-            count={nameless}
-            onPress={() => showSheet({ is: 'parked' })}
-          />
-        )}
-      </ChipRow>
+      {tabs.length > 0 && (
+        <View style={layout.fill}>
+          <ChipRow>
+            {tabs.map((tab) => {
+              const chosen = tab === openTab;
+              return (
+                <Tap
+                  key={tab.id}
+                  {...chosenProps(chosen)}
+                  onPress={() => chosen || actions.openTab(tab)}
+                  style={styles.target}
+                >
+                  <View style={[styles.tab, chosen && styles.chosen]}>
+                    <Text variant="label" tone={chosen ? 'onAccent' : 'text'} numberOfLines={1}>
+                      {tab.name}
+                    </Text>
+                    <Text variant="caption" tone={chosen ? 'onAccent' : 'muted'}>
+                      {dotted(money(cartSums(tab).total), age(tab))}
+                    </Text>
+                  </View>
+                </Tap>
+              );
+            })}
+          </ChipRow>
+        </View>
+      )}
+      {nameless > 0 && <ParkedChip count={nameless} brief={tabs.length > 1} />}
     </Lockable>
+  );
+}
+
+/** It stands outside the row that scrolls, so that no parked cart is out of sight. */
+function ParkedChip({ count, brief }: { count: number; brief: boolean }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const label = dotted(t('sell.parkedChip'), String(count));
+  return (
+    <Tap aria-label={label} onPress={() => showSheet({ is: 'parked' })} style={styles.target}>
+      <View style={[styles.tab, styles.parked]}>
+        <Icon name="pause" size={18} tone="muted" />
+        <Text variant="label">{brief ? count : label}</Text>
+      </View>
+    </Tap>
   );
 }
 
@@ -116,7 +123,7 @@ export function ParkedSheet() {
             key={cart.id}
             title={titleOf(cart)}
             subtitle={goodsNamed(cart.lines, { t, format })}
-            value={format.money(cartSums(cart).total)}
+            value={format.money(cartSums(cart).due)}
             valueTone="accent"
             caption={age(cart)}
             chevron
@@ -132,7 +139,7 @@ export function ParkedSheet() {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  row: { paddingHorizontal: space.md },
+  row: { ...layout.row, paddingHorizontal: space.md },
   target: { minHeight: size.touch, maxWidth: 240, justifyContent: 'center' },
   tab: {
     paddingHorizontal: space.sm,
@@ -142,5 +149,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.panel,
   },
+  parked: { ...layout.row, gap: space.sm / 2, minWidth: size.touch, minHeight: 42 },
   chosen: { backgroundColor: colors.accent, borderColor: colors.accent },
 }));

@@ -68,6 +68,8 @@ test('a double tap does one thing, on every button that saves, voids or removes'
   await field(page, 'Amount').fill('5');
   await twice('Apply');
   await asks('370.00');
+  await twice('₺400.00');
+  await sees('₺30.00');
   await twice('Park');
   await asks('0.00');
   await press('Parked · 1');

@@ -106,6 +106,20 @@ test('missed scans stay in view until each is dealt with, or the sale ends', asy
   await expect(page.getByText('Unknown code')).toHaveCount(0);
 });
 
+test('a missed scan has no typed digit in it, and goes when the cart is emptied', async ({ page }) => {
+  const { scan, add, sees, press, openCart } = await openCounter(page);
+  await add('Bread');
+  await page.keyboard.type('cola 1');
+  await sees('No product matches');
+  await scan('22222222');
+  await sees('Unknown code 22222222');
+  await openCart();
+  await press('Empty the cart');
+  await expect(page.getByText('Unknown code')).toHaveCount(0);
+  await press('Undo');
+  await sees('Unknown code 22222222');
+});
+
 test('words that find nothing become the new product’s name', async ({ page }) => {
   const { press, asks } = await openCounter(page);
   await page.keyboard.type('Green Olives');

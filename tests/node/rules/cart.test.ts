@@ -3,6 +3,7 @@ import { afterSale } from '@/src/rules/afterSale';
 import {
   cartSums,
   emptyCart,
+  isPlain,
   itemCount,
   lastLine,
   oneOf,
@@ -18,7 +19,7 @@ import {
 import { byId } from '@/src/rules/collections';
 import { lessPercent } from '@/src/rules/prices';
 import { likelyNotes } from '@/src/rules/sale';
-import { named, splitCart, switched } from '@/src/rules/tabs';
+import { handedBack, named, splitCart, switched, tabsIn } from '@/src/rules/tabs';
 import { productDraft } from '../support/shop';
 
 const product = (id, fields) =>
@@ -221,6 +222,34 @@ describe('tabs', () => {
     expect([part, rest].map((cart) => cartSums(cart).total)).toEqual([1171, 13579]);
     const { open, parked } = switched({ open: part, parked: [rest] }, rest, 'later');
     expect([shown(open), open.discount, open.since, parked]).toEqual([shown(table), off(1000), 'noon', []]);
+  });
+
+  test('what is taken out of a part stays on its table, with its share of the discount', () => {
+    const { part, rest } = splitCart(table, { 1: 2000 }, 'part');
+    const after = (next) => handedBack({ open: part, parked: [rest] }, next);
+    const totals = ({ open, parked }) => [open, ...parked].map((cart) => cartSums(cart).total);
+    expect(totals(after(withLine(part, { ...part.lines[0], qty: 1000 })))).toEqual([1170, 13580]);
+    expect(totals(after(withoutLine(part, 1)))).toEqual([0, 14750]);
+    expect(after(withMore(part, oneOf(bread)))).toBeNull();
+    expect(handedBack({ open: rest, parked: [] }, withoutLine(rest, 1))).toBeNull();
+    expect([rest, part, { ...rest, corrects: 'sale' }].map(isPlain)).toEqual([true, false, false]);
+  });
+
+  test('tabs stand in the order of their numbers', () => {
+    const carts = [{ name: 'Table 10' }, {}, { name: 'table 2' }];
+    expect(tabsIn(carts)).toEqual([{ name: 'table 2' }, { name: 'Table 10' }]);
+  });
+
+  const percent = (value) => ({ kind: 'percent', value });
+  test.each([
+    [percent(10_00), null, percent(10_00)],
+    [percent(10_00), percent(10_00), percent(10_00)],
+    [percent(10_00), percent(50_00), off(7575)],
+    [percent(10_00), off(1000), off(2575)],
+    [null, percent(10_00), off(1200)],
+  ])('a tab with %j off, joined by a cart with %j, has %j', (discount, own, joined) => {
+    const carts = { open: cartOf([oneOf(tea)], { discount: own }), parked: [{ ...table, discount }] };
+    expect(named(carts, 'Table 4', '').open.discount).toEqual(joined);
   });
 
   test('a cart is parked with its time, and an empty one is not', () => {

@@ -131,7 +131,10 @@ export function LineSheet({ question }: { question: LineQuestion }) {
             label={t('sell.unitPrice', { unit: per })}
             suffix={currency}
             autoFocus={priceFirst}
-            onChangeText={() => setLine({ ...line, typed: true })}
+            onChangeText={() => {
+              setLine({ ...line, typed: true });
+              setValue('percentOff', '');
+            }}
           />
         )}
       </View>

@@ -10,10 +10,11 @@ import { useTranslation } from '@/lib/i18n';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import * as schemas from '@/src/rules/schemas';
+import { tabsIn } from '@/src/rules/tabs';
 import { openCart, useCartStore } from '@/src/store/cart';
 import { closeSheet } from '@/src/store/till';
 
-const TABLES = 12;
+const FREE_TABLES = 12;
 const fields = z.object({ name: schemas.name });
 
 /** Parks the cart under a name, which makes it a chip. */
@@ -25,8 +26,9 @@ export function NameSheet() {
     resolver: zodResolver(fields),
     defaultValues: { name: openCart().name ?? '' },
   });
-  const freeTables = Array.from({ length: TABLES }, (_, at) => t('sell.table', { n: at + 1 })).filter(
-    (table) => !parked.some(({ name }) => name === table),
+  const taken = tabsIn(parked).map(({ name }) => name);
+  const tables = Array.from({ length: FREE_TABLES + taken.length }, (_, at) =>
+    t('sell.table', { n: at + 1 }),
   );
 
   function park({ name }: { name: string }) {
@@ -34,6 +36,7 @@ export function NameSheet() {
     parkAs(name);
   }
   const submit = handleSubmit(park);
+  const chip = (name: string) => <Chip key={name} label={name} onPress={() => park({ name })} />;
 
   return (
     <Sheet
@@ -42,18 +45,14 @@ export function NameSheet() {
       onClose={askingFirst(formState.isDirty, closeSheet)}
       footer={<Button label={t('sell.park')} onPress={submit} />}
     >
-      <ChipRow>
-        {freeTables.map((name) => (
-          <Chip key={name} label={name} onPress={() => park({ name })} />
-        ))}
-      </ChipRow>
+      <ChipRow>{tables.filter((table) => !taken.includes(table)).map(chip)}</ChipRow>
       <FormField
         control={control}
         name="name"
         label={t('sell.nameLabel')}
-        hint={parked.some(({ name }) => name) ? t('sell.nameHint') : null}
         onSubmitEditing={() => void submit()}
       />
+      {taken.length > 0 && <ChipRow label={t('sell.openTabs')}>{taken.map(chip)}</ChipRow>}
     </Sheet>
   );
 }
