@@ -1,13 +1,17 @@
 // A party's history. Running balances are walked back from the cached balance, so a page costs the same at any age.
 import { balanceDelta } from '../rules/balance';
-import { groupBy, sumOf } from '../rules/collections';
+import { ascending, groupBy, sumOf } from '../rules/collections';
 import { ALL_TIME, inOrder } from '../rules/days';
 import { LIMITS } from '../rules/limits';
 import { ensure } from '../rules/refusal';
 import type { Day, DayRange, Money, ShopRecord } from '../types/records';
 import { PAGE_SIZE, one, placeAfter, type Context } from './context';
 
-function walkBack(newestFirst: ShopRecord[], closing: Money) {
+/** Within a day, the opening balance comes first, and a correction stands where the record that it replaced did. */
+const placeInDay = (record: ShopRecord) => (record.kind === 'opening' ? 0 : record.place);
+
+function walkBack(records: ShopRecord[], closing: Money) {
+  const newestFirst = [...records].sort((a, b) => ascending(b.day, a.day) || placeInDay(b) - placeInDay(a));
   let balance = closing;
   const rows = newestFirst.map((record) => {
     const row = { record, delta: balanceDelta(record), balance };

@@ -136,6 +136,26 @@ workedCases((inShop) => {
   );
 
   test(
+    'a corrected sale stays before the payment that settled it, and behind an opening balance',
+    inShop(async ({ shop, sell, pay }) => {
+      const balances = async (id) => {
+        const { rows } = await shop.statement(id, ALL_TIME);
+        const shown = (await shop.timeline(id)).items.filter(({ record }) => !record.replaced);
+        expect(shown.reverse()).toEqual(rows);
+        return rows.map((row) => row.balance);
+      };
+      await sell('wrong', [['tea', 3000]], credit);
+      await pay('p', 'cafe', 20000);
+      await sell('right', [['tea', 2000]], { ...credit, corrects: 'wrong' });
+      expect(await balances('cafe')).toEqual([24000, 4000]);
+
+      await shop.saveParty(partyDraft('barber', 'customer', { opening: { amount: 500 } }));
+      await sell('moved', [['tea', 2000]], { ...credit, partyId: 'barber', corrects: 'right' });
+      expect(await balances('barber')).toEqual([500, 24500]);
+    }),
+  );
+
+  test(
     'a sale made with the clock a year ahead is in the statement of everything',
     inShop(async ({ shop, at, sell }) => {
       at(2 + 365);
