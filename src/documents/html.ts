@@ -100,17 +100,17 @@ svg { display: block; width: 100%; }
 .detail { margin-top: -1px; padding-top: 0; background: ${light.colors.panel}; color: ${light.colors.muted}; }
 .struck { text-decoration: line-through; }`;
 
-/** In em: a little more than the phones' fonts take, so that an estimate errs towards an early break. */
-const letterWidth = (letter: string) =>
-  /[ .,:;'fiıİIjl]/.test(letter)
-    ? 0.33
-    : /[mwMW]/.test(letter)
-      ? 0.9
-      : letter === letter.toLowerCase()
-        ? 0.6
-        : 0.72;
+/** In em: a little more than most letters take, so that an estimate errs towards an early break. */
+const LETTER_WIDTH = 0.6;
+const WIDER_BY: [letters: RegExp, em: number][] = [
+  [/[ .,:;'fiıIİjl]/g, -0.27],
+  [/[A-ZÇĞÖŞÜ]/g, 0.12],
+  [/[mw]/gi, 0.24],
+];
 
-export const textWidth = (text: string, { size } = BODY): number => size * sumOf([...text], letterWidth);
+export const textWidth = (text: string, { size } = BODY): number =>
+  size *
+  (text.length * LETTER_WIDTH + sumOf(WIDER_BY, ([letters, em]) => (text.match(letters)?.length ?? 0) * em));
 
 const textHeight = (text: string, width: number, type = BODY) =>
   type.line * sumOf(text.split('\n'), (line) => (line === '' ? 1 : Math.ceil(textWidth(line, type) / width)));
