@@ -77,7 +77,7 @@ export const kinds: Words<RecordKind> = {
     opening: 'Devir bakiyesi',
     start: 'Başlangıç stoku',
     adjust: 'Stok düzeltme',
-    cost: 'Maliyet değişikliği',
+    cost: 'Alış fiyatı değişikliği',
     void: 'İptal',
   },
 };
@@ -113,7 +113,7 @@ export const reasons: Words<Reason> = {
     count: 'Sayım',
     loss: 'Fire',
     damage: 'Hasar',
-    own: 'Kendi kullanımım',
+    own: 'Kendi kullanımınız',
     putIn: 'Kasaya konan',
     takenOut: 'Kasadan alınan',
     dayBegan: 'Gün başı kasası',

@@ -47,7 +47,7 @@ test('a mistyped payment is voided, and the debt is paid in four taps', async ({
   await takePayment(page, '0');
   await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
   await field(page, 'Amount').fill('1500');
-  await expect(page.getByText('This leaves Sample Cafe ₺1,350.00 in credit.')).toBeVisible();
+  await expect(page.getByText('More than the ₺150.00 owed.')).toBeVisible();
   await button(page, 'Save payment').click();
   await expect(balance(page)).toHaveText('₺1,350.00in credit');
 

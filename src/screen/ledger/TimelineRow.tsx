@@ -16,7 +16,7 @@ export function TimelineRow({ row, type }: { row: LedgerRow; type: PartyType }) 
   const voided = record.voidedAt !== null;
   const amount = format.money(delta === 0 ? Math.abs(record.total) : delta);
   const after = balanceWords(type, balance, wording).text;
-  const details = dotted(record.note, termsText(record, wording), goodsNamed(namedLines(record), wording));
+  const details = dotted(record.note, goodsNamed(namedLines(record), wording), termsText(record, wording));
   return (
     <ListRow
       title={ledgerTitle(record, t)}

@@ -6,6 +6,7 @@ import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { MonthGrid } from '@/components/molecules/MonthGrid/MonthGrid';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
+import { useAttention } from '@/components/ui/ScrollArea/useAttention';
 import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { termsText } from '@/src/documents/ledgerWords';
@@ -36,6 +37,7 @@ export function DueFields({ value, onChange, party, day, amount, unfolded = fals
   const format = useFormat();
   const [open, setOpen] = useState(unfolded);
   const [picking, setPicking] = useState(false);
+  const choices = useAttention(open && !unfolded ? t('ledger.due.date') : null);
   const terms = chosenTerms(value, day, party);
   const { due, instalments } = terms;
   const usual = party.termDays !== null && t('ledger.due.usual', { days: party.termDays });
@@ -52,7 +54,7 @@ export function DueFields({ value, onChange, party, day, amount, unfolded = fals
       <Button
         kind="secondary"
         icon="calendar-clock-outline"
-        label={isUsual ? `${summary} · ${usual}` : summary || offer}
+        label={summary || offer}
         style={styles.folded}
         onPress={() => {
           Keyboard.dismiss();
@@ -63,7 +65,7 @@ export function DueFields({ value, onChange, party, day, amount, unfolded = fals
   }
 
   return (
-    <View style={styles.fields}>
+    <View ref={choices} collapsable={false} style={styles.fields}>
       <ChipRow wrap label={summary || t('ledger.due.date')}>
         <Chip label={t('ledger.due.none')} selected={due === null} onPress={() => choose(null)} />
         {usual && <Chip label={usual} selected={isUsual} onPress={() => choose(undefined)} />}

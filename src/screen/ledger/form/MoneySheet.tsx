@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '@/components/atom/Button/Button';
@@ -21,6 +21,7 @@ import { pastDay, peek, requiredNumber } from '@/src/rules/fields';
 import { balanceWarning, quickAmounts } from '@/src/rules/ledger';
 import { plainMoney } from '@/src/rules/numbers';
 import * as schemas from '@/src/rules/schemas';
+import { dismissToast } from '@/src/store/toast';
 import type { DueDraft, EntryDraft } from '@/src/types/drafts';
 import type { Party, ShopRecord } from '@/src/types/records';
 import { useBalanceWords } from '../useBalanceWords';
@@ -85,6 +86,9 @@ export function MoneySheet(props: Props) {
   const warning = balanceWarning(party, change, effect === 'refund');
   const offers = effect === 'debt' ? [] : quickAmounts(party, today, effect === 'refund');
   const edited = { shouldDirty: true, shouldValidate: true };
+
+  // The last payment's receipt is not to be offered beside the next one's Save.
+  useEffect(() => dismissToast(), []);
 
   const submit = handleSubmit(async (values) => {
     const due = effect === 'debt' && terms;
