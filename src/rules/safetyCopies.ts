@@ -2,6 +2,7 @@
 import moment from 'moment';
 import type { Day } from '../types/records';
 import { COPY_REASONS, COPY_STATES, type CopyReason, type SafetyCopy } from '../types/safety';
+import { fromKeys } from './collections';
 import { dayOf, daysBetween } from './days';
 
 const TIME = 'YYYYMMDD[T]HHmmss[Z]';
@@ -34,35 +35,63 @@ export function isDailyCopyDue(copies: SafetyCopy[], today: Day): boolean {
   return last?.reason !== 'daily' || dayOf(last.takenAt) !== today;
 }
 
+/** Tries come in runs, and only a run's first copy is of the shop as it was before them. */
+const inOneRun = ({ reason, takenAt }: SafetyCopy, earlier: SafetyCopy) =>
+  reason === 'daily'
+    ? dayOf(takenAt) === dayOf(earlier.takenAt)
+    : moment(takenAt).diff(earlier.takenAt, 'hours') === 0;
+
+function takenFor(reason: CopyReason, copies: SafetyCopy[]) {
+  const own = copies.filter((copy) => copy.reason === reason);
+  const [last] = own;
+  const [thisRun, runBefore] = own.filter((copy, at) => {
+    const earlier = own[at + 1];
+    return !earlier || !inOneRun(copy, earlier);
+  });
+  const week = own.filter(({ takenAt }) => last && daysBetween(dayOf(takenAt), dayOf(last.takenAt)) <= WEEK);
+  return { last, thisRun, runBefore, thisWeek: week.at(-1) };
+}
+
 /**
  * The copies to keep, the most valuable first. An unchecked one has no place yet, so it pushes nothing out.
- * The week's first is kept because mistakes are noticed late, and a wrong restore is followed by more tries.
+ * The week's first is kept because mistakes are noticed late.
  */
 export function worthKeeping(copies: SafetyCopy[]): SafetyCopy[] {
   const good = copies.filter(({ state }) => state === 'checked');
   const damaged = copies.filter((copy) => !isUsable(copy));
-  function takenFor(reason: CopyReason) {
-    const own = good.filter((copy) => copy.reason === reason);
-    const [last, previous] = own;
-    const week = own.filter(
-      ({ takenAt }) => last && daysBetween(dayOf(takenAt), dayOf(last.takenAt)) <= WEEK,
-    );
-    return { last, previous, first: week.at(-1) };
-  }
-  const [daily, restore, imported] = [takenFor('daily'), takenFor('restore'), takenFor('import')];
+  const {
+    daily,
+    restore,
+    import: imported,
+    upgrade,
+  } = fromKeys(COPY_REASONS, (reason) => takenFor(reason, good));
   const ranked = [
     good[0],
     damaged[0],
-    restore.first,
+    restore.thisRun,
+    restore.runBefore,
+    restore.thisWeek,
     daily.last,
     restore.last,
     imported.last,
-    daily.previous,
-    imported.first,
-    daily.first,
-    takenFor('upgrade').last,
-    restore.previous,
+    daily.runBefore,
+    daily.thisRun,
+    imported.thisRun,
+    daily.thisWeek,
+    imported.thisWeek,
+    upgrade.last,
     damaged[1],
   ];
   return [...new Set(ranked)].filter((copy) => copy !== undefined);
+}
+
+/**
+ * The copies that may make way on a full phone, the least valuable first. The latest good one stays, and for a week
+ * so does a shop that a restore replaced, since its last records are in no other file.
+ */
+export function expendable(copies: SafetyCopy[], today: Day): SafetyCopy[] {
+  const isLatelyReplaced = ({ reason, takenAt }: SafetyCopy) =>
+    reason === 'restore' && daysBetween(dayOf(takenAt), today) <= WEEK;
+  const [, ...older] = worthKeeping(copies).filter(isUsable);
+  return older.filter((copy) => !isLatelyReplaced(copy)).reverse();
 }

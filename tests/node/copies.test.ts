@@ -58,6 +58,29 @@ test('the shop, with its parked carts, outlasts any number of wrong restores', a
   expect((await shop.loadCarts()).parked).toMatchObject([{ id: 'table' }]);
 });
 
+test('a shop that was itself restored this week outlasts a run of wrong restores too', async () => {
+  const phone = await trading();
+  const { keeper, shop } = phone;
+  const old = await backupOf(shop);
+  await restore(keeper, old);
+  await trade(phone, 3);
+  const live = await backupOf(shop);
+  await restore(keeper, old);
+  const [{ number }] = await keeper.listCopies();
+  for (let tries = 0; tries < 4; tries++) await keeper.upkeep().then(() => restore(keeper, old));
+  await bringBack(keeper, number);
+  expect(await backupOf(shop)).toBe(live);
+});
+
+test("trying today's copy leaves it and yesterday's to be tried next", async () => {
+  const phone = await trading();
+  const { keeper } = phone;
+  await trade(phone, 4);
+  const before = await keeper.listCopies();
+  for (let tries = 0; tries < 3; tries++) await bringBack(keeper, before[0].number).then(keeper.upkeep);
+  expect(await keeper.listCopies()).toEqual(expect.arrayContaining(before));
+});
+
 test('a check changes nothing, and only the offer that still stands can be confirmed', async () => {
   const { keeper, shop, files } = await trading();
   const text = await backupOf(shop);
@@ -84,22 +107,39 @@ test('an import takes its copy first, and is refused if there is no room for one
   await refused(importNothing(shop), 'noRoom');
 });
 
-test('on a phone that fills up, older copies make way but the last good one stays', async () => {
-  let roomFor = 9;
-  const phone = await trading(6, ({ list }) => ({
+describe('on a phone that fills up', () => {
+  let roomFor;
+  beforeEach(() => void (roomFor = 9));
+  const filling = ({ list }) => ({
     async freeBytes() {
       const taken = (await list()).filter((name) => name.includes('checked')).length;
       return LIMITS.spareBytes + (roomFor - taken) * 1_000_000;
     },
-  }));
-  await trade(phone, 3);
-  roomFor = 2;
-  await trade(phone, 1);
-  expect(await days(phone.keeper)).toEqual(['04-06', '04-05']);
-  roomFor = 0;
-  await refused(trade(phone, 1), 'noRoom');
-  expect(await days(phone.keeper)).toEqual(['04-06']);
-  expect((await sell(phone.shop, 'still')).number).toBe(12);
+  });
+
+  test('older copies make way, but not in vain, and the last good one stays', async () => {
+    const phone = await trading(6, filling);
+    await trade(phone, 3);
+    roomFor = 3;
+    await trade(phone, 1);
+    expect(await days(phone.keeper)).toEqual(['04-06', '04-05', '04-04']);
+    roomFor = 1;
+    await refused(trade(phone, 1), 'noRoom');
+    expect(await days(phone.keeper)).toEqual(['04-06', '04-05', '04-04']);
+    expect((await sell(phone.shop, 'still')).number).toBe(12);
+  });
+
+  test('the shop that a wrong restore replaced does not make way for a copy of the wrong one', async () => {
+    const { keeper, shop } = await trading(6, filling);
+    const wrong = await backupOf(shop);
+    await sell(shop, 'later');
+    await restore(keeper, wrong);
+    await keeper.upkeep();
+    await restore(keeper, wrong);
+    roomFor = 3;
+    await refused(keeper.upkeep(), 'noRoom');
+    expect((await keeper.prepareCopy(1)).summary.sales).toBe(7);
+  });
 });
 
 test('a phone with no room for a copy is upgraded all the same', async () => {

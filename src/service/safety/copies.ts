@@ -1,7 +1,8 @@
 // Taking, checking and thinning out the app's own copies.
+import { dayOf } from '../../rules/days';
 import { LIMITS } from '../../rules/limits';
 import { ensure, isRefusal } from '../../rules/refusal';
-import { copiesAmong, fileOfCopy, isUsable, worthKeeping } from '../../rules/safetyCopies';
+import { copiesAmong, expendable, fileOfCopy, worthKeeping } from '../../rules/safetyCopies';
 import type { CopyReason, Databases, SafetyCopy } from '../../types/safety';
 import { loadBackup } from '../backup/load';
 import { checkPages, checkShop } from '../backup/write';
@@ -58,12 +59,14 @@ export function createCopies(databases: Databases, live: LiveShop, now: () => Da
 
   const hasRoom = async (bytes: number) => (await databases.freeBytes()) >= bytes + LIMITS.spareBytes;
 
-  /** On a full phone older copies make way, but only for a sound shop, and never the last good one. */
+  /** On a full phone older copies make way, but only for a sound shop, and only if that would be enough. */
   async function makeRoom(bytes: number, signal: AbortSignal) {
     if (await hasRoom(bytes)) return;
     await live.view(checkShop, signal);
-    const good = worthKeeping(await list()).filter(isUsable);
-    for (const copy of good.slice(1).reverse()) if (!(await hasRoom(bytes))) await remove(copy);
+    const older = expendable(await list(), dayOf(now()));
+    // Each copy is about as large as the shop.
+    if (!(await hasRoom(bytes - older.length * bytes))) return;
+    for (const copy of older) if (!(await hasRoom(bytes))) await remove(copy);
   }
 
   const copyShop = (reason: CopyReason) =>
