@@ -21,7 +21,8 @@ const VISITOR_SETTINGS = `PRAGMA busy_timeout = 5000; PRAGMA synchronous = FULL;
 const FILLING_SETTINGS = 'PRAGMA journal_mode = MEMORY; PRAGMA foreign_keys = OFF;';
 
 /** What SQLite says when the damage is in the text of the schema. */
-const DAMAGED_SCHEMA = /no such (table|column|index)|no query solution|unsupported file format/;
+const DAMAGED_SCHEMA =
+  /no such (table|column|index|collation)|unknown function|no query solution|unsupported file format/;
 
 async function embeddedPiece(db: SqlDriver, position: number) {
   if ((await db.all(`SELECT 1 FROM sqlite_schema WHERE name = 'undo_pieces'`, [])).length === 0) return null;

@@ -48,8 +48,13 @@ export async function sealEveryRow(db: SqlDriver): Promise<void> {
   }
 }
 
+/** A misspelt table in the schema passes SQLite's own check, and then fails every write. */
+const DANGLING_KEYS = `SELECT 1 FROM sqlite_schema, pragma_foreign_key_list(name) AS reference
+  WHERE reference."table" NOT IN (SELECT name FROM sqlite_schema)`;
+
 export const arePagesSound = async (db: SqlDriver): Promise<boolean> =>
-  (await firstRow<{ integrity_check: string }>(db, 'PRAGMA integrity_check(1)')).integrity_check === 'ok';
+  (await firstRow<{ integrity_check: string }>(db, 'PRAGMA integrity_check(1)')).integrity_check === 'ok' &&
+  (await db.all(DANGLING_KEYS, [])).length === 0;
 
 export async function areRowsSound(db: SqlDriver): Promise<boolean> {
   let sound = true;

@@ -67,6 +67,20 @@ test(
 );
 
 test.each([
+  ['NULL AND (', 'NULL\xa0AND ('],
+  ['REFERENCES products', 'REFERENCES produsts'],
+])('a flipped bit in the schema, at "%s", is damage', async (written, flipped) => {
+  const { path } = await closedShop();
+  changeFile(shopFile(path), (bytes) =>
+    bytes.write(bytes.toString('latin1').replaceAll(written, flipped), 'latin1'),
+  );
+  const { keeper, nextDay, copies } = await launch(path);
+  nextDay();
+  await keeper.upkeep().catch(() => undefined);
+  expect([problemOf(keeper), await copies()]).toEqual(['damagedDatabase', ['checked daily']]);
+});
+
+test.each([
   ['missing', (file) => fs.rmSync(file)],
   ['empty', (file) => fs.truncateSync(file)],
 ])('a database that is %s beside a copy is damage, not a new shop', async (_name, lose) => {
