@@ -17,7 +17,7 @@ const en = {
   askOrder: 'The file does not show how to read “{{cell}}”. How does it write the last day of the year?',
   orders: { dayFirst: '31/12, day first', monthFirst: '12/31, month first' },
   letters: 'Letters',
-  askLetters: 'This file is not saved as UTF-8. Pick its letters, then check that the names look right.',
+  askLetters: 'The file does not show which letters it uses. Try each until the names look right.',
   letterSets: { 'windows-1254': 'Turkish Windows', 'windows-1252': 'Western Windows', 'utf-16le': 'UTF-16' },
   numbers: 'Numbers',
   askMark: 'The file does not show how to read “{{cell}}”. How does it write twelve and a half?',
@@ -40,6 +40,9 @@ const en = {
   askColumns: 'Tap below to say which column holds: {{fields}}.',
   column: 'Column {{number}}',
   noColumn: 'Not in the file',
+  pickColumn: 'Choose',
+  allRead: 'All are read',
+  notRead: 'Not read: {{titles}}',
   otherColumns: 'Match other columns',
   fields: {
     name: 'Name',
@@ -120,6 +123,7 @@ const en = {
   save: 'Import ({{rows}})',
   saving: 'Importing…',
   saved: 'Imported: {{added}} new, {{updated}} updated',
+  preparing: 'Preparing the file: {{percent}}%',
   files: { products: 'Products', ledger: 'Ledger', sales: 'Sales' },
 };
 
@@ -146,7 +150,7 @@ const tr: typeof en = {
   askOrder: '“{{cell}}” nasıl okunacak, dosyadan anlaşılmıyor. Bu dosyada yılın son günü nasıl yazılır?',
   orders: { dayFirst: '31/12, önce gün', monthFirst: '12/31, önce ay' },
   letters: 'Harfler',
-  askLetters: 'Bu dosya UTF-8 olarak kaydedilmemiş. Harflerini seçin, sonra adlar doğru mu diye bakın.',
+  askLetters: 'Hangi harflerle yazıldığı dosyadan anlaşılmıyor. Adlar doğru görünene kadar sırayla deneyin.',
   letterSets: { 'windows-1254': 'Türkçe Windows', 'windows-1252': 'Batı Windows', 'utf-16le': 'UTF-16' },
   numbers: 'Sayılar',
   askMark: '“{{cell}}” nasıl okunacak, dosyadan anlaşılmıyor. Bu dosyada on iki buçuk nasıl yazılır?',
@@ -169,6 +173,9 @@ const tr: typeof en = {
   askColumns: 'Şunlar hangi sütunda, aşağıya dokunup seçin: {{fields}}.',
   column: '{{number}}. sütun',
   noColumn: 'Dosyada yok',
+  pickColumn: 'Seçin',
+  allRead: 'Hepsi okunuyor',
+  notRead: 'Okunmayan: {{titles}}',
   otherColumns: 'Diğer sütunları eşleştir',
   fields: {
     name: 'Ad',
@@ -244,11 +251,12 @@ const tr: typeof en = {
   cost: 'alış {{amount}}',
   inCredit: 'fazla ödeme',
   owed: { customer: 'size borçlu', supplier: 'borcunuz' },
-  wholeQuantity: 'Adet ve kolide miktar tam sayı olmalı',
+  wholeQuantity: 'Adet ve kutuda miktar tam sayı olmalı',
   showMore: 'Devamını göster ({{left}})',
   save: 'İçe aktar ({{rows}})',
   saving: 'Kaydediliyor…',
   saved: '{{added}} yeni kayıt eklendi, {{updated}} kayıt güncellendi',
+  preparing: 'Dosya hazırlanıyor: %{{percent}}',
   files: { products: 'Ürünler', ledger: 'Defter', sales: 'Satışlar' },
 };
 

@@ -6,9 +6,10 @@ import { toast } from '@/src/store/toast';
 import type { BackupMark } from '@/src/types/backup';
 import type { Append, OutgoingFile } from '@/src/types/platform';
 import type { Day } from '@/src/types/records';
-import { useRepository, useWrite } from './data';
+import { useWrite } from './data';
 import { logError } from './errorLog';
 import { useDevice } from './useDevice';
+import { useKeeper } from './useKeeper';
 import { useSettings } from './useSettings';
 import { useToday } from './useToday';
 
@@ -41,7 +42,7 @@ export async function sendBackup(
 const useMarking = () => useWrite('markBackedUp', { saved: () => i18n.t('backup.done') });
 
 export function useBackupExport() {
-  const repository = useRepository();
+  const keeper = useKeeper();
   const device = useDevice();
   const { shopName } = useSettings();
   const today = useToday();
@@ -50,10 +51,10 @@ export function useBackupExport() {
 
   async function write(append: Append, signal: AbortSignal) {
     useExport.setState({ percent: 0 });
-    const mark = await repository.exportBackup(
-      async (text) => (signal.throwIfAborted(), append(text)),
-      (done, total) => useExport.setState({ percent: percentOf(done, total) }),
-    );
+    const mark = await keeper.backUp(append, {
+      signal,
+      progress: (done, total) => useExport.setState({ percent: percentOf(done, total) ?? 0 }),
+    });
     useExport.setState({ percent: null });
     return mark;
   }

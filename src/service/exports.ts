@@ -1,13 +1,13 @@
 // The CSV files that the owner can share.
-import { byId, distinct, inChunks } from '../rules/collections';
+import { byId, distinct, inChunks, sumOf } from '../rules/collections';
 import { salesTable } from '../rules/csv/salesTable';
 import { ledgerTable, productsTable, type CsvTable } from '../rules/csv/tables';
+import type { Append } from '../types/platform';
 import type { DayRange, ShopRecord } from '../types/records';
+import type { Progress } from '../types/reports';
 import { withPartyNames, type Context } from './context';
 import { preferences } from './settings';
 import { EVERY_ROW } from './walk';
-
-type Append = (text: string) => Promise<void>;
 
 const CHUNK = 500;
 const ACTIVE = { ...EVERY_ROW, sort: 'name', archived: false } as const;
@@ -31,11 +31,18 @@ export async function exportLedger(context: Context, append: Append): Promise<vo
   await writeTable(ledgerTable(language), await context.tables.findParties({ ...ACTIVE, language }), append);
 }
 
-/** Sales and returns, newest first. */
-export async function exportSales(context: Context, range: DayRange, append: Append): Promise<void> {
+/** Sales and returns, newest first. `progress` is called only while there is more to write. */
+export async function exportSales(
+  context: Context,
+  range: DayRange,
+  append: Append,
+  progress?: Progress,
+): Promise<void> {
   const { tables } = context;
   const { header, lines } = salesTable((await preferences(context)).language);
   await append(header);
+  const total = sumOf(await tables.buckets(range, 'month'), ({ saleCount }) => saleCount);
+  let done = 0;
   let before: ShopRecord | undefined;
   do {
     const records = await tables.findRecords({ kinds: ['sale', 'return'], range, before, limit: CHUNK });
@@ -47,5 +54,7 @@ export async function exportSales(context: Context, range: DayRange, append: App
     }));
     await append(lines(entries));
     before = records[CHUNK - 1];
+    done += records.filter(({ kind, voidedAt }) => kind === 'sale' && !voidedAt).length;
+    if (before) progress?.(done, total);
   } while (before);
 }

@@ -213,6 +213,14 @@ describe.each([
     expect(files()).toEqual(['shop.db']);
   });
 
+  test('a backup that is cancelled during its check stops before it writes anything', async () => {
+    const { keeper, files } = await trading(6, change);
+    const [control, append] = [new AbortController(), jest.fn()];
+    const progress = () => control.abort();
+    await refused(keeper.backUp(append, { signal: control.signal, progress }), 'cancelled');
+    expect([append.mock.calls, files(), keeper.trouble()]).toEqual([[], ['shop.db'], null]);
+  });
+
   test('upkeep gives way to what the owner asks for, and is done later', async () => {
     const { keeper, shop, copies } = await trading(6, change);
     await Promise.all([refused(keeper.upkeep(), 'cancelled'), backupOf(shop)]);

@@ -1,13 +1,19 @@
+import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { act, renderHook } from '@testing-library/react-native';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
+import { createMemoryStorage } from '@/apis/memory/storage';
+import { useCsvExport } from '@/src/hooks/useCsvExport';
 import { useShare } from '@/src/hooks/useShare';
-import { dismissToast, useToast } from '@/src/store/toast';
+import { ALL_TIME } from '@/src/rules/days';
+import { createRepository } from '@/src/service/repository';
+import { dismissToast, toast, useToast } from '@/src/store/toast';
+import { productDraft, saleDraft } from '../node/support/shop';
 import { fileUri, phone, removePhone, resetPhone } from './platform/standIns/fileSystem';
-import { wait } from './providers';
+import { providersOf, wait } from './providers';
 
 jest.mock('@/node_modules/expo-file-system/build/ExpoFileSystem', () =>
   jest.requireActual('./platform/standIns/fileSystem'),
@@ -86,4 +92,25 @@ test('a PDF that cannot be made says so, and can be tried again', async () => {
   await press();
   await wait(SHEET_MS);
   expect(shareAsync).toHaveBeenCalledTimes(1);
+});
+
+test("a long export shows its progress, spares a sale's toast, and can be cancelled", async () => {
+  const shop = createRepository({ storage: createMemoryStorage(), now: () => new Date(), newId: randomUUID });
+  await shop.saveProduct(productDraft('Çay'));
+  for (let sale = 0; sale < 625; sale++) await shop.saveSale(saleDraft(`sale-${sale}`, [['Çay', 1000]]));
+  const { result } = await renderHook(useCsvExport, { wrapper: providersOf(shop) });
+  async function toastsOfExport(react = (_action) => undefined) {
+    const texts = [];
+    const stop = useToast.subscribe(({ shown }) => shown && texts.push(shown.text) && react(shown.action));
+    await act(async () => void result.current.sales(ALL_TIME));
+    await wait(SHEET_MS);
+    stop();
+    return texts;
+  }
+
+  expect([await toastsOfExport(), toastText()]).toEqual([['Preparing the file: 80%'], undefined]);
+  expect(await toastsOfExport((action) => action?.onPress())).toContain('Cancelled. Nothing was changed');
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+  toast('Sale saved');
+  expect([await toastsOfExport(), toastText()]).toEqual([[], 'Sale saved']);
 });

@@ -3,8 +3,8 @@ import { dayOf, stampOf } from '../../rules/days';
 import { isDailyCopyDue } from '../../rules/safetyCopies';
 import type { Append } from '../../types/platform';
 import type { Progress } from '../../types/reports';
-import type { Databases, Trouble } from '../../types/safety';
-import type { Storage } from '../../types/storage';
+import type { Databases, Trouble, Watch } from '../../types/safety';
+import type { Job, Storage, Tables } from '../../types/storage';
 import { checkShop, writeBackup } from '../backup/write';
 import { createRepository } from '../repository';
 import { createChores } from './chores';
@@ -33,10 +33,15 @@ export function createKeeper({ databases, now, newId, onTrouble, onError, eraseE
   const goOn = (error: unknown) => onError?.(error);
   let uses = 0;
 
+  const snapshot = <Result>(job: Job<Result>, cancel?: AbortSignal) =>
+    chores.run((signal) => copies.freeSlot(signal).then(() => live.view(job, signal)), cancel);
+  const backupTo = (append: Append, progress?: Progress) => (tables: Tables) =>
+    writeBackup({ tables, stamp: stampOf(now()) }, append, progress);
+
   const storage: Storage = {
     read: (job) => (uses++, live.read(job)),
     write: (job) => (uses++, live.write(job)),
-    snapshot: (job) => chores.run((signal) => copies.freeSlot(signal).then(() => live.view(job, signal))),
+    snapshot,
     close: () => chores.alone(live.close),
   };
 
@@ -76,11 +81,10 @@ export function createKeeper({ databases, now, newId, onTrouble, onError, eraseE
     listCopies: copies.list,
     /** Takes the day's copy and checks the new ones, which is how hidden damage is found. Cheap when none is due. */
     upkeep: () => chores.quietly(upkeep),
+    /** Cancelling stops it at the next statement, also in the check that comes before its first text. */
+    backUp: (append: Append, { progress, signal }: Watch) => snapshot(backupTo(append, progress), signal),
     /** A backup that nobody is waiting for. */
-    backUpQuietly: (append: Append) =>
-      chores.quietly((signal) =>
-        live.view((tables) => writeBackup({ tables, stamp: stampOf(now()) }, append), signal),
-      ),
+    backUpQuietly: (append: Append) => chores.quietly((signal) => live.view(backupTo(append), signal)),
     /** Rises with every read and write, so two equal counts mean a lull. */
     uses: () => uses,
     checkpoint: async () => (live.trouble() ? undefined : live.onDatabase((open) => open.checkpoint())),
