@@ -27,7 +27,7 @@ test('a Turkish Excel file becomes products that sell and export', async ({ page
 
   await choose(page, Buffer.from('Ad;Etiket;Miktar\r\n\xdeeker;1.250;10\r\nTuz;sor;3\r\n', 'latin1'));
   await page.getByText('Turkish Windows').click();
-  await page.getByText('Not in the file').click();
+  await page.getByText('Choose', { exact: true }).click();
   await page.getByText('Etiket').click();
   await page.getByText('12,50, with a comma').click();
   await expect(page.getByText('Line 3 · Tuz')).toBeVisible();

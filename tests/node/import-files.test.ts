@@ -25,7 +25,7 @@ describe('a CSV file', () => {
 
   test.each([
     ['windows-1254', Buffer.from('Ad;Fiyat\n\xdeeker;5', 'latin1'), 'Şeker'],
-    ['utf-16le', Buffer.from('Ad\tFiyat\nŞeker\t5', 'utf16le'), 'Şeker'],
+    ['utf-16le', Buffer.from('\ufeffAd\tFiyat\nŞeker\t5', 'utf16le'), 'Şeker'],
   ])('in %s is read once the owner has said so', async (letters, bytes, name) => {
     expect(await readGrids(bytes, 'products')).toBeNull();
     expect((await readGrids(bytes, 'products', letters))[0].rows[0].cells[0]).toBe(name);

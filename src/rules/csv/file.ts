@@ -28,9 +28,7 @@ export async function bytesToImport(file: ByteSource): Promise<Uint8Array> {
 
 function decoded(bytes: Uint8Array, letters: string): string | null {
   try {
-    const text = new TextDecoder(letters, { fatal: true }).decode(bytes);
-    // UTF-16 read as single bytes has a NUL after each plain letter.
-    return text.includes('\0') && /\0[^\0]\0[^\0]\0/.test(text) ? null : text;
+    return new TextDecoder(letters, { fatal: true }).decode(bytes);
   } catch {
     return null;
   }

@@ -91,7 +91,7 @@ export const UNIT_WORDS: Vocabulary<Unit> = {
   kg: 'kg|kg|kgs|kilo|kilogram',
   litre: 'litre|litre|litres|liter|liters|l|lt|ltr',
   metre: 'metre|metre|metres|meter|meters|m|mt',
-  box: 'box|koli|boxes|case|carton|kutu|karton|kasa|crate|viyol|tray',
+  box: 'box|kutu|boxes|case|carton|koli|karton|kasa|crate|viyol|tray',
 };
 
 export const ANSWER_WORDS = { yes: 'yes|evet|y|e|true|doğru|var|1', no: 'no|hayır|n|h|false|yanlış|yok|0' };

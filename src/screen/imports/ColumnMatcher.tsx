@@ -26,6 +26,11 @@ interface Props {
 const SAMPLE_ROWS = 3;
 const DIRECTIONS = ['owed', 'inCredit'] as const;
 
+const unreadColumns = ({ titles, columns, rows }: Grid) =>
+  [...titles.keys()].filter(
+    (column) => !Object.values(columns).includes(column) && rows.some(({ cells }) => cells[column]),
+  );
+
 function DirectionQuestions({ columns, missing, onChange }: Pick<Props, 'columns' | 'missing' | 'onChange'>) {
   const { t } = useTranslation();
   const { reversed = {} } = columns;
@@ -47,6 +52,7 @@ function DirectionQuestions({ columns, missing, onChange }: Pick<Props, 'columns
 export function ColumnMatcher({ kind, grid, columns, missing, onChange }: Props) {
   const { t } = useTranslation();
   const [picking, setPicking] = useState<CsvField | null>(null);
+  const [opened, setOpened] = useState(false);
   const [showAll, setShowAll] = useState(false);
 
   const fields = fieldsOf(kind);
@@ -70,6 +76,21 @@ export function ColumnMatcher({ kind, grid, columns, missing, onChange }: Props)
     setPicking(null);
   }
 
+  // Columns that the file settles by itself are folded away, so that the rows come into view.
+  if (!opened && missing.length === 0 && columns === grid.columns) {
+    const titles = unreadColumns(grid).map(titleOf).join(', ');
+    return (
+      <Panel flush>
+        <ListRow
+          chevron
+          title={t('csv.columns')}
+          subtitle={titles ? t('csv.notRead', { titles }) : t('csv.allRead')}
+          onPress={() => setOpened(true)}
+        />
+      </Panel>
+    );
+  }
+
   return (
     <>
       <DirectionQuestions columns={columns} missing={missing} onChange={onChange} />
@@ -83,8 +104,12 @@ export function ColumnMatcher({ kind, grid, columns, missing, onChange }: Props)
             <ValueRow
               key={field}
               label={labelOf(field)}
-              value={titleOf(columns[field])}
-              tone={typeof columns[field] === 'number' ? undefined : 'muted'}
+              {...(asked.includes(field)
+                ? { value: t('csv.pickColumn'), tone: 'accent' }
+                : {
+                    value: titleOf(columns[field]),
+                    tone: typeof columns[field] === 'number' ? undefined : 'muted',
+                  })}
               onPress={() => setPicking(field)}
             />
           ))}
