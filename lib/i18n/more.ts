@@ -50,7 +50,7 @@ export const more = {
     noErrors: 'There have been no errors',
     erase: 'Erase all data',
     eraseWarning:
-      'Every product, sale, customer and supplier on this phone is erased, and the PIN too. Only a backup file can bring them back.',
+      'Every product, sale, customer and supplier on this phone is erased, with the safety copies and the PIN. Only a backup file can bring them back.',
     eraseWord: 'ERASE',
     eraseNow: 'Erase everything',
   },
@@ -105,7 +105,7 @@ export const more = {
     noErrors: 'Hiç hata olmadı',
     erase: 'Tüm verileri sil',
     eraseWarning:
-      'Bu telefondaki bütün ürünler, satışlar, müşteriler, toptancılar ve PIN silinir. Yalnızca bir yedek dosyasıyla geri gelir.',
+      'Bu telefondaki bütün ürünler, satışlar, müşteriler, toptancılar, güvenlik kopyaları ve PIN silinir. Yalnızca bir yedek dosyasıyla geri gelir.',
     eraseWord: 'SİL',
     eraseNow: 'Her şeyi sil',
   },

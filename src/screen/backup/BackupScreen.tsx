@@ -9,37 +9,29 @@ import { useTranslation } from '@/lib/i18n';
 import { useRead } from '@/src/hooks/data';
 import { useNav } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
-import { dayOf } from '@/src/rules/days';
 import { DailyBackup } from './DailyBackup';
 import { ExportFlow } from './ExportFlow';
 import { RestoreFlow } from './RestoreFlow';
 import { SafetyCopies } from './SafetyCopies';
+import { useUnsaved } from './useUnsaved';
 
 export function BackupScreen() {
   const { t } = useTranslation();
   const nav = useNav();
   const format = useFormat();
   const status = useRead('backupStatus');
+  const unsaved = useUnsaved();
   return (
     <Page title={t('backup.title')} onBack={nav.goBack}>
       <Heading>{t('backup.backUp')}</Heading>
       <Panel>
         <Text tone="muted">{t('backup.why')}</Text>
         <Loaded query={status}>
-          {({ savedAt, unsavedSince, remind }) => (
-            <>
-              <ValueRow
-                label={t('backup.last')}
-                value={savedAt ? format.moment(savedAt) : t('backup.never')}
-              />
-              <Notice
-                standing
-                tone={remind ? 'amber' : 'blue'}
-                text={unsavedSince && t('backup.unsavedSince', { day: format.day(dayOf(unsavedSince)) })}
-              />
-            </>
+          {({ savedAt }) => (
+            <ValueRow label={t('backup.last')} value={savedAt ? format.moment(savedAt) : t('backup.never')} />
           )}
         </Loaded>
+        <Notice standing tone={unsaved.due ? 'amber' : 'blue'} text={unsaved.text} />
         <ExportFlow />
       </Panel>
       <DailyBackup />
