@@ -27,6 +27,7 @@ import {
 } from '@/lib/theme';
 import { logError, startErrorLog } from '@/src/hooks/errorLog';
 import { Launch } from './Launch';
+import { Translated } from './Translated';
 
 startErrorLog(app.expo);
 void preventAutoHideAsync();
@@ -40,7 +41,9 @@ export function Root() {
   return (
     <ThemeContext value={scheme === 'dark' ? themes.dark : themes.light}>
       <TextScaleContext value={Math.min(fontScale, MAX_TEXT_SCALE)}>
-        <Providers />
+        <Translated>
+          <Providers />
+        </Translated>
       </TextScaleContext>
     </ThemeContext>
   );

@@ -1,4 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, notifyManager } from '@tanstack/react-query';
+
+// By default a screen hears of an answer through a timer, so a sale's receipt and its new stock would take a frame each.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 /** Saved data changes only through the app's own writes, and never depends on a connection. */
 export const createQueryClient = () =>

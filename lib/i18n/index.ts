@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next';
+import { createContext, use } from 'react';
 import { initReactI18next } from 'react-i18next';
 import { Refusal, asProblem } from '@/src/rules/refusal';
 import { LANGUAGES, type Language } from '@/src/types/records';
@@ -63,7 +64,9 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-export { useTranslation } from 'react-i18next';
+export const TranslationContext = createContext({ t: i18n.t, i18n });
+
+export const useTranslation = () => use(TranslationContext);
 
 /** Words a refusal or a schema's problem code. Any other error is a failed save. */
 export function problemText(error: unknown): string {

@@ -1,8 +1,9 @@
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon/Icon';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
-import { isAmount, radius, size, space, themedStyles, useRoom, useTheme } from '@/lib/theme';
+import { Wheel } from '@/components/ui/Wheel/Wheel';
+import { isAmount, radius, size, space, themedStyles, useRoom } from '@/lib/theme';
 
 const INKS = {
   primary: 'onAccent',
@@ -40,9 +41,9 @@ export function Button({
   style,
 }: Props) {
   const styles = useStyles();
-  const { inkOf } = useTheme();
   const { forAmount } = useRoom();
   const ink = INKS[kind];
+  const sign = icon && <Icon name={icon} size={ICON} tone={ink} />;
   const amount = label.split(' ').find(isAmount);
   const roomForAmount = amount
     ? { minWidth: forAmount(amount, 'name') + 2 * space.md + (icon ? ICON + space.xs : 0) }
@@ -55,11 +56,7 @@ export function Button({
       onPress={onPress}
       style={[styles.button, styles[kind], large && styles.large, grow && styles.grow, roomForAmount, style]}
     >
-      {busy ? (
-        <ActivityIndicator color={inkOf(ink)} aria-hidden />
-      ) : (
-        icon && <Icon name={icon} size={ICON} tone={ink} />
-      )}
+      {busy ? <Wheel tone={ink}>{sign}</Wheel> : sign}
       <Text variant="name" align="center" tone={ink} style={styles.label}>
         {label}
       </Text>

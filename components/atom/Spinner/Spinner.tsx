@@ -1,11 +1,15 @@
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { space, useTheme } from '@/lib/theme';
+import { StyleSheet, View } from 'react-native';
+import { Wheel } from '@/components/ui/Wheel/Wheel';
+import { useTranslation } from '@/lib/i18n';
+import { space } from '@/lib/theme';
 
 export function Spinner() {
-  const { colors } = useTheme();
   const { t } = useTranslation();
-  return <ActivityIndicator aria-label={t('kit.loading')} color={colors.accent} style={styles.spinner} />;
+  return (
+    <View accessible role="progressbar" aria-label={t('kit.loading')} style={styles.spinner}>
+      <Wheel tone="accent" />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({ spinner: { padding: space.lg * 2 } });

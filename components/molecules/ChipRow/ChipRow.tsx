@@ -1,10 +1,12 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { Children, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon/Icon';
 import { Text } from '@/components/ui/Text/Text';
 import { layout, space, themedStyles } from '@/lib/theme';
 
 const ARROW_WIDTH = 20;
+/** Usually more than a phone's width. */
+const CHIPS_AT_ONCE = 6;
 
 interface Props {
   children: ReactNode;
@@ -26,15 +28,19 @@ export function ChipRow({ children, label, wrap }: Props) {
   );
 }
 
-/** When the chips do not all fit, an arrow at the end points to where the rest are. */
+/** When the chips do not all fit, an arrow at the end points to where the rest are. They are drawn once it is scrolled. */
 function Sideways({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const chips = Children.toArray(children);
   const measures = useRef({ room: Infinity, content: 0, offset: 0 });
   const [more, setMore] = useState<'left' | 'right' | null>(null);
+  const [all, setAll] = useState(false);
 
   function measured(change: Partial<typeof measures.current>) {
     const { room, content, offset } = Object.assign(measures.current, change);
-    setMore(content <= room + 1 ? null : offset + room < content ? 'right' : 'left');
+    const fits = content <= room + 1;
+    if (offset > 0 || (fits && content > 0 && room < Infinity)) setAll(chips.length > CHIPS_AT_ONCE);
+    setMore(fits ? null : offset + room < content ? 'right' : 'left');
   }
 
   return (
@@ -48,7 +54,7 @@ function Sideways({ children }: { children: ReactNode }) {
         onScroll={({ nativeEvent }) => measured({ offset: nativeEvent.contentOffset.x })}
         contentContainerStyle={layout.row}
       >
-        {children}
+        {all ? chips : chips.slice(0, CHIPS_AT_ONCE)}
       </ScrollView>
       {more && (
         <View testID={`more-${more}`} style={styles.arrow}>

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Empty } from '@/components/molecules/Empty/Empty';
+import { useTranslation } from '@/lib/i18n';
 
 export function LoadFailed({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Calendar, LocaleConfig } from 'react-native-calendars';
+import { useTranslation } from '@/lib/i18n';
 import { kit } from '@/lib/i18n/kit';
 import { space } from '@/lib/theme';
 import { DayCell, DayChoiceContext, type DayChoice } from './DayCell';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { Icon } from '@/components/ui/Icon/Icon';
 import { useAttention } from '@/components/ui/ScrollArea/useAttention';
 import { Text } from '@/components/ui/Text/Text';
+import { useTranslation } from '@/lib/i18n';
 import { layout, radius, space, useTheme, type Tone } from '@/lib/theme';
 
 interface Props {

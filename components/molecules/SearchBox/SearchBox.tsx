@@ -1,9 +1,9 @@
 import { useEffect, useImperativeHandle, useLayoutEffect, useRef, useState, type ComponentRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { Input, type InputProps } from '@/components/atom/Input/Input';
 import { Icon } from '@/components/ui/Icon/Icon';
+import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 
 interface Props extends Partial<InputProps> {

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/molecules/Field/Field';
+import { useTranslation } from '@/lib/i18n';
 import { fold } from '@/src/rules/text';
 
 /** Asks for a word before something that cannot be taken back. Case and accents do not matter. */

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atom/Button/Button';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { Text } from '@/components/ui/Text/Text';
+import { useTranslation } from '@/lib/i18n';
 
 interface Props {
   visible: boolean;

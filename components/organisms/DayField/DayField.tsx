@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { MonthGrid } from '@/components/molecules/MonthGrid/MonthGrid';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { Text } from '@/components/ui/Text/Text';
+import { useTranslation } from '@/lib/i18n';
 import { space, themedStyles } from '@/lib/theme';
 import { oneDay } from '@/src/rules/days';
 import type { Day } from '@/src/types/records';

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Animated, Platform, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +10,7 @@ import { KeyboardSpace } from '@/components/ui/KeyboardSpace/KeyboardSpace';
 import { ScrollArea } from '@/components/ui/ScrollArea/ScrollArea';
 import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
+import { useTranslation } from '@/lib/i18n';
 import { layout, radius, size, space, themedStyles } from '@/lib/theme';
 import { coveredProps, useSheetPlace } from './SheetHost';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Spinner } from '@/components/atom/Spinner/Spinner';
 import { Empty } from '@/components/molecules/Empty/Empty';
 import { LoadFailed } from '@/components/molecules/LoadFailed/LoadFailed';
+import { useTranslation } from '@/lib/i18n';
 
 interface Props<Data> {
   query: { data: Data | undefined; error: unknown; refetch: () => unknown };

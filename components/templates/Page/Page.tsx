@@ -1,6 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
@@ -8,6 +7,7 @@ import { ToastSlot } from '@/components/molecules/ToastSlot/ToastSlot';
 import { KeyboardSpace } from '@/components/ui/KeyboardSpace/KeyboardSpace';
 import { ScrollArea } from '@/components/ui/ScrollArea/ScrollArea';
 import { Text } from '@/components/ui/Text/Text';
+import { useTranslation } from '@/lib/i18n';
 import { layout, size, space, themedStyles } from '@/lib/theme';
 
 interface Props {

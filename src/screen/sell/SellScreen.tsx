@@ -14,7 +14,7 @@ import { inTurn, openCart, useCartStore } from '@/src/store/cart';
 import { EMPTY_BOX } from '@/src/store/finder';
 import { CartTabs } from './CartTabs';
 import { Shelf } from './Shelf';
-import { PANEL_ROOM, Till } from './Till';
+import { BAR_HEIGHT, PANEL_ROOM, Till } from './Till';
 import { TillSheets } from './TillSheets';
 
 /** Below this height the keyboard is up on a small phone, and the goods get the room of the chips. */
@@ -55,7 +55,11 @@ export function SellScreen() {
           <ToastSlot />
           {!cramped && <CartTabs />}
         </View>
-        {restored && <Till wide={wide} brief={cramped && search !== ''} />}
+        {restored ? (
+          <Till wide={wide} brief={cramped && search !== ''} />
+        ) : (
+          <View style={wide ? styles.panelRoom : styles.barRoom} />
+        )}
       </View>
       <TillSheets onChoose={choose} />
     </KeyboardSpace>
@@ -65,4 +69,6 @@ export function SellScreen() {
 const useStyles = themedStyles(({ colors }) => ({
   page: { backgroundColor: colors.page },
   sideBySide: { flexDirection: 'row' },
+  barRoom: { height: BAR_HEIGHT },
+  panelRoom: { width: PANEL_ROOM },
 }));

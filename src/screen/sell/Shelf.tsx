@@ -1,8 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Chip } from '@/components/atom/Chip/Chip';
-import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { Empty } from '@/components/molecules/Empty/Empty';
 import { Notice } from '@/components/molecules/Notice/Notice';
 import { EndlessList } from '@/components/organisms/EndlessList/EndlessList';
@@ -15,6 +13,7 @@ import { caseKey } from '@/src/rules/text';
 import { useCartStore } from '@/src/store/cart';
 import { useTill } from '@/src/store/till';
 import type { ListedProduct } from '@/src/types/records';
+import { ShelfChips } from './ShelfChips';
 import { ShelfHead } from './ShelfHead';
 import { TILE_GAP, Tile } from './Tile';
 import { useCategories } from './useCategories';
@@ -31,12 +30,12 @@ interface Props {
 const idOf = ({ id }: ListedProduct) => id;
 
 export function Shelf({ finder, width, cramped }: Props) {
-  const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { store, search, choose, create } = finder;
   const { names, colours } = useCategories();
-  const [chosen, setChosen] = useState<string | null>(null);
-  const category = search === '' && chosen !== null && names.includes(chosen) ? chosen : null;
+  const [tapped, setTapped] = useState<string | null>(null);
+  const chosen = tapped !== null && names.includes(tapped) ? tapped : null;
+  const category = search === '' ? chosen : null;
   const list = useList('pickProducts', { text: search, category, byFamily: true });
   const wholesale = useCartStore((state) => state.open.wholesale);
   const arranging = useTill((state) => state.arranging);
@@ -56,22 +55,7 @@ export function Shelf({ finder, width, cramped }: Props) {
         {arranging && <Notice text={pinning.error} />}
         {names.length > 0 && (
           <View style={(cramped || search !== '') && styles.gone}>
-            <ChipRow>
-              <Chip
-                label={t('sell.all')}
-                selected={chosen === null || !names.includes(chosen)}
-                onPress={() => setChosen(null)}
-              />
-              {names.map((name) => (
-                <Chip
-                  key={name}
-                  label={name}
-                  dot={colours.get(caseKey(name))}
-                  selected={name === chosen}
-                  onPress={() => setChosen(name)}
-                />
-              ))}
-            </ChipRow>
+            <ShelfChips chosen={chosen} onChoose={setTapped} />
           </View>
         )}
       </View>

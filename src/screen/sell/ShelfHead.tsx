@@ -32,7 +32,7 @@ const OPEN_LINE: LooseLine = {
 export function ShelfHead({ finder, hasCategories }: { finder: Finder; hasCategories: boolean }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const cartId = useCartStore((state) => state.open.id);
+  const restored = useCartStore((state) => state.restored);
   return (
     <>
       <View style={styles.row}>
@@ -44,11 +44,15 @@ export function ShelfHead({ finder, hasCategories }: { finder: Finder; hasCatego
             {t('sell.openAmount').replace(' ', '\n')}
           </Text>
         </Tap>
-        {cartId !== '' && <ArrangeButton hasCategories={hasCategories} />}
+        {restored && <ArrangeButton hasCategories={hasCategories} />}
       </View>
-      <FinderNotes finder={finder} ownerId={cartId} />
+      <CartNotes finder={finder} />
     </>
   );
+}
+
+function CartNotes({ finder }: { finder: Finder }) {
+  return <FinderNotes finder={finder} ownerId={useCartStore((state) => state.open.id)} />;
 }
 
 function ArrangeButton({ hasCategories }: { hasCategories: boolean }) {

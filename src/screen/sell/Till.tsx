@@ -19,7 +19,7 @@ import { StockWarning } from './StockWarning';
 const PANEL_WIDTH = 380;
 export const PANEL_ROOM = PANEL_WIDTH + space.md;
 /** The bar keeps one height from the first tap to the receipt, so that the tiles are not laid out again. */
-const BAR_HEIGHT = 167;
+export const BAR_HEIGHT = 167;
 
 interface Props {
   /** A panel beside the products, in place of a bar under them that opens into a sheet. */

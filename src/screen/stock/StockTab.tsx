@@ -111,14 +111,16 @@ export function StockTab() {
 
   return (
     <Page title={t('stock.title')} scroll={false} actions={actions} controls={controls}>
-      {/* Another filter starts at the top. */}
-      <PagedList
-        key={[category, lowOnly, archived, byName, text === ''].join()}
-        list={list}
-        header={header}
-        empty={empty}
-        renderItem={stockRow}
-      />
+      {/* The list is laid out once, with its rows. Another filter starts at the top. */}
+      {!list.isPending && (
+        <PagedList
+          key={[category, lowOnly, archived, byName, text === ''].join()}
+          list={list}
+          header={header}
+          empty={empty}
+          renderItem={stockRow}
+        />
+      )}
       <Fab label={t('stock.add')} onPress={add} />
     </Page>
   );
