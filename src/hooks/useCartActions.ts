@@ -8,16 +8,19 @@ import { Refusal, attempt } from '@/src/rules/refusal';
 import type { Picked } from '@/src/rules/scan';
 import { handedBack, splitCart, type Tab } from '@/src/rules/tabs';
 import { changeCart, nameCart, openCart, setCarts, switchCart, useCartStore } from '@/src/store/cart';
-import { askAboutLine, foldCart } from '@/src/store/till';
+import { askAboutLine, closeSheet, foldCart, useTill } from '@/src/store/till';
 import { toast } from '@/src/store/toast';
 import type { Cart, CartLine, LooseLine } from '@/src/types/drafts';
 import type { Method, Quantity } from '@/src/types/records';
 
+function refuse(why: string) {
+  buzz();
+  toast(why);
+}
+
 function orSayWhyNot(action: () => void) {
   const outcome = attempt(action);
-  if (!(outcome instanceof Refusal)) return;
-  buzz();
-  toast(problemText(outcome));
+  if (outcome instanceof Refusal) refuse(problemText(outcome));
 }
 
 /** What is being saved is what was on show when Confirm was pressed, so until it is answered nothing changes. */
@@ -56,6 +59,7 @@ function add({ product, inPacks, qty, amount, stated }: Picked) {
   const line = { ...one, qty: qty ?? one.qty, amount };
   const blank = qty === null && amount === null;
   tick();
+  if (useTill.getState().sheet?.is === 'family') closeSheet();
   if (blank || line.unitPrice === 0) return askAboutLine(line, { blank });
   const isWeighing = stated && isWeighed(product.unit) && !inPacks;
   orSayWhyNot(() => changeCart((cart) => (isWeighing ? withLine : withMore)(cart, line)));
@@ -72,16 +76,17 @@ const change = unlessSaving(edit);
 const actions = {
   add,
   change,
+  /** For a scan that came while a number was being asked for. */
+  refuseScan: () => refuse(i18n.t('sell.scanAgain')),
   open: unlessSaving(open),
   /** Goods that were tapped just before a table's chip may have been meant for that table. */
   openTab: unlessSaving((tab: Tab) => {
-    const { name } = tab;
     const left = openCart();
     open(tab);
     if (left.lines.length === 0 || left.name !== undefined || !isPlain(left)) return;
-    offer(i18n.t('sell.justParked'), i18n.t('sell.joinTab', { name }), () => {
+    offer(i18n.t('sell.justParked'), i18n.t('sell.joinTab'), () => {
       switchCart(left);
-      nameCart(name);
+      nameCart(tab.name);
     });
   }),
   park: unlessSaving(park),

@@ -23,6 +23,8 @@ import { Lockable } from './Lockable';
 
 const MINUTE = 60_000;
 
+const isNameless = ({ name }: Cart) => name === undefined;
+
 /** How long a cart has waited, in words. */
 function useAge() {
   const { t } = useTranslation();
@@ -53,7 +55,7 @@ function Chips() {
   const age = useAge();
   const parked = useCartStore((state) => state.parked);
   const openTab = useCartStore(({ open }) => (open.name === undefined ? null : open));
-  const nameless = parked.filter(({ name }) => name === undefined).length;
+  const nameless = parked.filter(isNameless).length;
   const tabs = tabsIn(distinct([...parked, openTab]));
 
   return (
@@ -109,12 +111,10 @@ export function ParkedSheet() {
   const format = useFormat();
   const actions = useCartActions();
   const age = useAge();
-  const parked = useCartStore((state) => state.parked);
+  const parked = useCartStore((state) => state.parked).filter(isNameless);
   const customers = useRead('getParties', distinct(parked.map((cart) => cart.partyId))).data;
   const titleOf = (cart: Cart) =>
-    cart.name ??
-    customers?.find(({ id }) => id === cart.partyId)?.name ??
-    t('sell.cartCount', { n: itemCount(cart) });
+    customers?.find(({ id }) => id === cart.partyId)?.name ?? t('sell.cartCount', { n: itemCount(cart) });
   return (
     <Sheet visible title={t('sell.parked')} onClose={closeSheet}>
       <Panel flush>

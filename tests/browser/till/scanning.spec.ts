@@ -21,6 +21,10 @@ test('a scan is added at any moment, with no click on the box and no keyboard', 
   await openTab(page, 'Sell');
   await scan(CODES.shirtL);
   await asks('1,309.00');
+  await add('Shirt');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await scan(CODES.shirtL);
+  await asks('2,408.00');
   await expect(box).toHaveAttribute('inputmode', 'none');
 });
 
@@ -47,6 +51,9 @@ test('typed words never run into a scan, and a count multiplies it', async ({ pa
   await page.keyboard.type('2*\n');
   await scan(CODES.gum);
   await asks('80.00');
+  await page.keyboard.type('2*');
+  await add('Shirt', 'Shirt · M');
+  await asks('2,278.00');
 });
 
 test('weighed goods: their code asks the weight, a scan is no weight, and a label is asked about once', async ({
@@ -57,6 +64,7 @@ test('weighed goods: their code asks the weight, a scan is no weight, and a labe
   await expect(field(page, 'Quantity (kg)')).toBeFocused();
   await scan(CODES.gum);
   await expect(field(page, 'Quantity (kg)')).toHaveValue('');
+  await sees('That scan was not added');
   await answer('Quantity (kg)', '0,25');
   await press('Weigh Cheese');
   await answer('Quantity (kg)', '0.5');

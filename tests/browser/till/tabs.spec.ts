@@ -19,7 +19,7 @@ test('a drink that is tapped before its table stays in sight, and can join it', 
   await add('Water');
   await press(/^Table 2/);
   await expect(button(page, 'Parked · 1')).toBeInViewport({ ratio: 1 });
-  await press('Add it to Table 2');
+  await press('Add to this tab');
   await owes(2, '64.90');
   await expect(button(page, /^Parked/)).toHaveCount(0);
 

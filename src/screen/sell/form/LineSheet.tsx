@@ -35,7 +35,7 @@ const measureOf = ({ productId, amount, packSize }: LooseLine): Measure =>
 export function LineSheet({ question }: { question: LineQuestion }) {
   const { t } = useTranslation();
   const { language, currency, money, qty } = useFormat();
-  const { putLine, removeLine } = useCartActions();
+  const { putLine, removeLine, refuseScan } = useCartActions();
   const [line, setLine] = useState(question.line);
   const [measure, setMeasure] = useState(measureOf(line));
   const { key, productId, unit, listPrice } = line;
@@ -82,7 +82,7 @@ export function LineSheet({ question }: { question: LineQuestion }) {
   const per = measure === 'packs' ? t('sell.pack') : t(`units.${unit}`);
   const priceFirst = productId !== null && defaultValues.unitPrice === '' && !question.blank;
   const field = { control, onSubmitEditing: () => void submit() };
-  const number = { ...field, numeric: true, grow: true };
+  const number = { ...field, numeric: true, grow: true, onScan: refuseScan };
 
   const footer = (
     <View style={layout.columns}>

@@ -55,7 +55,7 @@ function partOf(cart: Cart, part: PaymentPart) {
 export function PaymentPartSheet({ part, onClose }: { part: PaymentPart; onClose: () => void }) {
   const { t } = useTranslation();
   const { language, currency, money } = useFormat();
-  const { update } = useCartActions();
+  const { update, refuseScan } = useCartActions();
   const cart = useCartStore((state) => state.open);
   const [kind, setKind] = useState<Discount['kind']>(cart.discount?.kind ?? 'amount');
   const [method, setMethod] = useState<PayMethod>(cart.paidNow?.method ?? 'cash');
@@ -102,6 +102,7 @@ export function PaymentPartSheet({ part, onClose }: { part: PaymentPart; onClose
         suffix={inPercent ? '%' : currency}
         numeric
         autoFocus
+        onScan={refuseScan}
         onSubmitEditing={() => void submit()}
       />
       {part === 'paidNow' && (
