@@ -44,7 +44,11 @@ export function SaleReceipt({ sale }: { sale: FinishedSale }) {
   return (
     <View ref={view} style={styles.receipt}>
       <View style={layout.row}>
-        <Tap onPress={() => setSheet('details')} style={styles.summary}>
+        <Tap
+          aria-label={`${saved} ${money(due)} ${title}`}
+          onPress={() => setSheet('details')}
+          style={styles.summary}
+        >
           <Icon name="check-circle" size={28} tone="green" />
           <View role="status" style={layout.fill}>
             <Text variant="label" tone="green">

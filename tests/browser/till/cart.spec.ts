@@ -169,6 +169,24 @@ test('a price changed in Stock reaches the lines at the list price, and no typed
   await asks('25.00');
 });
 
+test('a sale from a customer’s page parks the open cart, and its receipt shows the saving', async ({
+  page,
+}) => {
+  const { add, press, sees, answer, confirm } = await openCounter(page);
+  await add('Bread');
+  await openTab(page, 'Ledger');
+  await press(/^Sample Cafe/);
+  await press('New sale');
+  await sees('Parked · 1');
+  await add('Milk');
+  await press(/^Change quantity or price: Milk/);
+  await answer('Percent off', '10');
+  await confirm('31.41');
+  await sees('Sample Cafe · Owes you ₺531.41');
+  await press(/Receipt #1$/);
+  await expect(page.getByRole('dialog')).toContainText('You saved₺3.49');
+});
+
 test('on credit: what is overdue, instalments, and the new balance', async ({ page }) => {
   const { add, press, sees, method, confirm, openCart } = await openCounter(page, (shop, { now }) => {
     const day = addDays(dayOf(now), -3);
