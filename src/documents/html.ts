@@ -112,8 +112,19 @@ export const textWidth = (text: string, { size } = BODY): number =>
   size *
   (text.length * LETTER_WIDTH + sumOf(WIDER_BY, ([letters, em]) => (text.match(letters)?.length ?? 0) * em));
 
+/** A word that does not fit goes to the next line, and is cut only if it is longer than that too. */
+function linesOf(text: string, width: number, type: Type): number {
+  if (textWidth(text, type) <= width) return 1;
+  let used = 0;
+  for (const word of text.split(' ')) {
+    const [needed, lineEnd] = [textWidth(`${word} `, type) / width, Math.ceil(used)];
+    used = (used + needed > lineEnd ? lineEnd : used) + needed;
+  }
+  return Math.ceil(used);
+}
+
 const textHeight = (text: string, width: number, type = BODY) =>
-  type.line * sumOf(text.split('\n'), (line) => (line === '' ? 1 : Math.ceil(textWidth(line, type) / width)));
+  type.line * sumOf(text.split('\n'), (line) => linesOf(line, width, type));
 
 const joined = (pieces: (Piece | undefined)[]): Piece => ({
   html: pieces.map((piece) => piece?.html ?? '').join(''),

@@ -109,6 +109,9 @@ function totals({ party, today, range, closing }: Statement, { t, format }: Word
   return valueTable(rows);
 }
 
+/** A year's instalments are not split between pages. */
+const DUES_KEPT_TOGETHER = 12;
+
 function schedule({ party, today }: Statement, wording: Wording): Section {
   const { t, format } = wording;
   return {
@@ -118,7 +121,8 @@ function schedule({ party, today }: Statement, wording: Wording): Section {
       { label: '', share: 13 },
       { label: t('ledger.statement.left'), share: 6, numeric: true },
     ],
-    rows: party.dues.map(({ day, amount }) => ({
+    rows: party.dues.map(({ day, amount }, index) => ({
+      follows: index > Math.max(party.dues.length - DUES_KEPT_TOGETHER, 0),
       cells: [format.day(day), day <= today ? dueMark(day, today, wording).label : '', format.money(amount)],
     })),
   };

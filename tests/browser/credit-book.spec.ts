@@ -182,6 +182,26 @@ test('a note stays off the statement unless chosen, and a reminder offers the sh
     .toMatch(/₺200.00 is overdue.*\s+IBAN TR00 0000$/);
 });
 
+test('a statement of long names in capitals prints on the pages that it numbers', async ({
+  page,
+  context,
+}) => {
+  await openBook(page, 'Sample Cafe', async (shop) => {
+    const name = 'ÇİKOLATALI KAPLAMALI KAMPANYALI GOFRET EKONOMİK 24X500GR';
+    await shop.saveProduct({ ...PLAIN_PRODUCT, id: 'wafer', name, salePrice: 1200 });
+    const lines = Array(90).fill(['wafer', 1000, 1200]);
+    await shop.saveSale(saleDraft('order', lines, { method: 'credit', partyId: 'cafe' }));
+  });
+  await button(page, 'Share statement').click();
+  await button(page, 'Share PDF').click();
+  const paper = await context.newPage();
+  await paper.setContent(await printed(page));
+  const pdf = await paper.pdf({ preferCSSPageSize: true });
+  expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(
+    await paper.locator('section').count(),
+  );
+});
+
 test('a note typed before Archive is kept, and search finds the archived by it', async ({ page }) => {
   await openBook(page, 'Sample Barber', (shop) =>
     shop.recordPayment({ id: 'p', partyId: 'barber', amount: 5000, method: 'cash', refund: true }),
