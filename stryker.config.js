@@ -1,7 +1,7 @@
 const [node] = require('./jest.config').projects;
 
 const RULES =
-  'money prices purchase sale cart stock costHistory balance dues drawer days figures figureParts tally';
+  'money prices purchase sale cart stock costHistory balance dues drawer days kinds figures figureParts tally';
 
 module.exports = {
   mutate: RULES.split(' ').map((name) => `src/rules/${name}.ts`),

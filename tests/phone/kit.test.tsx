@@ -186,6 +186,13 @@ describe('an amount', () => {
   });
 });
 
+const rowOf = (chip) => screen.getByText(chip).parent.parent;
+
+async function measure(chip, contentWidth) {
+  await fireEvent(rowOf(chip).parent, 'layout', { nativeEvent: { layout: { width: 328 } } });
+  await fireEvent(rowOf(chip), 'contentSizeChange', contentWidth, 48);
+}
+
 test('a sideways row points to the chips that are out of sight', async () => {
   const arrow = () => screen.queryByTestId(/^more-/)?.props.testID;
   await show(
@@ -193,14 +200,32 @@ test('a sideways row points to the chips that are out of sight', async () => {
       <Text>Drinks</Text>
     </ChipRow>,
   );
-  const chip = screen.getByText('Drinks');
-  await fireEvent(chip, 'layout', { nativeEvent: { layout: { width: 328 } } });
-  await fireEvent(chip, 'contentSizeChange', 328, 48);
+  await measure('Drinks', 328);
   expect(arrow()).toBeUndefined();
-  await fireEvent(chip, 'contentSizeChange', 500, 48);
+  await measure('Drinks', 500);
   expect(arrow()).toBe('more-right');
-  await fireEvent.scroll(chip, { nativeEvent: { contentOffset: { x: 193, y: 0 } } });
+  await fireEvent.scroll(rowOf('Drinks'), { nativeEvent: { contentOffset: { x: 193, y: 0 } } });
   expect(arrow()).toBe('more-left');
+});
+
+test.each([
+  [
+    'is scrolled',
+    () => fireEvent.scroll(rowOf('Chip 0'), { nativeEvent: { contentOffset: { x: 9, y: 0 } } }),
+  ],
+  ['has room for more', () => measure('Chip 0', 300)],
+])('a sideways row draws all of its chips once it %s', async (_, event) => {
+  await show(
+    <ChipRow>
+      {Array.from({ length: 40 }, (_, at) => (
+        <Text key={at}>Chip {at}</Text>
+      ))}
+    </ChipRow>,
+  );
+  await measure('Chip 0', 500);
+  expect(screen.getAllByText(/^Chip/)).toHaveLength(6);
+  await event();
+  expect(screen.getAllByText(/^Chip/)).toHaveLength(40);
 });
 
 test('a list outlives a row’s size that is reported after the row has gone', async () => {
@@ -210,5 +235,7 @@ test('a list outlives a row’s size that is reported after the row has gone', a
   await show(list(['Tea', 'Bread', 'Milk']));
   const { onLayout } = screen.getByText('Milk').parent.props;
   await screen.rerender(list(['Milk']));
-  expect(() => onLayout({ nativeEvent: { layout: { width: 100, height: 100 } } })).not.toThrow();
+  await act(() =>
+    expect(() => onLayout({ nativeEvent: { layout: { width: 100, height: 100 } } })).not.toThrow(),
+  );
 });
