@@ -1,11 +1,9 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { z } from 'zod';
 import { i18n } from '@/lib/i18n';
 import type { Unfinished, UnfinishedKind } from '@/src/service/unfinished';
 import { toast } from '@/src/store/toast';
 import { useFirstAnswer, useRepository } from './data';
-import { keys } from './data/keys';
 
 /**
  * Keeps a long form across a restart and a visit to the till. `kept` is a read of what the form starts from: null if
@@ -16,15 +14,11 @@ export function useUnfinished<Document extends Unfinished>(
   schema: z.ZodType<Document>,
 ) {
   const repository = useRepository();
-  const client = useQueryClient();
   const { data: stored, error, refetch } = useFirstAnswer('loadUnfinished', kind);
   const data = useMemo(() => stored && (schema.safeParse(stored).data ?? null), [schema, stored]);
   return {
     kept: { data, error, refetch },
     keep: (document: Document | null) =>
-      void repository.keepUnfinished(kind, document).then(
-        () => client.invalidateQueries({ queryKey: keys.read('loadUnfinished') }),
-        () => toast(i18n.t('common.notKept')),
-      ),
+      void repository.keepUnfinished(kind, document).catch(() => toast(i18n.t('common.notKept'))),
   };
 }

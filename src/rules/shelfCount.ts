@@ -4,7 +4,7 @@ import type { Language, Product, Quantity } from '../types/records';
 import { byId, sumOf } from './collections';
 import { kindOfUnit, optionalNumber } from './fields';
 import { ONE, worth } from './money';
-import { attempt, checked, type Refusal } from './refusal';
+import { Refusal, attempt, checked } from './refusal';
 import * as schemas from './schemas';
 
 const typedQuantity = z.object({ packs: z.string(), loose: z.string() });
@@ -28,8 +28,6 @@ export const readQuantity = (
 
 const countEntry = typedQuantity.extend({
   productId: schemas.id,
-  /** Null while what was typed cannot be read. */
-  quantity: schemas.quantity.nullable(),
   /** The stock when it was typed, which fixes the difference. */
   seen: z.int(),
 });
@@ -44,28 +42,26 @@ export const withoutProducts = (count: ShelfCount, ids: ReadonlySet<string>): Sh
 });
 
 /** Blanking a product takes it out of the count. */
-export function withTyped(
-  count: ShelfCount,
-  product: Product,
-  typed: TypedQuantity,
-  language: Language,
-): ShelfCount {
+export function withTyped(count: ShelfCount, product: Product, typed: TypedQuantity): ShelfCount {
   const rest = withoutProducts(count, new Set([product.id]));
-  const read = readQuantity(product, typed, language);
-  if (read === null) return rest;
-  const quantity = typeof read === 'number' ? read : null;
-  const entry = { ...typed, productId: product.id, quantity, seen: product.quantity };
+  if ((typed.packs + typed.loose).trim() === '') return rest;
+  const entry = { ...typed, productId: product.id, seen: product.quantity };
   return { ...rest, entries: [...rest.entries, entry] };
 }
 
-/** What a count will save, and what it found short and over at cost. A product that has left the shelves is left out. */
-export function reviewOf({ entries }: ShelfCount, products: Product[]) {
+/**
+ * What a count will save, and what it found short and over at cost. What was typed is read in each product's present
+ * unit and pack, and a product that has left the shelves is left out.
+ */
+export function reviewOf({ entries }: ShelfCount, products: Product[], language: Language) {
   const countable = byId(products.filter(({ tracked, archived }) => tracked && !archived));
   const typed = entries.flatMap((entry) => {
     const product = countable.get(entry.productId);
-    return product ? { ...entry, product } : [];
+    return product ? { ...entry, product, quantity: readQuantity(product, entry, language) } : [];
   });
-  const lines = typed.flatMap(({ quantity, ...entry }) => (quantity === null ? [] : { ...entry, quantity }));
+  const lines = typed.flatMap(({ quantity, ...entry }) =>
+    typeof quantity === 'number' ? { ...entry, quantity } : [],
+  );
   const valued = (sign: number) =>
     sumOf(lines, ({ product, quantity, seen }) =>
       product.counted ? worth(Math.max(sign * (quantity - seen), 0), product.costPrice) : 0,
@@ -73,7 +69,7 @@ export function reviewOf({ entries }: ShelfCount, products: Product[]) {
   return {
     lines,
     differences: lines.filter(({ product, quantity, seen }) => quantity !== seen || !product.counted),
-    unreadable: typed.find(({ quantity }) => quantity === null)?.product,
+    unreadable: typed.find(({ quantity }) => quantity instanceof Refusal)?.product,
     short: valued(-1),
     over: valued(1),
   };

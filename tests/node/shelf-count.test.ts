@@ -18,7 +18,7 @@ test.each([
 describe('an unfinished count', () => {
   let shop, count;
   const review = async () =>
-    reviewOf(await shop.loadUnfinished('count'), await shop.getProducts(['Tea', 'Salt', 'Gum']));
+    reviewOf(await shop.loadUnfinished('count'), await shop.getProducts(['Tea', 'Salt', 'Gum']), 'en');
   const save = async () => shop.adjustStock({ id: count.id, reason: 'count', lines: (await review()).lines });
   const stock = async () =>
     Object.fromEntries((await shop.priceList({})).map(({ id, quantity }) => [id, quantity]));
@@ -33,7 +33,7 @@ describe('an unfinished count', () => {
     const typed = { Tea: '7', Salt: '11', Gum: '40' };
     count = { id: 'count', entries: [] };
     for (const product of await shop.priceList({}))
-      count = withTyped(count, product, { packs: '', loose: typed[product.id] }, 'en');
+      count = withTyped(count, product, { packs: '', loose: typed[product.id] });
     await shop.keepUnfinished('count', count);
   });
 
@@ -46,6 +46,14 @@ describe('an unfinished count', () => {
     await save();
     expect(await stock()).toEqual({ Tea: 5000, Salt: 11000, Gum: 40000 });
     expect(await shop.loadUnfinished('count')).toBeNull();
+  });
+
+  test('counts cases at the size that they were given meanwhile', async () => {
+    const withCase = (size) => shop.saveProduct(productDraft('Tea', { pack: { ...CASE, size } }));
+    await shop.keepUnfinished('count', withTyped(count, await withCase(24000), { packs: '2', loose: '5' }));
+    await withCase(12000);
+    await save();
+    expect((await stock()).Tea).toBe(29000);
   });
 
   test('leaves out a product that was counted by itself or archived meanwhile', async () => {

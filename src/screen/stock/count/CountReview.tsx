@@ -6,6 +6,7 @@ import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { useTranslation } from '@/lib/i18n';
+import { dotted } from '@/src/documents/recordWords';
 import { useFirstAnswer, useWrite } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
 import { reviewOf, type ShelfCount } from '@/src/rules/shelfCount';
@@ -21,14 +22,14 @@ interface Props {
 
 export function CountReview({ count, onRecount, onSaved, onClose }: Props) {
   const { t } = useTranslation();
-  const { money, packs } = useFormat();
+  const { money, packs, language } = useFormat();
   const words = useStockWords();
   const { data, error, refetch } = useFirstAnswer(
     'getProducts',
     count.entries.map(({ productId }) => productId),
   );
   const saving = useWrite('adjustStock', { hurry: true, saved: t('stock.count.saved') });
-  const { lines, differences, unreadable, short, over } = reviewOf(count, data ?? []);
+  const { lines, differences, unreadable, short, over } = reviewOf(count, data ?? [], language);
 
   async function save() {
     if (await saving.run({ id: count.id, reason: 'count', lines })) onSaved();
@@ -67,13 +68,16 @@ export function CountReview({ count, onRecount, onSaved, onClose }: Props) {
         header={header}
         empty={lines.length > 0 && <Empty icon="check" title={t('stock.count.allMatch')} />}
         renderItem={({ product, quantity, seen }) => {
-          const { name, counted, pack, unit } = product;
+          const { name, counted, pack, unit, costPrice } = product;
           return (
             <ListRow
               title={name}
               subtitle={
                 counted
-                  ? t('stock.count.expected', { qty: packs(seen, pack?.size, unit) })
+                  ? dotted(
+                      t('stock.count.expected', { qty: packs(seen, pack?.size, unit) }),
+                      header && costPrice === null && t('stock.count.noCost'),
+                    )
                   : t('stock.count.first')
               }
               value={packs(quantity, pack?.size, unit)}

@@ -30,7 +30,7 @@ export function CountRow({ product, entry, alone, ...inputs }: Props) {
   const typed = entry ?? NOTHING_TYPED;
   const read = readQuantity(product, typed, language);
   const seen = entry?.seen ?? quantity;
-  const delta = counted && typeof entry?.quantity === 'number' ? entry.quantity - seen : null;
+  const delta = counted && typeof read === 'number' ? read - seen : null;
   return (
     <View style={[styles.parts, !alone && styles.row]}>
       <View style={[styles.words, forWords]}>

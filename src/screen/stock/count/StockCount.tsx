@@ -14,7 +14,6 @@ import { SKIP, useList, useRead } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useDevice } from '@/src/hooks/useDevice';
 import { useFinder } from '@/src/hooks/useFinder';
-import { useFormat } from '@/src/hooks/useFormat';
 import { useUnfinished } from '@/src/hooks/useUnfinished';
 import { shelfCount, withTyped, type ShelfCount, type TypedQuantity } from '@/src/rules/shelfCount';
 import { FinderBox } from '@/src/screen/finder/FinderBox';
@@ -57,7 +56,6 @@ function useShelf(search: string) {
 function Counting({ kept, keep }: { kept: ShelfCount | null; keep: (count: ShelfCount | null) => void }) {
   const { t } = useTranslation();
   const nav = useNav();
-  const { language } = useFormat();
   const { newId } = useDevice();
   const [count, setCount] = useState(() => kept ?? { id: newId(), entries: [] });
   const [asking, setAsking] = useState<Product | 'review' | 'discard' | null>(null);
@@ -72,7 +70,7 @@ function Counting({ kept, keep }: { kept: ShelfCount | null; keep: (count: Shelf
     entry: entries.get(product.id),
     onScan: (code: string) => finder.enter(code, code),
     onChange(typed: TypedQuantity) {
-      const next = withTyped(count, product, typed, language);
+      const next = withTyped(count, product, typed);
       setCount(next);
       keep(next);
     },
