@@ -2,13 +2,13 @@
 import { z } from 'zod';
 import type { PurchaseDraft } from '../types/drafts';
 import { PAY_METHODS, UNITS } from '../types/records';
-import type { Day, Language, Line, Money, Quantity, RecordOf, ShopRecord } from '../types/records';
-import { sumOf } from './collections';
+import type { Day, Language, Line, Money, Product, Quantity, RecordOf, ShopRecord } from '../types/records';
+import { byId, distinct, sumOf } from './collections';
 import { correctedDay, purchaseCorrection, purchaseLineDraft } from './correction';
 import { purchaseDraft } from './draftSchemas';
 import { requiredNumber } from './fields';
 import { LIMITS } from './limits';
-import { ONE } from './money';
+import { ONE, share } from './money';
 import { plainMoney } from './numbers';
 import { purchaseAmounts, usualCost, type Supply } from './purchase';
 import { checked, ensure } from './refusal';
@@ -22,7 +22,7 @@ const goodsLine = purchaseDraft.shape.lines.element.extend({
   unit: z.enum(UNITS),
   /** Null until one is known. */
   cost: schemas.total.nullable(),
-  /** A typed cost stays. Any other follows the supplier. */
+  /** A cost that was typed or confirmed stays. Any other follows the supplier. */
   typed: z.boolean(),
 });
 
@@ -123,6 +123,22 @@ export function withSupplier(form: GoodsForm, partyId: string | null, supplies: 
     return supply ? { ...line, cost: usualCost(supply, line.packSize) } : line;
   });
   return { ...form, partyId, lines };
+}
+
+export const productIdsOf = ({ lines }: GoodsForm): string[] => distinct(lines.map((line) => line.productId));
+
+/** Brings a kept form up to date with products that were edited meanwhile. Three cases stay three cases. */
+export function withProducts(form: GoodsForm, products: Product[]): GoodsForm {
+  const known = byId(products);
+  const lines = form.lines.map((line) => {
+    const product = known.get(line.productId ?? '');
+    if (!product) return line;
+    const { name, unit, pack } = product;
+    const packed = pack &&
+      line.packSize && { packSize: pack.size, qty: share(line.qty, pack.size, line.packSize) };
+    return { ...line, name, unit, ...(packed || {}) };
+  });
+  return { ...form, lines };
 }
 
 export const isDebt = (kind: GoodsKind, { plan }: GoodsForm): boolean =>

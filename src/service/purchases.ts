@@ -35,7 +35,7 @@ async function supplierTrade(
       const total = checked(schemas.amount, line.cost);
       return openLine(position, { name: line.name ?? '', qty: ONE, total, net: total });
     }
-    const { product, earlier } = from.product(products, productId);
+    const { product, earlier } = from.product(products, productId, line.name);
     ensure(product.tracked, 'productUntracked', product.name);
     ensureWhole({ ...product, qty, packSize });
     const amounts = purchaseAmounts(line);

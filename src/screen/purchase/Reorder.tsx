@@ -14,6 +14,7 @@ import { useFormat } from '@/src/hooks/useFormat';
 import { useSettings } from '@/src/hooks/useSettings';
 import { useShare } from '@/src/hooks/useShare';
 import { LIMITS } from '@/src/rules/limits';
+import { useStockWords } from '@/src/screen/stock/useStockWords';
 
 type Group = NonNullable<ReturnType<typeof useRead<'reorderList'>>['data']>[number];
 type Need = Group['items'][number];
@@ -79,6 +80,7 @@ function NeedRow({ product, daysLeft, suggested }: Need) {
   const { t } = useTranslation();
   const nav = useNav();
   const format = useFormat();
+  const words = useStockWords();
 
   function urgency(): BadgeProps {
     if (product.quantity <= 0) return { label: t('purchase.out'), tone: 'red' };
@@ -90,9 +92,7 @@ function NeedRow({ product, daysLeft, suggested }: Need) {
   return (
     <ListRow
       title={product.name}
-      subtitle={t('purchase.inStock', {
-        quantity: format.packs(product.quantity, product.pack?.size, product.unit),
-      })}
+      subtitle={words.inStock(product)}
       value={`+${format.packs(suggested, product.pack?.size, product.unit)}`}
       badge={urgency()}
       onPress={() => nav.navigate('ProductPage', { id: product.id })}

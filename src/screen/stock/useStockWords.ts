@@ -8,7 +8,7 @@ import type { Product, Quantity, Unit } from '@/src/types/records';
 /** A product's state and a change in its quantity, as the stock screens show them. */
 export function useStockWords() {
   const { t } = useTranslation();
-  const { qty } = useFormat();
+  const { qty, packs } = useFormat();
   const { defaultLowStock } = useSettings();
   return {
     badge(product: Product): BadgeProps | null {
@@ -18,6 +18,10 @@ export function useStockWords() {
       if (product.quantity < 0) return { label: t('stock.negative'), tone: 'red' };
       return isLow(product, defaultLowStock) ? { label: t('stock.low'), tone: 'red' } : null;
     },
+    inStock: ({ counted, quantity, pack, unit }: Product): string =>
+      counted
+        ? t('purchase.inStock', { quantity: packs(quantity, pack?.size, unit) })
+        : t('stock.notCounted'),
     change(delta: Quantity, unit: Unit): BadgeProps {
       if (delta === 0) return { label: qty(0, unit), tone: 'stone' };
       return {

@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { goodsDraft, goodsForm, goodsTotal, withSupplier } from '@/src/rules/goodsForm';
+import { goodsDraft, goodsForm, goodsTotal, withProducts, withSupplier } from '@/src/rules/goodsForm';
 import { workedCases } from '../support/books';
 import { refuses } from '../support/records';
 import { partyDraft, purchaseDraft } from '../support/shop';
@@ -58,6 +58,22 @@ workedCases((inShop) => {
         kind: 'sendBack',
         form: { partyId: 'farm', plan: 'onAccount' },
       });
+    }),
+  );
+
+  test(
+    'a kept purchase follows an edited product, and names a deleted one',
+    inShop(async ({ shop, stock }) => {
+      const caseOf = (size) => ({ size, price: null, code: null });
+      await stock('cola', { costPrice: 1000, pack: caseOf(24000) });
+      const { form } = await shop.startGoodsForm({ lines: [{ productId: 'cola', qty: 72000 }] });
+      await stock('cola', { name: 'Cola 1 L', pack: caseOf(12000) });
+      const resumed = withProducts(form, await shop.getProducts(['cola']));
+      expect(costs(resumed)).toEqual([[36000, 12000, 24000]]);
+
+      await shop.deleteProduct('cola');
+      const refusal = { problem: 'productGone', subject: 'Cola 1 L' };
+      await expect(shop.savePurchase(goodsDraft(resumed, 'en'))).rejects.toMatchObject(refusal);
     }),
   );
 

@@ -10,6 +10,7 @@ import { distinct } from '@/src/rules/collections';
 import type { GoodsForm, GoodsStart } from '@/src/rules/goodsForm';
 import { FinderBox } from '@/src/screen/finder/FinderBox';
 import { FinderNotes } from '@/src/screen/finder/FinderNotes';
+import { PartyPicker } from '@/src/screen/ledger/PartyPicker';
 import type { ShopRecord } from '@/src/types/records';
 import { DetailsSheet } from './DetailsSheet';
 import { GoodsFoot } from './GoodsFoot';
@@ -29,12 +30,13 @@ export function GoodsEntry({ start, keep }: Props) {
   const nav = useNav();
   const { productId, purchaseId } = useParams('PurchaseEditor')?.sendBack ?? {};
   const { kind } = start;
-  const editing = useGoodsForm(start.form, (next) => keep?.(next.lines.length > 0 ? next : null));
+  const editing = useGoodsForm(start, (next) => keep?.(next.lines.length > 0 ? next : null));
   const { form, finder, asked } = editing;
-  const [sheet, setSheet] = useState<'details' | 'discard' | null>(null);
+  const [sheet, setSheet] = useState<'supplier' | 'details' | 'discard' | null>(null);
   const [supplier] = useRead('getParties', distinct([form.partyId])).data ?? [];
   const release = useLeaveGuard(keep ? form.lines.length === 0 && form.note !== '' : form !== start.form);
-  const [showDetails, closeSheet] = [() => setSheet('details'), () => setSheet(null)];
+  const openers = { onSupplier: () => setSheet('supplier'), onDetails: () => setSheet('details') };
+  const closeSheet = () => setSheet(null);
   const started = form.lines.length > 0;
 
   const given = useFirstAnswer('getProducts', productId ? [productId] : SKIP).data;
@@ -74,9 +76,7 @@ export function GoodsEntry({ start, keep }: Props) {
       }
       footer={
         started &&
-        !finder.search && (
-          <GoodsFoot start={start} editing={editing} onDetails={showDetails} onSaved={finish} />
-        )
+        !finder.search && <GoodsFoot start={start} editing={editing} {...openers} onSaved={finish} />
       }
     >
       {finder.search ? (
@@ -85,13 +85,22 @@ export function GoodsEntry({ start, keep }: Props) {
         <GoodsList
           editing={editing}
           purchaseId={purchaseId}
-          header={<GoodsHead kind={kind} editing={editing} supplier={supplier} onDetails={showDetails} />}
+          header={<GoodsHead kind={kind} form={form} supplier={supplier} {...openers} />}
         />
       )}
       {asked && <GoodsLineSheet key={asked.count} kind={kind} first={asked.line} editing={editing} />}
       {sheet === 'details' && (
         <DetailsSheet kind={kind} editing={editing} supplier={supplier} onClose={closeSheet} />
       )}
+      <PartyPicker
+        type="supplier"
+        visible={sheet === 'supplier'}
+        onClose={closeSheet}
+        onPick={(party) => {
+          editing.chooseSupplier(party?.id ?? null);
+          closeSheet();
+        }}
+      />
       <ConfirmDialog
         danger
         visible={sheet === 'discard'}

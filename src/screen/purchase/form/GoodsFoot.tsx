@@ -7,8 +7,8 @@ import { problemText, useTranslation } from '@/lib/i18n';
 import { useRepository, useWrite } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
 import { shortages } from '@/src/rules/cart';
-import { distinct } from '@/src/rules/collections';
-import { goodsDraft, goodsTotal, partPaidOf, type GoodsForm, type GoodsStart } from '@/src/rules/goodsForm';
+import { goodsDraft, goodsTotal, partPaidOf, productIdsOf } from '@/src/rules/goodsForm';
+import type { GoodsForm, GoodsStart } from '@/src/rules/goodsForm';
 import { Refusal, attempt } from '@/src/rules/refusal';
 import { MethodChoice } from '@/src/screen/reports/form/MethodChoice';
 import { CountedSinceQuestion } from '@/src/screen/sell/CountedSinceQuestion';
@@ -19,12 +19,13 @@ import type { GoodsEditing } from './useGoodsForm';
 interface Props {
   start: GoodsStart;
   editing: GoodsEditing;
+  onSupplier: () => void;
   onDetails: () => void;
   onSaved: (record: ShopRecord) => void;
 }
 
 /** How the goods are paid for, and Save with its questions. */
-export function GoodsFoot({ start: { kind, replaces }, editing, onDetails, onSaved }: Props) {
+export function GoodsFoot({ start: { kind, replaces }, editing, onSupplier, onDetails, onSaved }: Props) {
   const { t } = useTranslation();
   const { money, language } = useFormat();
   const { getProducts } = useRepository();
@@ -43,7 +44,7 @@ export function GoodsFoot({ start: { kind, replaces }, editing, onDetails, onSav
     const uncosted = lines.find((line) => line.cost === null);
     if (uncosted) return ask(uncosted);
     if (paid instanceof Refusal) return onDetails();
-    const leaving = buying || warned ? [] : await getProducts(distinct(lines.map((line) => line.productId)));
+    const leaving = buying || warned ? [] : await getProducts(productIdsOf(form));
     const short = shortages({ lines, back: replaces }, leaving);
     if (short.length > 0) return setLastTry({ form, short });
     setLastTry({ form });
@@ -62,7 +63,14 @@ export function GoodsFoot({ start: { kind, replaces }, editing, onDetails, onSav
 
   return (
     <>
-      <Notice text={tried && (tried.cause ? problemText(tried.cause) : refusal)} />
+      {tried && write.problem === 'needsSupplier' && form.partyId === null ? (
+        <Notice
+          text={buying ? refusal : t('purchase.sendBack.needsSupplier')}
+          action={{ label: t('purchase.choose'), onPress: onSupplier }}
+        />
+      ) : (
+        <Notice text={tried && (tried.cause ? problemText(tried.cause) : refusal)} />
+      )}
       <Segments
         options={plans}
         value={plan}

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Panel } from '@/components/atom/Panel/Panel';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { Text } from '@/components/ui/Text/Text';
@@ -8,24 +7,22 @@ import { dotted } from '@/src/documents/recordWords';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useToday } from '@/src/hooks/useToday';
 import { chosenTerms } from '@/src/rules/dues';
-import { isDebt, type GoodsKind } from '@/src/rules/goodsForm';
-import { PartyPicker } from '@/src/screen/ledger/PartyPicker';
+import { isDebt, type GoodsForm, type GoodsKind } from '@/src/rules/goodsForm';
 import type { Party } from '@/src/types/records';
-import type { GoodsEditing } from './useGoodsForm';
 
 interface Props {
   kind: GoodsKind;
-  editing: GoodsEditing;
+  form: GoodsForm;
   supplier?: Party;
+  onSupplier: () => void;
   onDetails: () => void;
 }
 
 /** The supplier, the date, the due date and the invoice number. */
-export function GoodsHead({ kind, editing: { form, chooseSupplier }, supplier, onDetails }: Props) {
+export function GoodsHead({ kind, form, supplier, onSupplier, onDetails }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const [choosing, setChoosing] = useState(false);
   const { day = today, note, lines } = form;
   const terms = supplier && isDebt(kind, form) && termsText(chosenTerms(form, day, supplier), { t, format });
   return (
@@ -35,7 +32,7 @@ export function GoodsHead({ kind, editing: { form, chooseSupplier }, supplier, o
           chevron
           icon="truck-outline"
           title={supplier?.name ?? t('ledger.supplier.pick')}
-          onPress={() => setChoosing(true)}
+          onPress={onSupplier}
         />
         <ListRow
           chevron
@@ -48,15 +45,6 @@ export function GoodsHead({ kind, editing: { form, chooseSupplier }, supplier, o
       <Text variant="second">
         {lines.length === 0 ? t(`purchase.${kind}.noLines`) : t('purchase.lineCount', { n: lines.length })}
       </Text>
-      <PartyPicker
-        type="supplier"
-        visible={choosing}
-        onClose={() => setChoosing(false)}
-        onPick={(party) => {
-          chooseSupplier(party?.id ?? null);
-          setChoosing(false);
-        }}
-      />
     </>
   );
 }

@@ -13,9 +13,12 @@ import { layout } from '@/lib/theme';
 import { SKIP, useRead } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
 import { askingFirst } from '@/src/hooks/useLeaveGuard';
-import { suppliedLine, type GoodsKind, type LooseGoods } from '@/src/rules/goodsForm';
+import { peek, quantityField } from '@/src/rules/fields';
+import { amountsOf, suppliedLine, type GoodsKind, type LooseGoods } from '@/src/rules/goodsForm';
 import { isWeighed } from '@/src/rules/money';
 import { purchaseAmounts, usualCost } from '@/src/rules/purchase';
+import { useStockWords } from '@/src/screen/stock/useStockWords';
+import type { Money } from '@/src/types/records';
 import { goodsFields, typedGoods, typedMoney } from './goodsFields';
 import type { GoodsEditing } from './useGoodsForm';
 
@@ -28,26 +31,43 @@ interface Props {
 /** Quantity and cost of a product's line, or the amount and label of an open one. */
 export function GoodsLineSheet({ kind, first, editing }: Props) {
   const { t } = useTranslation();
-  const { language, currency, money, qty, packs } = useFormat();
+  const { language, currency, money, qty } = useFormat();
+  const words = useStockWords();
   const { form, finder, putLine, removeLine, closeLine } = editing;
   const [line, setLine] = useState(first);
+  const [costTyped, setCostTyped] = useState(first.costIs === 'total');
+  // A line total follows the quantity, at this cost of one unit or pack, until it is typed over.
+  const [rate, setRate] = useState<Money | null>(null);
   const { key, productId, unit, packSize, costIs } = line;
   const supply = useRead('supplyOf', productId === null ? SKIP : [productId], form.partyId).data?.[0];
   const product = supply?.product;
   const schema = goodsFields(line, language);
-  const { control, handleSubmit, setValue, formState } = useForm({
+  const { control, handleSubmit, setValue, getValues, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: typedGoods(first, language),
   });
   const read = schema.safeParse(useWatch({ control })).data;
   const amounts = read && purchaseAmounts(read);
 
+  function put(result: LooseGoods, next?: () => void) {
+    closeLine();
+    putLine(result);
+    next?.();
+  }
+
+  // A cost that was checked against the invoice stays, though it needed no typing.
   const submit = (next?: () => void) =>
-    void handleSubmit((result) => {
-      closeLine();
-      putLine(result);
-      next?.();
-    })();
+    void handleSubmit((result) =>
+      put({ ...result, typed: result.typed || costTyped || kind === 'purchase' }, next),
+    )();
+
+  /** A blank cost can wait for Save, so that the next scan is not lost to it. */
+  function goOnTo(code: string) {
+    const next = () => finder.enter(code, code);
+    const uncosted = getValues('cost') === '' && schema.safeParse({ ...getValues(), cost: '0' }).data;
+    if (uncosted) put({ ...uncosted, cost: null }, next);
+    else submit(next);
+  }
 
   function become(next: LooseGoods) {
     setLine(next);
@@ -56,12 +76,26 @@ export function GoodsLineSheet({ kind, first, editing }: Props) {
 
   /** The line comes to the same, whichever of the two is typed. */
   function costAs(next: LooseGoods['costIs']) {
-    const cost = (next === 'total' ? amounts?.total : amounts?.unitPrice) ?? null;
-    if (next !== costIs) become({ ...line, costIs: next, cost, typed: true });
+    if (next === costIs) return;
+    const { total = null, unitPrice = null } = amounts ?? {};
+    become({ ...line, costIs: next, cost: next === 'total' ? total : unitPrice, typed: true });
+    setRate(next === 'total' ? unitPrice : null);
   }
 
+  function followQuantity(text: string) {
+    if (rate === null) return;
+    const typed = peek(quantityField(line, language), text);
+    const total = typed && amountsOf({ ...line, qty: typed, costIs: 'unit', cost: rate }).total;
+    setValue('cost', typedMoney(total, language));
+  }
+
+  /** What was typed stays, since it was meant for the other measure. Any other cost becomes that measure's own. */
   function measureIn(inPacks: boolean) {
-    if (supply && inPacks !== (packSize !== null)) become({ ...suppliedLine(supply, inPacks), key });
+    if (!supply || inPacks === (packSize !== null)) return;
+    const usual = suppliedLine(supply, inPacks);
+    if (costTyped) return setLine({ ...line, packSize: usual.packSize });
+    become({ ...usual, key });
+    setRate(null);
   }
 
   const size = packSize ?? product?.pack?.size;
@@ -69,11 +103,7 @@ export function GoodsLineSheet({ kind, first, editing }: Props) {
   const costName = (of: typeof costIs) =>
     t(`purchase.${of === 'unit' && packSize !== null ? 'packCost' : of}`);
   const field = { control, onSubmitEditing: () => submit() };
-  const number = {
-    ...field,
-    numeric: true,
-    onScan: (code: string) => submit(() => finder.enter(code, code)),
-  };
+  const number = { ...field, numeric: true, onScan: goOnTo };
 
   const footer = (
     <View style={layout.columns}>
@@ -119,7 +149,8 @@ export function GoodsLineSheet({ kind, first, editing }: Props) {
           grow
           name="qty"
           label={t('sell.quantity', { unit: packSize === null ? t(`units.${unit}`) : t('sell.pack') })}
-          hint={product && t('purchase.inStock', { quantity: packs(product.quantity, size, unit) })}
+          hint={product && words.inStock(product)}
+          onChangeText={followQuantity}
         />
         <FormField
           {...number}
@@ -128,7 +159,10 @@ export function GoodsLineSheet({ kind, first, editing }: Props) {
           label={costName(costIs)}
           suffix={currency}
           hint={typeof lastCost === 'number' ? t('purchase.lastCost', { cost: money(lastCost) }) : null}
-          onChangeText={() => setLine({ ...line, typed: true })}
+          onChangeText={() => {
+            setCostTyped(true);
+            setRate(null);
+          }}
         />
       </View>
       <Segments

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { useFlashListContext } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Button } from '@/components/atom/Button/Button';
 import { Empty } from '@/components/molecules/Empty/Empty';
 import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { useTranslation } from '@/lib/i18n';
-import { useList, useRead } from '@/src/hooks/data';
+import { SKIP, useList, useRead } from '@/src/hooks/data';
 import type { Finder } from '@/src/hooks/useFinder';
+import { byId } from '@/src/rules/collections';
 import { OPEN_GOODS, type GoodsLine } from '@/src/rules/goodsForm';
 import type { Product } from '@/src/types/records';
 import { GoodsRow, OfferRow } from './GoodsRow';
@@ -18,20 +20,37 @@ interface Props {
   header: ReactNode;
 }
 
-/** The lines so far, then what is likely to be added. */
-export function GoodsList({ editing: { form, finder, ask }, purchaseId, header }: Props) {
+/** Inside a list whose first rows are the lines, brings each new one into view. */
+function NewLineInView({ count }: { count: number }) {
+  const list = useFlashListContext();
+  const shown = useRef(count);
+  useEffect(() => {
+    if (count > shown.current) void list?.getRef()?.scrollToIndex({ index: count - 1, viewPosition: 0.6 });
+    shown.current = count;
+  }, [count, list]);
+  return null;
+}
+
+/** The lines so far, then what is likely to be added: the other sizes of a style, and what was bought before. */
+export function GoodsList({ editing: { form, finder, familyId, ask }, purchaseId, header }: Props) {
   const { t } = useTranslation();
   const bought = useRead('goodsBought', form.partyId, purchaseId).data ?? [];
+  const sizes = useRead('familyMembers', familyId ?? SKIP).data ?? [];
   const listed = new Set(form.lines.map((line) => line.productId));
   const items: (GoodsLine | Product | 'open')[] = [
     ...form.lines,
-    ...bought.filter(({ id }) => !listed.has(id)),
+    ...byId([...sizes, ...bought].filter(({ id, tracked }) => tracked && !listed.has(id))).values(),
     'open',
   ];
   return (
     <PagedList
       list={{ items }}
-      header={header}
+      header={
+        <>
+          {header}
+          <NewLineInView count={form.lines.length} />
+        </>
+      }
       keyOf={(item) => (item === 'open' ? item : 'key' in item ? String(item.key) : item.id)}
       renderItem={(item) =>
         item === 'open' ? (

@@ -3,6 +3,7 @@ import { useTranslation } from '@/lib/i18n';
 import { dotted, lineDetail, lineName } from '@/src/documents/recordWords';
 import { useFormat } from '@/src/hooks/useFormat';
 import { amountsOf, type GoodsLine } from '@/src/rules/goodsForm';
+import { useStockWords } from '@/src/screen/stock/useStockWords';
 import type { Product } from '@/src/types/records';
 
 export function GoodsRow({ line, onPress }: { line: GoodsLine; onPress: () => void }) {
@@ -22,8 +23,6 @@ export function GoodsRow({ line, onPress }: { line: GoodsLine; onPress: () => vo
 
 /** A product that can be added. */
 export function OfferRow({ product, onPress }: { product: Product; onPress: () => void }) {
-  const { t } = useTranslation();
-  const { name, quantity, pack, unit } = product;
-  const stock = t('purchase.inStock', { quantity: useFormat().packs(quantity, pack?.size, unit) });
-  return <ListRow icon="plus-circle-outline" title={name} subtitle={stock} onPress={onPress} />;
+  const stock = useStockWords().inStock(product);
+  return <ListRow icon="plus-circle-outline" title={product.name} subtitle={stock} onPress={onPress} />;
 }

@@ -5,11 +5,11 @@ import { Page } from '@/components/templates/Page/Page';
 import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
 import { useTranslation } from '@/lib/i18n';
 import { dotted, goodsNamed } from '@/src/documents/recordWords';
-import { useFirstAnswer } from '@/src/hooks/data';
+import { SKIP, useFirstAnswer } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useUnfinished } from '@/src/hooks/useUnfinished';
-import { goodsForm, goodsTotal, type GoodsStart } from '@/src/rules/goodsForm';
+import { goodsForm, goodsTotal, productIdsOf, withProducts, type GoodsStart } from '@/src/rules/goodsForm';
 import { GoodsEntry } from './GoodsEntry';
 
 /** A purchase, goods sent back, or the correction of either. */
@@ -34,10 +34,12 @@ function NewOrUnfinished({ title, start }: { title: string; start: GoodsStart })
   const nav = useNav();
   const { kept, keep } = useUnfinished(start.kind, goodsForm);
   const [chosen, setChosen] = useState<GoodsStart['form']>();
-  const { data: unfinished } = kept;
-  if (unfinished === undefined) return <WaitingPage title={title} onBack={nav.goBack} query={kept} />;
-  if (unfinished === null) return <GoodsEntry start={start} keep={keep} />;
+  const products = useFirstAnswer('getProducts', kept.data ? productIdsOf(kept.data) : SKIP);
+  if (kept.data === null) return <GoodsEntry start={start} keep={keep} />;
+  if (!kept.data || !products.data)
+    return <WaitingPage title={title} onBack={nav.goBack} query={kept.data ? products : kept} />;
 
+  const unfinished = withProducts(kept.data, products.data);
   const { lines, partyId } = start.form;
   const fits = lines.length === 0 && (partyId === null || partyId === unfinished.partyId);
   const form = fits ? unfinished : chosen;

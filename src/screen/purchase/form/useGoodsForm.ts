@@ -3,9 +3,8 @@ import { createStore, useStore } from 'zustand';
 import { i18n, problemText } from '@/lib/i18n';
 import { useRepository } from '@/src/hooks/data';
 import { useFinder } from '@/src/hooks/useFinder';
-import { distinct } from '@/src/rules/collections';
-import { lineLike, suppliedLine, withGoods, withSupplier } from '@/src/rules/goodsForm';
-import type { GoodsForm, LooseGoods } from '@/src/rules/goodsForm';
+import { lineLike, productIdsOf, suppliedLine, withGoods, withSupplier } from '@/src/rules/goodsForm';
+import type { GoodsForm, GoodsStart, LooseGoods } from '@/src/rules/goodsForm';
 import { createQueue } from '@/src/rules/queue';
 import { Refusal, ensure } from '@/src/rules/refusal';
 import type { Picked } from '@/src/rules/scan';
@@ -15,11 +14,12 @@ import { toast } from '@/src/store/toast';
 type Asked = { line: LooseGoods; count: number } | null;
 
 /** The form being entered, and the line whose sheet is open. Changes run in turn, as fast as a scanner makes them. */
-export function useGoodsForm(first: GoodsForm, keep: (form: GoodsForm) => void) {
+export function useGoodsForm({ kind, form: first }: GoodsStart, keep: (form: GoodsForm) => void) {
   const { supplyOf } = useRepository();
   const [store] = useState(() => createStore(() => first));
   const [inTurn] = useState(createQueue);
   const [asked, setAsked] = useState<Asked>(null);
+  const [familyId, setFamilyId] = useState<string>();
   const ask = (line: LooseGoods) => setAsked((last) => ({ line, count: (last?.count ?? 0) + 1 }));
   const present = store.getState;
 
@@ -37,7 +37,10 @@ export function useGoodsForm(first: GoodsForm, keep: (form: GoodsForm) => void) 
   async function take({ product, inPacks, qty, stated, scanned }: Picked) {
     const [supply] = await supplyOf([product.id], present().partyId);
     ensure(supply?.product.tracked, 'productUntracked', product.name);
-    if (!scanned && !stated) return ask(suppliedLine(supply, Boolean(supply.last?.packSize)));
+    setFamilyId(product.family?.id);
+    // Goods that come by the case mostly go back singly.
+    const byTheCase = kind === 'purchase' && Boolean(supply.last?.packSize);
+    if (!scanned && !stated) return ask(suppliedLine(supply, byTheCase));
     const more = suppliedLine(supply, inPacks, qty);
     if (!scanned || qty === null) return ask(more);
     const same = lineLike(present(), more);
@@ -48,6 +51,8 @@ export function useGoodsForm(first: GoodsForm, keep: (form: GoodsForm) => void) 
   return {
     form: useStore(store),
     finder: useFinder({ stockFollows: true, onPick: (picked) => run(() => take(picked)) }),
+    /** Of the product that was picked last. */
+    familyId,
     asked,
     ask,
     update,
@@ -56,7 +61,7 @@ export function useGoodsForm(first: GoodsForm, keep: (form: GoodsForm) => void) 
     removeLine: (key: number) => update({ lines: present().lines.filter((line) => line.key !== key) }),
     chooseSupplier: (partyId: string | null) =>
       run(async () => {
-        const supplies = await supplyOf(distinct(present().lines.map((line) => line.productId)), partyId);
+        const supplies = await supplyOf(productIdsOf(present()), partyId);
         update(withSupplier(present(), partyId, supplies));
       }),
   };

@@ -1,0 +1,90 @@
+import { partyDraft, purchaseDraft } from '../node/support/shop';
+import { choose, openStock, press, sees } from './goods';
+import { button, expect, field, test } from './shop';
+
+test.use({ viewport: { width: 360, height: 640 } });
+
+const COLA = { costPrice: 1000, pack: { size: 24000, price: null, code: null } };
+
+async function startLine(page, name) {
+  await press(page, 'New purchase');
+  await field(page, 'Search or scan a product').fill(name);
+  await button(page, new RegExp(`^${name}`))
+    .first()
+    .click();
+}
+
+test('a line total follows the quantity until it is typed, and then outlasts a switch to cases', async ({
+  page,
+}) => {
+  await openStock(page, { Cola: COLA });
+  await startLine(page, 'Cola');
+  await choose(page, 'Line total');
+  await field(page, 'Quantity (piece)').fill('10');
+  await expect(field(page, 'Line total')).toHaveValue('100.00');
+  await field(page, 'Line total').fill('700');
+  await choose(page, 'Case of 24 pieces');
+  await field(page, 'Quantity (case)').fill('3');
+  await press(page, 'Done', 'Save purchase · ₺700.00');
+  await sees(page, '3 cases + 10');
+});
+
+test('a confirmed cost stays when the supplier is chosen last', async ({ page }) => {
+  await openStock(page, { Bread: {} }, async (shop) => {
+    await shop.saveParty(partyDraft('Bakery', 'supplier'));
+    await shop.savePurchase(purchaseDraft('old', [['Bread', 1000, 900]], { partyId: 'Bakery' }));
+    await shop.savePurchase(purchaseDraft('new', [['Bread', 1000, 1200]]));
+  });
+  await startLine(page, 'Bread');
+  await press(page, 'Done');
+  await choose(page, 'On account');
+  await press(page, 'Save purchase · ₺12.00', 'Choose', /^Bakery/);
+  await expect(button(page, /^Invoice, date and due date/)).toBeVisible();
+  await press(page, 'Save purchase · ₺12.00');
+  await sees(page, 'Purchase saved');
+});
+
+test('a scan is not lost to the line before it, which has no cost yet', async ({ page }) => {
+  await openStock(page, {
+    Salt: { costPrice: null, codes: ['8690000000011'] },
+    Tea: { codes: ['8690000000028'] },
+  });
+  await press(page, 'New purchase');
+  await sees(page, /^Search or scan to add/);
+  await page.keyboard.type('8690000000011\n');
+  await expect(field(page, 'Quantity (piece)')).toBeFocused();
+  await page.keyboard.type('8690000000028\n');
+  await expect(field(page, 'Unit cost')).toHaveValue('90.00');
+  await press(page, 'Done', 'Save purchase · ₺90.00');
+  await field(page, 'Unit cost').fill('5');
+  await press(page, 'Done');
+  await sees(page, 'Save purchase · ₺95.00');
+});
+
+test('one search brings a style’s sizes in, each in sight as it is added', async ({ page }) => {
+  const sizes = ['34', '36', '38', '40', '42', '44', '46'];
+  await openStock(page, {}, async (shop) => {
+    const changes = { salePrice: 90000, costPrice: 40000 };
+    await shop.saveFamily({ id: 'skirt', name: 'Skirt', sizes, colours: [], changes, cells: [] });
+  });
+  await startLine(page, 'Skirt');
+  await press(page, 'Done');
+  for (const size of sizes.slice(1)) {
+    const offer = button(page, `Skirt · ${size} Not counted`);
+    await expect(offer).toBeInViewport({ ratio: 1 });
+    await offer.click();
+    await press(page, 'Done');
+    await expect(button(page, new RegExp(`^Skirt · ${size} 1 piece`))).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('goods that came by the case go back singly', async ({ page }) => {
+  await openStock(page, { Cola: COLA }, async (shop) => {
+    const cases = purchaseDraft('p', [['Cola', 48000, 28800]]);
+    await shop.savePurchase({ ...cases, lines: [{ ...cases.lines[0], packSize: 24000 }] });
+  });
+  await press(page, /^Cola/, 'Send back');
+  await field(page, 'Quantity (piece)').fill('3');
+  await press(page, 'Done', 'Send back · ₺36.00');
+  await sees(page, '2 cases + 7');
+});
