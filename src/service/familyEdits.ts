@@ -26,7 +26,8 @@ const NEW_STYLE = { ...PLAIN_PRODUCT, lowStock: 0, salePrice: undefined };
 
 /**
  * Makes the members that the grid lacks, and passes the changes on to the saved ones. A gap that the grid already had
- * stays one unless something is typed into it, and a member that is left off the grid stays, at the end.
+ * stays one unless something is typed into it, and a member that is left off the grid stays, at the end. An archived
+ * size or colour that is added again comes back.
  */
 export async function saveFamily(context: Context, { changes, ...draft }: FamilyDraft): Promise<Product[]> {
   const { id, name, cells, ...axes } = checked(schemas.familyDraft, draft);
@@ -66,6 +67,8 @@ export async function saveFamily(context: Context, { changes, ...draft }: Family
     },
   );
   await saveProducts(context, drafts);
+  for (const { added, holds } of places)
+    if (added && holds?.product.archived) await setProductArchived(context, holds.product.id, false);
   return familyMembers(context, id);
 }
 

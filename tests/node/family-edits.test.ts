@@ -96,6 +96,15 @@ describe.each(Object.entries(STORAGES))('a style’s grid on %s', (_, open) => {
     expect(await save({ cells: [{ size: 'S', colour: 'Black', startingQuantity: 0 }] })).toHaveLength(4);
   });
 
+  test('an archived size stays away until it is added again', async () => {
+    const before = await shelf();
+    for (const { id, family } of await members())
+      if (family.size === 'M') await shop.setProductArchived(id, true);
+    expect(await save({ sizes: ['S'] })).toHaveLength(2);
+    await save();
+    expect(await shelf()).toEqual(before);
+  });
+
   test.each([
     ['noSizes', { sizes: [], colours: [' '] }],
     ['tooManySizes', { sizes: Array.from({ length: 201 }, (_, size) => String(size)) }],

@@ -28,6 +28,7 @@ async function hangNewStyle({ page, t, look, tap, press, open, type, sees, tab, 
 
   await open(SHIRT);
   await tap('stock.family.addMore');
+  await expect(field(page, t('stock.family.sizes'))).toBeInViewport();
   await type('stock.family.sizes', 'XS, S, M, L, XL');
   await type('stock.family.quantityOf', '2', { name: 'XS · Siyah' });
   await look('more-sizes');

@@ -16,11 +16,13 @@ import { useSettings } from '@/src/hooks/useSettings';
 import { LIMITS } from '@/src/rules/limits';
 import { fold } from '@/src/rules/text';
 import { UNITS } from '@/src/types/records';
+import { GridInputs } from './GridInputs';
 import { PriceInputs } from './PriceInputs';
 import type { FormPart, FormSection } from './productFields';
 
-/** What nearly every product has. */
-export function ProductInputs({ control, facts, asksStock }: FormSection) {
+/** What nearly every product has, and a saved style's grid. */
+export function ProductInputs(section: FormSection) {
+  const { control, facts, asksStock } = section;
   const { t } = useTranslation();
   const { qty } = useFormat();
   const { defaultLowStock } = useSettings();
@@ -50,6 +52,7 @@ export function ProductInputs({ control, facts, asksStock }: FormSection) {
         />
       )}
       <PriceInputs control={control} facts={facts} />
+      {facts?.members && <GridInputs {...section} />}
       {facts?.unitLocked ? (
         <Text variant="caption">{t('stock.editor.unitLocked', { unit: quantity.suffix })}</Text>
       ) : (

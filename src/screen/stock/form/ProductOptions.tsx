@@ -43,9 +43,9 @@ export function ProductOptions(section: FormSection) {
     );
   return (
     <>
-      {(sized || !facts) && (
+      {!facts && (
         <Panel>
-          {!facts && <Switch control={control} name="sized" />}
+          <Switch control={control} name="sized" />
           {sized && <GridInputs {...section} />}
         </Panel>
       )}
