@@ -88,7 +88,7 @@ export const productTables = (shop: MemoryShop): ProductTables => ({
         caseKey,
       ).values(),
     ].map((names) => ({
-      name: names.sort()[0] ?? '',
+      name: [...groupBy(names.sort(), String).values()].sort((a, b) => b.length - a.length)[0]?.[0] ?? '',
       count: names.length,
     })),
 });

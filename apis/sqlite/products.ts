@@ -181,10 +181,13 @@ export const productTables = (db: SqlDriver): ProductTables => ({
       FROM products`,
       [defaultLowStock],
     ),
+  // A category goes by its commonest spelling.
   categories: () =>
     db.all(
-      `SELECT min(category) AS name, count(*) AS count FROM products INDEXED BY products_category
-      WHERE archived = 0 AND categoryKey IS NOT NULL GROUP BY categoryKey`,
+      `SELECT DISTINCT first_value(category) OVER (kin ORDER BY count(*) DESC, category) AS name,
+        sum(count(*)) OVER kin AS count
+      FROM products INDEXED BY products_category WHERE archived = 0 AND categoryKey IS NOT NULL
+      GROUP BY categoryKey, category WINDOW kin AS (PARTITION BY categoryKey)`,
       [],
     ),
 });

@@ -1,7 +1,7 @@
 // Changing many prices by one rule.
 import { z } from 'zod';
 import type { Money, Product } from '../types/records';
-import { HUNDRED_PERCENT, share } from './money';
+import { HUNDRED_PERCENT, share, worth } from './money';
 import * as schemas from './schemas';
 
 /** A percentage or an amount is signed: below zero is a cut. A margin is of the price, as everywhere. */
@@ -32,6 +32,15 @@ export const withPrices = (product: Product, { sale, wholesale, pack }: Prices):
 
 export const samePrices = (a: Prices, b: Prices): boolean =>
   a.sale === b.sale && a.wholesale === b.wholesale && a.pack === b.pack;
+
+/** Whether any of these prices, the wholesale and the pack's too, would lose money. */
+export function isBelowCost(
+  { costPrice, pack }: Product,
+  { sale, wholesale, pack: packPrice }: Prices,
+): boolean {
+  if (pack && packPrice !== null && packPrice < worth(pack.size, costPrice)) return true;
+  return Math.min(sale, wholesale ?? sale) < (costPrice ?? 0);
+}
 
 const STEPS: [from: Money, step: Money][] = [
   [10_000_00, 50_00],

@@ -90,6 +90,16 @@ test('a filter goes with its last product', async ({ page }) => {
   await expect(field(page, 'Search by name or code')).toHaveValue('');
 });
 
+test('a category’s filter goes when its last product moves to another', async ({ page }) => {
+  await openStock(page, { Tea: { category: 'Drnks' }, Salt: {} });
+  await press(page, /^Drnks/, /^Tea/, 'Edit');
+  await field(page, 'Category').fill('Drinks');
+  await press(page, 'Save');
+  await expect(button(page, 'Adjust stock')).toBeVisible();
+  await press(page, 'Back');
+  await expect(button(page, /^Salt/)).toBeVisible();
+});
+
 test('a cost that was wrong is corrected in the sales made since', async ({ page }) => {
   await openStock(page, { Tea: { costPrice: 9000_00 } }, (shop) =>
     shop.saveSale(saleDraft('sale', [['Tea', 2000]])),

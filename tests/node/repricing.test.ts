@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { repriced } from '@/src/rules/repricing';
+import { isBelowCost, repriced } from '@/src/rules/repricing';
 import { STORAGES, openShop, productDraft } from './support/shop';
 
 const newPrices = (fields, rule) =>
@@ -58,6 +58,15 @@ test('case and wholesale prices move in proportion, unless they are left alone',
   });
 });
 
+test.each([
+  [{ sale: 9000, wholesale: 9000, pack: 216000 }, false],
+  [{ sale: 8999, wholesale: null, pack: null }, true],
+  [{ sale: 10000, wholesale: 8999, pack: null }, true],
+  [{ sale: 10000, wholesale: null, pack: 215999 }, true],
+])('%j is below a cost of 90.00: %s', (prices, answer) => {
+  expect(isBelowCost(productDraft('Cola', { pack: { size: 24000 } }), prices)).toBe(answer);
+});
+
 describe.each(Object.entries(STORAGES))('price changes on %s', (_, open) => {
   let shop;
   const change = async (id, value, filter = {}) => {
@@ -83,6 +92,15 @@ describe.each(Object.entries(STORAGES))('price changes on %s', (_, open) => {
     expect(await shop.categories()).toEqual([{ name: 'Drinks', count: 2 }]);
     await change('raise', 10_00, { category: 'Drinks' });
     expect(await prices()).toEqual([22_00, 15_00, 55_00]);
+  });
+
+  test('a category goes by its commonest spelling', async () => {
+    const spellings = ['içecek', 'İçecek', 'İçecek'];
+    await shop.saveProducts(spellings.map((category, at) => productDraft(`Su ${at}`, { category })));
+    expect(await shop.categories()).toEqual([
+      { name: 'Drinks', count: 2 },
+      { name: 'İçecek', count: 3 },
+    ]);
   });
 
   test('a repeated request changes prices once', async () => {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useList, useRead } from '@/src/hooks/data';
 import { useParams } from '@/src/hooks/navigation';
+import { caseKey } from '@/src/rules/text';
 
 export const EVERYTHING = { text: '', category: null as string | null, lowOnly: false, archived: false };
 
@@ -8,6 +9,7 @@ export const EVERYTHING = { text: '', category: null as string | null, lowOnly: 
 export function useStockList() {
   const params = useParams('Stock');
   const summary = useRead('stockSummary').data;
+  const categories = useRead('categories').data;
   const [byName, setByName] = useState(true);
   const catalogue = `${summary?.count} ${summary?.archived}`;
   const arriving = { ...EVERYTHING, lowOnly: params?.lowOnly ?? false };
@@ -21,9 +23,11 @@ export function useStockList() {
   const byFamily = !lowOnly && !archived;
   const list = useList('listProducts', { ...filter, byFamily, sort: byName ? 'name' : 'quantity' });
 
-  // A filter goes with its last product.
+  // A filter goes with its last product, and a category also when that moves to another.
+  const chipGone = category !== null && categories?.every(({ name }) => caseKey(name) !== caseKey(category));
   const emptied = chosen.catalogue !== catalogue && list.items.length === 0 && !list.isPending;
   if (emptied && (text !== '' || category !== null || archived)) change(EVERYTHING);
+  else if (chipGone) change({ category: null });
 
   return { list, summary, filter, change, byName, flipSort: () => setByName(!byName) };
 }

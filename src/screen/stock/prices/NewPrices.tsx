@@ -10,7 +10,7 @@ import { dotted } from '@/src/documents/recordWords';
 import { useWrite } from '@/src/hooks/data';
 import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
-import { pricesOf, repriced, type Prices } from '@/src/rules/repricing';
+import { isBelowCost, pricesOf, repriced, type Prices } from '@/src/rules/repricing';
 import type { Product } from '@/src/types/records';
 import { RuleInputs, readRule, type TypedRule } from './RuleInputs';
 
@@ -28,7 +28,7 @@ interface Preview {
 }
 
 const changes = ({ product, prices }: Preview) => prices.sale !== product.salePrice;
-const belowCost = ({ product, prices }: Preview) => prices.sale < (product.costPrice ?? 0);
+const belowCost = ({ product, prices }: Preview) => isBelowCost(product, prices);
 
 export function NewPrices({ products, initial, onClose, onSaved }: Props) {
   const { t } = useTranslation();
