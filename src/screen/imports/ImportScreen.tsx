@@ -27,13 +27,14 @@ export function ImportScreen() {
   }
 
   const rows = ready ? ready.plan.added.length + ready.plan.updated.length : 0;
+  const committing = saving && percent === 100;
   // Import keeps its place while it works, so a second tap does not land on Cancel.
   const footer = (
     <>
       <WorkProgress
         label={t(saving ? 'csv.saving' : 'csv.reading')}
         percent={percent}
-        onCancel={flow.cancel}
+        onCancel={committing ? undefined : flow.cancel}
       />
       <Notice text={flow.saveError} />
       {ready && (
