@@ -4,7 +4,7 @@ import { dayOf } from '@/src/rules/days';
 import { LIMITS } from '@/src/rules/limits';
 import { backupOf, bringBack, fileOf, restore } from './support/backups';
 import { format1Folder, launch, refused, sell, trading } from './support/phone';
-import { saleDraft } from './support/shop';
+import { productDraft, saleDraft } from './support/shop';
 
 const days = async (keeper) => (await keeper.listCopies()).map((copy) => dayOf(copy.takenAt).slice(5));
 const importNothing = (shop) => shop.runImport({ kind: 'products', rows: [], problems: [] });
@@ -39,6 +39,36 @@ test('a day with the clock in 2206 neither stops the copies nor stays the latest
   await keeper.upkeep();
   expect((await keeper.prepareCopy(null)).summary).toMatchObject({ savedAt: now.toISOString(), sales: 7 });
 });
+
+const ODDITIES = {
+  async 'a voided sale of 2206'({ shop, clock }) {
+    const { now } = clock;
+    clock.now = new Date(2206, 0, 1);
+    await sell(shop, 'far');
+    clock.now = now;
+    await shop.voidRecord('far');
+  },
+  'half an emoji in a name': ({ shop }) => shop.saveProduct(productDraft('half', { name: 'Simit \ud83e' })),
+  async 'a loss that a later cost would take past the limit'({ shop }) {
+    const lost = 1_000_000;
+    await shop.saveProduct(productDraft('gold', { costPrice: null, startingQuantity: lost }));
+    await shop.adjustStock({ id: 'loss', reason: 'loss', lines: [{ productId: 'gold', lost }] });
+    await refused(shop.saveProduct(productDraft('gold', { costPrice: LIMITS.price })), 'totalTooBig');
+  },
+};
+
+test.each(Object.entries(ODDITIES))(
+  'a shop with %s is copied, backed up and restored',
+  async (_name, live) => {
+    const phone = await trading();
+    await live(phone);
+    await phone.keeper.upkeep();
+    expect(await phone.copies()).toEqual(['checked daily']);
+    const text = await backupOf(phone.shop);
+    await restore(phone.keeper, text);
+    expect(await backupOf(phone.shop)).toBe(text);
+  },
+);
 
 test('the shop, with its parked carts, outlasts any number of wrong restores', async () => {
   const { keeper, shop } = await trading();
