@@ -224,7 +224,7 @@ const tr: typeof en = {
   day: 'Tarih',
   dayTitle: 'Satışın tarihi',
   due: 'Vade veya taksit',
-  overdue: 'Vadesi geçen {{amount}} ({{day}})',
+  overdue: 'Geciken {{amount}} ({{day}})',
   countedTitle: 'Sayım geçerli kalsın mı?',
   countedSince: 'O zamandan beri sayılanlar: {{names}}.',
   keepCount: 'Evet, sayılan stok kalsın',

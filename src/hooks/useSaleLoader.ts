@@ -2,7 +2,7 @@ import { newId } from '@/apis/platform/crypto';
 import { i18n, problemText } from '@/lib/i18n';
 import { cartSums, emptyCart } from '@/src/rules/cart';
 import { byId, distinct } from '@/src/rules/collections';
-import { correctedDay } from '@/src/rules/correction';
+import { correctedDates } from '@/src/rules/correction';
 import { dayOf } from '@/src/rules/days';
 import { isKind } from '@/src/rules/records';
 import { Refusal, ensure } from '@/src/rules/refusal';
@@ -63,7 +63,7 @@ export function useSaleLoader() {
     correct: (saleId: string) =>
       load(async () => {
         const saved = await savedSale(repository, saleId);
-        const fresh = { ...correctionCart(saved, newId()), day: correctedDay(saved.sale, dayOf(new Date())) };
+        const fresh = { ...correctionCart(saved, newId()), ...correctedDates(saved.sale, dayOf(new Date())) };
         const { open, parked } = useCartStore.getState();
         const cart = [open, ...parked].find(({ corrects }) => corrects === saleId) ?? fresh;
         switchCart(cart);

@@ -12,14 +12,18 @@ import type {
   SaleLineDraft,
 } from '../types/drafts';
 import type { Day, Line, RecordOf, ShopRecord } from '../types/records';
+import { addDays, daysBetween } from './days';
 import { priceOfLine } from './money';
 import { standing } from './records';
 
 /** The caller gives it a new id. */
 type Correction<Draft> = Omit<Draft, 'id'>;
 
-/** The day that a correction starts from. What a wrong clock dated ahead is offered today. */
-export const correctedDay = ({ day }: ShopRecord, today: Day): Day => (day < today ? day : today);
+/** The dates that a correction starts from. What a wrong clock dated ahead is offered today, with the same term. */
+export function correctedDates({ day, due }: ShopRecord, today: Day) {
+  const shift = Math.min(daysBetween(day, today), 0);
+  return { day: addDays(day, shift), due: due && addDays(due, shift) };
+}
 
 const replacing = ({ id, day, note }: ShopRecord) => ({ corrects: id, day, note });
 const replacingAmount = (record: ShopRecord) => ({ ...replacing(record), amount: Math.abs(record.total) });

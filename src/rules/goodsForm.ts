@@ -4,7 +4,7 @@ import type { PurchaseDraft } from '../types/drafts';
 import { PAY_METHODS, UNITS } from '../types/records';
 import type { Day, Language, Line, Money, Product, Quantity, RecordOf, ShopRecord } from '../types/records';
 import { byId, distinct, sumOf } from './collections';
-import { correctedDay, purchaseCorrection, purchaseLineDraft } from './correction';
+import { correctedDates, purchaseCorrection, purchaseLineDraft } from './correction';
 import { purchaseDraft } from './draftSchemas';
 import { requiredNumber } from './fields';
 import { LIMITS } from './limits';
@@ -69,7 +69,7 @@ export function correctionForm(
   return {
     ...draft,
     id,
-    day: correctedDay(record, today),
+    ...correctedDates(record, today),
     lines: record.lines.map((line) => {
       const { name, unit, position } = line;
       return { ...purchaseLineDraft(line), name, unit, key: position, typed: true };

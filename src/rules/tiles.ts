@@ -21,8 +21,11 @@ export function categoryColours(names: string[], chosen: Settings['categoryColou
   return colours;
 }
 
+/** A line does not break inside "1 L" or "500 ml". */
+export const withWholeSizes = (name: string) => name.replace(/(\d) (?=\S{1,2}( |$))/g, '$1\u00a0');
+
 const letterWidth = (letter: string) => {
-  if (/[ iıIİl.,'’·:!j]/.test(letter)) return 0.29;
+  if (/[\siıIİl.,'’·:!j]/.test(letter)) return 0.29;
   if (/[frt1()/-]/.test(letter)) return 0.42;
   if (/[mwMW%]/.test(letter)) return 0.94;
   return letter === letter.toLowerCase() ? 0.61 : 0.71;

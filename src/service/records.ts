@@ -4,7 +4,7 @@ import { isVoidable } from '../rules/kinds';
 import { searchWords } from '../rules/text';
 import type { DayRange, LinkedRecord, Method, RecordKind, ShopRecord } from '../types/records';
 import { PAGE_SIZE, one, pageOfRecords, withPartyNames, type Context } from './context';
-import { recordsBehind, recordsOfKinds, type Cursor } from './reportRecords';
+import { recordsOfKinds, recordsPaidBy, type Cursor } from './reportRecords';
 
 export async function getRecord({ tables }: Context, id: string): Promise<LinkedRecord> {
   const record = await one(withPartyNames(tables, await tables.getRecords([id])));
@@ -18,7 +18,7 @@ export interface RecordFilter {
   /** A sale's number, or words from the party, the note, the open lines and any one product. */
   text?: string;
   range?: DayRange;
-  /** Only standing sales that were paid this way, or partly so. */
+  /** Only standing sales and returns that were paid this way, or partly so. */
   method?: Method;
 }
 
@@ -28,16 +28,15 @@ export async function listRecords(context: Context, filter: RecordFilter, cursor
   const words = searchWords(text);
   if (words.length === 0) {
     return method
-      ? recordsBehind(context, method, range ?? ALL_TIME, cursor)
+      ? recordsPaidBy(context, method, range ?? ALL_TIME, cursor)
       : recordsOfKinds(context, { kinds, range, before: cursor });
   }
-  if (method && !(await context.tables.lastDayWith(method, range ?? ALL_TIME)))
-    return { items: [], next: null };
   const digits = /^#?(\d{1,15})$/.exec(text.trim())?.[1];
   const number = digits === undefined ? null : Number(digits);
   const search = { words, number, range, method, before: cursor?.seq, limit: PAGE_SIZE };
   const found: ShopRecord[] = [];
-  for (const kind of method ? (['sale'] as const) : kinds) {
+  const soldSo = !method || (await context.tables.lastDayWith(method, range ?? ALL_TIME));
+  for (const kind of kinds.filter((each) => each !== 'sale' || soldSo)) {
     found.push(...(await context.tables.searchRecords({ ...search, kind })));
   }
   return pageOfRecords(

@@ -1,31 +1,56 @@
 // The records behind what a report shows.
-import { ascending } from '../rules/collections';
+import { ascending, distinct } from '../rules/collections';
 import { addDays, oneDay } from '../rules/days';
 import { figuresOf, kindsBehind } from '../rules/figures';
 import { filterFor } from '../rules/subjects';
-import type { Day, DayRange, RecordKind, ShopRecord } from '../types/records';
+import type { Day, DayRange, Method, RecordKind, ShopRecord } from '../types/records';
 import type { Figure, RecordSubject } from '../types/reports';
 import type { RecordQuery } from '../types/storage';
 import { PAGE_SIZE, pageOfRecords, withPartyNames, type Context } from './context';
 
 export type Cursor = Pick<ShopRecord, 'day' | 'seq'>;
 
-/** The standing records that add to a figure, newest first. Days on which it is zero are not read. */
-export async function recordsBehind({ tables }: Context, figure: Figure, range: DayRange, cursor?: Cursor) {
-  const dayUpTo = (to: Day) => tables.lastDayWith(figure, { from: range.from, to });
+/** Newest first, out of the records that add to any of the figures. Days on which they are zero are not read. */
+async function recordsAmong(
+  { tables }: Context,
+  figures: Figure[],
+  isWanted: (record: ShopRecord) => unknown,
+  range: DayRange,
+  cursor?: Cursor,
+) {
+  async function lastDayUpTo(to: Day) {
+    const days: (Day | null)[] = [];
+    for (const figure of figures) days.push(await tables.lastDayWith(figure, { from: range.from, to }));
+    const day = distinct(days).sort().at(-1);
+    const kinds = figures.flatMap((figure, index) => (days[index] === day ? kindsBehind(figure) : []));
+    return day && { kinds, range: oneDay(day) };
+  }
   const found: ShopRecord[] = [];
   let place = cursor;
-  let day = await dayUpTo(cursor?.day ?? range.to);
+  let day = await lastDayUpTo(cursor?.day ?? range.to);
   while (day && found.length < PAGE_SIZE / 2) {
-    const query = { kinds: kindsBehind(figure), range: oneDay(day), before: place, limit: PAGE_SIZE };
-    const records = await tables.findRecords(query);
-    found.push(...records.filter((record) => figuresOf(record)[figure]));
+    const records = await tables.findRecords({ ...day, before: place, limit: PAGE_SIZE });
+    found.push(...records.filter(isWanted));
     place = records.at(-1) ?? place;
-    if (records.length < PAGE_SIZE) day = await dayUpTo(addDays(day, -1));
+    if (records.length < PAGE_SIZE) day = await lastDayUpTo(addDays(day.range.to, -1));
   }
   const next = place && day ? { day: place.day, seq: place.seq } : null;
   return { items: await withPartyNames(tables, found), next };
 }
+
+/** The standing records that add to a figure. */
+export const recordsBehind = (context: Context, figure: Figure, range: DayRange, cursor?: Cursor) =>
+  recordsAmong(context, [figure], (record) => figuresOf(record)[figure], range, cursor);
+
+/** The standing sales that were paid this way, or partly so, and the returns that were refunded so. */
+export const recordsPaidBy = (context: Context, method: Method, range: DayRange, cursor?: Cursor) =>
+  recordsAmong(
+    context,
+    [method, method === 'credit' ? 'returns' : `${method}Refunds`],
+    (record) => figuresOf(record)[record.kind === 'return' && record.method === method ? 'returns' : method],
+    range,
+    cursor,
+  );
 
 /** Newest first. Each kind is read by itself, because its own index passes over the sales in between. */
 export async function recordsOfKinds(

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, test } from '@jest/globals';
 import fc from 'fast-check';
 import { barcodeEnding, countFor, productFromSearch, requestIn, wordForms } from '@/src/rules/picking';
 import { codeToKeep, pickedBy, tapped } from '@/src/rules/scan';
-import { categoryColours, nameInTwo } from '@/src/rules/tiles';
+import { categoryColours, nameInTwo, withWholeSizes } from '@/src/rules/tiles';
 import { STORAGES, openShop, partyDraft, productDraft, saleDraft } from './support/shop';
 
 describe('what the box holds', () => {
@@ -82,6 +82,7 @@ describe('tiles', () => {
   test('a long name keeps its end', () => {
     expect(nameInTwo('Tam Yağlı Günlük Pastörize Süt 500 ml', 7)?.[1]).toBe('Süt 500 ml');
     expect(nameInTwo('Tam Buğday Ekmeği', 7)).toBeNull();
+    expect(withWholeSizes('Yağ 1 L 2 Adet')).toBe('Yağ 1\u00a0L 2 Adet');
   });
 
   test('categories differ in colour while colours last, and a chosen one stays', () => {

@@ -24,7 +24,7 @@ export interface InputProps extends TextInputProps {
   invalid?: boolean;
   before?: ReactNode;
   after?: ReactNode;
-  /** For a decimal field, which never takes a scanned code as its number: gets that code. */
+  /** Gets a scanned code in place of the field. A decimal field never takes one anyway. */
   onScan?: (code: string) => void;
   ref?: Ref<NativeInput>;
 }
@@ -67,7 +67,7 @@ export function Input({
   useEffect(() => offerFocus(), []);
   useEffect(() => void (refused > 0 && reselect()), [refused]);
 
-  const asNumber: TextInputProps = {
+  const guarded: TextInputProps = {
     // iOS's decimal pad has no Return key without it.
     enterKeyHint: rest.enterKeyHint ?? 'done',
     // A scanner's Enter must leave the focus here.
@@ -100,7 +100,7 @@ export function Input({
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           placeholderTextColor={colors.faint}
           {...rest}
-          {...(decimal && asNumber)}
+          {...((decimal || onScan) && guarded)}
           ref={input}
           onFocus={(event) => {
             claimFocus();
@@ -117,7 +117,7 @@ export function Input({
         />
         {after}
       </View>
-      {refused > 0 && <ErrorLine text={i18n.t('kit.notANumber')} />}
+      {refused > 0 && <ErrorLine text={i18n.t('kit.scanRefused')} />}
     </>
   );
 }

@@ -58,7 +58,7 @@ export function HistoryPage({ kinds, searchLabel, methods = [], empty, children,
       <RecordList
         key={[range?.from, range?.to, method].join()}
         list={list}
-        amountOf={method ? saleSplit[method] : signedTotal}
+        amountOf={(record) => (method && record.kind === 'sale' ? saleSplit[method] : signedTotal)(record)}
         empty={narrowed ? <Empty title={t('history.noMatch')} hint={t('history.noMatchHint')} /> : empty}
       />
       {children}

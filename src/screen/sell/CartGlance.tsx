@@ -5,7 +5,7 @@ import { Tap } from '@/components/ui/Tap/Tap';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { layout, size, space } from '@/lib/theme';
-import { lineName } from '@/src/documents/recordWords';
+import { dotted, lineName } from '@/src/documents/recordWords';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { cartSums, lastLine } from '@/src/rules/cart';
 import { chargedLines } from '@/src/rules/exchange';
@@ -61,7 +61,8 @@ function LastLine() {
       </Text>
     );
   }
-  const second = line.productId === null ? total : detail;
+  // A tab's own chip may be out of sight.
+  const second = dotted(cart.name, line.productId === null ? total : detail);
   return (
     <Tap
       aria-label={`${t('sell.editLine')}: ${name}, ${second}`}

@@ -12,6 +12,7 @@ import { useQuietRanking } from '@/src/hooks/useQuietRanking';
 import { useStoredCarts } from '@/src/hooks/useStoredCarts';
 import { inTurn, openCart, useCartStore } from '@/src/store/cart';
 import { EMPTY_BOX } from '@/src/store/finder';
+import { useTill } from '@/src/store/till';
 import { CartTabs } from './CartTabs';
 import { Shelf } from './Shelf';
 import { BAR_HEIGHT, PANEL_ROOM, Till } from './Till';
@@ -39,6 +40,14 @@ export function SellScreen() {
     () =>
       useCartStore.subscribe(({ saving }, before) => {
         if (saving && !before.saving) store.setState({ ...EMPTY_BOX, keyboard: false });
+      }),
+    [store],
+  );
+  // A result that was weighed or taken by the case ends the search, as one that was tapped does.
+  useEffect(
+    () =>
+      useTill.subscribe(({ questions }, before) => {
+        if (questions.length < before.questions.length) store.setState(EMPTY_BOX);
       }),
     [store],
   );

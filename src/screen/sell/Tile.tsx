@@ -12,7 +12,7 @@ import { oneOf, quantityIn } from '@/src/rules/cart';
 import { isWeighed } from '@/src/rules/money';
 import { listPriceOf } from '@/src/rules/prices';
 import { hasRealStock, isLow } from '@/src/rules/stock';
-import { nameInTwo } from '@/src/rules/tiles';
+import { nameInTwo, withWholeSizes } from '@/src/rules/tiles';
 import { openCart, useCartStore } from '@/src/store/cart';
 import { askAboutLine, showSheet } from '@/src/store/till';
 import type { CategoryColour, ListedProduct, Product } from '@/src/types/records';
@@ -45,7 +45,8 @@ export const Tile = memo(function Tile({ product, width, colour, wholesale, onCh
   const { group, unit, pinned, pack } = product;
   const inCart = useCartStore((state) => quantityIn(state.open, group?.id ?? product.id));
   const name = (group && product.family?.name) || product.name;
-  const halves = nameInTwo(name, (width - BESIDE_NAME) / NAME_SIZE);
+  const shown = withWholeSizes(name);
+  const halves = nameInTwo(shown, (width - BESIDE_NAME) / NAME_SIZE);
   const varies = group !== undefined && group.highestPrice > group.lowestPrice;
   const listPrice = varies ? group.lowestPrice : listPriceOf(product, { wholesale });
   const price = listPrice === 0 && !varies ? t('sell.askPrice') : money(listPrice) + (varies ? '+' : '');
@@ -85,7 +86,7 @@ export const Tile = memo(function Tile({ product, width, colour, wholesale, onCh
         ]}
       >
         <Text numberOfLines={halves ? 1 : 2} style={styles.name}>
-          {halves ? halves[0] : name}
+          {halves ? halves[0] : shown}
         </Text>
         {halves && (
           <Text numberOfLines={1} ellipsizeMode="head" style={styles.name}>

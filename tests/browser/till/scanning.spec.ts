@@ -137,3 +137,20 @@ test('words that find nothing become the new product’s name', async ({ page })
   await press('Save');
   await asks('80.00');
 });
+
+test('a weighed result ends the search, and a scan never becomes a line’s label', async ({ page }) => {
+  const { press, answer, scan, box, sees, asks } = await openCounter(page);
+  await page.keyboard.type('chee');
+  await press(/^Weigh Cheese/);
+  await answer('Quantity (kg)', '0.5');
+  await expect(box).toHaveValue('');
+  await press('Open amount');
+  await field(page, 'Amount').fill('5');
+  const label = page.getByRole('dialog').getByRole('textbox').last();
+  await label.focus();
+  await scan(CODES.milk);
+  await sees('That was a barcode');
+  await expect(label).toHaveValue('');
+  await page.keyboard.press('Enter');
+  await asks('105.00');
+});

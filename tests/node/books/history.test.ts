@@ -40,7 +40,10 @@ workedCases((inShop) => {
         [{ range: oneDay('2026-03-01'), text: 'tea' }, ''],
         [{ method: 'card' }, 'card both'],
         [{ method: 'card', text: 'tea' }, 'card both'],
-        [{ method: 'cash', text: 'tea' }, 'both'],
+        [{ method: 'cash' }, 'back both'],
+        [{ method: 'cash', text: 'tea' }, 'back both'],
+        [{ method: 'credit' }, 'gas'],
+        [{ method: 'cash', text: 'tea', range: oneDay('2026-03-03') }, 'back'],
       ]) {
         expect([filter, await found(shop, filter)]).toEqual([filter, ids]);
       }

@@ -1,4 +1,5 @@
 import { expect, test } from '@jest/globals';
+import { correctedDates } from '@/src/rules/correction';
 import * as days from '@/src/rules/days';
 
 const range = (from, to = from) => ({ from, to });
@@ -79,4 +80,11 @@ test.each([
   ],
 ])('a range is compared with %s', (_, shown, today, before) => {
   expect(days.comparisonRange(shown, today)).toEqual(before);
+});
+
+test('a correction brings a record that was dated ahead to today, with its term', () => {
+  const dates = (day, due) => correctedDates({ day, due }, '2026-03-02');
+  expect(dates('2027-03-01', '2027-03-15')).toEqual({ day: '2026-03-02', due: '2026-03-16' });
+  expect(dates('2026-02-01', '2026-04-01')).toEqual({ day: '2026-02-01', due: '2026-04-01' });
+  expect(dates('2027-03-01', null)).toEqual({ day: '2026-03-02', due: null });
 });

@@ -16,7 +16,7 @@ import { useFormat } from '@/src/hooks/useFormat';
 import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { useToday } from '@/src/hooks/useToday';
 import { balanceDelta } from '@/src/rules/balance';
-import { correctedDay } from '@/src/rules/correction';
+import { correctedDates } from '@/src/rules/correction';
 import { pastDay, peek, requiredNumber } from '@/src/rules/fields';
 import { balanceWarning, quickAmounts } from '@/src/rules/ledger';
 import { plainMoney } from '@/src/rules/numbers';
@@ -67,7 +67,8 @@ export function MoneySheet(props: Props) {
       ? { ...props.party, dues: [], balance: props.party.balance - balanceDelta(corrects) }
       : props.party,
   );
-  const [terms, setTerms] = useState<DueDraft>({ due: corrects?.due, instalments: corrects?.instalments });
+  const dates = corrects && correctedDates(corrects, today);
+  const [terms, setTerms] = useState<DueDraft>({ due: dates?.due, instalments: corrects?.instalments });
   const amountField = requiredNumber('money', schemas.amount, format.language);
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(
@@ -75,7 +76,7 @@ export function MoneySheet(props: Props) {
     ),
     defaultValues: {
       amount: corrects ? plainMoney(Math.abs(corrects.total), format.language) : '',
-      day: corrects ? correctedDay(corrects, today) : today,
+      day: dates?.day ?? today,
       note: corrects?.note ?? '',
     },
   });

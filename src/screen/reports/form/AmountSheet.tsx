@@ -12,7 +12,7 @@ import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { useToday } from '@/src/hooks/useToday';
-import { correctedDay } from '@/src/rules/correction';
+import { correctedDates } from '@/src/rules/correction';
 import { requiredNumber } from '@/src/rules/fields';
 import { plainMoney } from '@/src/rules/numbers';
 import * as schemas from '@/src/rules/schemas';
@@ -42,7 +42,7 @@ export function AmountSheet({ title, children, corrects, write, save, onSaved, o
   const today = useToday();
   const { newId } = useDevice();
   const [id] = useState(() => newId());
-  const [day, setDay] = useState(corrects ? correctedDay(corrects, today) : null);
+  const [day, setDay] = useState(corrects ? correctedDates(corrects, today).day : null);
   const fields = z.object({
     amount: requiredNumber('money', schemas.amount, format.language),
     note: schemas.note,

@@ -81,8 +81,8 @@ export function LineSheet({ question }: { question: LineQuestion }) {
   ];
   const per = measure === 'packs' ? t('sell.pack') : t(`units.${unit}`);
   const priceFirst = productId !== null && defaultValues.unitPrice === '' && !question.blank;
-  const field = { control, onSubmitEditing: () => void submit() };
-  const number = { ...field, numeric: true, grow: true, onScan: refuseScan };
+  const field = { control, onSubmitEditing: () => void submit(), onScan: refuseScan };
+  const number = { ...field, numeric: true, grow: true };
 
   const footer = (
     <View style={layout.columns}>
