@@ -165,7 +165,7 @@ describe('an amount', () => {
     expect(input).toHaveDisplayValue('12');
     expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(0, 2);
     expect(TextInput.prototype.blur).not.toHaveBeenCalled();
-    expect(spoken()).toEqual(['That was a barcode. The number here is unchanged.']);
+    expect(spoken()).toEqual(['That was a barcode. Nothing here has changed.']);
     expect(onSubmit).not.toHaveBeenCalled();
 
     await enter('86900017', 200);
