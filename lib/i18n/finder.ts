@@ -33,7 +33,7 @@ const tr: typeof en = {
   skip: 'Yok say: {{code}}',
   newProduct: 'Yeni ürün',
   addToProduct: 'Bir ürüne ekle',
-  bringBack: 'Geri getir',
+  bringBack: 'Arşivden çıkar',
   whose: '{{code}} hangi ürünün?',
   onWhat: 'Bu barkod neyin üstünde?',
   codeAdded: 'Barkod eklendi: {{name}}',

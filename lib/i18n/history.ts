@@ -74,7 +74,7 @@ const tr: typeof en = {
   usualPrice: 'Normal fiyat',
   moreLines: 'Diğer satırları göster ({{n}})',
   saving: 'Toplam indiriminiz',
-  toAccount: 'Borçtan düş',
+  toAccount: 'Borçtan düşme',
   subtotal: 'Ara toplam',
   discount: 'İndirim',
   total: 'Toplam',

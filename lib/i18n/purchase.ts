@@ -64,7 +64,7 @@ const en = {
 const tr: typeof en = {
   history: 'Alışlar',
   none: 'Henüz alış yok',
-  noneHint: 'Aldığınız malı girin; stok ve maliyet kendiliğinden güncellenir.',
+  noneHint: 'Aldığınız malı girin; stok ve alış fiyatı kendiliğinden güncellenir.',
   search: 'Ürün ara veya okut',
   noMatch: 'Stoku tutulan ürünlerde bulunamadı.',
   inStock: 'Stok: {{quantity}}',

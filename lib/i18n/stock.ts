@@ -60,7 +60,7 @@ const tr: typeof en = {
   title: 'Stok',
   add: 'Ürün ekle',
   search: 'Ad veya kodla ara',
-  value: 'Stok değeri (maliyet)',
+  value: 'Stok değeri (alış fiyatıyla)',
   all: 'Tümü',
   lowOnly: 'Yalnız azalanlar',
   archived: 'Arşivde',

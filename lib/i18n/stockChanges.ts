@@ -142,7 +142,7 @@ const tr: typeof en = {
     othersToo: 'Koli ve toptan fiyatlar da',
     stays: 'Değişmiyor',
     needsCost: 'Alış fiyatı gerekli',
-    someBelowCost: '{{total}} ürün maliyetin altında kalıyor',
+    someBelowCost: '{{total}} ürün alış fiyatının altında kalıyor',
     last: {
       raise: '{{day}}: {{total}} ürüne {{by}} zam',
       lower: '{{day}}: {{total}} ürüne {{by}} indirim',

@@ -106,7 +106,7 @@ const tr: typeof en = {
     category: 'Kategori',
     categoryExample: 'örn. İçecekler',
     profit: 'Birim başına kârınız {{amount}}, kâr oranı %{{percent}}.',
-    loss: 'Fiyat, maliyetin {{amount}} altında.',
+    loss: 'Fiyat, alış fiyatının {{amount}} altında.',
     more: 'Diğer seçenekler',
     tracked: 'Stokunu takip et',
     trackedHint: 'Fincan kahve gibi siparişle hazırlananlarda kapatın.',

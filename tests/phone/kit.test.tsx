@@ -76,10 +76,10 @@ describe('a second touch', () => {
   });
 });
 
-test('errors, results and toasts are announced once, and standing notices never', async () => {
+test('errors, results and toasts are announced once, and quiet notices never', async () => {
   const page = (error) => (
     <Page title="Payment">
-      <Notice standing tone="amber" text="No backup yet" />
+      <Notice quiet tone="amber" text="No backup yet" />
       <Notice tone="green" text="Counted" />
       <Field label="Amount" error={error} />
     </Page>

@@ -14,15 +14,15 @@ interface Props {
   action?: { label: string; onPress: () => void };
   onClose?: () => void;
   /** A fact about the page and no answer to an action, so it is neither announced nor scrolled to. */
-  standing?: boolean;
+  quiet?: boolean;
 }
 
 /** An error (red), a warning (amber) or a result (green) scrolls into view and is announced. */
-export function Notice({ text, tone = 'red', action, onClose, standing }: Props) {
+export function Notice({ text, tone = 'red', action, onClose, quiet }: Props) {
   const { tones } = useTheme();
   const { t } = useTranslation();
   const urgent = tone === 'red' || tone === 'amber';
-  const view = useAttention(!standing && (urgent || tone === 'green') ? text : null);
+  const view = useAttention(!quiet && (urgent || tone === 'green') ? text : null);
   if (!text) return null;
   return (
     <View

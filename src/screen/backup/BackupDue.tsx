@@ -9,7 +9,7 @@ export function BackupDue() {
   if (!due) return null;
   return (
     <Panel>
-      <Notice standing tone="amber" text={text} />
+      <Notice quiet tone="amber" text={text} />
       <ExportFlow shareOnly />
     </Panel>
   );

@@ -11,7 +11,7 @@ export function BackupReminder() {
   if (!due) return null;
   return (
     <Notice
-      standing
+      quiet
       tone="amber"
       text={text}
       action={{ label: t('backup.backUp'), onPress: () => nav.navigate('Backup') }}

@@ -31,7 +31,7 @@ export function BackupScreen() {
             <ValueRow label={t('backup.last')} value={savedAt ? format.moment(savedAt) : t('backup.never')} />
           )}
         </Loaded>
-        <Notice standing tone={unsaved.due ? 'amber' : 'blue'} text={unsaved.text} />
+        <Notice quiet tone={unsaved.due ? 'amber' : 'blue'} text={unsaved.text} />
         <ExportFlow />
       </Panel>
       <DailyBackup />

@@ -24,7 +24,7 @@ export function DailyBackup() {
         onChange={(on) => (on ? choose() : stop())}
       />
       <Notice
-        standing
+        quiet
         text={chosen?.failed ? t('backup.dailyFailed') : null}
         action={{ label: t('backup.chooseFolder'), onPress: choose }}
       />

@@ -9,7 +9,7 @@ export function DamageBar() {
   return (
     <SafeAreaView edges={['bottom', 'left', 'right']}>
       <Notice
-        standing
+        quiet
         text={t('backup.readOnly')}
         action={{
           label: t('backup.restoreHeading'),

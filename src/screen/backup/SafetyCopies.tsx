@@ -21,7 +21,7 @@ export function SafetyCopies() {
     <>
       <Heading>{t('backup.copies')}</Heading>
       <Text variant="second">{t('backup.copiesHint', { most: LIMITS.safetyCopies })}</Text>
-      <Notice standing tone="amber" text={noRoom ? t('problems.noRoom') : null} />
+      <Notice quiet tone="amber" text={noRoom ? t('problems.noRoom') : null} />
       <RestoreSteps restore={restore} />
       <Loaded query={useSafetyCopies()}>
         {(copies) => (

@@ -31,7 +31,7 @@ export function RecordPage() {
     <Page title={receiptTitle(linked, t)} onBack={nav.goBack} footer={<RecordActions linked={linked} />}>
       {record.day > today && record.voidedAt === null && (
         <Notice
-          standing
+          quiet
           tone="amber"
           text={t(kindOf(record).correctable ? 'history.aheadCorrect' : 'history.aheadVoid')}
         />

@@ -76,7 +76,7 @@ function Headline({ overview, today }: { overview: Overview; today: Day }) {
     <>
       {overview.aheadDay && (
         <Notice
-          standing
+          quiet
           tone="amber"
           text={t('reports.ahead.notice', { day: format.day(overview.aheadDay) })}
           action={{ label: t('reports.ahead.open'), onPress: openAhead }}

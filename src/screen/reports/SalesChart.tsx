@@ -73,13 +73,13 @@ function Plot({ summary, shown, onOpen }: { summary: Summary; shown: Bar; onOpen
   const format = useFormat();
   const [width, setWidth] = useState(0);
   const placed = width > 0 ? placeBars(summary, width, format) : [];
-  const standing = placed.filter(({ bar }) => bar.sales > 0);
+  const withSales = placed.filter(({ bar }) => bar.sales > 0);
 
   return (
     <View aria-hidden style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <Svg width={width} height={CHART.height}>
         <Path d={`M0 ${CHART.baseline}H${width}`} stroke={colors.line} />
-        {standing.map(({ bar, box }) => (
+        {withSales.map(({ bar, box }) => (
           <Rect
             key={bar.label}
             {...box}
@@ -105,7 +105,7 @@ function Plot({ summary, shown, onOpen }: { summary: Summary; shown: Bar; onOpen
             ),
         )}
       </Svg>
-      {standing.map(({ bar, middle, slot }) => (
+      {withSales.map(({ bar, middle, slot }) => (
         <Tap
           key={bar.label}
           testID={`bar-${bar.label}`}

@@ -73,7 +73,7 @@ function WaysBack({ main, takenAt }: { main: boolean; takenAt: string | undefine
     <>
       {takenAt && (
         <>
-          <Notice standing tone="amber" text={t('backup.latestCopy', { time: format.moment(takenAt) })} />
+          <Notice quiet tone="amber" text={t('backup.latestCopy', { time: format.moment(takenAt) })} />
           <Button
             kind={main ? 'primary' : 'secondary'}
             icon="backup-restore"

@@ -187,7 +187,7 @@ export function GoodsLineSheet({ kind, first, editing }: Props) {
             hint={t('purchase.priceNow', { price: money(product.salePrice), unit: t(`units.${unit}`) })}
           />
           {amounts && amounts.unitCost > (read.newSalePrice ?? product.salePrice) && (
-            <Notice standing tone="amber" text={t('purchase.belowCost')} />
+            <Notice quiet tone="amber" text={t('purchase.belowCost')} />
           )}
         </>
       )}

@@ -107,13 +107,13 @@ export function GridInputs({ control, facts, asksStock }: FormSection) {
         autoCapitalize="words"
       />
       <Notice
-        standing
+        quiet
         tone="amber"
         text={
           renamed?.holds && t('stock.family.renamed', { from: nameOf(renamed.holds), to: nameOf(renamed) })
         }
       />
-      <Notice standing tone="amber" text={leftOff && t('stock.family.leftOff', { name: nameOf(leftOff) })} />
+      <Notice quiet tone="amber" text={leftOff && t('stock.family.leftOff', { name: nameOf(leftOff) })} />
       {cells.length > 0 && tracked && asksStock && (
         <>
           <Text variant="label" tone="muted">

@@ -54,7 +54,7 @@ function LiveMargin({ control }: FormPart) {
   const cost = parseTyped(typed[1], 'money', language);
   if (price === null || cost === null) return null;
   if (price < cost)
-    return <Notice standing tone="amber" text={t('stock.editor.loss', { amount: money(cost - price) })} />;
+    return <Notice quiet tone="amber" text={t('stock.editor.loss', { amount: money(cost - price) })} />;
   return (
     <Text variant="second" tone="green">
       {t('stock.editor.profit', {

@@ -68,7 +68,7 @@ export function NewPrices({ products, initial, onClose, onSaved }: Props) {
   const footer = (
     <>
       <Notice
-        standing
+        quiet
         tone="amber"
         text={losing > 0 ? t('stock.prices.someBelowCost', { total: losing }) : null}
       />
