@@ -1,6 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { fonts } from '@/lib/theme';
 import { RepositoryContext } from '@/src/hooks/data';
 import { KeeperContext } from '@/src/hooks/useKeeper';
 import { useUpkeep } from '@/src/hooks/useUpkeep';
@@ -11,13 +13,14 @@ import { CrashBoundary } from './CrashBoundary';
 import { Gate } from './Gate';
 import { keeper, openShop } from './openShop';
 
-/** Opens the database, upgrading it if it must, and then shows the app. */
+/** Opens the database while the fonts load, upgrading it if it must, and then shows the app. */
 export function Launch() {
   const client = useQueryClient();
   const turn = useShopState((state) => state.turn);
   const [opened, setOpened] = useState(false);
   const [upgraded, setUpgraded] = useState<number | null>(null);
-  const showing = opened || upgraded !== null;
+  const [fontsLoaded, fontError] = useFonts(fonts);
+  const showing = (fontsLoaded || Boolean(fontError)) && (opened || upgraded !== null);
   useUpkeep(keeper);
 
   useEffect(() => {
@@ -29,7 +32,8 @@ export function Launch() {
     if (showing) hideSplash();
   }, [showing]);
 
-  if (!opened) return upgraded === null ? null : <Updating percent={upgraded} />;
+  if (!showing) return null;
+  if (!opened) return <Updating percent={upgraded ?? 0} />;
   return (
     <KeeperContext value={keeper}>
       <RepositoryContext value={keeper.repository}>

@@ -1,5 +1,4 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useFonts } from 'expo-font';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -18,7 +17,6 @@ import {
   MAX_TEXT_SCALE,
   TextScaleContext,
   ThemeContext,
-  fonts,
   layout,
   themedStyles,
   themes,
@@ -53,7 +51,6 @@ function Providers() {
   const styles = useStyles();
   const materialTheme = useMaterialTheme();
   const [queryClient] = useState(createQueryClient);
-  const [fontsLoaded, fontError] = useFonts(fonts);
   const ground = useTheme().colors.page;
   // The window shows through while the phone turns or a screen slides.
   useEffect(() => {
@@ -66,7 +63,7 @@ function Providers() {
           <PaperProvider theme={materialTheme}>
             <StatusBar style="auto" />
             <View style={layout.fill} onTouchEnd={followFinger}>
-              {(fontsLoaded || fontError) && <Launch />}
+              <Launch />
             </View>
           </PaperProvider>
         </QueryClientProvider>
