@@ -4,7 +4,8 @@ import { inRange } from '@/src/rules/days';
 import { dueIn, lastDueOf, nextDueOf } from '@/src/rules/dues';
 import { standing } from '@/src/rules/records';
 import { fold, ledgerSearchKey, sortKey } from '@/src/rules/text';
-import type { DayRange, Party, PartyType } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
+import type { DayRange, PartyType } from '@/src/types/records';
 import type { PartyTables } from '@/src/types/storage';
 import { falling, holds, patch, pick, rising, slice, sorted, type MemoryShop, type Order } from './shop';
 

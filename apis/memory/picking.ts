@@ -2,8 +2,9 @@ import { groupBy } from '@/src/rules/collections';
 import { WORD_BREAKS } from '@/src/rules/picking';
 import { standing } from '@/src/rules/records';
 import { fold, productSearchKey, productSortKey } from '@/src/rules/text';
-import type { Product } from '@/src/types/records';
-import type { MatchQuery, PickingTables } from '@/src/types/storage';
+import type { Product } from '@/src/types/products';
+import type { MatchQuery } from '@/src/types/queries';
+import type { PickingTables } from '@/src/types/storage';
 import { activeProducts } from './products';
 import { rising, slice, sorted, type MemoryShop } from './shop';
 

@@ -1,7 +1,7 @@
 import { groupBy, sumOf } from '@/src/rules/collections';
 import { hasRealStock, isLow, stockValue } from '@/src/rules/stock';
 import { caseKey, codeKey, codesOf, fold, productSearchKey, productSortKey } from '@/src/rules/text';
-import type { Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
 import type { ProductTables } from '@/src/types/storage';
 import { falling, holds, patch, pick, rising, slice, sorted, type MemoryShop } from './shop';
 

@@ -1,6 +1,9 @@
 import { ascending } from '@/src/rules/collections';
-import type { Debt, Party, Product, ShopRecord } from '@/src/types/records';
-import type { Changes, Slice } from '@/src/types/storage';
+import type { Debt, Party } from '@/src/types/parties';
+import type { Product } from '@/src/types/products';
+import type { Slice } from '@/src/types/queries';
+import type { ShopRecord } from '@/src/types/records';
+import type { Changes } from '@/src/types/storage';
 
 /** Maps keep entry order. Their values are replaced, never changed, so a copy of the maps is a snapshot. */
 export const copyShop = (shop?: MemoryShop): MemoryShop => ({

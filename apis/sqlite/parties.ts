@@ -1,10 +1,11 @@
 import { ALL_TIME } from '@/src/rules/days';
 import { nextDueOf } from '@/src/rules/dues';
 import { ledgerSearchKey, partySearchKey, sortKey } from '@/src/rules/text';
+import type { Debt, Party } from '@/src/types/parties';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
-import type { Debt, Party } from '@/src/types/records';
+import type { PartyQuery } from '@/src/types/queries';
 import type { LedgerSide } from '@/src/types/reports';
-import type { DebtRecord, PartyQuery, PartyTables } from '@/src/types/storage';
+import type { DebtRecord, PartyTables } from '@/src/types/storage';
 import {
   LIST,
   allOf,

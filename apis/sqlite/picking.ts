@@ -1,7 +1,8 @@
 import { LIMITS } from '@/src/rules/limits';
 import { WORD_BREAKS } from '@/src/rules/picking';
 import type { SqlDriver } from '@/src/types/platform';
-import type { MatchQuery, PickingTables } from '@/src/types/storage';
+import type { MatchQuery } from '@/src/types/queries';
+import type { PickingTables } from '@/src/types/storage';
 import { LIST, allOf, keyOf, list, type Clause } from './sql';
 
 const BREAK = `[${WORD_BREAKS}]`;

@@ -2,9 +2,10 @@ import { distinct } from '@/src/rules/collections';
 import { stockValue } from '@/src/rules/stock';
 import { caseKey, codeKey, codesOf, productSearchKey, productSortKey, sortKey } from '@/src/rules/text';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
-import type { Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
+import type { ProductQuery } from '@/src/types/queries';
 import type { StockSummary } from '@/src/types/reports';
-import type { ProductQuery, ProductTables } from '@/src/types/storage';
+import type { ProductTables } from '@/src/types/storage';
 import { LIST, allOf, firstRow, forRows, fromJson, holdsWords, list, replacing, type Stored } from './sql';
 
 const FIELDS = [

@@ -1,7 +1,8 @@
 import { LIMITS } from '@/src/rules/limits';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
+import type { HistoryQuery, RecordQuery } from '@/src/types/queries';
 import type { Day, Line, ShopRecord } from '@/src/types/records';
-import type { HistoryQuery, RecordQuery, RecordReads } from '@/src/types/storage';
+import type { RecordReads } from '@/src/types/storage';
 import { holdsSold } from './productTotals';
 import { LINE_FIELDS, RECORD_FIELDS } from './recordFields';
 import { matchingRecords } from './recordSearch';

@@ -1,7 +1,7 @@
 // Finding records by words. Each place in which a word can stand is followed through an index of its own.
 import type { SqlDriver } from '@/src/types/platform';
+import type { RecordSearch } from '@/src/types/queries';
 import type { DayRange } from '@/src/types/records';
-import type { RecordSearch } from '@/src/types/storage';
 import { allOf, firstRow, fromJson, kindIn, list, movementsOf, type Clause } from './sql';
 
 /** Up to this many products and parties, each one's history is followed. With more, the newest records fill a page. */

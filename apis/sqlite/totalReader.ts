@@ -1,7 +1,8 @@
 import { endOfDay } from '@/src/rules/days';
 import { NO_FIGURES } from '@/src/rules/figures';
 import type { SqlDriver } from '@/src/types/platform';
-import type { DayRange, Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
+import type { DayRange } from '@/src/types/records';
 import type { Figures, Grain, Volume } from '@/src/types/reports';
 import type { TotalTables } from '@/src/types/storage';
 import { coverOf, hourPeriod, labelOf, periodsOf, summed } from './periods';

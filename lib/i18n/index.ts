@@ -2,7 +2,7 @@ import { createInstance } from 'i18next';
 import { createContext, use } from 'react';
 import { initReactI18next } from 'react-i18next';
 import { Refusal, asProblem } from '@/src/rules/refusal';
-import { LANGUAGES, type Language } from '@/src/types/records';
+import { LANGUAGES, type Language } from '@/src/types/settings';
 import { backup } from './backup';
 import { common } from './common';
 import { csv } from './csv';

@@ -1,4 +1,5 @@
-import type { Language, Method, Reason, RecordKind, Unit } from '@/src/types/records';
+import type { Method, Reason, RecordKind, Unit } from '@/src/types/records';
+import type { Language } from '@/src/types/settings';
 
 export type Words<Key extends string> = Record<Language, Record<Key, string>>;
 

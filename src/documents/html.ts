@@ -2,7 +2,7 @@
 // Scripts and remote addresses in the HTML would run on iOS, so all text is escaped.
 import { light } from '@/lib/theme/palettes';
 import { sumOf } from '@/src/rules/collections';
-import type { Language } from '@/src/types/records';
+import type { Language } from '@/src/types/settings';
 
 /** In CSS pixels, with room to spare on A4 at either platform's scale. */
 export const PAGE_WIDTH = 520;

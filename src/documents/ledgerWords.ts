@@ -5,7 +5,8 @@ import { passesLimit } from '@/src/rules/balance';
 import { daysBetween } from '@/src/rules/days';
 import { overdueOf } from '@/src/rules/dues';
 import { goesBack } from '@/src/rules/kinds';
-import type { Day, DueTerms, Line, Money, Party, PartyType, ShopRecord } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
+import type { Day, DueTerms, Line, Money, PartyType, ShopRecord } from '@/src/types/records';
 import { dotted, methodName, recordTitle } from './recordWords';
 
 const HALF_A_YEAR = 180;

@@ -1,6 +1,7 @@
 import type { Wording } from '@/lib/format';
 import { overdueOf } from '@/src/rules/dues';
-import type { Day, Party } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
+import type { Day } from '@/src/types/records';
 
 /** The balance, what of it is overdue, and what falls due next. */
 export function reminderText(party: Party, shop: string, today: Day, { t, format }: Wording): string {

@@ -1,7 +1,9 @@
 import type { Wording } from '@/lib/format';
 import { overdueOf } from '@/src/rules/dues';
 import { isKind } from '@/src/rules/records';
-import type { Day, DayRange, Money, Party, Settings, ShopRecord } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
+import type { Day, DayRange, Money, ShopRecord } from '@/src/types/records';
+import type { Settings } from '@/src/types/settings';
 import { a4Document, textWidth, valueTable, type Column, type PrintRow, type Section } from './html';
 import { dueMark, ledgerTitle, namedLines, termsText } from './ledgerWords';
 import { detailsNote } from './receipt';

@@ -10,7 +10,7 @@ import { pricedSale } from '@/src/rules/sale';
 import { finishSale, inTurn, openCart, useCartStore } from '@/src/store/cart';
 import { toast } from '@/src/store/toast';
 import type { Cart } from '@/src/types/drafts';
-import type { Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
 import { useRepository, useWrite } from './data';
 import { useSettings } from './useSettings';
 

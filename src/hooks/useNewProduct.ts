@@ -1,5 +1,5 @@
 import { useEffect, useId } from 'react';
-import type { Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
 import type { NewProduct } from '@/src/types/routes';
 import { useNav } from './navigation';
 

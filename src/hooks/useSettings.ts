@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 import { DEFAULT_SETTINGS } from '@/src/rules/blanks';
-import type { Settings } from '@/src/types/records';
+import type { Settings } from '@/src/types/settings';
 
 export const BEFORE_FIRST_RUN: Settings = { ...DEFAULT_SETTINGS, shopName: '', createdAt: '' };
 

@@ -1,6 +1,7 @@
 // What a sale does to the stock on show, so that nothing need be read again.
+import type { ListedProduct, Product } from '@/src/types/products';
 import type { Cart } from '../types/drafts';
-import type { ListedProduct, Product, Quantity } from '../types/records';
+import type { Quantity } from '../types/records';
 import type { StockSummary } from '../types/reports';
 import { takenBy } from './cart';
 import { sumOf } from './collections';

@@ -1,4 +1,5 @@
-import type { Account, Day, DayRange, Debt, Money, Party, ShopRecord } from '../types/records';
+import type { Account, Debt, Party } from '@/src/types/parties';
+import type { Day, DayRange, Money, ShopRecord } from '../types/records';
 import { ALL_TIME, addDays } from './days';
 import { kindOf } from './kinds';
 

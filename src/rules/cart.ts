@@ -1,5 +1,7 @@
+import type { Party } from '@/src/types/parties';
+import type { Product } from '@/src/types/products';
 import type { Cart, CartLine, LooseLine } from '../types/drafts';
-import type { Method, Money, Party, Product, Quantity } from '../types/records';
+import type { Method, Money, Quantity } from '../types/records';
 import { sumOf } from './collections';
 import { chargedLines } from './exchange';
 import { LIMITS } from './limits';

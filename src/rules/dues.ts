@@ -1,6 +1,7 @@
 // Due dates and instalments.
+import type { Account, Debt, Party } from '@/src/types/parties';
 import type { DueDraft } from '../types/drafts';
-import type { Account, Day, DayRange, Debt, DueTerms, Money, Party } from '../types/records';
+import type { Day, DayRange, DueTerms, Money } from '../types/records';
 import type { DebtRecord } from '../types/storage';
 import { unsettled } from './balance';
 import { ascending, groupBy, sumOf } from './collections';

@@ -1,5 +1,5 @@
 // A style's lists of sizes and colours, and the grid that they make.
-import type { FamilyMember, Product } from '../types/records';
+import type { FamilyMember, Product } from '@/src/types/products';
 import { groupBy } from './collections';
 import { LIMITS } from './limits';
 import { caseKey } from './text';

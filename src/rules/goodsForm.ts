@@ -1,8 +1,10 @@
 // A purchase, or goods to send back, while it is being entered. It is kept as it is until it is saved or given up.
 import { z } from 'zod';
+import type { Product } from '@/src/types/products';
+import type { Language } from '@/src/types/settings';
 import type { PurchaseDraft } from '../types/drafts';
 import { PAY_METHODS, UNITS } from '../types/records';
-import type { Day, Language, Line, Money, Product, Quantity, RecordOf, ShopRecord } from '../types/records';
+import type { Day, Line, Money, Quantity, RecordOf, ShopRecord } from '../types/records';
 import { byId, distinct, sumOf } from './collections';
 import { correctedDates, purchaseCorrection, purchaseLineDraft } from './correction';
 import { purchaseDraft } from './draftSchemas';

@@ -1,8 +1,9 @@
 // The credit book: what is written in it by hand, and what it offers.
+import type { Debt, Party } from '@/src/types/parties';
+import type { LedgerView } from '@/src/types/queries';
 import type { EntryDraft, PurchaseDraft, SaleDraft } from '../types/drafts';
-import type { Day, DayRange, Debt, Money, Party, ShopRecord } from '../types/records';
+import type { Day, DayRange, Money, ShopRecord } from '../types/records';
 import type { LedgerSide } from '../types/reports';
-import type { LedgerView } from '../types/storage';
 import { passesLimit } from './balance';
 import { ALL_TIME, inRange } from './days';
 import { dueBy, dueIn, overdueOf } from './dues';

@@ -1,5 +1,6 @@
 // Numbers as text, both ways, without ever passing through a float.
-import type { Language, Money, Quantity } from '../types/records';
+import type { Language } from '@/src/types/settings';
+import type { Money, Quantity } from '../types/records';
 
 export type Mark = '.' | ',';
 export type NumberKind = 'money' | 'weight' | 'count';

@@ -1,4 +1,5 @@
-import type { Money, Product } from '../types/records';
+import type { Product } from '@/src/types/products';
+import type { Money } from '../types/records';
 import { HUNDRED_PERCENT, share, worth } from './money';
 
 type Priced = Pick<Product, 'salePrice' | 'wholesalePrice' | 'pack'>;

@@ -1,5 +1,6 @@
+import type { Product } from '@/src/types/products';
 import type { PurchaseLineDraft } from '../types/drafts';
-import type { LastBought, Money, Product, Quantity } from '../types/records';
+import type { LastBought, Money, Quantity } from '../types/records';
 import { ONE, priceOfLine, share, worth } from './money';
 
 /** A typed line total is what is owed, to the kuruş; the price of one unit or pack, and the cost, follow from it. */

@@ -1,4 +1,5 @@
-import type { Line, Product, RecordKind, RecordOf, ShopRecord } from '../types/records';
+import type { Product } from '@/src/types/products';
+import type { Line, RecordKind, RecordOf, ShopRecord } from '../types/records';
 import { groupBy } from './collections';
 
 /** The place and turn of a record that comes after all so far. Posting makes it the record's own `seq`. */

@@ -1,4 +1,5 @@
-import type { Day, Product, Quantity } from '../types/records';
+import type { Product } from '@/src/types/products';
+import type { Day, Quantity } from '../types/records';
 import { dayOf, lengthOf } from './days';
 import { LIMITS } from './limits';
 import { ONE } from './money';

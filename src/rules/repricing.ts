@@ -1,6 +1,7 @@
 // Changing many prices by one rule.
 import { z } from 'zod';
-import type { Money, Product } from '../types/records';
+import type { Product } from '@/src/types/products';
+import type { Money } from '../types/records';
 import { HUNDRED_PERCENT, share, worth } from './money';
 import * as schemas from './schemas';
 

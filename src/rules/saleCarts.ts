@@ -1,6 +1,7 @@
 // A saved sale as a cart again: to correct it, to repeat it, or to exchange some of its goods.
+import type { Product } from '@/src/types/products';
 import type { Cart, CartLine, Exchange, ReturnDraft } from '../types/drafts';
-import type { Line, Product, RecordOf, ShopRecord } from '../types/records';
+import type { Line, RecordOf, ShopRecord } from '../types/records';
 import { emptyCart, oneOf } from './cart';
 import { sumOf } from './collections';
 import { saleCorrection, saleLineDraft } from './correction';

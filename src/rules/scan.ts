@@ -1,5 +1,7 @@
 // What a scanned code stands for.
-import type { LabelReading, Money, Product, Quantity } from '../types/records';
+import type { Product } from '@/src/types/products';
+import type { LabelReading } from '@/src/types/settings';
+import type { Money, Quantity } from '../types/records';
 import { sumOf } from './collections';
 import { ONE, fitsUnit, isWeighed } from './money';
 import { codeKey, codesOf } from './text';

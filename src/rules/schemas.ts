@@ -1,7 +1,8 @@
 // What each value may be. Forms, the repository and imports all check with these.
 import { z } from 'zod';
+import { CATEGORY_COLOURS, LABEL_READINGS, LANGUAGES } from '@/src/types/settings';
 import type { Problem } from '../types/problems';
-import { CATEGORY_COLOURS, LABEL_READINGS, LANGUAGES, PARTY_TYPES, UNITS } from '../types/records';
+import { PARTY_TYPES, UNITS } from '../types/records';
 import { distinct } from './collections';
 import { ALL_TIME, inRange } from './days';
 import { distinctNames } from './familyGrid';

@@ -1,6 +1,8 @@
 // A quantity typed as whole packs and loose units, and a count of the shelves that is still under way.
 import { z } from 'zod';
-import type { Language, Product, Quantity } from '../types/records';
+import type { Product } from '@/src/types/products';
+import type { Language } from '@/src/types/settings';
+import type { Quantity } from '../types/records';
 import { byId, sumOf } from './collections';
 import { kindOfUnit, optionalNumber } from './fields';
 import { ONE, worth } from './money';

@@ -1,5 +1,6 @@
+import type { Product, Stock } from '@/src/types/products';
 import type { Costing, Goods } from '../types/kinds';
-import type { Line, Money, Product, Quantity, ShopRecord, Stock, VoidableKind } from '../types/records';
+import type { Line, Money, Quantity, ShopRecord, VoidableKind } from '../types/records';
 import type { CostLine } from '../types/storage';
 import { sumOf } from './collections';
 import { KINDS } from './kinds';

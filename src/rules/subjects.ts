@@ -1,7 +1,7 @@
 // Which records a list behind a report holds, and how much of each one it is about.
+import type { RecordQuery } from '@/src/types/queries';
 import type { Money, RecordKind, ShopRecord } from '../types/records';
 import type { RecordSubject } from '../types/reports';
-import type { RecordQuery } from '../types/storage';
 import { sumOf } from './collections';
 import { kindsBehind } from './figures';
 import { kindOf, kindsWhere } from './kinds';

@@ -1,5 +1,8 @@
 // SQLite compares only ASCII sensibly, and localeCompare is slow on Android, so rows carry keys made here.
-import type { Language, Party, Product, ShopRecord } from '../types/records';
+import type { Party } from '@/src/types/parties';
+import type { Product } from '@/src/types/products';
+import type { Language } from '@/src/types/settings';
+import type { ShopRecord } from '../types/records';
 
 /** Without case or accents. I, İ, ı and i are one letter. */
 export const fold = (text: string): string =>

@@ -1,8 +1,8 @@
 // What follows from a party's records beside the balance: how old its debts are, and what falls due.
+import type { Debt, Party } from '@/src/types/parties';
 import { unsettled } from '../rules/balance';
 import { byId, sumOf } from '../rules/collections';
 import { unsettledDues } from '../rules/dues';
-import type { Debt, Party } from '../types/records';
 import type { Tables } from '../types/storage';
 
 /** Only the latest debts are unsettled, so they are read in growing batches until they cover the balance. */

@@ -1,8 +1,8 @@
 // Finding products.
+import type { ListedProduct } from '@/src/types/products';
 import { ascending, distinct } from '../rules/collections';
 import { matchCode, scaleLabel, type Scan } from '../rules/scan';
 import { searchWords, sortKey } from '../rules/text';
-import type { ListedProduct } from '../types/records';
 import { pageAt, type Context, type Paged } from './context';
 import { withGroups } from './families';
 import { preferences } from './settings';

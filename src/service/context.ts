@@ -1,8 +1,10 @@
+import type { Product } from '@/src/types/products';
+import type { Slice } from '@/src/types/queries';
 import { byId, distinct } from '../rules/collections';
 import { BLANK_RECORD, LAST } from '../rules/records';
 import { ensure } from '../rules/refusal';
-import type { Day, NamedRecord, Product, RecordKind, RecordOf, ShopRecord, Stamp } from '../types/records';
-import type { Slice, Tables } from '../types/storage';
+import type { Day, NamedRecord, RecordKind, RecordOf, ShopRecord, Stamp } from '../types/records';
+import type { Tables } from '../types/storage';
 
 /** What an action works with. Its stamp is taken once, so all that it saves shares one moment. */
 export interface Context {

@@ -1,11 +1,12 @@
 // Keeps the costs of lines already entered true, when a product's history changes or its cost becomes known.
+import type { Product } from '@/src/types/products';
 import { inChunks, sumOf } from '../rules/collections';
 import { costMetBy, dropsOut, inHistoryOrder, recosted } from '../rules/costHistory';
 import { kindOf, kindsWhere } from '../rules/kinds';
 import { linesByProduct } from '../rules/records';
 import { ensureValueFits, stockDelta, type Holding } from '../rules/stock';
 import { tallyOf } from '../rules/tally';
-import type { Product, ShopRecord } from '../types/records';
+import type { ShopRecord } from '../types/records';
 import type { CostStep, Tables } from '../types/storage';
 import { one, productsById, type Context } from './context';
 

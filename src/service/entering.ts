@@ -1,4 +1,6 @@
 // What every record with a chosen date goes through: saving once, dating back, and taking another's place.
+import type { Party } from '@/src/types/parties';
+import type { Product } from '@/src/types/products';
 import { distinct, groupBy } from '../rules/collections';
 import { isAfter } from '../rules/drawer';
 import { sideOf } from '../rules/kinds';
@@ -6,7 +8,7 @@ import { LAST, TURNS, lineFor, linesByProduct, standing } from '../rules/records
 import { ensure } from '../rules/refusal';
 import { stockDelta } from '../rules/stock';
 import type { PaidNow, RecordDraft } from '../types/drafts';
-import type { Party, PartyType, Product, ShopRecord } from '../types/records';
+import type { PartyType, ShopRecord } from '../types/records';
 import { activeProduct, chosenDay, newRecord, one, productsById, type Context } from './context';
 import { post } from './posting';
 import { blankAgain, companionsOf, voiding } from './voids';

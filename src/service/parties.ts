@@ -1,3 +1,5 @@
+import type { Party } from '@/src/types/parties';
+import type { LedgerView, PartyQuery } from '@/src/types/queries';
 import { EMPTY_ACCOUNT, bandRanges } from '../rules/balance';
 import { byId } from '../rules/collections';
 import { ALL_TIME } from '../rules/days';
@@ -6,8 +8,8 @@ import { checked, ensure } from '../rules/refusal';
 import * as schemas from '../rules/schemas';
 import { ledgerSearchWords } from '../rules/text';
 import type { PartyDraft } from '../types/drafts';
-import type { Party, PartyType, ShopRecord } from '../types/records';
-import type { LedgerView, PartyQuery, Tables } from '../types/storage';
+import type { PartyType, ShopRecord } from '../types/records';
+import type { Tables } from '../types/storage';
 import { PAGE_SIZE, chosenDay, newRecord, one, pageAt, type Context } from './context';
 import { post } from './posting';
 import { preferences } from './settings';

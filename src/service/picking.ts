@@ -1,10 +1,11 @@
 // The products on offer wherever one is picked: at the till, in a purchase and in a count.
 import { z } from 'zod';
+import type { ListedProduct, Product } from '@/src/types/products';
+import type { Language } from '@/src/types/settings';
 import { byId, distinct } from '../rules/collections';
 import { lastDays } from '../rules/days';
 import { requestIn, wordForms } from '../rules/picking';
 import { searchWords } from '../rules/text';
-import type { Language, ListedProduct, Product } from '../types/records';
 import { activeProduct, pageAt, productsById, type Context, type Paged } from './context';
 import { familyMembers, withGroups } from './families';
 import { saveProduct } from './products';

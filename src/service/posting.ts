@@ -1,11 +1,13 @@
 // The one way in which records reach the books, so that stock, costs, balances and totals move together.
+import type { Party } from '@/src/types/parties';
+import type { Product } from '@/src/types/products';
 import { balanceDelta } from '../rules/balance';
 import { byId, distinct } from '../rules/collections';
 import { kindOf } from '../rules/kinds';
 import { linesByProduct } from '../rules/records';
 import { ensureValueFits, makesReal, meet } from '../rules/stock';
 import { tallyOf } from '../rules/tally';
-import type { Line, Party, Product, ShopRecord } from '../types/records';
+import type { Line, ShopRecord } from '../types/records';
 import type { Tables } from '../types/storage';
 import { settleAccounts } from './accounts';
 import { productsById } from './context';

@@ -1,3 +1,4 @@
+import type { Product } from '@/src/types/products';
 import { dayOf, startOfDay } from '../rules/days';
 import { kindsWhere } from '../rules/kinds';
 import { fitsUnit } from '../rules/money';
@@ -6,7 +7,7 @@ import { Refusal, checked, ensure } from '../rules/refusal';
 import * as schemas from '../rules/schemas';
 import { caseKey, codesOf } from '../rules/text';
 import type { CostDraft, ProductDraft } from '../types/drafts';
-import type { Money, Product, RecordKind, ShopRecord, Unit } from '../types/records';
+import type { Money, RecordKind, ShopRecord, Unit } from '../types/records';
 import type { Tables } from '../types/storage';
 import { activeProduct, chosenDay, newRecord, one, productsById, type Context } from './context';
 import type { Amendment } from './costs';

@@ -1,11 +1,11 @@
 // The records behind what a report shows.
+import type { RecordQuery } from '@/src/types/queries';
 import { ascending, distinct } from '../rules/collections';
 import { addDays, oneDay } from '../rules/days';
 import { figuresOf, kindsBehind } from '../rules/figures';
 import { filterFor } from '../rules/subjects';
 import type { Day, DayRange, Method, RecordKind, ShopRecord } from '../types/records';
 import type { Figure, RecordSubject } from '../types/reports';
-import type { RecordQuery } from '../types/storage';
 import { PAGE_SIZE, pageOfRecords, withPartyNames, type Context } from './context';
 
 export type Cursor = Pick<ShopRecord, 'day' | 'seq'>;

@@ -1,4 +1,5 @@
 // Reports read the totals that each write keeps up to date, never the sales themselves.
+import type { Slice } from '@/src/types/queries';
 import { sumOf } from '../rules/collections';
 import { addDays, comparisonRange, lengthOf, spanOf } from '../rules/days';
 import { sumFigures, withResults } from '../rules/figures';
@@ -15,7 +16,7 @@ import type {
   SlowMover,
   Volume,
 } from '../types/reports';
-import type { Slice, Tables } from '../types/storage';
+import type { Tables } from '../types/storage';
 import { PAGE_SIZE, pageAt, productsById, type Context } from './context';
 
 const TOP: Slice = { offset: 0, limit: 10 };

@@ -1,10 +1,10 @@
 // A change of many prices, which can be taken back. The latest few are kept beside the books.
 import { z } from 'zod';
+import type { Product } from '@/src/types/products';
 import { checked, ensure } from '../rules/refusal';
 import { priceRule, prices, pricesOf, samePrices, takenBack, withPrices } from '../rules/repricing';
 import type { PriceRule, Prices } from '../rules/repricing';
 import * as schemas from '../rules/schemas';
-import type { Product } from '../types/records';
 import type { Tables } from '../types/storage';
 import { activeProduct, productsById, type Context } from './context';
 import { readState, writeState } from './settings';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import type { Settings } from '@/src/types/settings';
 import { DEFAULT_SETTINGS } from '../rules/blanks';
 import { checked } from '../rules/refusal';
 import * as schemas from '../rules/schemas';
-import type { Settings } from '../types/records';
 import type { Tables } from '../types/storage';
 import type { Context } from './context';
 

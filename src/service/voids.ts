@@ -1,10 +1,11 @@
 // A void marks its record and adds a `void` record, which moves the goods back.
+import type { Product } from '@/src/types/products';
 import { distinct } from '../rules/collections';
 import { isVoidable } from '../rules/kinds';
 import { isKind, lineAfter, standing } from '../rules/records';
 import { ensure } from '../rules/refusal';
 import { makesReal } from '../rules/stock';
-import type { Product, ShopRecord } from '../types/records';
+import type { ShopRecord } from '../types/records';
 import type { Tables } from '../types/storage';
 import { newRecord, one, productsById, type Context } from './context';
 import { post } from './posting';

@@ -1,5 +1,7 @@
 // Going through whole tables a batch at a time, in entry order.
-import type { Party, Product, ShopRecord } from '../types/records';
+import type { Party } from '@/src/types/parties';
+import type { Product } from '@/src/types/products';
+import type { ShopRecord } from '../types/records';
 import type { Tables } from '../types/storage';
 
 const BATCH = { records: 500, lines: 1500 };

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import type { Scan } from '@/src/rules/scan';
-import type { Product, Quantity } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
+import type { Quantity } from '@/src/types/records';
 
 /** A scan that found no active product. */
 export interface Miss {

@@ -1,4 +1,6 @@
 // What the owner asks to have saved. The caller makes each id, so a repeated request saves once.
+import type { Party } from './parties';
+import type { Product, Stock } from './products';
 import type {
   AdjustReason,
   Day,
@@ -7,11 +9,8 @@ import type {
   Method,
   Money,
   OwnCashReason,
-  Party,
   PayMethod,
-  Product,
   Quantity,
-  Stock,
   Unit,
 } from './records';
 

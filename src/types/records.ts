@@ -11,7 +11,6 @@ export interface DayRange {
   to: Day;
 }
 
-export const LANGUAGES = ['en', 'tr'] as const;
 export const UNITS = ['piece', 'kg', 'litre', 'metre', 'box'] as const;
 export const PARTY_TYPES = ['customer', 'supplier'] as const;
 export const PAY_METHODS = ['cash', 'card', 'transfer'] as const;
@@ -24,10 +23,7 @@ export const ENTRY_REASONS = ['charge', 'writeOff', 'correction'] as const;
 export const PAYMENT_REASONS = ['settlement', 'refund'] as const;
 export const OWN_CASH_REASONS = ['putIn', 'takenOut'] as const;
 export const DRAWER_REASONS = ['dayBegan', 'counted'] as const;
-export const LABEL_READINGS = ['weight', 'price'] as const;
-export const CATEGORY_COLOURS = ['green', 'amber', 'red', 'blue', 'teal', 'stone', 'accent'] as const;
 
-export type Language = (typeof LANGUAGES)[number];
 export type Unit = (typeof UNITS)[number];
 export type PartyType = (typeof PARTY_TYPES)[number];
 export type PayMethod = (typeof PAY_METHODS)[number];
@@ -36,113 +32,6 @@ export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 export type AdjustReason = (typeof ADJUST_REASONS)[number];
 export type EntryReason = (typeof ENTRY_REASONS)[number];
 export type OwnCashReason = (typeof OWN_CASH_REASONS)[number];
-export type LabelReading = (typeof LABEL_READINGS)[number];
-export type CategoryColour = (typeof CATEGORY_COLOURS)[number];
-
-export interface Settings {
-  shopName: string;
-  currency: string;
-  defaultLowStock: Quantity;
-  language: Language;
-  /** Address, phone or IBAN, for receipts, statements and reminders. */
-  shopDetails: string | null;
-  /** What a scale's label holds. Null until the owner has said. */
-  scaleLabels: LabelReading | null;
-  /** By each category's `caseKey`. */
-  categoryColours: { category: string; colour: CategoryColour }[];
-  createdAt: string;
-}
-
-export interface Stock {
-  quantity: Quantity;
-  /** Null is unknown, which is not zero. */
-  costPrice: Money | null;
-  /** False from a blank starting quantity until a count or a purchase makes the quantity real. */
-  counted: boolean;
-}
-
-export interface Pack {
-  size: Quantity;
-  /** Null is the size times the unit price. */
-  price: Money | null;
-  code: string | null;
-}
-
-/** A product's place among the sizes and colours of one style. */
-export interface FamilyMember {
-  /** The family's id and name. */
-  id: string;
-  name: string;
-  size: string | null;
-  colour: string | null;
-  position: number;
-}
-
-export interface Product extends Stock {
-  id: string;
-  name: string;
-  codes: string[];
-  unit: Unit;
-  salePrice: Money;
-  wholesalePrice: Money | null;
-  pack: Pack | null;
-  family: FamilyMember | null;
-  /** Null follows the shop's default. */
-  lowStock: Quantity | null;
-  warnLow: boolean;
-  tracked: boolean;
-  pinned: boolean;
-  category: string | null;
-  archived: boolean;
-  createdAt: string;
-  updatedAt: string;
-}
-
-export interface FamilySummary {
-  /** The family's id. */
-  id: string;
-  members: number;
-  /** The stock of those members whose quantity is real. Null if there are none. */
-  quantity: Quantity | null;
-  lowestPrice: Money;
-  highestPrice: Money;
-  /** How many members are low. */
-  low: number;
-}
-
-/** A list's row. With `group`, the product stands for its whole family. */
-export type ListedProduct = Product & { group?: FamilySummary };
-
-export interface Debt {
-  day: Day;
-  amount: Money;
-}
-
-/** What a party's records add up to. */
-export interface Account {
-  /** Positive is owed: by a customer, or to a supplier. */
-  balance: Money;
-  owedSince: Day | null;
-  /** What is unsettled on each due date, earliest first. */
-  dues: Debt[];
-  /** The latest standing record's day, and when it was entered. */
-  lastDay: Day | null;
-  lastAt: string | null;
-}
-
-export interface Party extends Account {
-  id: string;
-  type: PartyType;
-  name: string;
-  phone: string | null;
-  note: string | null;
-  creditLimit: Money | null;
-  wholesale: boolean;
-  /** How many days after its own day a debt usually falls due. */
-  termDays: number | null;
-  archived: boolean;
-  createdAt: string;
-}
 
 export interface Line {
   position: number;

@@ -1,3 +1,4 @@
+import type { Product } from './products';
 import {
   EXPENSE_CATEGORIES,
   METHODS,
@@ -6,7 +7,6 @@ import {
   type Day,
   type Money,
   type PartyType,
-  type Product,
   type Quantity,
   type Unit,
 } from './records';

@@ -8,7 +8,8 @@ import * as schemas from '@/src/rules/schemas';
 import { isLow } from '@/src/rules/stock';
 import { one } from '@/src/service/context';
 import type { Repository } from '@/src/service/repository';
-import type { Day, Language } from '@/src/types/records';
+import type { Day } from '@/src/types/records';
+import type { Language } from '@/src/types/settings';
 import { importPreview, type ImportStep } from './importPreview';
 
 export type Question =

@@ -1,13 +1,6 @@
 import type { PaidNow } from '@/src/types/drafts';
-import type {
-  AdjustReason,
-  ExpenseCategory,
-  Language,
-  Method,
-  PartyType,
-  PayMethod,
-  Unit,
-} from '@/src/types/records';
+import type { AdjustReason, ExpenseCategory, Method, PartyType, PayMethod, Unit } from '@/src/types/records';
+import type { Language } from '@/src/types/settings';
 import type { ImportStep } from './importPreview';
 
 /** In units, or as a plain count of packs. */

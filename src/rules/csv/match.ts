@@ -1,6 +1,7 @@
 // Which saved product or party each row of a file stands for, so that importing twice doubles nothing.
+import type { Party } from '@/src/types/parties';
+import type { Product } from '@/src/types/products';
 import type { Problem } from '../../types/problems';
-import type { Party, Product } from '../../types/records';
 import { obtain } from '../collections';
 import { Refusal } from '../refusal';
 import { inSlices, stage, type Pace } from '../slices';

@@ -1,5 +1,6 @@
 // What each row does to the ledger.
-import type { Day, Party } from '../../types/records';
+import type { Party } from '@/src/types/parties';
+import type { Day } from '../../types/records';
 import { PLAIN_PARTY } from '../blanks';
 import { checked, ensure } from '../refusal';
 import * as schemas from '../schemas';

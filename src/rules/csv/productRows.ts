@@ -1,6 +1,7 @@
 // Rows of cells as what they say about products. A row that cannot be read is refused.
+import type { FamilyMember, Pack } from '@/src/types/products';
 import type { ProductDraft } from '../../types/drafts';
-import type { FamilyMember, Pack, Quantity } from '../../types/records';
+import type { Quantity } from '../../types/records';
 import { distinct, obtain } from '../collections';
 import { memberName } from '../family';
 import { ONE } from '../money';

@@ -1,6 +1,7 @@
 // The exported sales and returns.
 import moment from 'moment';
-import { METHODS, type Language, type Line, type ShopRecord } from '../../types/records';
+import type { Language } from '@/src/types/settings';
+import { METHODS, type Line, type ShopRecord } from '../../types/records';
 import { fromKeys } from '../collections';
 import { figuresOf, sumFigures } from '../figures';
 import { plainMoney, plainQuantity } from '../numbers';

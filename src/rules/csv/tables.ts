@@ -1,5 +1,7 @@
 // The exported products and parties, in the titles and words that an import reads.
-import type { Language, Party, Product } from '../../types/records';
+import type { Party } from '@/src/types/parties';
+import type { Product } from '@/src/types/products';
+import type { Language } from '@/src/types/settings';
 import { plainMoney, plainQuantity } from '../numbers';
 import {
   ANSWER_WORDS,

@@ -1,5 +1,6 @@
 // The words of a CSV file. Each list starts with the English and the Turkish word that an export writes.
-import type { Language, PartyType, Unit } from '../../types/records';
+import type { Language } from '@/src/types/settings';
+import type { PartyType, Unit } from '../../types/records';
 import { LIMITS } from '../limits';
 import { fold } from '../text';
 

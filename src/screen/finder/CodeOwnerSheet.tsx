@@ -13,7 +13,7 @@ import { useList, useWrite } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
 import { ONE, isWeighed } from '@/src/rules/money';
 import { codeToKeep } from '@/src/rules/scan';
-import type { Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
 
 interface Props {
   code: string;

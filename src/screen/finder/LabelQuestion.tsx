@@ -8,7 +8,7 @@ import { useWrite } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
 import { ONE, share, worth } from '@/src/rules/money';
 import type { Scan } from '@/src/rules/scan';
-import { LABEL_READINGS, type LabelReading } from '@/src/types/records';
+import { LABEL_READINGS, type LabelReading } from '@/src/types/settings';
 
 interface Props {
   scan: Scan;

@@ -4,7 +4,7 @@ import { Segments } from '@/components/molecules/Segments/Segments';
 import { useTranslation } from '@/lib/i18n';
 import { useWrite } from '@/src/hooks/data';
 import { useSettings } from '@/src/hooks/useSettings';
-import { LABEL_READINGS } from '@/src/types/records';
+import { LABEL_READINGS } from '@/src/types/settings';
 
 /** Out of sight until a scale's label has been scanned. */
 export function LabelSetting() {

@@ -10,7 +10,7 @@ import { dotted } from '@/src/documents/recordWords';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useToday } from '@/src/hooks/useToday';
 import { overdueOf } from '@/src/rules/dues';
-import type { Party } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
 
 /** The balance, what is most pressing of it, and who the party is, in a few lines. */
 export function AccountPanel({ party, onDues }: { party: Party; onDues: () => void }) {

@@ -3,7 +3,8 @@ import { useTranslation } from '@/lib/i18n';
 import { dueMark } from '@/src/documents/ledgerWords';
 import { useFormat } from '@/src/hooks/useFormat';
 import { toCollect } from '@/src/rules/ledger';
-import type { Day, DayRange, Party } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
+import type { Day, DayRange } from '@/src/types/records';
 
 interface Props {
   party: Party;

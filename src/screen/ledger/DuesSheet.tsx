@@ -5,7 +5,7 @@ import { useTranslation } from '@/lib/i18n';
 import { dueMark } from '@/src/documents/ledgerWords';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useToday } from '@/src/hooks/useToday';
-import type { Party } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
 
 /** What is still to pay on each due date. */
 export function DuesSheet({ party, onClose }: { party: Party; onClose: () => void }) {

@@ -7,8 +7,8 @@ import { ToolMenu } from '@/components/organisms/ToolMenu/ToolMenu';
 import { useTranslation } from '@/lib/i18n';
 import { useNav } from '@/src/hooks/navigation';
 import { useCsvExport } from '@/src/hooks/useCsvExport';
+import { PARTY_SORTS } from '@/src/types/queries';
 import type { PartyType } from '@/src/types/records';
-import { PARTY_SORTS } from '@/src/types/storage';
 
 export type PartySort = (typeof PARTY_SORTS)[number];
 

@@ -2,7 +2,8 @@ import type { ComponentProps } from 'react';
 import { ToolMenu } from '@/components/organisms/ToolMenu/ToolMenu';
 import { useTranslation } from '@/lib/i18n';
 import { otherWay } from '@/src/rules/balance';
-import { ENTRY_REASONS, type Party } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
+import { ENTRY_REASONS } from '@/src/types/records';
 import type { PartyTask } from './PartySheets';
 
 const ENTRY_ICONS = {

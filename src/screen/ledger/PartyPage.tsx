@@ -14,7 +14,7 @@ import { useList, useRead, useWrite } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useSaleLoader } from '@/src/hooks/useSaleLoader';
 import { recentOrders } from '@/src/rules/ledger';
-import type { Party } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
 import { AccountPanel } from './AccountPanel';
 import { PartyMenu } from './PartyMenu';
 import { PartySheets, type PartyTask } from './PartySheets';

@@ -14,7 +14,8 @@ import { useToday } from '@/src/hooks/useToday';
 import { byId } from '@/src/rules/collections';
 import { fold } from '@/src/rules/text';
 import { PLAIN_PARTY } from '@/src/rules/blanks';
-import type { Party, PartyType } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
+import type { PartyType } from '@/src/types/records';
 import { PartyRow } from './PartyRow';
 
 interface Props {

@@ -3,7 +3,8 @@ import { useTranslation } from '@/lib/i18n';
 import { balanceWords, nearDay, partyMarks } from '@/src/documents/ledgerWords';
 import { dotted } from '@/src/documents/recordWords';
 import { useFormat } from '@/src/hooks/useFormat';
-import type { Day, Party } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
+import type { Day } from '@/src/types/records';
 
 interface Props {
   party: Party;

@@ -1,4 +1,5 @@
-import type { EntryReason, Party, ShopRecord } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
+import type { EntryReason, ShopRecord } from '@/src/types/records';
 import { DuesSheet } from './DuesSheet';
 import { DebtSheet } from './form/DebtSheet';
 import { EntrySheet } from './form/EntrySheet';

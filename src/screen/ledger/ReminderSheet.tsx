@@ -10,7 +10,7 @@ import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { useSettings } from '@/src/hooks/useSettings';
 import { useShare } from '@/src/hooks/useShare';
 import { useToday } from '@/src/hooks/useToday';
-import type { Party } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
 
 export function ReminderSheet({ party, onClose }: { party: Party; onClose: () => void }) {
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ import { useShare } from '@/src/hooks/useShare';
 import { useToday } from '@/src/hooks/useToday';
 import { ALL_TIME, sameRange, spanOf, steppedRange } from '@/src/rules/days';
 import { Refusal } from '@/src/rules/refusal';
-import type { Party } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
 import { useBalanceWords } from './useBalanceWords';
 
 const PERIODS = ['all', 'month', 'lastMonth'] as const;

@@ -8,7 +8,7 @@ import { lineDetail } from '@/src/documents/recordWords';
 import { useRead } from '@/src/hooks/data';
 import { useNav } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
-import type { Party } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
 
 export function UsualSheet({ party, onClose }: { party: Party; onClose: () => void }) {
   const { t } = useTranslation();

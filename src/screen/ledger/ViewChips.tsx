@@ -3,8 +3,8 @@ import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/src/hooks/useFormat';
 import { viewsOf } from '@/src/rules/ledger';
+import type { LedgerView } from '@/src/types/queries';
 import type { LedgerSide } from '@/src/types/reports';
-import type { LedgerView } from '@/src/types/storage';
 
 interface Props {
   side: LedgerSide;

@@ -17,7 +17,9 @@ import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
 import { optionalNumber, peek } from '@/src/rules/fields';
 import { plainMoney } from '@/src/rules/numbers';
 import * as schemas from '@/src/rules/schemas';
-import type { Language, Money, Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
+import type { Money } from '@/src/types/records';
+import type { Language } from '@/src/types/settings';
 
 interface Uncosted {
   product: Product;

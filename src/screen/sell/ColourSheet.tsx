@@ -9,7 +9,7 @@ import { size, space, useTheme } from '@/lib/theme';
 import { useWrite } from '@/src/hooks/data';
 import { caseKey } from '@/src/rules/text';
 import { closeSheet } from '@/src/store/till';
-import { CATEGORY_COLOURS, type CategoryColour } from '@/src/types/records';
+import { CATEGORY_COLOURS, type CategoryColour } from '@/src/types/settings';
 import { useCategories } from './useCategories';
 
 export function ColourSheet() {

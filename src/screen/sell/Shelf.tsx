@@ -12,7 +12,7 @@ import type { Finder } from '@/src/hooks/useFinder';
 import { caseKey } from '@/src/rules/text';
 import { useCartStore } from '@/src/store/cart';
 import { useTill } from '@/src/store/till';
-import type { ListedProduct } from '@/src/types/records';
+import type { ListedProduct } from '@/src/types/products';
 import { ShelfChips } from './ShelfChips';
 import { ShelfHead } from './ShelfHead';
 import { TILE_GAP, Tile } from './Tile';

@@ -2,7 +2,7 @@ import { ConfirmDialog } from '@/components/organisms/ConfirmDialog/ConfirmDialo
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/src/hooks/useFormat';
-import type { Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
 
 const MOST_NAMED = 5;
 

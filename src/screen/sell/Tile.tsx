@@ -15,7 +15,8 @@ import { hasRealStock, isLow } from '@/src/rules/stock';
 import { nameInTwo, withWholeSizes } from '@/src/rules/tiles';
 import { openCart, useCartStore } from '@/src/store/cart';
 import { askAboutLine, showSheet } from '@/src/store/till';
-import type { CategoryColour, ListedProduct, Product } from '@/src/types/records';
+import type { ListedProduct, Product } from '@/src/types/products';
+import type { CategoryColour } from '@/src/types/settings';
 
 export const TILE_GAP = space.xs;
 const NAME_SIZE = 13;

@@ -14,7 +14,7 @@ import { FamilyGrid } from '@/src/screen/stock/FamilyGrid';
 import { useCartStore } from '@/src/store/cart';
 import { closeSheet, useTill } from '@/src/store/till';
 import type { Cart } from '@/src/types/drafts';
-import type { Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
 import { ParkedSheet } from './CartTabs';
 import { ColourSheet } from './ColourSheet';
 import { DaySheet, DueSheet } from './form/DateSheets';

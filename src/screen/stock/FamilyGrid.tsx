@@ -6,7 +6,8 @@ import { useFormat } from '@/src/hooks/useFormat';
 import { distinct } from '@/src/rules/collections';
 import { gridPlace } from '@/src/rules/family';
 import { hasRealStock } from '@/src/rules/stock';
-import type { Money, Product, Quantity } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
+import type { Money, Quantity } from '@/src/types/records';
 
 interface Props {
   /** As `familyMembers` gives them. */

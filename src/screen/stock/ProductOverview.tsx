@@ -17,7 +17,7 @@ import { useSettings } from '@/src/hooks/useSettings';
 import { ONE, percentOf } from '@/src/rules/money';
 import { listPriceOf } from '@/src/rules/prices';
 import { stockValue } from '@/src/rules/stock';
-import type { Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
 import { StockAdjuster } from './form/StockAdjuster';
 import { useStockWords } from './useStockWords';
 

@@ -10,7 +10,8 @@ import { useList, useRead } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
 import { isVoidable } from '@/src/rules/kinds';
-import type { NamedRecord, Product, Quantity } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
+import type { NamedRecord, Quantity } from '@/src/types/records';
 import { ProductOverview } from './ProductOverview';
 import { useStockWords } from './useStockWords';
 

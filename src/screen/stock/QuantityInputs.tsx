@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { layout, space } from '@/lib/theme';
 import type { TypedQuantity } from '@/src/rules/shelfCount';
-import type { Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
 
 interface Props extends Pick<InputProps, 'label' | 'invalid' | 'autoFocus' | 'onScan' | 'onSubmitEditing'> {
   product: Product;

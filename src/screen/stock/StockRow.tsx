@@ -3,7 +3,7 @@ import { useTranslation } from '@/lib/i18n';
 import { dotted } from '@/src/documents/recordWords';
 import { useNav } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
-import type { FamilySummary, ListedProduct, Product } from '@/src/types/records';
+import type { FamilySummary, ListedProduct, Product } from '@/src/types/products';
 import { useStockWords } from './useStockWords';
 
 export const stockRow = (item: ListedProduct) =>

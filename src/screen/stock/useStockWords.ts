@@ -3,7 +3,8 @@ import { useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useSettings } from '@/src/hooks/useSettings';
 import { isLow } from '@/src/rules/stock';
-import type { Product, Quantity, Unit } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
+import type { Quantity, Unit } from '@/src/types/records';
 
 /** A product's state and a change in its quantity, as the stock screens show them. */
 export function useStockWords() {

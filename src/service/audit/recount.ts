@@ -1,11 +1,13 @@
 // Works quantities, balances and report totals out from the records alone, and notes what does not fit.
+import type { Account, Party } from '@/src/types/parties';
+import type { Product } from '@/src/types/products';
 import { EMPTY_ACCOUNT, balanceDelta } from '../../rules/balance';
 import { byId, distinct, obtain } from '../../rules/collections';
 import { linesByProduct } from '../../rules/records';
 import { stockDelta } from '../../rules/stock';
 import { PARTY_SUMS, PRODUCT_SUMS, addInto, tallyOf } from '../../rules/tally';
 import { codesOf } from '../../rules/text';
-import type { Account, Party, Product, ShopRecord } from '../../types/records';
+import type { ShopRecord } from '../../types/records';
 import type { Tables, Tally } from '../../types/storage';
 import { recordFaults } from './soundness';
 

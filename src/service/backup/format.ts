@@ -1,9 +1,11 @@
 // The backup file's parts, as docs/backup.md describes them, and how each version's items become today's.
 import { z } from 'zod';
+import type { Account, Party } from '@/src/types/parties';
+import type { Product } from '@/src/types/products';
 import { DEFAULT_SETTINGS, PLAIN_PARTY, PLAIN_PRODUCT } from '../../rules/blanks';
 import { BLANK_LINE, BLANK_RECORD } from '../../rules/records';
 import { Refusal } from '../../rules/refusal';
-import type { Account, Line, Party, Product, ShopRecord } from '../../types/records';
+import type { Line, ShopRecord } from '../../types/records';
 import * as format1 from './format1';
 import * as format2 from './format2';
 

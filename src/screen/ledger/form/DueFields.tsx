@@ -14,7 +14,8 @@ import { useFormat } from '@/src/hooks/useFormat';
 import { ALL_TIME, addMonths, oneDay } from '@/src/rules/days';
 import { chosenTerms, quickDues } from '@/src/rules/dues';
 import type { DueDraft } from '@/src/types/drafts';
-import type { Day, Money, Party } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
+import type { Day, Money } from '@/src/types/records';
 import { Instalments } from './Instalments';
 
 interface Props {

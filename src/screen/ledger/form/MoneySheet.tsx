@@ -23,7 +23,8 @@ import { plainMoney } from '@/src/rules/numbers';
 import * as schemas from '@/src/rules/schemas';
 import { dismissToast } from '@/src/store/toast';
 import type { DueDraft, EntryDraft } from '@/src/types/drafts';
-import type { Party, ShopRecord } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
+import type { ShopRecord } from '@/src/types/records';
 import { useBalanceWords } from '../useBalanceWords';
 import { DueFields } from './DueFields';
 

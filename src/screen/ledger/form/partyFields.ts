@@ -4,7 +4,9 @@ import { optionalNumber, pastDay } from '@/src/rules/fields';
 import { plainMoney } from '@/src/rules/numbers';
 import * as schemas from '@/src/rules/schemas';
 import type { PartyDraft } from '@/src/types/drafts';
-import type { Day, Debt, Language, Party, PartyType } from '@/src/types/records';
+import type { Debt, Party } from '@/src/types/parties';
+import type { Day, PartyType } from '@/src/types/records';
+import type { Language } from '@/src/types/settings';
 
 export interface PartyFacts {
   party: Party;

@@ -10,7 +10,7 @@ import { useFormat } from '@/src/hooks/useFormat';
 import { useSettings } from '@/src/hooks/useSettings';
 import { requiredNumber } from '@/src/rules/fields';
 import * as schemas from '@/src/rules/schemas';
-import type { Language } from '@/src/types/records';
+import type { Language } from '@/src/types/settings';
 
 /** Each language under its own name, so that it can be found from the other. */
 const LANGUAGE_OPTIONS = [

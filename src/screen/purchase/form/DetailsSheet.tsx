@@ -10,7 +10,7 @@ import { Refusal, attempt } from '@/src/rules/refusal';
 import * as schemas from '@/src/rules/schemas';
 import { DueFields } from '@/src/screen/ledger/form/DueFields';
 import { MethodChoice } from '@/src/screen/reports/form/MethodChoice';
-import type { Party } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
 import type { GoodsEditing } from './useGoodsForm';
 
 interface Props {

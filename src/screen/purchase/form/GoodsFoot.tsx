@@ -13,7 +13,8 @@ import { Refusal, attempt } from '@/src/rules/refusal';
 import { MethodChoice } from '@/src/screen/reports/form/MethodChoice';
 import { CountedSinceQuestion } from '@/src/screen/sell/CountedSinceQuestion';
 import { StockWarning } from '@/src/screen/sell/StockWarning';
-import type { Product, ShopRecord } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
+import type { ShopRecord } from '@/src/types/records';
 import type { GoodsEditing } from './useGoodsForm';
 
 interface Props {

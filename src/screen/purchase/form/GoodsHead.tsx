@@ -8,7 +8,7 @@ import { useFormat } from '@/src/hooks/useFormat';
 import { useToday } from '@/src/hooks/useToday';
 import { chosenTerms } from '@/src/rules/dues';
 import { isDebt, type GoodsForm, type GoodsKind } from '@/src/rules/goodsForm';
-import type { Party } from '@/src/types/records';
+import type { Party } from '@/src/types/parties';
 
 interface Props {
   kind: GoodsKind;

@@ -9,7 +9,7 @@ import { SKIP, useList, useRead } from '@/src/hooks/data';
 import type { Finder } from '@/src/hooks/useFinder';
 import { byId } from '@/src/rules/collections';
 import { OPEN_GOODS, type GoodsLine } from '@/src/rules/goodsForm';
-import type { Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
 import { GoodsRow, OfferRow } from './GoodsRow';
 import type { GoodsEditing } from './useGoodsForm';
 

@@ -4,7 +4,7 @@ import { dotted, lineDetail, lineName } from '@/src/documents/recordWords';
 import { useFormat } from '@/src/hooks/useFormat';
 import { amountsOf, type GoodsLine } from '@/src/rules/goodsForm';
 import { useStockWords } from '@/src/screen/stock/useStockWords';
-import type { Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
 
 export function GoodsRow({ line, onPress }: { line: GoodsLine; onPress: () => void }) {
   const { t } = useTranslation();

@@ -4,7 +4,8 @@ import type { LooseGoods } from '@/src/rules/goodsForm';
 import { plainMoney } from '@/src/rules/numbers';
 import { purchaseAmounts } from '@/src/rules/purchase';
 import * as schemas from '@/src/rules/schemas';
-import type { Language, Money } from '@/src/types/records';
+import type { Money } from '@/src/types/records';
+import type { Language } from '@/src/types/settings';
 
 export const typedMoney = (amount: Money | null, language: Language): string =>
   amount === null ? '' : plainMoney(amount, language);

@@ -5,7 +5,7 @@ import { Refusal, attempt } from '@/src/rules/refusal';
 import { checkedLine } from '@/src/rules/sale';
 import * as schemas from '@/src/rules/schemas';
 import type { LooseLine } from '@/src/types/drafts';
-import type { Language } from '@/src/types/records';
+import type { Language } from '@/src/types/settings';
 
 export const percentField = (language: Language) => optionalNumber('percent', schemas.percent, language);
 

@@ -10,7 +10,7 @@ import { dotted } from '@/src/documents/recordWords';
 import { useFirstAnswer, useWrite } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
 import { reviewOf, type ShelfCount } from '@/src/rules/shelfCount';
-import type { Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
 import { useStockWords } from '../useStockWords';
 
 interface Props {

@@ -18,7 +18,7 @@ import { useUnfinished } from '@/src/hooks/useUnfinished';
 import { shelfCount, withTyped, type ShelfCount, type TypedQuantity } from '@/src/rules/shelfCount';
 import { FinderBox } from '@/src/screen/finder/FinderBox';
 import { FinderNotes } from '@/src/screen/finder/FinderNotes';
-import type { Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
 import { CategoryChips } from '../CategoryChips';
 import { CountReview } from './CountReview';
 import { CountRow } from './CountRow';

@@ -15,7 +15,7 @@ import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
 import { handBack } from '@/src/hooks/useNewProduct';
-import type { Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
 import { ProductInputs } from './ProductInputs';
 import { ProductOptions } from './ProductOptions';
 import { ProductRemoval } from './ProductRemoval';

@@ -14,7 +14,8 @@ import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { worth } from '@/src/rules/money';
 import { NOTHING_TYPED, readQuantity } from '@/src/rules/shelfCount';
 import { toast } from '@/src/store/toast';
-import { ADJUST_REASONS, type AdjustReason, type Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
+import { ADJUST_REASONS, type AdjustReason } from '@/src/types/records';
 import { QuantityInputs } from '../QuantityInputs';
 import { useStockWords } from '../useStockWords';
 

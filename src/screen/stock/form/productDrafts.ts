@@ -5,7 +5,7 @@ import { gridOf, gridProblem, namesIn } from '@/src/rules/familyGrid';
 import { kindOfUnit, optionalNumber } from '@/src/rules/fields';
 import * as schemas from '@/src/rules/schemas';
 import type { FamilyDraft, ProductDraft } from '@/src/types/drafts';
-import type { Language } from '@/src/types/records';
+import type { Language } from '@/src/types/settings';
 import { productFields, varies, type CheckedProduct, type Facts, type TypedProduct } from './productFields';
 
 type TypedGrid = Pick<TypedProduct, 'sizes' | 'colours' | 'cells' | 'unit'>;

@@ -6,7 +6,9 @@ import { axesOfMembers, typedNames } from '@/src/rules/familyGrid';
 import { kindOfUnit, optionalNumber, requiredNumber } from '@/src/rules/fields';
 import { plainMoney, plainQuantity } from '@/src/rules/numbers';
 import * as schemas from '@/src/rules/schemas';
-import type { Day, Language, Money, Product, Unit } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
+import type { Day, Money, Unit } from '@/src/types/records';
+import type { Language } from '@/src/types/settings';
 
 export interface Facts {
   product: Product;

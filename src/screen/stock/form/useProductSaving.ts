@@ -4,7 +4,7 @@ import { useRepository, useWrite } from '@/src/hooks/data';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useOneAtATime } from '@/src/hooks/useOneAtATime';
 import { toast } from '@/src/store/toast';
-import type { Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
 import { familyDraftOf, productDraftOf } from './productDrafts';
 import { productFields, type CheckedProduct, type Facts, type TypedProduct } from './productFields';
 

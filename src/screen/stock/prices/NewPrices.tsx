@@ -11,7 +11,7 @@ import { useWrite } from '@/src/hooks/data';
 import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { isBelowCost, pricesOf, repriced, type Prices } from '@/src/rules/repricing';
-import type { Product } from '@/src/types/records';
+import type { Product } from '@/src/types/products';
 import { RuleInputs, readRule, type TypedRule } from './RuleInputs';
 
 interface Props {

@@ -12,7 +12,7 @@ import { useList } from '@/src/hooks/data';
 import { useNav } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
-import type { ListedProduct } from '@/src/types/records';
+import type { ListedProduct } from '@/src/types/products';
 import { CategoryChips } from '../CategoryChips';
 import { LastPriceChange } from './LastPriceChange';
 import { NewPrices } from './NewPrices';

@@ -9,7 +9,8 @@ import { useFormat } from '@/src/hooks/useFormat';
 import { optionalNumber } from '@/src/rules/fields';
 import { margin, type Repricing } from '@/src/rules/repricing';
 import * as schemas from '@/src/rules/schemas';
-import type { Language, Money } from '@/src/types/records';
+import type { Money } from '@/src/types/records';
+import type { Language } from '@/src/types/settings';
 
 const AIMS = ['raise', 'lower', 'toMargin'] as const;
 const ROUNDING_STEPS = [null, 1, 25, 50, 1_00, 5_00, 10_00];

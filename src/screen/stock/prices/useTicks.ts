@@ -3,7 +3,7 @@ import { i18n } from '@/lib/i18n';
 import { useRepository } from '@/src/hooks/data';
 import { byId, groupBy } from '@/src/rules/collections';
 import { toast } from '@/src/store/toast';
-import type { ListedProduct, Product } from '@/src/types/records';
+import type { ListedProduct, Product } from '@/src/types/products';
 
 /** The products chosen for a change. They stay chosen whatever is searched for next. */
 export function useTicks() {
