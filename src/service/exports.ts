@@ -49,7 +49,7 @@ export async function exportSales(
     const sales = byId(await tables.getRecords(distinct(records.map((record) => record.parentId))));
     const entries = (await withPartyNames(tables, records)).map((record) => ({
       record,
-      number: (sales.get(record.parentId ?? '') ?? record).number,
+      number: record.number ?? sales.get(record.parentId ?? '')?.number ?? null,
       customer: record.partyName,
     }));
     await append(lines(entries));

@@ -96,4 +96,14 @@ describe.each(Object.entries(STORAGES))('exports on %s', (_, storage) => {
       '2026-03-02,09:00,Sale,1,,0.00,240.00,200.00,40.00,0.00,0.00,180.00,Tea: 2 kg',
     ]);
   });
+
+  test('the sale of an exchange has its own number, and the return that of the first sale', async () => {
+    const { shop } = await openShop(storage);
+    await shop.saveProduct(productDraft('Tea'));
+    await shop.saveSale(saleDraft('first', [['Tea', 1000]]));
+    const exchange = { id: 'back', saleId: 'first', lines: [{ position: 0, qty: 1000 }], refund: 12000 };
+    await shop.saveSale(saleDraft('second', [['Tea', 1000]], { exchange }));
+    const text = await textOf((append) => shop.exportSales(ALL_TIME, append));
+    expect(text.match(/(Sale|Return),\d*/g)).toEqual(['Sale,2', 'Return,1', 'Sale,1']);
+  });
 });
