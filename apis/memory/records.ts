@@ -1,5 +1,5 @@
 import { inRange } from '@/src/rules/days';
-import { standing } from '@/src/rules/records';
+import { isPaidBy, standing } from '@/src/rules/records';
 import { partySearchKey, productSearchKey, recordSearchKey } from '@/src/rules/text';
 import type { RecordKind, ShopRecord } from '@/src/types/records';
 import type { RecordReads, RecordWrites } from '@/src/types/storage';
@@ -63,15 +63,13 @@ export function recordReads(shop: MemoryShop): RecordReads {
         const product = pick(shop.products, [productId ?? '']).map(productSearchKey);
         return holds([recordSearchKey(record), ...party, ...product].join(' '), words);
       };
-      const isPaidSo = (record: ShopRecord) =>
-        record.voidedAt === null && (record.method === method || (method === 'card' && record.cardPart > 0));
       return all()
         .filter(
           (record) =>
             record.kind === kind &&
             record.seq < before &&
             (!range || inRange(record.day, range)) &&
-            (!method || isPaidSo(record)) &&
+            (!method || isPaidBy(record, method)) &&
             ((number !== null && record.number === number) ||
               record.lines.some((line) => holdsWords(record, line.productId))),
         )

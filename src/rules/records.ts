@@ -1,5 +1,5 @@
 import type { Product } from '@/src/types/products';
-import type { Line, RecordKind, RecordOf, ShopRecord } from '../types/records';
+import type { Line, Method, RecordKind, RecordOf, ShopRecord } from '../types/records';
 import { groupBy } from './collections';
 
 /** The place and turn of a record that comes after all so far. Posting makes it the record's own `seq`. */
@@ -97,3 +97,7 @@ export const isKind = <Kind extends RecordKind>(
 /** The records of a kind that are not voided. */
 export const standing = <Kind extends RecordKind>(records: ShopRecord[], kind: Kind): RecordOf<Kind>[] =>
   records.filter((record) => record.voidedAt === null).filter((record) => isKind(record, kind));
+
+/** Whether it stands, and was paid or refunded this way, or partly so. */
+export const isPaidBy = (record: ShopRecord, method: Method): boolean =>
+  record.voidedAt === null && (record.method === method || (method === 'card' && record.cardPart > 0));

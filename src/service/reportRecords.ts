@@ -3,6 +3,7 @@ import type { RecordQuery } from '@/src/types/queries';
 import { ascending, distinct } from '../rules/collections';
 import { addDays, oneDay } from '../rules/days';
 import { figuresOf, kindsBehind } from '../rules/figures';
+import { isPaidBy } from '../rules/records';
 import { filterFor } from '../rules/subjects';
 import type { Day, DayRange, Method, RecordKind, ShopRecord } from '../types/records';
 import type { Figure, RecordSubject } from '../types/reports';
@@ -18,11 +19,17 @@ async function recordsAmong(
   range: DayRange,
   cursor?: Cursor,
 ) {
+  const lastDays = new Map<Figure, Day | null>();
   async function lastDayUpTo(to: Day) {
-    const days: (Day | null)[] = [];
-    for (const figure of figures) days.push(await tables.lastDayWith(figure, { from: range.from, to }));
-    const day = distinct(days).sort().at(-1);
-    const kinds = figures.flatMap((figure, index) => (days[index] === day ? kindsBehind(figure) : []));
+    for (const figure of figures) {
+      const known = lastDays.get(figure);
+      if (known === undefined || (known !== null && known > to))
+        lastDays.set(figure, await tables.lastDayWith(figure, { from: range.from, to }));
+    }
+    const day = distinct([...lastDays.values()])
+      .sort()
+      .at(-1);
+    const kinds = figures.filter((figure) => lastDays.get(figure) === day).flatMap(kindsBehind);
     return day && { kinds, range: oneDay(day) };
   }
   const found: ShopRecord[] = [];
@@ -47,7 +54,7 @@ export const recordsPaidBy = (context: Context, method: Method, range: DayRange,
   recordsAmong(
     context,
     [method, method === 'credit' ? 'returns' : `${method}Refunds`],
-    (record) => figuresOf(record)[record.kind === 'return' && record.method === method ? 'returns' : method],
+    (record) => isPaidBy(record, method),
     range,
     cursor,
   );

@@ -1,8 +1,9 @@
 import { expect, test } from '@jest/globals';
 import { oneDay } from '@/src/rules/days';
 import { saleByAmount } from '@/src/rules/ledger';
-import { workedCases } from '../support/books';
-import { productDraft } from '../support/shop';
+import { nodeDriver } from '@/tools/nodeDriver';
+import { bookkeeper, workedCases } from '../support/books';
+import { STORAGES, openShop, productDraft } from '../support/shop';
 
 const found = async (shop, filter, kinds = ['sale', 'return']) =>
   (await shop.listRecords({ kinds, ...filter })).items.map(({ id }) => id).join(' ');
@@ -72,4 +73,23 @@ workedCases((inShop) => {
       );
     }),
   );
+});
+
+test('a method that was never used is looked for once, however many days have returns', async () => {
+  const [db, asked] = [nodeDriver(), []];
+  const watched = { ...db, all: (sql, params) => (asked.push(...params), db.all(sql, params)) };
+  const { shop, stock, sell, at } = bookkeeper(await openShop(() => STORAGES.sqlite(watched)));
+  await stock('tea');
+  await sell('sale', [['tea', 5000]]);
+  for (const day of [3, 4, 5]) {
+    at(day);
+    await shop.saveReturn({
+      id: `${day}`,
+      saleId: 'sale',
+      method: 'cash',
+      lines: [{ position: 0, qty: 1000 }],
+    });
+  }
+  expect(await found(shop, { method: 'credit' })).toBe('');
+  expect(asked.filter((value) => value === 'credit')).toHaveLength(1);
 });
