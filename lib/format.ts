@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { dayOf } from '@/src/rules/days';
+import { clockTime, dayOf } from '@/src/rules/days';
 import { distinct } from '@/src/rules/collections';
 import { ONE, isWeighed } from '@/src/rules/money';
 import { formatMoney, plainQuantity } from '@/src/rules/numbers';
@@ -23,8 +23,7 @@ export interface Format {
   /** "6 Jan 2027". */
   day(day: Day): string;
   weekday(day: Day): string;
-  /** "14:05". A record's stored hour wins over the phone's present time zone. */
-  time(record: { createdAt: string; hour?: number }): string;
+  time: typeof clockTime;
   /** "6 Jan 2027 14:05", from an ISO time. */
   moment(time: string): string;
 }
@@ -34,8 +33,6 @@ export interface Wording {
   t: TFunction;
   format: Format;
 }
-
-const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 export function createFormat(language: Language, currency: string): Format {
   const months = common[language].months.split(' ');
@@ -57,10 +54,7 @@ export function createFormat(language: Language, currency: string): Format {
     moneyRange: (lowest, highest) => distinct([lowest, highest]).map(format.money).join(' – '),
     day: (day) => `${Number(day.slice(8))} ${months[Number(day.slice(5, 7)) - 1]} ${day.slice(0, 4)}`,
     weekday: (day) => kit[language].weekdays.split(' ')[new Date(day).getUTCDay()] ?? '',
-    time: ({ createdAt, hour }) => {
-      const made = new Date(createdAt);
-      return `${twoDigits(hour ?? made.getHours())}:${twoDigits(made.getMinutes())}`;
-    },
+    time: clockTime,
     moment: (time) => `${format.day(dayOf(time))} ${format.time({ createdAt: time })}`,
   };
   return format;

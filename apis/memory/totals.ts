@@ -1,5 +1,5 @@
 import { fromKeys, groupBy, sumOf } from '@/src/rules/collections';
-import { endOfDay, inRange } from '@/src/rules/days';
+import { endOfDay, inRange, twoDigits } from '@/src/rules/days';
 import { lineCost, uncostedNet } from '@/src/rules/figureParts';
 import { costedPart, figuresOf, sumFigures } from '@/src/rules/figures';
 import { standing } from '@/src/rules/records';
@@ -14,7 +14,7 @@ import { activeProducts } from './products';
 import { falling, rising, slice, sorted, type MemoryShop } from './shop';
 
 const LABEL = {
-  hour: (record: ShopRecord) => String(record.hour).padStart(2, '0'),
+  hour: (record: ShopRecord) => twoDigits(record.hour),
   day: (record: ShopRecord) => record.day,
   month: (record: ShopRecord) => record.day.slice(0, 7),
 };

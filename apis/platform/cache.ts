@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { newId } from './crypto';
+import { removeIfThere } from './fileHandles';
 import { safeFileName } from './fileName';
 
 const OWN_FOLDER = 'Transfers';
@@ -16,8 +17,5 @@ export function cacheSlot(name: string): File {
 
 /** For launch. A file cannot go sooner: the app it was shared with may read it after the sheet has closed. */
 export async function clearSharedFiles(): Promise<void> {
-  for (const name of [OWN_FOLDER, ...LIBRARY_FOLDERS]) {
-    const folder = new Directory(Paths.cache, name);
-    if (folder.exists) folder.delete();
-  }
+  for (const name of [OWN_FOLDER, ...LIBRARY_FOLDERS]) removeIfThere(new Directory(Paths.cache, name));
 }

@@ -5,7 +5,7 @@ import { LIMITS } from '@/src/rules/limits';
 import { isRefusal } from '@/src/rules/refusal';
 import type { DailyFolder, OutgoingFile } from '@/src/types/platform';
 
-import { fillOrDelete } from './fileHandles';
+import { fillOrDelete, removeIfThere } from './fileHandles';
 import { safeFileName } from './fileName';
 import { pickFolder, writeAndVerify } from './folder';
 import { memos } from './memos';
@@ -26,10 +26,6 @@ const MEMO = 'daily-folder';
 
 const readChoice = () => JSON.parse(memos.get(MEMO) || 'null') as Choice | null;
 const writeChoice = (choice: Choice) => memos.set(MEMO, JSON.stringify(choice));
-
-function removeIfThere(file: File) {
-  if (file.exists) file.delete();
-}
 
 async function save(choice: Choice, day: string, { name, mimeType, write }: OutgoingFile) {
   if (choice.begun) removeIfThere(new File(choice.begun));

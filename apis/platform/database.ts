@@ -1,17 +1,15 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
 
 import type { DatabaseFolder } from '@/src/types/platform';
 
+import { privateFolder } from './fileHandles';
 import { connect } from './sqlDriver';
 
-/** expo-sqlite's folder, the one that iCloud leaves out. */
-const directory = () => new Directory(Paths.document, 'SQLite');
-
-const fileOf = (name: string) => new File(directory(), name);
+const fileOf = (name: string) => new File(privateFolder(), name);
 
 export const databaseFolder: DatabaseFolder = {
-  list: async () => (directory().exists ? directory().list() : []).map((entry) => entry.name),
+  list: async () => (privateFolder().exists ? privateFolder().list() : []).map((entry) => entry.name),
   connect,
   async create(name) {
     fileOf(name).create({ intermediates: true });

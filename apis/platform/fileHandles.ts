@@ -1,8 +1,15 @@
-import { type File, type FileHandle, FileMode } from 'expo-file-system';
+import { Directory, FileMode, Paths, type File, type FileHandle } from 'expo-file-system';
 
 import type { TextWriter } from '@/src/types/platform';
 
 const CHUNK_LENGTH = 256 * 1024;
+
+/** expo-sqlite's folder, the one that iCloud leaves out. */
+export const privateFolder = () => new Directory(Paths.document, 'SQLite');
+
+export function removeIfThere(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
 
 export async function withHandle<T>(
   file: File,
@@ -44,7 +51,7 @@ export async function fillOrDelete(file: File, fill: () => Promise<void>): Promi
   try {
     await fill();
   } catch (error) {
-    if (file.exists) file.delete();
+    removeIfThere(file);
     throw error;
   }
 }

@@ -1,10 +1,9 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 
 import type { Memos } from '@/src/types/platform';
+import { privateFolder, removeIfThere } from './fileHandles';
 
-/** The folder that iCloud leaves out. */
-const folder = () => new Directory(Paths.document, 'SQLite');
-const fileOf = (name: string) => new File(folder(), `memo-${name}.txt`);
+const fileOf = (name: string) => new File(privateFolder(), `memo-${name}.txt`);
 
 export const memos: Memos = {
   get(name) {
@@ -12,11 +11,8 @@ export const memos: Memos = {
     return file.exists ? file.textSync() : null;
   },
   set(name, text) {
-    if (!folder().exists) folder().create();
+    if (!privateFolder().exists) privateFolder().create();
     fileOf(name).writeSync(text);
   },
-  remove(name) {
-    const file = fileOf(name);
-    if (file.exists) file.delete();
-  },
+  remove: (name) => removeIfThere(fileOf(name)),
 };

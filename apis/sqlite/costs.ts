@@ -1,8 +1,8 @@
-import { obtain } from '@/src/rules/collections';
+import { idsOf, obtain } from '@/src/rules/collections';
 import { TURNS } from '@/src/rules/records';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
 import type { CostLine, CostStep, CostTables } from '@/src/types/storage';
-import { LIST, forRows, keyOf, list, type Stored } from './sql';
+import { LIST, keyOf, list, updating, type Stored } from './sql';
 
 /** As the index `lines_uncosted` has it. */
 const WAS_UNCOSTED = 'lines.product IS NOT NULL AND (unitCost IS NULL OR filledAt IS NOT NULL)';
@@ -11,11 +11,10 @@ const STEP_COLUMNS = `seq, coalesce(place, seq) AS place, records.kind, reason, 
   (SELECT coalesce(place, seq) FROM records AS parents WHERE parents.seq = records.parent) AS parentPlace,
   position, qty, tracked, unitCost, costBefore, filledAt`;
 
-const writeCosts = forRows(
-  ['seq', 'position', 'unitCost', 'costBefore', 'filledAt', 'costSeal'],
-  `UPDATE lines SET unitCost = given.unitCost, costBefore = given.costBefore, filledAt = given.filledAt,
-    costSeal = given.costSeal
-  FROM given WHERE record = seq AND lines.position = given.position`,
+const writeCosts = updating(
+  'lines',
+  ['record', 'position'],
+  ['unitCost', 'costBefore', 'filledAt', 'costSeal'],
 );
 
 export function costTables(db: SqlDriver): CostTables {
@@ -73,7 +72,7 @@ export function costTables(db: SqlDriver): CostTables {
         )`,
         [list(productIds), list(kinds)],
       );
-      return rows.map(({ id }) => id);
+      return idsOf(rows);
     },
     async lastPlaceBefore(productId, day, dayStart) {
       const [row] = await db.all<{ seq: number }>(
@@ -87,7 +86,7 @@ export function costTables(db: SqlDriver): CostTables {
     putLineCosts: (changed) =>
       writeCosts(
         db,
-        changed.flatMap(({ seq, lines }) => lines.map((line) => ({ ...line, seq }))),
+        changed.flatMap(({ seq, lines }) => lines.map((line) => ({ ...line, record: seq }))),
       ),
   };
 }

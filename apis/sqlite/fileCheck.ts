@@ -1,7 +1,7 @@
 import { distinct, groupBy } from '@/src/rules/collections';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
 import { SEALS, sealOf, type Seal } from './seals';
-import { firstRow, forRows } from './sql';
+import { firstRow, updating } from './sql';
 
 type Row = Record<string, SqlValue>;
 
@@ -38,12 +38,7 @@ async function walkRows(
 /** For the rows that a migration leaves. */
 export async function sealEveryRow(db: SqlDriver): Promise<void> {
   for (const sealed of SEALED) {
-    const { table, key, seals } = sealed;
-    const write = forRows(
-      [...key, ...seals],
-      `UPDATE ${table} SET ${seals.map((seal) => `${seal} = given.${seal}`).join()}
-      FROM given WHERE ${key.map((column) => `${table}.${column} = given.${column}`).join(' AND ')}`,
-    );
+    const write = updating(sealed.table, sealed.key, sealed.seals);
     await walkRows(db, sealed, (rows) => write(db, rows));
   }
 }

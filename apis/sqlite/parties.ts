@@ -14,13 +14,15 @@ import {
   fromJson,
   keyOf,
   list,
-  replacing,
+  updating,
+  upserting,
   type Clause,
   type Stored,
 } from './sql';
 
-const ACCOUNT = ['id', 'archived', 'balance', 'owedSince', 'dues', 'lastDay', 'lastAt'] as const;
+const ACCOUNT = ['archived', 'balance', 'owedSince', 'dues', 'lastDay', 'lastAt'] as const;
 const FIELDS = [
+  'id',
   ...ACCOUNT,
   'type',
   'name',
@@ -52,19 +54,9 @@ const partyRow = (party: Party) => ({
   sort_tr: sortKey(party.name, 'tr'),
 });
 
-const writeParties = forRows(
-  COLUMNS,
-  `INSERT INTO parties (${COLUMNS.join()}) SELECT ${COLUMNS.join()} FROM given WHERE true
-  ON CONFLICT (id) DO UPDATE SET ${replacing(COLUMNS.slice(1))}`,
-);
+const writeParties = upserting('parties', COLUMNS);
 
-const writeAccounts = forRows(
-  [...ACCOUNT, 'nextDue', 'accountSeal'],
-  `UPDATE parties SET archived = given.archived, balance = given.balance, owedSince = given.owedSince,
-    dues = given.dues, nextDue = given.nextDue, lastDay = given.lastDay, lastAt = given.lastAt,
-    accountSeal = given.accountSeal
-  FROM given WHERE parties.id = given.id`,
-);
+const writeAccounts = updating('parties', ['id'], [...ACCOUNT, 'nextDue', 'accountSeal']);
 
 const writeDebts = forRows(
   ['partyId', 'day', 'amount'],

@@ -1,5 +1,5 @@
 // Totals are kept by hour (2026030214), day (20260302), month (202603) and year (2026).
-import { addDays, spanOf } from '@/src/rules/days';
+import { addDays, overlap, spanOf } from '@/src/rules/days';
 import { PARTY_SUMS, PRODUCT_SUMS } from '@/src/rules/tally';
 import type { SqlDriver } from '@/src/types/platform';
 import type { Day, DayRange } from '@/src/types/records';
@@ -22,17 +22,13 @@ export const labelOf = (period: number): string => String(period).replace(/(^\d{
  * a year or month will do as soon as all of its trade lies in the range.
  */
 function periodsCovering(range: DayRange, trading: DayRange, spans: Span[]): number[] {
-  const clip = ({ from, to }: DayRange) => ({
-    from: from > trading.from ? from : trading.from,
-    to: to < trading.to ? to : trading.to,
-  });
-  const { from, to } = clip(range);
+  const { from, to } = overlap(range, trading);
   const periods: number[] = [];
   for (let day = from; day <= to;) {
     const keys = periodsOf(day);
     const mayStartMonth = day === trading.from || day.endsWith('-01');
     const wholes = mayStartMonth
-      ? spans.map((span) => ({ key: keys[span], ...clip(spanOf(day, span)) }))
+      ? spans.map((span) => ({ key: keys[span], ...overlap(spanOf(day, span), trading) }))
       : [];
     const whole = wholes.find((span) => span.from === day && span.to <= to);
     periods.push(whole?.key ?? keys.day);

@@ -1,3 +1,4 @@
+import { idsOf } from '@/src/rules/collections';
 import { LIMITS } from '@/src/rules/limits';
 import { WORD_BREAKS } from '@/src/rules/picking';
 import type { SqlDriver } from '@/src/types/platform';
@@ -53,7 +54,7 @@ export const pickingTables = (db: SqlDriver): PickingTables => ({
       `SELECT id FROM products INDEXED BY products_pinned WHERE pinned AND NOT archived ORDER BY sort_${language}, key`,
       [],
     );
-    return rows.map(({ id }) => id);
+    return idsOf(rows);
   },
   pricesPaid: (partyId, sales) =>
     db.all(

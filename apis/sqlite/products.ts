@@ -1,4 +1,4 @@
-import { distinct } from '@/src/rules/collections';
+import { distinct, idsOf } from '@/src/rules/collections';
 import { stockValue } from '@/src/rules/stock';
 import { caseKey, codeKey, codesOf, productSearchKey, productSortKey, sortKey } from '@/src/rules/text';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
@@ -6,7 +6,18 @@ import type { Product } from '@/src/types/products';
 import type { ProductQuery } from '@/src/types/queries';
 import type { StockSummary } from '@/src/types/reports';
 import type { ProductTables } from '@/src/types/storage';
-import { LIST, allOf, firstRow, forRows, fromJson, holdsWords, list, replacing, type Stored } from './sql';
+import {
+  LIST,
+  allOf,
+  firstRow,
+  forRows,
+  fromJson,
+  holdsWords,
+  list,
+  updating,
+  upserting,
+  type Stored,
+} from './sql';
 
 const FIELDS = [
   'id',
@@ -63,29 +74,24 @@ const productRow = (product: Product) => ({
 export const selectProducts = async (db: SqlDriver, sql: string, params: SqlValue[]): Promise<Product[]> =>
   (await db.all<Stored<Product>>(sql, params)).map(toProduct);
 
-const writeProducts = forRows(
-  COLUMNS,
-  `INSERT INTO products (${COLUMNS.join()}) SELECT ${COLUMNS.join()} FROM given WHERE true
-  ON CONFLICT (id) DO UPDATE SET ${replacing(COLUMNS.slice(1))}`,
-);
+const writeProducts = upserting('products', COLUMNS);
 
 const writeCodes = forRows(
   ['codeKey', 'productId'],
   'INSERT INTO codes (codeKey, product) SELECT codeKey, (SELECT key FROM products WHERE id = productId) FROM given',
 );
 
-const writeStock = forRows(
-  ['id', 'quantity', 'costPrice', 'counted', 'stockValue', 'stockSeal'],
-  `UPDATE products SET quantity = given.quantity, costPrice = given.costPrice, counted = given.counted,
-    stockValue = given.stockValue, stockSeal = given.stockSeal
-  FROM given WHERE products.id = given.id`,
+const writeStock = updating(
+  'products',
+  ['id'],
+  ['quantity', 'costPrice', 'counted', 'stockValue', 'stockSeal'],
 );
 
 async function putProducts(db: SqlDriver, products: Product[]) {
   if (products.length === 0) return;
   await writeProducts(db, products.map(productRow));
   await db.run(`DELETE FROM codes WHERE product IN (SELECT key FROM products WHERE id IN ${LIST})`, [
-    list(products.map(({ id }) => id)),
+    list(idsOf(products)),
   ]);
   await writeCodes(
     db,

@@ -1,3 +1,4 @@
+import { idsOf } from '@/src/rules/collections';
 import { LIMITS } from '@/src/rules/limits';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
 import type { HistoryQuery, RecordQuery } from '@/src/types/queries';
@@ -126,7 +127,7 @@ export function recordReader(db: SqlDriver): RecordReads {
         )`,
         [list(ids)],
       );
-      return rows.map(({ id }) => id);
+      return idsOf(rows);
     },
     async lastCounts(ids) {
       const rows = await db.all<{ productId: string; day: Day; turn: number; baseline: number }>(

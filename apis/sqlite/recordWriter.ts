@@ -1,12 +1,12 @@
 import { balanceDelta } from '@/src/rules/balance';
-import { distinct } from '@/src/rules/collections';
 import { lastDueOf } from '@/src/rules/dues';
+import { productIdsOf } from '@/src/rules/records';
 import { recordSearchKey } from '@/src/rules/text';
 import type { SqlDriver } from '@/src/types/platform';
 import type { ShopRecord } from '@/src/types/records';
 import type { RecordWrites } from '@/src/types/storage';
 import { LINE_FIELDS, RECORD_FIELDS } from './recordFields';
-import { LIST, forRows, list } from './sql';
+import { LIST, forRows, list, updating } from './sql';
 
 const RECORD_COLUMNS = [
   ...RECORD_FIELDS,
@@ -50,16 +50,8 @@ const writeLines = forRows(
   `INSERT INTO lines (record, product, ${LINE_COLUMNS.join()})
   SELECT seq, (SELECT key FROM products WHERE id = productId), ${LINE_COLUMNS.join()} FROM given`,
 );
-const writeMarks = forRows(
-  ['seq', 'voidedAt', 'replaced', 'turn', 'balanceDelta', 'markSeal'],
-  `UPDATE records SET voidedAt = given.voidedAt, replaced = given.replaced, turn = given.turn,
-    balanceDelta = given.balanceDelta, markSeal = given.markSeal
-  FROM given WHERE records.seq = given.seq`,
-);
-const writeKeys = forRows(
-  ['seq', 'search'],
-  'UPDATE records SET search = given.search FROM given WHERE records.seq = given.seq',
-);
+const writeMarks = updating('records', ['seq'], ['voidedAt', 'replaced', 'turn', 'balanceDelta', 'markSeal']);
+const writeKeys = updating('records', ['seq'], ['search']);
 
 export function recordWriter(db: SqlDriver): RecordWrites {
   async function insertRecords(records: ShopRecord[]) {
@@ -71,7 +63,7 @@ export function recordWriter(db: SqlDriver): RecordWrites {
     await writeMovements(
       db,
       records.flatMap(({ seq, kind, lines }) =>
-        distinct(lines.map((line) => line.productId)).map((productId) => ({ productId, seq, kind })),
+        productIdsOf({ lines }).map((productId) => ({ productId, seq, kind })),
       ),
     );
     await writeLines(

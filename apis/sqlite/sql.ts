@@ -37,9 +37,6 @@ export function kindIn(kinds: readonly RecordKind[], table: 'records' | 'movemen
 export const movementsOf = (kinds?: readonly RecordKind[]): string =>
   kinds && !kinds.includes('sale') ? 'movements INDEXED BY movements_kind' : 'movements';
 
-export const replacing = (columns: readonly string[]): string =>
-  columns.map((column) => `${column} = excluded.${column}`).join(', ');
-
 export const adding = (columns: readonly string[]): string =>
   columns.map((column) => `${column} = ${column} + excluded.${column}`).join(', ');
 
@@ -86,6 +83,28 @@ export function forRows<Field extends string>(fields: readonly Field[], statemen
       await db.run(text, params);
     }
   };
+}
+
+/** Writes these columns of the rows that `key` picks out. */
+export const updating = <Field extends string>(
+  table: string,
+  key: readonly Field[],
+  columns: readonly Field[],
+) =>
+  forRows(
+    [...key, ...columns],
+    `UPDATE ${table} SET ${columns.map((column) => `${column} = given.${column}`).join()}
+     FROM given WHERE ${key.map((column) => `${table}.${column} = given.${column}`).join(' AND ')}`,
+  );
+
+/** Adds rows, or writes over those that have their `id`, which is the first column. */
+export function upserting<Field extends string>(table: string, columns: readonly ['id', ...Field[]]) {
+  const changes = columns.slice(1).map((column) => `${column} = excluded.${column}`);
+  return forRows(
+    columns,
+    `INSERT INTO ${table} (${columns.join()}) SELECT ${columns.join()} FROM given WHERE true
+     ON CONFLICT (id) DO UPDATE SET ${changes.join()}`,
+  );
 }
 
 export async function firstRow<Row>(db: SqlDriver, sql: string, params: SqlValue[] = []): Promise<Row> {

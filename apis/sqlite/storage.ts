@@ -27,7 +27,7 @@ export const DURABLE_SETTINGS = `
 const MEMORY_SETTINGS = 'PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY;';
 
 /** A sale changes a row or two on some twenty pages, so half the usual size halves what it writes. It must come first. */
-const PAGE_SIZE = 'PRAGMA page_size = 2048;';
+const SMALL_PAGES = 'PRAGMA page_size = 2048;';
 
 /** SQLite's words for SQLITE_CORRUPT and SQLITE_NOTADB. The drivers pass on no codes. */
 const DAMAGE = /malformed|not a database/i;
@@ -62,7 +62,7 @@ export async function openSqliteStorage(
     const { user_version: version } = await firstRow<{ user_version: number }>(db, 'PRAGMA user_version');
     ensure(version <= MIGRATIONS.length, 'newerDatabase');
     if (version > 0 && version < MIGRATIONS.length) await beforeUpgrade?.();
-    await db.exec(PAGE_SIZE + DURABLE_SETTINGS + MEMORY_SETTINGS);
+    await db.exec(SMALL_PAGES + DURABLE_SETTINGS + MEMORY_SETTINGS);
     if (version < MIGRATIONS.length) await migrate(db, version, () => upgrade(tables, version));
   } catch (error) {
     await db.close();

@@ -1,6 +1,15 @@
 import { createContext, use } from 'react';
 import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
+import { fromKeys } from '@/src/rules/collections';
+import { METHODS, type Method } from '@/src/types/records';
 import { dark, light, type Palette, type TextTone, type Tone } from './palettes';
+
+export const METHOD_TONES: Record<Method, Tone> = {
+  cash: 'green',
+  card: 'blue',
+  transfer: 'teal',
+  credit: 'amber',
+};
 
 function themeOf(palette: Palette) {
   const { colors, tones } = palette;
@@ -8,12 +17,7 @@ function themeOf(palette: Palette) {
   return {
     ...palette,
     /** For the bar that splits sales by method. */
-    methodFills: {
-      cash: tones.green.fill,
-      card: tones.blue.fill,
-      transfer: tones.teal.fill,
-      credit: tones.amber.fill,
-    },
+    methodFills: fromKeys(METHODS, (method) => tones[METHOD_TONES[method]].fill),
     inkOf: (tone: TextTone) => (isTone(tone) ? tones[tone].text : colors[tone]),
   };
 }

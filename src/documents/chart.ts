@@ -1,6 +1,6 @@
 // Where the bars of the sales chart go, for both the screen and the PDF.
 import type { Format } from '@/lib/format';
-import { oneDay, spanOf } from '@/src/rules/days';
+import { oneDay, overlap, spanOf, twoDigits } from '@/src/rules/days';
 import type { Bar, Summary } from '@/src/rules/report';
 import type { DayRange } from '@/src/types/records';
 import type { Grain } from '@/src/types/reports';
@@ -13,7 +13,7 @@ const LABEL_ROOM = { hour: 32, day: 32, month: 68 };
 const SHOP_HOURS = [8, 20];
 
 export const hourName = (hour: number): string =>
-  ['00', '59'].map((minute) => `${String(hour).padStart(2, '0')}:${minute}`).join('–');
+  ['00', '59'].map((minute) => `${twoDigits(hour)}:${minute}`).join('–');
 
 export function barName({ label }: Bar, grain: Grain, format: Format): string {
   if (grain === 'hour') return hourName(Number(label));
@@ -26,8 +26,7 @@ export const highestBar = (bars: Bar[]): Bar | undefined =>
 /** The days of the range that a bar stands for. */
 export function daysOfBar({ label }: Bar, { grain, range }: Summary): DayRange {
   if (grain !== 'month') return grain === 'day' ? oneDay(label) : range;
-  const { from, to } = spanOf(`${label}-01`, 'month');
-  return { from: from > range.from ? from : range.from, to: to < range.to ? to : range.to };
+  return overlap(spanOf(`${label}-01`, 'month'), range);
 }
 
 export function drawnBars({ bars, grain }: Summary): Bar[] {

@@ -3,6 +3,7 @@
 import { light } from '@/lib/theme/palettes';
 import { sumOf } from '@/src/rules/collections';
 import type { Language } from '@/src/types/settings';
+import type { FigureRow } from './figureTables';
 
 /** In CSS pixels, with room to spare on A4 at either platform's scale. */
 export const PAGE_WIDTH = 520;
@@ -66,13 +67,16 @@ export const escapeHtml = (text: string): string =>
   text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
 /** A table of labels and values, without a header row. It stays on one page, and without a heading never alone. */
-export const valueTable = (rows: PrintRow[], heading?: string): Section => ({
+export const valueTable = (rows: FigureRow[], heading?: string): Section => ({
   heading,
   columns: [
     { label: '', share: 2 },
     { label: '', share: 1, numeric: true },
   ],
-  rows,
+  rows: rows.map(({ label, value, strong }) => ({
+    cells: [label, value],
+    look: strong ? 'strong' : undefined,
+  })),
   unbroken: true,
 });
 

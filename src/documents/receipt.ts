@@ -52,10 +52,6 @@ export function receiptHtml(shop: Shop, linked: Receipt, wording: Wording): stri
   const { t, format } = wording;
   const lines = receiptLines(linked, wording);
   const reduced = lines.some((line) => line.usualPrice);
-  const sums = sumRows(linked, wording).map(({ label, value, strong }): PrintRow => ({
-    cells: [label, value],
-    look: strong ? 'strong' : undefined,
-  }));
   return a4Document({
     title: shop.shopName,
     language: format.language,
@@ -74,7 +70,7 @@ export function receiptHtml(shop: Shop, linked: Receipt, wording: Wording): stri
           ...(returned ? [{ look: 'detail' as const, cells: [returned] }] : []),
         ]),
       },
-      valueTable(sums),
+      valueTable(sumRows(linked, wording)),
       ...detailsNote(shop),
       { note: t('history.notTax') },
     ],

@@ -21,10 +21,7 @@ const LIST_COLUMNS = [
 const SHORT_LIST = 12;
 
 const printed = ({ heading, rows, note }: FigureTable): Section[] => [
-  valueTable(
-    rows.map(({ label, value, strong }) => ({ cells: [label, value], look: strong ? 'strong' : undefined })),
-    heading,
-  ),
+  valueTable(rows, heading),
   ...(note ? [{ note }] : []),
 ];
 
@@ -82,7 +79,8 @@ export function reportHtml(shopName: string, report: PrintedReport, wording: Wor
   const { t, format } = wording;
   const { figures, before } = report;
   const changes = (['sales', 'gross'] as const).map((name) => ({
-    cells: [t(`reports.figures.${name}`), words.changeText(figures[name] - before[name], wording)],
+    label: t(`reports.figures.${name}`),
+    value: words.changeText(figures[name] - before[name], wording),
   }));
   return a4Document({
     title: t('reports.report'),

@@ -64,7 +64,7 @@ function columnsOf({ rows, broughtForward }: Statement, { t, format }: Wording) 
 type Layout = ReturnType<typeof columnsOf> & Choices;
 
 /** Goods come back at what was paid after any discount, so a return leaves their price out. */
-function goodsOf(record: ShopRecord, { t, format }: Wording): string[][] {
+function goodsCells(record: ShopRecord, { t, format }: Wording): string[][] {
   const goods = namedLines(record).map((line) => {
     const cameBack = isKind(record, 'return') && line.productId !== null;
     const detail = cameBack ? format.packs(line.qty, line.packSize, line.unit) : lineDetail(line, format);
@@ -92,23 +92,25 @@ function printRows({ record, delta, balance }: LedgerRow, layout: Layout, wordin
   const remarks = [termsText(record, wording), (layout.withNotes && record.note) || ''].filter(Boolean);
   return [
     { cells: [day, details, delta > 0 ? total : '', delta < 0 ? total : '', money(balance)] },
-    ...goodsOf(record, wording).map((cells, index) => under(layout.goods, cells, index === 0)),
+    ...goodsCells(record, wording).map((cells, index) => under(layout.goods, cells, index === 0)),
     ...remarks.map((remark) => under(layout.remarks, [dotted(...remark.split('\n'))], true)),
   ];
 }
 
 /** What is owed. Due dates are known only as they stand today, whatever the statement's range. */
 function totals({ party, today, range, closing }: Statement, { t, format }: Wording): Section {
-  const verdict = (balance: Money, on: Day) => [
-    dotted(t(`ledger.${party.type}.${balance < 0 ? 'closingCredit' : 'closingOwed'}`), format.day(on)),
-    format.money(Math.abs(balance)),
-  ];
+  const verdict = (balance: Money, on: Day) => ({
+    label: dotted(t(`ledger.${party.type}.${balance < 0 ? 'closingCredit' : 'closingOwed'}`), format.day(on)),
+    value: format.money(Math.abs(balance)),
+  });
   const overdue = overdueOf(party, today);
-  const rows: PrintRow[] = [{ look: 'strong', cells: verdict(closing, range.to) }];
-  if (range.to < today && party.dues.length > 0) rows.push({ cells: verdict(party.balance, today) });
-  if (overdue > 0)
-    rows.push({ look: 'strong', cells: [t('ledger.statement.overdue'), format.money(overdue)] });
-  return valueTable(rows);
+  return valueTable([
+    { ...verdict(closing, range.to), strong: true },
+    ...(range.to < today && party.dues.length > 0 ? [verdict(party.balance, today)] : []),
+    ...(overdue > 0
+      ? [{ label: t('ledger.statement.overdue'), value: format.money(overdue), strong: true }]
+      : []),
+  ]);
 }
 
 /** A year's instalments are not split between pages. */

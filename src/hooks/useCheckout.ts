@@ -4,7 +4,7 @@ import { buzz } from '@/apis/platform/haptics';
 import { i18n, problemText } from '@/lib/i18n';
 import { afterSale } from '@/src/rules/afterSale';
 import { cartSums, followsSale, saleOf, shortages } from '@/src/rules/cart';
-import { distinct } from '@/src/rules/collections';
+import { productIdsOf } from '@/src/rules/records';
 import { ensure } from '@/src/rules/refusal';
 import { pricedSale } from '@/src/rules/sale';
 import { finishSale, inTurn, openCart, useCartStore } from '@/src/store/cart';
@@ -49,7 +49,7 @@ export function useCheckout() {
     ensure(cart.id === shown.id && cartSums(cart).due === cartSums(shown).due, 'cartChanged');
     const sale = { ...saleOf(cart), keepCounts };
     pricedSale(sale);
-    const products = await repository.getProducts(distinct(cart.lines.map((line) => line.productId)));
+    const products = await repository.getProducts(productIdsOf(cart));
     const short = sellShort ? [] : shortages(cart, products);
     if (short.length > 0) return void setLastTry({ cart, short });
     effect.current = followsSale(cart) || keepCounts ? null : afterSale(cart, products, defaultLowStock);

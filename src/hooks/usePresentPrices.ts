@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useFocused } from '@/lib/useFocused';
-import { repriced } from '@/src/rules/cart';
+import { atPresentPrices } from '@/src/rules/cart';
 import { byId, distinct } from '@/src/rules/collections';
+import { productIdsOf } from '@/src/rules/records';
 import type { Repository } from '@/src/service/repository';
 import { inTurn, useCartStore } from '@/src/store/cart';
 import type { Cart } from '@/src/types/drafts';
@@ -10,11 +11,11 @@ import { useRepository } from './data';
 async function reprice(repository: Repository) {
   const { open, parked } = useCartStore.getState();
   const partyIds = distinct([open, ...parked].map((cart) => cart.partyId));
-  const productIds = distinct([open, ...parked].flatMap((cart) => cart.lines.map((line) => line.productId)));
+  const productIds = distinct([open, ...parked].flatMap(productIdsOf));
   if (partyIds.length + productIds.length === 0 && !open.wholesale) return;
   const products = byId(await repository.getProducts(productIds));
   const customers = byId(await repository.getParties(partyIds));
-  const present = (cart: Cart) => repriced(cart, products, customers.get(cart.partyId ?? ''));
+  const present = (cart: Cart) => atPresentPrices(cart, products, customers.get(cart.partyId ?? ''));
   useCartStore.setState((carts) => {
     const waiting = carts.parked.map(present);
     const same = waiting.every((cart, at) => cart === carts.parked[at]);

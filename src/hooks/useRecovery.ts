@@ -8,7 +8,7 @@ import { isRefusal } from '@/src/rules/refusal';
 import type { Trouble } from '@/src/types/safety';
 import { useKeeper, useShowOpenShop } from './useKeeper';
 
-function kindOf({ cause }: Trouble) {
+function troubleKind({ cause }: Trouble) {
   if (isRefusal(cause, 'damagedDatabase')) return 'damaged';
   if (isRefusal(cause, 'newerDatabase')) return 'newer';
   return isOpenElsewhere(cause) ? 'elsewhere' : 'failed';
@@ -18,7 +18,7 @@ function kindOf({ cause }: Trouble) {
 export function useRecovery(trouble: Trouble) {
   const keeper = useKeeper();
   const showOpenShop = useShowOpenShop();
-  const kind = kindOf(trouble);
+  const kind = troubleKind(trouble);
   const [percent, setPercent] = useState<number | null>(null);
   const check = useMutation({
     mutationFn: () =>

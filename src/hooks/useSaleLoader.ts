@@ -4,7 +4,7 @@ import { cartSums, emptyCart } from '@/src/rules/cart';
 import { byId, distinct } from '@/src/rules/collections';
 import { correctedDates } from '@/src/rules/correction';
 import { dayOf } from '@/src/rules/days';
-import { isKind } from '@/src/rules/records';
+import { isKind, productIdsOf } from '@/src/rules/records';
 import { Refusal, ensure } from '@/src/rules/refusal';
 import {
   correctionCart,
@@ -25,12 +25,12 @@ import { useOneAtATime } from './useOneAtATime';
 async function savedSale(repository: Repository, id: string): Promise<SavedSale> {
   const { record: sale, parent, children } = await repository.getRecord(id);
   ensure(isKind(sale, 'sale'), 'notFound');
-  const products = await repository.getProducts(distinct(sale.lines.map((line) => line.productId)));
+  const products = await repository.getProducts(productIdsOf(sale));
   const [customer] = await repository.getParties(distinct([sale.partyId]));
   return { sale, parent, children, products: byId(products), wholesale: customer?.wholesale ?? false };
 }
 
-const samePrices = (one: Cart, other: Cart) =>
+const chargeAlike = (one: Cart, other: Cart) =>
   cartSums(one).total === cartSums(other).total &&
   one.lines.every((line, at) => line.unitPrice === other.lines[at]?.unitPrice);
 
@@ -81,7 +81,7 @@ export function useSaleLoader() {
         ensure(carts.today.lines.length > 0, 'productGone', gone[0]?.name);
         if (gone.length > 0)
           toast(i18n.t('sell.leftOut', { names: gone.map(({ name }) => name).join(', ') }));
-        if (prices || samePrices(carts.last, carts.today)) switchCart(carts[prices ?? 'today']);
+        if (prices || chargeAlike(carts.last, carts.today)) switchCart(carts[prices ?? 'today']);
         else showSheet({ is: 'prices', carts });
       }),
     /** These lines of the sale come back. Goods that have sizes open their grid. */

@@ -7,7 +7,6 @@ import { inTurn, restoreCarts, useCartStore } from '@/src/store/cart';
 import { resetTill } from '@/src/store/till';
 import { toast } from '@/src/store/toast';
 import { useRepository } from './data';
-import { useSettings } from './useSettings';
 
 /** One write at a time; changes made meanwhile go out together in the next. */
 function storeOnChange(repository: Repository) {
@@ -36,7 +35,6 @@ function storeOnChange(repository: Repository) {
 /** Keeps the open and parked carts in the database. True once the stored ones are back. */
 export function useStoredCarts(): boolean {
   const repository = useRepository();
-  const shopCreatedAt = useSettings().createdAt;
 
   useEffect(() => {
     let mounted = true;
@@ -56,7 +54,7 @@ export function useStoredCarts(): boolean {
       mounted = false;
       stop?.();
     };
-  }, [repository, shopCreatedAt]);
+  }, [repository]);
 
   return useCartStore((state) => state.restored);
 }

@@ -1,6 +1,6 @@
 // What a sale does to the stock on show, so that nothing need be read again.
-import type { ListedProduct, Product } from '@/src/types/products';
 import type { Cart } from '../types/drafts';
+import type { ListedProduct, Product } from '../types/products';
 import type { Quantity } from '../types/records';
 import type { StockSummary } from '../types/reports';
 import { takenBy } from './cart';

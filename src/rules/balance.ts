@@ -1,4 +1,4 @@
-import type { Account, Debt, Party } from '@/src/types/parties';
+import type { Account, Debt, Party } from '../types/parties';
 import type { Day, DayRange, Money, ShopRecord } from '../types/records';
 import { ALL_TIME, addDays } from './days';
 import { kindOf } from './kinds';

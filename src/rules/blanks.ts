@@ -1,6 +1,6 @@
 // What the shop, a product and a party have until the owner says otherwise.
-import type { Settings } from '@/src/types/settings';
 import type { PartyDetails, ProductDetails } from '../types/drafts';
+import type { Settings } from '../types/settings';
 import { ONE } from './money';
 
 export const DEFAULT_SETTINGS: Omit<Settings, 'shopName' | 'createdAt'> = {

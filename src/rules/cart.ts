@@ -1,6 +1,6 @@
-import type { Party } from '@/src/types/parties';
-import type { Product } from '@/src/types/products';
 import type { Cart, CartLine, LooseLine } from '../types/drafts';
+import type { Party } from '../types/parties';
+import type { Product } from '../types/products';
 import type { Method, Money, Quantity } from '../types/records';
 import { sumOf } from './collections';
 import { chargedLines } from './exchange';
@@ -104,7 +104,7 @@ function atPresentPrice(line: CartLine, product: Product | undefined, cart: Cart
 }
 
 /** Lines at the list price follow it, and a typed price stays. Gives the same cart if nothing has changed. */
-export function repriced(
+export function atPresentPrices(
   cart: Cart,
   products: Map<string, Product>,
   customer?: Pick<Party, 'wholesale'>,

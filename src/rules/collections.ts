@@ -4,6 +4,8 @@ export const sumOf = <Item>(items: readonly Item[], value: (item: Item) => numbe
 export const byId = <Item extends { id: string }>(items: Item[]): Map<string, Item> =>
   new Map(items.map((item) => [item.id, item]));
 
+export const idsOf = (items: { id: string }[]): string[] => items.map((item) => item.id);
+
 /** The distinct values, without nulls. */
 export const distinct = <Value>(values: (Value | null)[]): Value[] =>
   [...new Set(values)].filter((value) => value !== null);

@@ -1,16 +1,5 @@
 // A saved record as the draft that corrects it. Saved with nothing edited, it changes no figure.
-import type {
-  EntryDraft,
-  ExpenseDraft,
-  IncomeDraft,
-  OwnCashDraft,
-  PaidNow,
-  PaymentDraft,
-  PurchaseDraft,
-  PurchaseLineDraft,
-  SaleDraft,
-  SaleLineDraft,
-} from '../types/drafts';
+import type { PaidNow, PurchaseDraft, PurchaseLineDraft, SaleDraft, SaleLineDraft } from '../types/drafts';
 import type { Day, Line, RecordOf, ShopRecord } from '../types/records';
 import { addDays, daysBetween } from './days';
 import { priceOfLine } from './money';
@@ -25,14 +14,11 @@ export function correctedDates({ day, due }: ShopRecord, today: Day) {
   return { day: addDays(day, shift), due: due && addDays(due, shift) };
 }
 
-const replacing = ({ id, day, note }: ShopRecord) => ({ corrects: id, day, note });
-const replacingAmount = (record: ShopRecord) => ({ ...replacing(record), amount: Math.abs(record.total) });
-
 function replacingTrade(record: RecordOf<'sale' | 'purchase' | 'sendBack'>, children: ShopRecord[]) {
-  const { partyId, method, due, instalments } = record;
+  const { id, day, note, partyId, method, due, instalments } = record;
   const [part] = standing(children, 'payment');
   const paidNow: PaidNow | null = part ? { amount: part.total, method: part.method } : null;
-  return { ...replacing(record), partyId, method, due, instalments, paidNow };
+  return { corrects: id, day, note, partyId, method, due, instalments, paidNow };
 }
 
 const hasTypedTotal = (line: Line) => line.productId === null || line.total !== priceOfLine(line);
@@ -66,29 +52,4 @@ export const purchaseCorrection = (
 ): Correction<PurchaseDraft> => ({
   ...replacingTrade(record, children),
   lines: record.lines.map(purchaseLineDraft),
-});
-
-export function paymentCorrection(payment: RecordOf<'payment'>): Correction<PaymentDraft> {
-  const { partyId, method, reason } = payment;
-  return { ...replacingAmount(payment), partyId, method, refund: reason === 'refund' };
-}
-
-export function entryCorrection(entry: RecordOf<'entry'>): Correction<EntryDraft> {
-  const { partyId, reason, due, instalments } = entry;
-  return { ...replacingAmount(entry), partyId, reason, due, instalments };
-}
-
-export const incomeCorrection = (income: RecordOf<'income' | 'expense'>): Correction<IncomeDraft> => ({
-  ...replacingAmount(income),
-  method: income.method,
-});
-
-export const expenseCorrection = (expense: RecordOf<'expense'>): Correction<ExpenseDraft> => ({
-  ...incomeCorrection(expense),
-  category: expense.reason,
-});
-
-export const ownCashCorrection = (cash: RecordOf<'ownCash'>): Correction<OwnCashDraft> => ({
-  ...replacingAmount(cash),
-  reason: cash.reason,
 });

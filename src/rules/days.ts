@@ -22,6 +22,14 @@ export const stampOf = (time: Date): Stamp => ({
   hour: time.getHours(),
 });
 
+export const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+/** "14:05". A record's stored hour wins over the phone's present time zone. */
+export function clockTime({ createdAt, hour }: { createdAt: string; hour?: number }): string {
+  const made = new Date(createdAt);
+  return `${twoDigits(hour ?? made.getHours())}:${twoDigits(made.getMinutes())}`;
+}
+
 export const addDays = (day: Day, days: number): Day => dayAt(Date.parse(day) + days * DAY_MS);
 /** A short month ends on its last day. */
 export const addMonths = (day: Day, months: number): Day =>
@@ -35,6 +43,12 @@ export const lengthOf = ({ from, to }: DayRange): number => daysBetween(from, to
 export const oneDay = (day: Day): DayRange => ({ from: day, to: day });
 export const daysAfter = (day: Day): DayRange => ({ ...ALL_TIME, from: addDays(day, 1) });
 export const inOrder = (a: Day, b: Day): DayRange => (a <= b ? { from: a, to: b } : { from: b, to: a });
+/** The days that two ranges share. With none, it ends before it starts. */
+export const overlap = (a: DayRange, b: DayRange): DayRange => ({
+  from: inOrder(a.from, b.from).to,
+  to: inOrder(a.to, b.to).from,
+});
+
 export const lastDays = (today: Day, days: number): DayRange => ({
   from: addDays(today, 1 - days),
   to: today,
@@ -72,7 +86,7 @@ export function comparisonRange(range: DayRange, today: Day): DayRange {
   const before = steppedRange(range, -1);
   if (today >= range.to || today < range.from) return before;
   const sameDay = addDays(before.from, daysBetween(range.from, today));
-  return { from: before.from, to: sameDay < before.to ? sameDay : before.to };
+  return overlap(before, { ...before, to: sameDay });
 }
 
 export function untilNextHour(now: Date): number {

@@ -1,6 +1,6 @@
 // Due dates and instalments.
-import type { Account, Debt, Party } from '@/src/types/parties';
 import type { DueDraft } from '../types/drafts';
+import type { Account, Debt, Party } from '../types/parties';
 import type { Day, DayRange, DueTerms, Money } from '../types/records';
 import type { DebtRecord } from '../types/storage';
 import { unsettled } from './balance';

@@ -1,4 +1,4 @@
-import type { FamilyMember } from '@/src/types/products';
+import type { FamilyMember } from '../types/products';
 
 /** "Linen Shirt · M · Black". */
 export const memberName = ({ name, size, colour }: Pick<FamilyMember, 'name' | 'size' | 'colour'>): string =>

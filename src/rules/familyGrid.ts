@@ -1,5 +1,5 @@
 // A style's lists of sizes and colours, and the grid that they make.
-import type { FamilyMember, Product } from '@/src/types/products';
+import type { FamilyMember, Product } from '../types/products';
 import { groupBy } from './collections';
 import { LIMITS } from './limits';
 import { caseKey } from './text';
@@ -28,7 +28,7 @@ export const typedNames = (names: string[]): string =>
   names.some((name) => name.includes(',')) ? `${names.join('; ')};` : names.join(', ');
 
 /** Every name once. A row that lacks some sizes still says which come before which. */
-function inOrder(rows: (string | null)[][]): string[] {
+function mergedOrder(rows: (string | null)[][]): string[] {
   const order: string[] = [];
   const placeOf = (name: string | null) => order.findIndex((known) => keyOf(known) === keyOf(name));
   for (const row of rows) {
@@ -42,7 +42,7 @@ function inOrder(rows: (string | null)[][]): string[] {
 }
 
 const axesOf = (cells: Cell[]): Axes => ({
-  sizes: inOrder(
+  sizes: mergedOrder(
     [...groupBy(cells, ({ colour }) => colour).values()].map((row) => row.map(({ size }) => size)),
   ),
   colours: distinctNames(cells.map(({ colour }) => colour ?? '')),

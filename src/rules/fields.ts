@@ -1,8 +1,8 @@
 // Schemas for typed text: each reads what was typed, then applies the value's own rule.
 import { z } from 'zod';
-import type { Language } from '@/src/types/settings';
 import type { Problem } from '../types/problems';
 import type { Day, Line, Unit } from '../types/records';
+import type { Language } from '../types/settings';
 import { ONE, isWeighed, share } from './money';
 import { parseTyped, plainQuantity, type NumberKind } from './numbers';
 import * as schemas from './schemas';

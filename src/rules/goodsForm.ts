@@ -1,11 +1,11 @@
 // A purchase, or goods to send back, while it is being entered. It is kept as it is until it is saved or given up.
 import { z } from 'zod';
-import type { Product } from '@/src/types/products';
-import type { Language } from '@/src/types/settings';
 import type { PurchaseDraft } from '../types/drafts';
+import type { Product } from '../types/products';
 import { PAY_METHODS, UNITS } from '../types/records';
 import type { Day, Line, Money, Quantity, RecordOf, ShopRecord } from '../types/records';
-import { byId, distinct, sumOf } from './collections';
+import type { Language } from '../types/settings';
+import { byId, sumOf } from './collections';
 import { correctedDates, purchaseCorrection, purchaseLineDraft } from './correction';
 import { purchaseDraft } from './draftSchemas';
 import { requiredNumber } from './fields';
@@ -126,8 +126,6 @@ export function withSupplier(form: GoodsForm, partyId: string | null, supplies: 
   });
   return { ...form, partyId, lines };
 }
-
-export const productIdsOf = ({ lines }: GoodsForm): string[] => distinct(lines.map((line) => line.productId));
 
 /** Brings a kept form up to date with products that were edited meanwhile. Three cases stay three cases. */
 export function withProducts(form: GoodsForm, products: Product[]): GoodsForm {

@@ -7,6 +7,7 @@ import {
   EXPENSE_CATEGORIES,
   METHODS,
   OWN_CASH_REASONS,
+  PARTY_TYPES,
   PAYMENT_REASONS,
   PAY_METHODS,
   type PartyType,
@@ -15,6 +16,7 @@ import {
   type ShopRecord,
   type VoidableKind,
 } from '../types/records';
+import { fromKeys } from './collections';
 import * as parts from './figureParts';
 
 const NONE = [null] as const;
@@ -256,6 +258,12 @@ export const kindOf = ({ kind }: Pick<ShopRecord, 'kind'>) => KINDS[kind] as Kin
 
 export const kindsWhere = (holds: (description: KindDescription) => unknown): RecordKind[] =>
   (Object.keys(KINDS) as RecordKind[]).filter((kind) => holds(kindOf({ kind })));
+
+/** What the owner enters, and can take back. */
+export const VOIDABLE_KINDS = kindsWhere(({ voided }) => voided);
+
+/** Goods that change hands with one side, either way. */
+export const TRADE_WITH = fromKeys(PARTY_TYPES, (side) => kindsWhere(({ party }) => party === side));
 
 export const isVoidable = <Own extends ShopRecord>(record: Own): record is Own & RecordOf<VoidableKind> =>
   kindOf(record).voided !== null;

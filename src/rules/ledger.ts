@@ -1,14 +1,16 @@
 // The credit book: what is written in it by hand, and what it offers.
-import type { Debt, Party } from '@/src/types/parties';
-import type { LedgerView } from '@/src/types/queries';
 import type { EntryDraft, PurchaseDraft, SaleDraft } from '../types/drafts';
+import type { Debt, Party } from '../types/parties';
+import type { LedgerView } from '../types/queries';
 import type { Day, DayRange, Money, ShopRecord } from '../types/records';
 import type { LedgerSide } from '../types/reports';
 import { passesLimit } from './balance';
+import { NO_PAYMENT_PARTS } from './cart';
 import { ALL_TIME, inRange } from './days';
 import { dueBy, dueIn, overdueOf } from './dues';
 import { kindOf } from './kinds';
 import { ONE } from './money';
+import { NO_PRODUCT } from './sale';
 
 type Written = Omit<EntryDraft, 'reason'>;
 
@@ -16,22 +18,9 @@ type Written = Omit<EntryDraft, 'reason'>;
 export const saleByAmount = ({ amount, note, ...rest }: Written): SaleDraft => ({
   ...rest,
   method: 'credit',
-  lines: [
-    {
-      productId: null,
-      name: note ?? '',
-      unit: 'piece',
-      qty: ONE,
-      packSize: null,
-      unitPrice: 0,
-      listPrice: null,
-      amount,
-    },
-  ],
+  lines: [{ ...NO_PRODUCT, name: note ?? '', amount }],
   discount: null,
-  cardPart: null,
-  tendered: null,
-  paidNow: null,
+  ...NO_PAYMENT_PARTS,
 });
 
 /** A purchase on account with one open line. */

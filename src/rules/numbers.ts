@@ -1,12 +1,12 @@
 // Numbers as text, both ways, without ever passing through a float.
-import type { Language } from '@/src/types/settings';
 import type { Money, Quantity } from '../types/records';
+import type { Language } from '../types/settings';
 
 export type Mark = '.' | ',';
 export type NumberKind = 'money' | 'weight' | 'count';
 
 export const DECIMAL_MARK: Record<Language, Mark> = { en: '.', tr: ',' };
-const otherMark = (mark: Mark): Mark => (mark === '.' ? ',' : '.');
+export const otherMark = (mark: Mark): Mark => (mark === '.' ? ',' : '.');
 
 const NUMBER_WITH: Record<Mark, RegExp> = {
   '.': /^(?=.*\d)(\d*|[1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/,
@@ -44,20 +44,22 @@ export function parseTyped(typed: string, kind: NumberKind, language: Language):
   return (digits.fraction ?? '').length <= places ? scaled(digits, places) : null;
 }
 
-function decimalText(value: number, places: number, language: Language): string {
+function decimalText(value: number | null, places: number, language: Language): string {
+  if (value === null) return '';
   const digits = String(Math.abs(value)).padStart(places + 1, '0');
   return `${value < 0 ? '-' : ''}${digits.slice(0, -places)}${DECIMAL_MARK[language]}${digits.slice(-places)}`;
 }
 
 const withoutTrailingZeros = (text: string) => text.replace(/[.,]?0*$/, '');
 
-/** Ungrouped, as it goes into a field or a spreadsheet. */
-export const plainMoney = (amount: Money, language: Language): string => decimalText(amount, 2, language);
+/** Ungrouped, as it goes into a field or a spreadsheet. Null is blank. */
+export const plainMoney = (amount: Money | null, language: Language): string =>
+  decimalText(amount, 2, language);
 
-export const plainQuantity = (qty: Quantity, language: Language): string =>
+export const plainQuantity = (qty: Quantity | null, language: Language): string =>
   withoutTrailingZeros(decimalText(qty, 3, language));
 
-export const plainPercent = (hundredths: number, language: Language): string =>
+export const plainPercent = (hundredths: number | null, language: Language): string =>
   withoutTrailingZeros(decimalText(hundredths, 2, language));
 
 /** A symbol goes in front and letters go behind: ₺1.250,50 but 1.250,50 TL. */

@@ -1,5 +1,5 @@
 // What the text in a picker's box asks for, and how well a name answers it.
-import type { Product } from '@/src/types/products';
+import type { Product } from '../types/products';
 import type { Quantity } from '../types/records';
 import { parseTyped } from './numbers';
 import { fold, searchWords } from './text';

@@ -1,4 +1,4 @@
-import type { Product } from '@/src/types/products';
+import type { Product } from '../types/products';
 import type { Money } from '../types/records';
 import { HUNDRED_PERCENT, share, worth } from './money';
 

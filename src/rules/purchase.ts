@@ -1,5 +1,5 @@
-import type { Product } from '@/src/types/products';
 import type { PurchaseLineDraft } from '../types/drafts';
+import type { Product } from '../types/products';
 import type { LastBought, Money, Quantity } from '../types/records';
 import { ONE, priceOfLine, share, worth } from './money';
 

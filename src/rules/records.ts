@@ -1,6 +1,6 @@
-import type { Product } from '@/src/types/products';
+import type { Product } from '../types/products';
 import type { Line, Method, RecordKind, RecordOf, ShopRecord } from '../types/records';
-import { groupBy } from './collections';
+import { distinct, groupBy } from './collections';
 
 /** The place and turn of a record that comes after all so far. Posting makes it the record's own `seq`. */
 export const LAST = Infinity;
@@ -81,6 +81,9 @@ export const lineAfter = (source: Line, position: number, fields: Partial<Line> 
   source: source.position,
   ...fields,
 });
+
+export const productIdsOf = ({ lines }: { lines: Pick<Line, 'productId'>[] }): string[] =>
+  distinct(lines.map((line) => line.productId));
 
 /** Leaves out open-amount lines. */
 export function linesByProduct(lines: Line[]): Map<string, Line[]> {

@@ -1,4 +1,4 @@
-import type { Product } from '@/src/types/products';
+import type { Product } from '../types/products';
 import type { Day, Quantity } from '../types/records';
 import { dayOf, lengthOf } from './days';
 import { LIMITS } from './limits';

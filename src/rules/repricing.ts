@@ -1,6 +1,6 @@
 // Changing many prices by one rule.
 import { z } from 'zod';
-import type { Product } from '@/src/types/products';
+import type { Product } from '../types/products';
 import type { Money } from '../types/records';
 import { HUNDRED_PERCENT, share, worth } from './money';
 import * as schemas from './schemas';

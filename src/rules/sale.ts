@@ -23,11 +23,21 @@ export function ensurePaidNowFits(paidNow: PaidNow | null, method: Method, total
   ensure(paidNow.amount <= total, 'paidNowTooBig');
 }
 
+/** All that a line without a product holds beside its amount and its label. */
+export const NO_PRODUCT = {
+  productId: null,
+  unit: 'piece',
+  qty: ONE,
+  packSize: null,
+  unitPrice: 0,
+  listPrice: null,
+} as const;
+
 /** The line with its quantity settled, or a refusal. */
 export function checkedLine<Draft extends SaleLineDraft>(line: Draft): Draft {
   if (line.productId === null) {
     ensure(line.amount !== null, 'aboveZero');
-    return { ...line, unit: 'piece', qty: ONE, packSize: null, unitPrice: 0, listPrice: null };
+    return { ...line, ...NO_PRODUCT };
   }
   let { qty } = line;
   if (line.amount !== null) {

@@ -1,6 +1,6 @@
 // A saved sale as a cart again: to correct it, to repeat it, or to exchange some of its goods.
-import type { Product } from '@/src/types/products';
 import type { Cart, CartLine, Exchange, ReturnDraft } from '../types/drafts';
+import type { Product } from '../types/products';
 import type { Line, RecordOf, ShopRecord } from '../types/records';
 import { emptyCart, oneOf } from './cart';
 import { sumOf } from './collections';

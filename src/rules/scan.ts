@@ -1,7 +1,7 @@
 // What a scanned code stands for.
-import type { Product } from '@/src/types/products';
-import type { LabelReading } from '@/src/types/settings';
+import type { Product } from '../types/products';
 import type { Money, Quantity } from '../types/records';
+import type { LabelReading } from '../types/settings';
 import { sumOf } from './collections';
 import { ONE, fitsUnit, isWeighed } from './money';
 import { codeKey, codesOf } from './text';

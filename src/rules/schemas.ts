@@ -1,20 +1,17 @@
 // What each value may be. Forms, the repository and imports all check with these.
 import { z } from 'zod';
-import { CATEGORY_COLOURS, LABEL_READINGS, LANGUAGES } from '@/src/types/settings';
 import type { Problem } from '../types/problems';
 import { PARTY_TYPES, UNITS } from '../types/records';
+import { CATEGORY_COLOURS, LABEL_READINGS, LANGUAGES } from '../types/settings';
 import { distinct } from './collections';
 import { ALL_TIME, inRange } from './days';
 import { distinctNames } from './familyGrid';
 import { LIMITS } from './limits';
 import { HUNDRED_PERCENT } from './money';
+import { wholeLetters } from './text';
 
 /** Names the problem that a failed check reports. */
 export const says = (problem: Problem) => ({ error: problem });
-
-/** Half of an emoji, left by a cut, is not text that a database can keep. */
-const wholeLetters = (text: string) =>
-  text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g, '$1');
 
 // Control characters go: a NUL cuts a string short on iOS and the web.
 const oneLine = (text: string) =>

@@ -1,16 +1,16 @@
 // A quantity typed as whole packs and loose units, and a count of the shelves that is still under way.
 import { z } from 'zod';
-import type { Product } from '@/src/types/products';
-import type { Language } from '@/src/types/settings';
+import type { Product } from '../types/products';
 import type { Quantity } from '../types/records';
+import type { Language } from '../types/settings';
 import { byId, sumOf } from './collections';
 import { kindOfUnit, optionalNumber } from './fields';
 import { ONE, worth } from './money';
 import { Refusal, attempt, checked } from './refusal';
 import * as schemas from './schemas';
 
-const typedQuantity = z.object({ packs: z.string(), loose: z.string() });
-export type TypedQuantity = z.infer<typeof typedQuantity>;
+const packsAndLoose = z.object({ packs: z.string(), loose: z.string() });
+export type TypedQuantity = z.infer<typeof packsAndLoose>;
 
 export const NOTHING_TYPED: TypedQuantity = { packs: '', loose: '' };
 
@@ -28,7 +28,7 @@ export const readQuantity = (
       : loose;
   });
 
-const countEntry = typedQuantity.extend({
+const countEntry = packsAndLoose.extend({
   productId: schemas.id,
   /** The stock when it was typed, which fixes the difference. */
   seen: z.int(),

@@ -1,5 +1,5 @@
-import type { Product, Stock } from '@/src/types/products';
 import type { Costing, Goods } from '../types/kinds';
+import type { Product, Stock } from '../types/products';
 import type { Line, Money, Quantity, ShopRecord, VoidableKind } from '../types/records';
 import type { CostLine } from '../types/storage';
 import { sumOf } from './collections';

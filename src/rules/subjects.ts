@@ -1,10 +1,10 @@
 // Which records a list behind a report holds, and how much of each one it is about.
-import type { RecordQuery } from '@/src/types/queries';
+import type { RecordQuery } from '../types/queries';
 import type { Money, RecordKind, ShopRecord } from '../types/records';
 import type { RecordSubject } from '../types/reports';
 import { sumOf } from './collections';
 import { kindsBehind } from './figures';
-import { kindOf, kindsWhere } from './kinds';
+import { VOIDABLE_KINDS, kindOf, kindsWhere } from './kinds';
 
 /** Behind a sum are the standing records alone. A list that the owner keeps shows the voided ones too. */
 export function filterFor(subject: RecordSubject): Partial<RecordQuery> & { kinds: RecordKind[] } {
@@ -22,7 +22,7 @@ export function filterFor(subject: RecordSubject): Partial<RecordQuery> & { kind
         withoutParty: subject.id === null,
       };
     case 'anything':
-      return { kinds: kindsWhere(({ voided }) => voided), standingOnly: true };
+      return { kinds: VOIDABLE_KINDS, standingOnly: true };
     case 'incomeAndExpenses':
       return { kinds: [...kindsBehind('expenses'), ...kindsBehind('income')] };
     case 'counts':

@@ -4,7 +4,7 @@ import type { Tally } from '../types/storage';
 import { groupBy, obtain, sumOf } from './collections';
 import { lineCost, uncostedNet } from './figureParts';
 import { figuresOf } from './figures';
-import { kindOf } from './kinds';
+import { kindOf, sideOf } from './kinds';
 
 export const NO_PRODUCT_SUMS: ProductSums = { qty: 0, revenue: 0, cost: 0, uncosted: 0, sales: 0 };
 
@@ -30,12 +30,13 @@ export function tallyOf(added: ShopRecord[], removed: ShopRecord[] = []): Tally 
   function count(record: ShopRecord, sign: 1 | -1) {
     if (record.voidedAt !== null) return;
     const { day, hour, partyId } = record;
-    const { party: side, volume, sold } = kindOf(record);
+    const { volume, sold } = kindOf(record);
+    const side = sideOf(record);
     const figures = figuresOf(record);
     const sums = obtain(hours, day + hour, () => ({ day, hour, figures: {} })).figures;
     addInto(sums, figures, Object.keys(figures) as Figure[], sign);
 
-    if (volume !== 0 && partyId !== null && side !== null && side !== 'stated') {
+    if (volume !== 0 && partyId !== null && side !== null) {
       const row = obtain(parties, day + partyId, () => ({ day, partyId, side, amount: 0, count: 0 }));
       addInto(row, { amount: volume * record.total, count: Math.max(volume, 0) }, PARTY_SUMS, sign);
     }

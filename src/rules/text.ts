@@ -1,8 +1,8 @@
 // SQLite compares only ASCII sensibly, and localeCompare is slow on Android, so rows carry keys made here.
-import type { Party } from '@/src/types/parties';
-import type { Product } from '@/src/types/products';
-import type { Language } from '@/src/types/settings';
+import type { Party } from '../types/parties';
+import type { Pack, Product } from '../types/products';
 import type { ShopRecord } from '../types/records';
+import type { Language } from '../types/settings';
 
 /** Without case or accents. I, İ, ı and i are one letter. */
 export const fold = (text: string): string =>
@@ -13,6 +13,10 @@ export const fold = (text: string): string =>
     .replace(/ı/g, 'i')
     .replace(/[‘’]/g, "'");
 
+/** Half of an emoji, left by a cut, is not text that a database can keep. */
+export const wholeLetters = (text: string) =>
+  text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g, '$1');
+
 const MOST_WORDS = 20;
 
 export const searchWords = (text: string): string[] =>
@@ -21,20 +25,20 @@ export const searchWords = (text: string): string[] =>
 /** Without case, but with accents: "Drinks" is "drinks", and "Şeker" is not "Seker". */
 export const caseKey = (text: string): string => text.normalize('NFC').replace(/[İı]/g, 'i').toLowerCase();
 
-const digitsOf = (text: string) => text.replace(/\D/g, '');
+const digitsIn = (text: string) => text.replace(/\D/g, '');
 
 /** Two phone numbers are the same if their last ten digits are. */
-export const phoneKey = (phone: string): string => digitsOf(phone).slice(-10);
+export const phoneKey = (phone: string): string => digitsIn(phone).slice(-10);
 
 /** The product's codes and its pack's. */
-export const codesOf = ({ codes, pack }: Pick<Product, 'codes' | 'pack'>): string[] =>
+export const codesOf = ({ codes, pack }: { codes: string[]; pack: Partial<Pack> | null }): string[] =>
   pack?.code ? [...codes, pack.code] : codes;
 
 export const productSearchKey = (product: Product): string =>
   fold([product.name, ...codesOf(product)].join(' '));
 
 export const partySearchKey = ({ name, phone }: Party): string =>
-  fold(`${name} ${phone ?? ''} ${digitsOf(phone ?? '')}`);
+  fold(`${name} ${phone ?? ''} ${digitsIn(phone ?? '')}`);
 
 /** The words that are a record's own: its note and the labels of its open lines. Most records have none. */
 export function recordSearchKey({ note, lines }: ShopRecord): string | null {
@@ -44,7 +48,7 @@ export function recordSearchKey({ note, lines }: ShopRecord): string | null {
 
 /** The ledger also looks in notes, and finds the digits of a name or a note however they were spaced. */
 export const ledgerSearchKey = (party: Party): string =>
-  [partySearchKey(party), fold(party.note ?? ''), digitsOf(party.name), digitsOf(party.note ?? '')].join(' ');
+  [partySearchKey(party), fold(party.note ?? ''), digitsIn(party.name), digitsIn(party.note ?? '')].join(' ');
 
 const PHONE_LIKE = /[+(]*\d[\d\s().-]{2,}\d\)?/g;
 const COUNTRY_CODE = /^\(?(\+|00)\d{1,3}[\s().-]+(?=\d)/;

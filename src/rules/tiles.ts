@@ -1,5 +1,5 @@
 // How the till's tiles are told apart.
-import { CATEGORY_COLOURS, type CategoryColour, type Settings } from '@/src/types/settings';
+import { CATEGORY_COLOURS, type CategoryColour, type Settings } from '../types/settings';
 import { sumOf } from './collections';
 import { caseKey } from './text';
 

@@ -1,8 +1,8 @@
 // What follows from a party's records beside the balance: how old its debts are, and what falls due.
-import type { Debt, Party } from '@/src/types/parties';
 import { unsettled } from '../rules/balance';
-import { byId, sumOf } from '../rules/collections';
+import { byId, idsOf, sumOf } from '../rules/collections';
 import { unsettledDues } from '../rules/dues';
+import type { Debt, Party } from '../types/parties';
 import type { Tables } from '../types/storage';
 
 /** Only the latest debts are unsettled, so they are read in growing batches until they cover the balance. */
@@ -30,7 +30,7 @@ export async function openDues(tables: Tables, { id, balance }: Party): Promise<
 /** Saves these balances, and works the rest of each account out afresh. A balance ends being archived. */
 export async function settleAccounts(tables: Tables, parties: Party[]): Promise<void> {
   if (parties.length === 0) return;
-  const ids = parties.map((party) => party.id);
+  const ids = idsOf(parties);
   await tables.alignOpenings(ids);
   const activity = byId(await tables.partyActivity(ids));
   const debts = new Map<string, Debt[]>();

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { storedCart } from '../rules/draftSchemas';
 import type { Cart, Carts } from '../types/drafts';
 import type { Context } from './context';
-import { readState, writeState } from './settings';
+import { readState, writeState } from './state';
 
 /** One cart that cannot be read does not take the others with it. */
 const readable = storedCart.nullable().catch(null);

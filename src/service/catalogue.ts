@@ -1,10 +1,11 @@
 // Finding products.
-import type { ListedProduct } from '@/src/types/products';
 import { ascending, distinct } from '../rules/collections';
 import { matchCode, scaleLabel, type Scan } from '../rules/scan';
 import { searchWords, sortKey } from '../rules/text';
-import { pageAt, type Context, type Paged } from './context';
+import type { ListedProduct } from '../types/products';
+import type { Context } from './context';
 import { withGroups } from './families';
+import { pageAt, type Paged } from './paging';
 import { preferences } from './settings';
 import { EVERY_ROW } from './walk';
 

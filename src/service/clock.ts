@@ -1,18 +1,18 @@
 import { dayOf, daysBetween } from '../rules/days';
-import { kindsWhere } from '../rules/kinds';
+import { VOIDABLE_KINDS } from '../rules/kinds';
+import type { RecordKind } from '../types/records';
 import type { Context } from './context';
 
 /** A clock that was just put right is a little behind what it stamped. */
 const GRACE_MS = 3_600_000;
 const LONGEST_QUIET_DAYS = 60;
-/** Only these can be put right, so only these can show that the clock is behind. */
-const KINDS_ENTERED = kindsWhere(({ voided }) => voided !== null);
 
 /** Whether the phone's clock is behind the latest record, or months ahead of it. */
 export async function clockDoubt({ tables, stamp }: Context) {
-  const latestOf = async (kinds?: typeof KINDS_ENTERED) =>
+  const latestOf = async (kinds?: RecordKind[]) =>
     (await tables.findRecords({ kinds, standingOnly: true, headsOnly: true, limit: 1 }))[0];
-  const entered = await latestOf(KINDS_ENTERED);
+  // Only what can be put right may show that the clock is behind.
+  const entered = await latestOf(VOIDABLE_KINDS);
   const latest = entered ?? (await latestOf());
   if (!latest) return null;
   const about = { latestAt: latest.createdAt, recordId: latest.id };

@@ -1,9 +1,8 @@
-import type { Product } from '@/src/types/products';
-import type { Slice } from '@/src/types/queries';
 import { byId, distinct } from '../rules/collections';
-import { BLANK_RECORD, LAST } from '../rules/records';
+import { BLANK_RECORD, LAST, productIdsOf } from '../rules/records';
 import { ensure } from '../rules/refusal';
-import type { Day, NamedRecord, RecordKind, RecordOf, ShopRecord, Stamp } from '../types/records';
+import type { Product } from '../types/products';
+import type { Day, Line, NamedRecord, RecordKind, RecordOf, ShopRecord, Stamp } from '../types/records';
 import type { Tables } from '../types/storage';
 
 /** What an action works with. Its stamp is taken once, so all that it saves shares one moment. */
@@ -11,27 +10,6 @@ export interface Context {
   tables: Tables;
   stamp: Stamp;
   newId: () => string;
-}
-
-export interface Paged<Item, Cursor> {
-  items: Item[];
-  next: Cursor | null;
-}
-
-export const PAGE_SIZE = 40;
-
-export async function pageAt<Item>(
-  offset: number,
-  fetchSlice: (slice: Slice) => Promise<Item[]>,
-): Promise<Paged<Item, number>> {
-  const items = await fetchSlice({ offset, limit: PAGE_SIZE });
-  return { items, next: items.length === PAGE_SIZE ? offset + PAGE_SIZE : null };
-}
-
-/** Where the page after these records starts, if there can be one. */
-export function placeAfter(records: ShopRecord[]) {
-  const last = records[PAGE_SIZE - 1];
-  return last ? { day: last.day, seq: last.seq } : null;
 }
 
 /** The fields that a kind must be given, because null will not do for them. */
@@ -61,6 +39,15 @@ export async function productsById(tables: Tables, ids: (string | null)[]): Prom
   return byId(wanted.length > 0 ? await tables.getProducts(wanted) : []);
 }
 
+/** The products that these lines name. */
+export const productsOn = (tables: Tables, lines: Pick<Line, 'productId'>[]) =>
+  productsById(tables, productIdsOf({ lines }));
+
+export async function partiesOn(tables: Tables, records: Pick<ShopRecord, 'partyId'>[]) {
+  const wanted = distinct(records.map((record) => record.partyId));
+  return byId(wanted.length > 0 ? await tables.getParties(wanted) : []);
+}
+
 export function activeProduct(products: Map<string, Product>, id: string, name?: string): Product {
   const product = products.get(id);
   ensure(product && !product.archived, 'productGone', product?.name ?? name);
@@ -74,12 +61,6 @@ export async function one<Item>(found: Promise<Item[]>): Promise<Item> {
 }
 
 export async function withPartyNames(tables: Tables, records: ShopRecord[]): Promise<NamedRecord[]> {
-  const parties = byId(await tables.getParties(distinct(records.map((record) => record.partyId))));
+  const parties = await partiesOn(tables, records);
   return records.map((record) => ({ ...record, partyName: parties.get(record.partyId ?? '')?.name ?? null }));
-}
-
-/** The first page of these records, which are in order. */
-export async function pageOfRecords(tables: Tables, records: ShopRecord[]) {
-  const page = records.slice(0, PAGE_SIZE);
-  return { items: await withPartyNames(tables, page), next: placeAfter(page) };
 }

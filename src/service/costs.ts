@@ -1,11 +1,11 @@
 // Keeps the costs of lines already entered true, when a product's history changes or its cost becomes known.
-import type { Product } from '@/src/types/products';
 import { inChunks, sumOf } from '../rules/collections';
 import { costMetBy, dropsOut, inHistoryOrder, recosted } from '../rules/costHistory';
 import { kindOf, kindsWhere } from '../rules/kinds';
-import { linesByProduct } from '../rules/records';
+import { linesByProduct, productIdsOf } from '../rules/records';
 import { ensureValueFits, stockDelta, type Holding } from '../rules/stock';
 import { tallyOf } from '../rules/tally';
+import type { Product } from '../types/products';
 import type { ShopRecord } from '../types/records';
 import type { CostStep, Tables } from '../types/storage';
 import { one, productsById, type Context } from './context';
@@ -69,17 +69,17 @@ interface Posted {
 /** For each product whose history must be gone through again, the place to start from. */
 async function placesToRevise(tables: Tables, records: ShopRecord[], leaving: ShopRecord[]) {
   const places = new Map<string, number>();
-  const productsOf = (record: ShopRecord) => [...linesByProduct(record.lines).keys()];
   const revise = (id: string, { place }: ShopRecord) =>
     places.set(id, Math.min(place, places.get(id) ?? place));
 
   for (const record of [...leaving, ...records.filter(({ place, seq }) => place < seq)]) {
-    for (const id of productsOf(record)) revise(id, record);
+    for (const id of productIdsOf(record)) revise(id, record);
   }
   const fillers = records.filter((record) => record.fillsCosts);
   if (fillers.length === 0) return places;
-  const uncosted = new Set(await tables.uncostedProducts(VALUED_KINDS, fillers.flatMap(productsOf)));
-  for (const record of fillers) for (const id of productsOf(record)) if (uncosted.has(id)) revise(id, record);
+  const uncosted = new Set(await tables.uncostedProducts(VALUED_KINDS, fillers.flatMap(productIdsOf)));
+  for (const record of fillers)
+    for (const id of productIdsOf(record)) if (uncosted.has(id)) revise(id, record);
   return places;
 }
 

@@ -21,7 +21,7 @@ async function countsOn(tables: Tables, day: Day): Promise<DrawerCount[]> {
 }
 
 /** The standing counts of the last day, up to `to`, that has any. */
-async function lastCounts(tables: Tables, to: Day): Promise<DrawerCount[]> {
+async function latestCounts(tables: Tables, to: Day): Promise<DrawerCount[]> {
   const [last] = await tables.findRecords({ ...COUNTS, range: { ...ALL_TIME, to }, limit: 1 });
   return last ? countsOn(tables, last.day) : [];
 }
@@ -47,7 +47,7 @@ async function emptiedAfter(tables: Tables, count: DrawerCount): Promise<Money> 
 
 export async function drawer({ tables, stamp }: Context, day: Day): Promise<Drawer> {
   const to = day < stamp.day ? day : ALL_TIME.to;
-  const counts = await lastCounts(tables, to);
+  const counts = await latestCounts(tables, to);
   const latest = counts.at(-1);
   return {
     day,
@@ -68,7 +68,7 @@ export async function countDrawer(context: Context, input: DrawerDraft): Promise
   ensure(!dayBegan || left === counted, 'invalid');
 
   const to = dayBegan ? addDays(stamp.day, -1) : ALL_TIME.to;
-  const due = await expectedAfter(tables, (await lastCounts(tables, to)).at(-1), to);
+  const due = await expectedAfter(tables, (await latestCounts(tables, to)).at(-1), to);
   const took = tookShortage && due !== null ? Math.max(due - counted, 0) : 0;
   const turn = dayBegan ? TURNS.dayBegan : (await tables.lastNumbers()).seq + 1;
   const count = newRecord(context, 'drawer', {

@@ -1,6 +1,4 @@
 // What every record with a chosen date goes through: saving once, dating back, and taking another's place.
-import type { Party } from '@/src/types/parties';
-import type { Product } from '@/src/types/products';
 import { distinct, groupBy } from '../rules/collections';
 import { isAfter } from '../rules/drawer';
 import { sideOf } from '../rules/kinds';
@@ -8,8 +6,10 @@ import { LAST, TURNS, lineFor, linesByProduct, standing } from '../rules/records
 import { ensure } from '../rules/refusal';
 import { stockDelta } from '../rules/stock';
 import type { PaidNow, RecordDraft } from '../types/drafts';
+import type { Party } from '../types/parties';
+import type { Product } from '../types/products';
 import type { PartyType, ShopRecord } from '../types/records';
-import { activeProduct, chosenDay, newRecord, one, productsById, type Context } from './context';
+import { activeProduct, chosenDay, newRecord, one, productsOn, type Context } from './context';
 import { post } from './posting';
 import { blankAgain, companionsOf, voiding } from './voids';
 
@@ -76,10 +76,7 @@ async function countOffsets(context: Context, record: ShopRecord, old: ShopRecor
     })
     .filter((count) => count.qty !== 0 && !isAfter(record, count));
   if (counts.length === 0 || keep === false) return [];
-  const products = await productsById(
-    context.tables,
-    counts.map((count) => count.productId),
-  );
+  const products = await productsOn(context.tables, counts);
   const names = [...products.values()].map((product) => product.name);
   const more = names.length > NAMES_IN_QUESTION ? ['…'] : [];
   ensure(keep, 'countedSince', [...names.slice(0, NAMES_IN_QUESTION), ...more].join(', '));

@@ -2,6 +2,8 @@
 import { byId, distinct, inChunks, sumOf } from '../rules/collections';
 import { salesTable } from '../rules/csv/salesTable';
 import { ledgerTable, productsTable, type CsvTable } from '../rules/csv/tables';
+import { TRADE_WITH } from '../rules/kinds';
+import { standing } from '../rules/records';
 import type { Append } from '../types/platform';
 import type { DayRange, ShopRecord } from '../types/records';
 import type { Progress } from '../types/reports';
@@ -45,7 +47,7 @@ export async function exportSales(
   let done = 0;
   let before: ShopRecord | undefined;
   do {
-    const records = await tables.findRecords({ kinds: ['sale', 'return'], range, before, limit: CHUNK });
+    const records = await tables.findRecords({ kinds: TRADE_WITH.customer, range, before, limit: CHUNK });
     const sales = byId(await tables.getRecords(distinct(records.map((record) => record.parentId))));
     const entries = (await withPartyNames(tables, records)).map((record) => ({
       record,
@@ -54,7 +56,7 @@ export async function exportSales(
     }));
     await append(lines(entries));
     before = records[CHUNK - 1];
-    done += records.filter(({ kind, voidedAt }) => kind === 'sale' && !voidedAt).length;
+    done += standing(records, 'sale').length;
     if (before) progress?.(done, total);
   } while (before);
 }

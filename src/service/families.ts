@@ -1,6 +1,6 @@
 // The sizes and colours of one style, read together.
-import type { ListedProduct, Product } from '@/src/types/products';
 import { byId, distinct } from '../rules/collections';
+import type { ListedProduct, Product } from '../types/products';
 import type { Context } from './context';
 import { preferences } from './settings';
 import { EVERY_ROW } from './walk';

@@ -1,11 +1,11 @@
 // Saving and removing a whole style at once.
-import type { Product } from '@/src/types/products';
 import { PLAIN_PRODUCT } from '../rules/blanks';
 import { memberName } from '../rules/family';
 import { cellKey, gridProblem, memberGrid } from '../rules/familyGrid';
 import { Refusal, checked, ensure } from '../rules/refusal';
 import * as schemas from '../rules/schemas';
 import type { FamilyDraft, ProductDraft } from '../types/drafts';
+import type { Product } from '../types/products';
 import type { Context } from './context';
 import { familyMembers } from './families';
 import { deleteProduct, factsOf, saveProducts, setProductArchived } from './products';

@@ -2,7 +2,7 @@
 import { inChunks } from '../rules/collections';
 import { familyPlacer } from '../rules/csv/families';
 import { sift, type RowProblem } from '../rules/csv/lines';
-import { isPackRow, matchParties, matchProducts, type SavedAs } from '../rules/csv/match';
+import { isPackRow, pairParties, pairProducts, type SavedAs } from '../rules/csv/match';
 import { plannedParty, restatesDebt } from '../rules/csv/partyPlan';
 import type { PartyRow } from '../rules/csv/partyRows';
 import { planOf, type ImportPlan, type PlannedParty, type PlannedRow } from '../rules/csv/plan';
@@ -14,18 +14,15 @@ import type { PartyDraft, ProductDraft } from '../types/drafts';
 import type { Context } from './context';
 import { isLocked, storeParties } from './parties';
 import { storeProducts, unitProblem } from './products';
+import { IN_ENTRY_ORDER } from './walk';
 
 const CHUNK = 500;
-const IN_ENTRY_ORDER = { sort: 'entry', language: 'en', limit: CHUNK } as const;
 
-async function allSaved<Item>(
-  find: (query: typeof IN_ENTRY_ORDER & { offset: number }) => Promise<Item[]>,
-  pace: Pace,
-) {
+async function allSaved<Item>(find: (query: typeof IN_ENTRY_ORDER) => Promise<Item[]>, pace: Pace) {
   const items: Item[] = [];
   for (let offset = 0; offset === items.length; offset += CHUNK) {
     await pace(0);
-    items.push(...(await find({ ...IN_ENTRY_ORDER, offset })));
+    items.push(...(await find({ ...IN_ENTRY_ORDER, offset, limit: CHUNK })));
   }
   return items;
 }
@@ -60,7 +57,7 @@ async function planProducts(
   pace: Pace,
 ) {
   const saved = await allSaved((query) => tables.findProducts(query), pace);
-  const savedAs = await matchProducts(rows, saved, stage(pace, 0, 0.3));
+  const savedAs = await pairProducts(rows, saved, stage(pace, 0, 0.3));
   const pairs = await paired(rows, savedAs, problems, stage(pace, 0.3, 0.35));
   const recosted = pairs.flatMap(({ row, old }) =>
     old && (row.details.costPrice ?? old.costPrice) !== old.costPrice ? old.id : [],
@@ -89,7 +86,7 @@ async function planParties(
   pace: Pace,
 ) {
   const saved = await allSaved((query) => tables.findParties(query), pace);
-  const savedAs = await matchParties(rows, saved, stage(pace, 0, 0.3));
+  const savedAs = await pairParties(rows, saved, stage(pace, 0, 0.3));
   const pairs = await paired(rows, savedAs, problems, stage(pace, 0.3, 0.35));
   const locked = await answersAbout(
     pairs,

@@ -1,16 +1,17 @@
-import type { Party } from '@/src/types/parties';
-import type { LedgerView, PartyQuery } from '@/src/types/queries';
 import { EMPTY_ACCOUNT, bandRanges } from '../rules/balance';
-import { byId } from '../rules/collections';
+import { byId, idsOf } from '../rules/collections';
 import { ALL_TIME } from '../rules/days';
 import { dueRanges } from '../rules/dues';
 import { checked, ensure } from '../rules/refusal';
 import * as schemas from '../rules/schemas';
 import { ledgerSearchWords } from '../rules/text';
 import type { PartyDraft } from '../types/drafts';
+import type { Party } from '../types/parties';
+import type { LedgerView, PartyQuery } from '../types/queries';
 import type { PartyType, ShopRecord } from '../types/records';
 import type { Tables } from '../types/storage';
-import { PAGE_SIZE, chosenDay, newRecord, one, pageAt, type Context } from './context';
+import { chosenDay, newRecord, one, type Context } from './context';
+import { PAGE_SIZE, pageAt } from './paging';
 import { post } from './posting';
 import { preferences } from './settings';
 
@@ -42,7 +43,7 @@ async function dropOpening(tables: Tables, id: string) {
 /** Creates or updates many parties at once. */
 export async function storeParties(context: Context, drafts: PartyDraft[]): Promise<void> {
   const { tables, stamp } = context;
-  const parties = byId(await tables.getParties(drafts.map((draft) => draft.id)));
+  const parties = byId(await tables.getParties(idsOf(drafts)));
   const openings: ShopRecord[] = [];
   for (const draft of drafts) {
     const { opening: typed, ...details } = checked(schemas.partyDraft, draft, draft.name);

@@ -1,15 +1,17 @@
 // The products on offer wherever one is picked: at the till, in a purchase and in a count.
 import { z } from 'zod';
-import type { ListedProduct, Product } from '@/src/types/products';
-import type { Language } from '@/src/types/settings';
-import { byId, distinct } from '../rules/collections';
+import { byId, distinct, idsOf } from '../rules/collections';
 import { lastDays } from '../rules/days';
 import { requestIn, wordForms } from '../rules/picking';
 import { searchWords } from '../rules/text';
-import { activeProduct, pageAt, productsById, type Context, type Paged } from './context';
+import type { ListedProduct, Product } from '../types/products';
+import type { Language } from '../types/settings';
+import { activeProduct, productsById, type Context } from './context';
 import { familyMembers, withGroups } from './families';
+import { pageAt, type Paged } from './paging';
 import { saveProduct } from './products';
-import { preferences, readState, writeState } from './settings';
+import { preferences } from './settings';
+import { readState, writeState } from './state';
 
 export interface PickFilter {
   text?: string;
@@ -51,10 +53,7 @@ async function search(context: Context, { offset, text = '', ...query }: Query) 
   const words = searchWords(rest);
   const asked = { ...query, opening, phrase: words.join(' '), words: words.map(wordForms) };
   const page = await pageAt(offset, (slice) => context.tables.matchProducts({ ...asked, ...slice }));
-  const products = await productsById(
-    context.tables,
-    page.items.map(({ id }) => id),
-  );
+  const products = await productsById(context.tables, idsOf(page.items));
   const families = page.items.flatMap(({ id, matches }) => (matches > 1 && products.get(id)) || []);
   const grouped = byId(await withGroups(context, families));
   return { ...page, items: page.items.flatMap(({ id }) => grouped.get(id) ?? products.get(id) ?? []) };

@@ -1,16 +1,16 @@
 // The one way in which records reach the books, so that stock, costs, balances and totals move together.
-import type { Party } from '@/src/types/parties';
-import type { Product } from '@/src/types/products';
 import { balanceDelta } from '../rules/balance';
 import { byId, distinct } from '../rules/collections';
 import { kindOf } from '../rules/kinds';
-import { linesByProduct } from '../rules/records';
+import { linesByProduct, productIdsOf } from '../rules/records';
 import { ensureValueFits, makesReal, meet } from '../rules/stock';
 import { tallyOf } from '../rules/tally';
+import type { Party } from '../types/parties';
+import type { Product } from '../types/products';
 import type { Line, ShopRecord } from '../types/records';
 import type { Tables } from '../types/storage';
 import { settleAccounts } from './accounts';
-import { productsById } from './context';
+import { partiesOn, productsById } from './context';
 import { reviseCosts, type Amendment } from './costs';
 
 /** Moves each product's stock in `stock`, and gives the lines with what they took from it. */
@@ -51,17 +51,14 @@ export async function post(
   { products = new Map(), amended = [] }: Posting = {},
 ): Promise<ShopRecord[]> {
   const [before, after] = [amended.map((item) => item.before), amended.map((item) => item.after)];
-  const named = distinct(
-    [...drafts, ...after].flatMap((record) => record.lines.map((line) => line.productId)),
-  );
+  const named = distinct([...drafts, ...after].flatMap(productIdsOf));
   const unread = await productsById(
     tables,
     named.filter((id) => !products.has(id)),
   );
   const met = byId(named.flatMap((id) => products.get(id) ?? unread.get(id) ?? []));
   const stock = new Map(met);
-  const partyIds = distinct([...drafts, ...after].map((record) => record.partyId));
-  const parties = byId(partyIds.length > 0 ? await tables.getParties(partyIds) : []);
+  const parties = await partiesOn(tables, [...drafts, ...after]);
   let { seq, saleNumber } = await tables.lastNumbers();
 
   for (const record of before) charge(record, parties, -1);

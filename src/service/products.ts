@@ -1,12 +1,13 @@
-import type { Product } from '@/src/types/products';
+import { idsOf } from '../rules/collections';
 import { dayOf, startOfDay } from '../rules/days';
-import { kindsWhere } from '../rules/kinds';
+import { VOIDABLE_KINDS, kindsWhere } from '../rules/kinds';
 import { fitsUnit } from '../rules/money';
 import { lineFor } from '../rules/records';
 import { Refusal, checked, ensure } from '../rules/refusal';
 import * as schemas from '../rules/schemas';
 import { caseKey, codesOf } from '../rules/text';
 import type { CostDraft, ProductDraft } from '../types/drafts';
+import type { Product } from '../types/products';
 import type { Money, RecordKind, ShopRecord, Unit } from '../types/records';
 import type { Tables } from '../types/storage';
 import { activeProduct, chosenDay, newRecord, one, productsById, type Context } from './context';
@@ -15,13 +16,12 @@ import { post } from './posting';
 import { EVERY_ROW } from './walk';
 
 const TRADE_KINDS = kindsWhere(({ total }) => total === 'lines');
-const HISTORY_KINDS = kindsWhere(({ voided }) => voided !== null);
 
 const hasAny = async (tables: Tables, id: string, kinds: RecordKind[]) =>
   (await tables.productHistory(id, { kinds, limit: 1 })).length > 0;
 
-export const isUnitLocked = (tables: Tables, id: string) => hasAny(tables, id, TRADE_KINDS);
-const hasHistory = (tables: Tables, id: string) => hasAny(tables, id, HISTORY_KINDS);
+const isUnitLocked = (tables: Tables, id: string) => hasAny(tables, id, TRADE_KINDS);
+const hasHistory = (tables: Tables, id: string) => hasAny(tables, id, VOIDABLE_KINDS);
 
 /** Why the product cannot change to this unit, if it cannot. Every movement so far must be whole in it. */
 export async function unitProblem(tables: Tables, product: Product, unit: Unit) {
@@ -87,10 +87,7 @@ async function typedCost(
 /** Creates or updates many products at once. The caller makes sure that their codes are free. */
 export async function storeProducts(context: Context, drafts: ProductDraft[]): Promise<void> {
   const { tables, stamp } = context;
-  const products = await productsById(
-    tables,
-    drafts.map((draft) => draft.id),
-  );
+  const products = await productsById(tables, idsOf(drafts));
   const records: ShopRecord[] = [];
   const amended: Amendment[] = [];
   for (const draft of drafts) {
@@ -131,7 +128,7 @@ export async function storeProducts(context: Context, drafts: ProductDraft[]): P
 
 export async function saveProducts(context: Context, drafts: ProductDraft[]): Promise<Product[]> {
   await storeProducts(context, drafts);
-  const saved = await context.tables.getProducts(drafts.map((draft) => draft.id));
+  const saved = await context.tables.getProducts(idsOf(drafts));
   for (const product of saved) await ensureCodesFree(context.tables, product);
   return saved;
 }
@@ -139,10 +136,7 @@ export async function saveProducts(context: Context, drafts: ProductDraft[]): Pr
 export const saveProduct = (context: Context, draft: ProductDraft) => one(saveProducts(context, [draft]));
 
 export async function saveCosts(context: Context, costs: CostDraft[]): Promise<void> {
-  const products = await productsById(
-    context.tables,
-    costs.map(({ id }) => id),
-  );
+  const products = await productsById(context.tables, idsOf(costs));
   const drafts = costs.map((cost) => {
     const product = products.get(cost.id);
     ensure(product, 'productGone');
@@ -160,15 +154,12 @@ export async function setProductArchived({ tables, stamp }: Context, id: string,
 export async function deleteProduct({ tables }: Context, id: string) {
   ensure(!(await hasHistory(tables, id)), 'hasHistory');
   const records = await tables.productHistory(id, EVERY_ROW);
-  await tables.deleteRecords(records.map((record) => record.id));
+  await tables.deleteRecords(idsOf(records));
   await tables.deleteProduct(id);
 }
 
 export async function changePrices({ tables, stamp }: Context, prices: { id: string; salePrice: Money }[]) {
-  const products = await productsById(
-    tables,
-    prices.map(({ id }) => id),
-  );
+  const products = await productsById(tables, idsOf(prices));
   await tables.putProducts(
     prices.map(({ id, salePrice }) => {
       const product = activeProduct(products, id);

@@ -10,7 +10,7 @@ import { ensurePaidNowFits, ensureWhole } from '../rules/sale';
 import * as schemas from '../rules/schemas';
 import type { PurchaseDraft, PurchaseLineDraft, SendBackDraft } from '../types/drafts';
 import type { ShopRecord } from '../types/records';
-import { newRecord, productsById, type Context } from './context';
+import { newRecord, productsOn, type Context } from './context';
 import { enter, type Materials } from './entering';
 import { changePrices } from './products';
 
@@ -25,10 +25,7 @@ async function supplierTrade(
 ) {
   ensure(method !== 'credit' || partyId !== null, 'needsSupplier');
   const supplier = partyId === null ? null : await from.party(partyId, 'supplier');
-  const products = await productsById(
-    tables,
-    draft.lines.map((line) => line.productId),
-  );
+  const products = await productsOn(tables, draft.lines);
   const lines = draft.lines.map((line, position) => {
     const { productId, qty, packSize, newSalePrice = null } = line;
     if (productId === null) {

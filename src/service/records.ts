@@ -3,7 +3,8 @@ import { ALL_TIME } from '../rules/days';
 import { isVoidable } from '../rules/kinds';
 import { searchWords } from '../rules/text';
 import type { DayRange, LinkedRecord, Method, RecordKind, ShopRecord } from '../types/records';
-import { PAGE_SIZE, one, pageOfRecords, withPartyNames, type Context } from './context';
+import { one, withPartyNames, type Context } from './context';
+import { PAGE_SIZE, pageOfRecords } from './paging';
 import { recordsOfKinds, recordsPaidBy, type Cursor } from './reportRecords';
 
 export async function getRecord({ tables }: Context, id: string): Promise<LinkedRecord> {

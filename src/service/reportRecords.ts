@@ -1,13 +1,14 @@
 // The records behind what a report shows.
-import type { RecordQuery } from '@/src/types/queries';
 import { ascending, distinct } from '../rules/collections';
 import { addDays, oneDay } from '../rules/days';
 import { figuresOf, kindsBehind } from '../rules/figures';
 import { isPaidBy } from '../rules/records';
 import { filterFor } from '../rules/subjects';
+import type { RecordQuery } from '../types/queries';
 import type { Day, DayRange, Method, RecordKind, ShopRecord } from '../types/records';
 import type { Figure, RecordSubject } from '../types/reports';
-import { PAGE_SIZE, pageOfRecords, withPartyNames, type Context } from './context';
+import { withPartyNames, type Context } from './context';
+import { PAGE_SIZE, pageOfRecords } from './paging';
 
 export type Cursor = Pick<ShopRecord, 'day' | 'seq'>;
 

@@ -1,9 +1,9 @@
 // Reports read the totals that each write keeps up to date, never the sales themselves.
-import type { Slice } from '@/src/types/queries';
-import { sumOf } from '../rules/collections';
-import { addDays, comparisonRange, lengthOf, spanOf } from '../rules/days';
+import { idsOf, sumOf } from '../rules/collections';
+import { addDays, comparisonRange, lengthOf, spanOf, twoDigits } from '../rules/days';
 import { sumFigures, withResults } from '../rules/figures';
 import type { Bar, Report, Summary } from '../rules/report';
+import type { Slice } from '../types/queries';
 import type { DayRange, Money, PartyType } from '../types/records';
 import type {
   Figures,
@@ -17,7 +17,8 @@ import type {
   Volume,
 } from '../types/reports';
 import type { Tables } from '../types/storage';
-import { PAGE_SIZE, pageAt, productsById, type Context } from './context';
+import { productsOn, type Context } from './context';
+import { PAGE_SIZE, pageAt } from './paging';
 
 const TOP: Slice = { offset: 0, limit: 10 };
 const MOST_DAILY_BARS = 92;
@@ -28,7 +29,7 @@ function grainOf(range: DayRange): Grain {
 }
 
 function barLabels(range: DayRange, grain: Grain): string[] {
-  if (grain === 'hour') return Array.from({ length: 24 }, (_, hour) => String(hour).padStart(2, '0'));
+  if (grain === 'hour') return Array.from({ length: 24 }, (_, hour) => twoDigits(hour));
   const labels: string[] = [];
   for (
     let day = range.from;
@@ -57,7 +58,7 @@ async function resultsBefore({ tables, stamp }: Context, range: DayRange): Promi
 async function unsold(tables: Tables, range: DayRange, slice: Slice): Promise<SlowMover[]> {
   const products = await tables.unsoldProducts(range, slice);
   if (products.length === 0) return [];
-  const lastSold = await tables.lastSoldDays(products.map((product) => product.id));
+  const lastSold = await tables.lastSoldDays(idsOf(products));
   const days = new Map(lastSold.map(({ productId, day }) => [productId, day]));
   return products.map((product) => ({ ...product, lastSold: days.get(product.id) ?? null }));
 }
@@ -137,10 +138,7 @@ export async function partyVolumes({ tables }: Context, range: DayRange, type: P
 export async function missingCosts({ tables }: Context, range: DayRange) {
   const sold = await tables.productFigures(range, 'uncosted', { offset: 0, limit: PAGE_SIZE });
   const rows = sold.filter((row) => row.uncosted > 0);
-  const products = await productsById(
-    tables,
-    rows.map((row) => row.productId),
-  );
+  const products = await productsOn(tables, rows);
   return rows.flatMap(({ productId, uncosted }) => {
     const product = products.get(productId ?? '');
     return product ? { product, uncosted } : [];

@@ -1,13 +1,14 @@
 // A change of many prices, which can be taken back. The latest few are kept beside the books.
 import { z } from 'zod';
-import type { Product } from '@/src/types/products';
+import { idsOf } from '../rules/collections';
 import { checked, ensure } from '../rules/refusal';
 import { priceRule, prices, pricesOf, samePrices, takenBack, withPrices } from '../rules/repricing';
 import type { PriceRule, Prices } from '../rules/repricing';
 import * as schemas from '../rules/schemas';
+import type { Product } from '../types/products';
 import type { Tables } from '../types/storage';
 import { activeProduct, productsById, type Context } from './context';
-import { readState, writeState } from './settings';
+import { readState, writeState } from './state';
 
 const CHANGES_KEPT = 10;
 const CHANGES_KEY = 'priceChanges';
@@ -23,11 +24,7 @@ const keptChanges = async (tables: Tables) => (await readState(tables, CHANGES_K
 
 export const lastPriceChange = async ({ tables }: Context) => (await keptChanges(tables))[0] ?? null;
 
-const productsIn = (tables: Tables, rows: { id: string }[]) =>
-  productsById(
-    tables,
-    rows.map(({ id }) => id),
-  );
+const productsIn = (tables: Tables, rows: { id: string }[]) => productsById(tables, idsOf(rows));
 
 /** Saves the prices that differ, and gives those with what they were. */
 async function putPrices({ tables, stamp }: Context, wanted: { product: Product; after: Prices }[]) {

@@ -1,15 +1,15 @@
 import { sumOf } from '../rules/collections';
 import * as drafts from '../rules/draftSchemas';
 import { dueTerms } from '../rules/dues';
-import { LAST, isKind, lineFor, openLine, standing } from '../rules/records';
+import { LAST, isKind, lineFor, openLine } from '../rules/records';
 import { checked, ensure } from '../rules/refusal';
 import { ensureWhole, pricedSale, returnLines } from '../rules/sale';
 import type { ReturnDraft, SaleDraft } from '../types/drafts';
 import type { Day, Method, ShopRecord } from '../types/records';
-import { newRecord, one, productsById, type Context } from './context';
+import { newRecord, one, productsOn, type Context } from './context';
 import { enter, type Materials } from './entering';
 import { post } from './posting';
-import { voiding } from './voids';
+import { ensureNewestReturn, voiding } from './voids';
 
 async function returnOf(context: Context, { id, saleId, method, lines: wanted }: ReturnDraft) {
   const { tables } = context;
@@ -33,15 +33,14 @@ async function keptReturn(context: Context, id: string, method: Method, day: Day
   const old = await one(tables.getRecords([id]));
   ensure(isKind(old, 'return'), 'notFound');
   if (old.method === method && old.day === day) return old;
-  const newest = standing(await tables.childRecords(old.parentId), 'return').at(-1);
-  ensure(newest?.id === id, 'newerReturnFirst');
+  await ensureNewestReturn(tables, old);
   const { voids, amended } = voiding(context, [old], { replaced: true });
   await post(tables, voids, { amended });
   return { ...old, id: context.newId(), method, ...(old.day !== day && { ...stamp, turn: LAST }) };
 }
 
 /** An exchange's return goes by the sale's method, on the sale's day and, on credit, to the sale's account. */
-async function exchangedIn(context: Context, draft: SaleDraft, { old, fields: { day } }: Materials) {
+async function exchangeReturn(context: Context, draft: SaleDraft, { old, fields: { day } }: Materials) {
   const { exchange, method, partyId } = draft;
   const returned = old?.parentId
     ? await keptReturn(context, old.parentId, method, day)
@@ -59,10 +58,7 @@ export async function saveSale(context: Context, input: SaleDraft): Promise<Shop
   return enter(context, draft, async (from) => {
     const { total, discount, ...priced } = pricedSale(draft);
     const customer = partyId === null ? null : await from.party(partyId, 'customer');
-    const products = await productsById(
-      context.tables,
-      draft.lines.map((line) => line.productId),
-    );
+    const products = await productsOn(context.tables, draft.lines);
     const lines = priced.lines.map((line, position) => {
       const { productId, name, qty, packSize, unitPrice } = line;
       const amounts = { qty, total: line.total, net: line.net };
@@ -72,7 +68,7 @@ export async function saveSale(context: Context, input: SaleDraft): Promise<Shop
       const listPrice = line.listPrice !== null && unitPrice < line.listPrice ? line.listPrice : null;
       return lineFor(product, position, { ...amounts, packSize, unitPrice, listPrice });
     });
-    const returned = await exchangedIn(context, draft, from);
+    const returned = await exchangeReturn(context, draft, from);
     const first = returned?.id === from.old?.parentId ? undefined : returned;
     const record = newRecord(context, 'sale', {
       ...from.fields,

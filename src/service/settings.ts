@@ -1,31 +1,11 @@
 import { z } from 'zod';
-import type { Settings } from '@/src/types/settings';
 import { DEFAULT_SETTINGS } from '../rules/blanks';
 import { checked } from '../rules/refusal';
 import * as schemas from '../rules/schemas';
+import type { Settings } from '../types/settings';
 import type { Tables } from '../types/storage';
 import type { Context } from './context';
-
-function parsed(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
-/** Null if nothing is stored, or nothing that fits the schema. */
-export async function readState<Value>(
-  tables: Tables,
-  key: string,
-  schema: z.ZodType<Value>,
-): Promise<Value | null> {
-  const text = await tables.getState(key);
-  return text === null ? null : (schema.safeParse(parsed(text)).data ?? null);
-}
-
-export const writeState = (tables: Tables, key: string, value: unknown) =>
-  tables.putState(key, value === null ? null : JSON.stringify(value));
+import { readState, writeState } from './state';
 
 const { shape } = schemas.settings;
 

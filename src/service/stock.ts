@@ -1,4 +1,4 @@
-import { byId, distinct, groupBy, inChunks } from '../rules/collections';
+import { groupBy, inChunks } from '../rules/collections';
 import { lastDays } from '../rules/days';
 import { adjustmentDraft } from '../rules/draftSchemas';
 import { LIMITS } from '../rules/limits';
@@ -9,7 +9,8 @@ import { PACE_DAYS, WARNING_DAYS, outlookOf, urgencyOf } from '../rules/reorder'
 import { stockDelta } from '../rules/stock';
 import type { AdjustmentDraft } from '../types/drafts';
 import type { Quantity } from '../types/records';
-import { PAGE_SIZE, activeProduct, newRecord, productsById, withPartyNames, type Context } from './context';
+import { activeProduct, newRecord, partiesOn, productsById, withPartyNames, type Context } from './context';
+import { PAGE_SIZE } from './paging';
 import { post } from './posting';
 import { forgetCounted } from './unfinished';
 import { preferences } from './settings';
@@ -88,7 +89,7 @@ export async function reorderList(context: Context) {
     .filter(({ due }) => due)
     .sort((a, b) => urgencyOf(a) - urgencyOf(b));
   const last = await tables.lastBought(items.map((item) => item.product.id));
-  const suppliers = byId(await tables.getParties(distinct(last.map((row) => row.partyId))));
+  const suppliers = await partiesOn(tables, last);
   const supplierOf = new Map(last.map((row) => [row.productId, suppliers.get(row.partyId ?? '')]));
   return [...groupBy(items, (item) => supplierOf.get(item.product.id) ?? null)].map(([supplier, own]) => ({
     supplier,

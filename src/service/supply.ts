@@ -2,7 +2,7 @@
 import { distinct } from '../rules/collections';
 import { blankForm, correctionForm, suppliedLine, type GoodsStart } from '../rules/goodsForm';
 import type { Supply } from '../rules/purchase';
-import { isKind } from '../rules/records';
+import { isKind, productIdsOf } from '../rules/records';
 import { ensure } from '../rules/refusal';
 import type { GoodsRequest } from '../types/drafts';
 import { productsById, type Context } from './context';
@@ -32,7 +32,7 @@ export async function goodsBought({ tables }: Context, partyId: string | null, p
       ? []
       : tables.findRecords({ partyId, kinds: ['purchase'], standingOnly: true, limit: RECENT_PURCHASES });
   const purchases = await (purchaseId ? tables.getRecords([purchaseId]) : latest());
-  const ids = distinct(purchases.flatMap(({ lines }) => lines.map((line) => line.productId)));
+  const ids = distinct(purchases.flatMap(productIdsOf));
   const products = await productsById(tables, ids);
   return ids.flatMap((id) => products.get(id) ?? []).filter(({ tracked, archived }) => tracked && !archived);
 }

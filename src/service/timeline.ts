@@ -5,7 +5,8 @@ import { ALL_TIME, inOrder } from '../rules/days';
 import { LIMITS } from '../rules/limits';
 import { ensure } from '../rules/refusal';
 import type { Day, DayRange, Money, ShopRecord } from '../types/records';
-import { PAGE_SIZE, one, placeAfter, type Context } from './context';
+import { one, type Context } from './context';
+import { PAGE_SIZE, placeAfter } from './paging';
 
 /** Within a day, the opening balance comes first, and a correction stands where the record that it replaced did. */
 const placeInDay = (record: ShopRecord) => (record.kind === 'opening' ? 0 : record.place);

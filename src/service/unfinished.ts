@@ -3,7 +3,7 @@ import { z } from 'zod';
 import * as schemas from '../rules/schemas';
 import { shelfCount, withoutProducts } from '../rules/shelfCount';
 import type { Context } from './context';
-import { readState, writeState } from './settings';
+import { readState, writeState } from './state';
 
 export type UnfinishedKind = 'count' | 'purchase' | 'sendBack';
 

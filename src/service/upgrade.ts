@@ -10,7 +10,8 @@ import type { Progress } from '../types/reports';
 import type { Tables } from '../types/storage';
 import { settleAccounts } from './accounts';
 import { closingSchema, type Closing } from './backup/format1';
-import { PAGE_SIZE, newRecord } from './context';
+import { newRecord } from './context';
+import { PAGE_SIZE } from './paging';
 import { post } from './posting';
 import { everyParty, everyProduct, walkRecords } from './walk';
 

@@ -1,13 +1,13 @@
 // A void marks its record and adds a `void` record, which moves the goods back.
-import type { Product } from '@/src/types/products';
 import { distinct } from '../rules/collections';
 import { isVoidable } from '../rules/kinds';
 import { isKind, lineAfter, standing } from '../rules/records';
 import { ensure } from '../rules/refusal';
 import { makesReal } from '../rules/stock';
-import type { ShopRecord } from '../types/records';
+import type { Product } from '../types/products';
+import type { RecordOf, ShopRecord } from '../types/records';
 import type { Tables } from '../types/storage';
-import { newRecord, one, productsById, type Context } from './context';
+import { newRecord, one, productsById, productsOn, type Context } from './context';
 import { post } from './posting';
 import { changePrices } from './products';
 import { EVERY_ROW } from './walk';
@@ -21,6 +21,10 @@ export async function companionsOf(tables: Tables, record: ShopRecord): Promise<
     companions.push(child, ...(await companionsOf(tables, child)));
   }
   return companions;
+}
+
+export async function ensureNewestReturn(tables: Tables, { id, parentId }: RecordOf<'return'>) {
+  ensure(standing(await tables.childRecords(parentId), 'return').at(-1)?.id === id, 'newerReturnFirst');
 }
 
 /** The voids of these records, last first, and the records as they are to be marked. */
@@ -53,10 +57,7 @@ export async function blankAgain(tables: Tables, record: ShopRecord): Promise<vo
 export async function pricesSetBy({ tables }: Context, id: string) {
   const { lines } = await one(tables.getRecords([id]));
   const repriced = lines.filter((line) => line.priceBefore !== null);
-  const products = await productsById(
-    tables,
-    repriced.map((line) => line.productId),
-  );
+  const products = await productsOn(tables, repriced);
   return repriced.flatMap(({ productId, listPrice, priceBefore }) => {
     const product = products.get(productId ?? '');
     const applies = product && !product.archived && product.salePrice === listPrice;
@@ -75,10 +76,7 @@ export async function voidRecord(
   ensure(chosen.voidedAt === null, 'alreadyVoided');
   const exchanged = isKind(chosen, 'sale') ? chosen.parentId : null;
   const record = exchanged === null ? chosen : await one(tables.getRecords([exchanged]));
-  if (isKind(record, 'return')) {
-    const newest = standing(await tables.childRecords(record.parentId), 'return').at(-1);
-    ensure(newest?.id === record.id, 'newerReturnFirst');
-  }
+  if (isKind(record, 'return')) await ensureNewestReturn(tables, record);
 
   const { voids, amended } = voiding(context, [record, ...(await companionsOf(tables, record))]);
   await post(tables, voids, { amended });

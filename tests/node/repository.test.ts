@@ -1,9 +1,9 @@
 import { describe, expect, test } from '@jest/globals';
 import { emptyCart, withLine } from '@/src/rules/cart';
+import { refused } from './support/books';
 import { STORAGES, openShop, partyDraft, productDraft, purchaseDraft, saleDraft } from './support/shop';
 
 const TODAY = { from: '2026-03-02', to: '2026-03-02' };
-const refused = (promise, problem) => expect(promise).rejects.toMatchObject({ problem });
 
 describe.each(Object.entries(STORAGES))('on %s', (_name, open) => {
   async function teaShop() {

@@ -13,12 +13,12 @@ import { call, useRepository, type Answer, type Args, type WriteName } from './r
 /** Writes that put no date on the shop's books. Every other one waits for the clock to be found right. */
 const UNDATED: WriteName[] = [
   'saveSettings',
-  'saveCarts',
-  'rankBestSellers',
   'setPinned',
   'addCode',
   'setProductArchived',
   'deleteProduct',
+  'setFamilyArchived',
+  'deleteFamily',
   'setPartyArchived',
   'deleteParty',
   'markBackedUp',

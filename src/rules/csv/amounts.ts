@@ -1,6 +1,6 @@
 // Numbers as spreadsheets write them: with a currency, a sign, and either decimal mark.
-import { digitsOf, scaled, type Mark } from '../numbers';
-import { sideOf, unitOf } from './words';
+import { digitsOf, otherMark, scaled, type Mark } from '../numbers';
+import { debitOrCredit, unitOf } from './words';
 
 const CURRENCY = /[₺$€£¥₼]|^(tl|try|usd|eur|gbp)|(tl|try|usd|eur|gbp)\.?$/gi;
 const SPACED_THOUSANDS = /(\d)[\s'’](?=\d{3}(?!\d))/g;
@@ -38,7 +38,7 @@ export function splitWord<Meaning>(cell: string, meaningOf: (word: string) => Me
 
 /** The cell without its unit or its debit or credit mark. */
 export const figureOf = (cell: string): string =>
-  splitWord(cell, (word) => unitOf(word) ?? sideOf(word)).figure;
+  splitWord(cell, (word) => unitOf(word) ?? debitOrCredit(word)).figure;
 
 export const withoutCurrency = (text: string): string => text.replace(CURRENCY, '').trim();
 
@@ -65,5 +65,4 @@ export const isNumber = (cell: string): boolean =>
 
 /** Whether `mark` makes three decimals of what could be thousands, as in "1.250". */
 export const mayBeThousands = (cell: string, mark: Mark): boolean =>
-  Math.abs(cellNumber(cell, mark === '.' ? ',' : '.', 3) ?? 0) >
-  Math.abs(cellNumber(cell, mark, 3) ?? Infinity);
+  Math.abs(cellNumber(cell, otherMark(mark), 3) ?? 0) > Math.abs(cellNumber(cell, mark, 3) ?? Infinity);

@@ -5,12 +5,12 @@ import { ensure } from '../refusal';
 import { splitWord } from './amounts';
 import { numberIn, read, type Cells } from './cells';
 import type { Columns } from './header';
-import { sideOf, type CsvField } from './words';
+import { debitOrCredit, type CsvField } from './words';
 
 /** Above zero when a customer owes the shop, or the shop owes a supplier. */
 export function balanceIn(cell: Cells, mark: Mark, type: PartyType, columns: Columns): Money {
   const has = (field: CsvField) => typeof columns[field] === 'number';
-  const amount = (field: CsvField) => numberIn(splitWord(cell(field), sideOf).figure, mark, 2) ?? 0;
+  const amount = (field: CsvField) => numberIn(splitWord(cell(field), debitOrCredit).figure, mark, 2) ?? 0;
   // In bookkeeping a debit is owed to the shop, whoever the party is.
   const fromDebit = (debit: Money) => (type === 'customer' ? debit : 0 - debit);
   const turned = (balance: Money) => (columns.reversed?.[type] ? 0 - balance : balance);
@@ -19,7 +19,7 @@ export function balanceIn(cell: Cells, mark: Mark, type: PartyType, columns: Col
   function marked(field: CsvField, markCell = ''): Money | undefined {
     const size = Math.abs(amount(field));
     if (size === 0) return undefined;
-    const side = splitWord(cell(field), sideOf).meaning ?? read(markCell, sideOf, 'badSide');
+    const side = splitWord(cell(field), debitOrCredit).meaning ?? read(markCell, debitOrCredit, 'badSide');
     return side && fromDebit(side === 'debit' ? size : -size);
   }
 

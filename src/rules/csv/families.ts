@@ -1,5 +1,5 @@
 // The family that each size of a file goes into.
-import type { FamilyMember, Product } from '@/src/types/products';
+import type { FamilyMember, Product } from '../../types/products';
 import { obtain } from '../collections';
 import { memberName } from '../family';
 import { inSlices, type Pace } from '../slices';

@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { ensure } from '../refusal';
 import { UNPACED, stage, type Pace } from '../slices';
 import { delimitedRows } from './delimited';
-import { gridOf, type Grid } from './grid';
+import { underHeader, type Grid } from './grid';
 import type { ImportKind } from './header';
 import { workbookTabs } from './workbook';
 
@@ -34,7 +34,7 @@ function decoded(bytes: Uint8Array, letters: string): string | null {
   }
 }
 
-async function tabsIn(bytes: Uint8Array, kind: ImportKind, letters: string, pace: Pace) {
+async function fileTabs(bytes: Uint8Array, kind: ImportKind, letters: string, pace: Pace) {
   const startsWith = (start: number[]) => start.every((byte, at) => bytes[at] === byte);
   ensure(!OLD_WORKBOOKS.some(startsWith), 'oldWorkbook');
   if (startsWith(ZIP)) return workbookTabs(bytes, pace);
@@ -44,12 +44,12 @@ async function tabsIn(bytes: Uint8Array, kind: ImportKind, letters: string, pace
 
 /** Null when the bytes are not text in these letters. */
 export async function readGrids(bytes: Uint8Array, kind: ImportKind, letters = 'utf-8', pace = UNPACED) {
-  const tabs = await tabsIn(bytes, kind, letters, stage(pace, 0, 0.5));
+  const tabs = await fileTabs(bytes, kind, letters, stage(pace, 0, 0.5));
   if (!tabs) return null;
   const grids: Grid[] = [];
   for (const [index, tab] of tabs.entries()) {
     const part = stage(stage(pace, 0.5, 1), index / tabs.length, (index + 1) / tabs.length);
-    const grid = await gridOf(tab, kind, part);
+    const grid = await underHeader(tab, kind, part);
     if (grid.rows.length > 0) grids.push(grid);
   }
   ensure(grids.length > 0, 'fileEmpty');

@@ -39,7 +39,7 @@ const tidy = (cells: string[]) =>
 
 const wording = (cells: string[]) => cells.join('\t').trimEnd();
 
-export async function gridOf(tab: FileTab, kind: ImportKind, pace: Pace): Promise<Grid> {
+export async function underHeader(tab: FileTab, kind: ImportKind, pace: Pace): Promise<Grid> {
   const header = findHeader(
     tab.rows.map((row) => row.cells),
     kind,

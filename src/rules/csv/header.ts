@@ -2,7 +2,15 @@
 import type { PartyType } from '../../types/records';
 import { LIMITS } from '../limits';
 import { isNumber } from './amounts';
-import { PARTY_TITLES, PRODUCT_TITLES, bare, sideOf, spellings, squeezed, type CsvField } from './words';
+import {
+  PARTY_TITLES,
+  PRODUCT_TITLES,
+  bare,
+  debitOrCredit,
+  spellings,
+  squeezed,
+  type CsvField,
+} from './words';
 
 export type ImportKind = 'products' | 'parties';
 
@@ -103,7 +111,7 @@ function unsureOfProducts(has: Has, holds: Holds): CsvField[] {
 function unsureOfBalances(has: Has, holds: Holds): CsvField[] {
   const owed = [has('debit'), has('credit')].filter(Boolean).length;
   if (owed === 2) return [];
-  const fields: CsvField[] = !has('side') && holds(sideOf) ? ['side'] : [];
+  const fields: CsvField[] = !has('side') && holds(debitOrCredit) ? ['side'] : [];
   if (has('balance') || !holds(isNumber)) return fields;
   if (has('paid')) return [...fields, owed === 0 ? 'debit' : 'balance'];
   return [...fields, owed === 0 ? 'balance' : 'paid'];

@@ -1,13 +1,13 @@
 // Which saved product or party each row of a file stands for, so that importing twice doubles nothing.
-import type { Party } from '@/src/types/parties';
-import type { Product } from '@/src/types/products';
+import type { Party } from '../../types/parties';
 import type { Problem } from '../../types/problems';
+import type { Product } from '../../types/products';
 import { obtain } from '../collections';
 import { Refusal } from '../refusal';
 import { inSlices, stage, type Pace } from '../slices';
 import { caseKey, codeKey, codesOf, phoneKey } from '../text';
 import type { PartyRow } from './partyRows';
-import { everyCode, type ProductRow } from './productRows';
+import type { ProductRow } from './productRows';
 
 /** Saved items, each filed under any number of keys. */
 function filing<Item>() {
@@ -59,7 +59,7 @@ const mixOf = (codes: string[]) =>
 const nameKeys = (name: string, mixes: number[]) => mixes.map((mix) => mix + caseKey(name));
 
 /** By code, then by code without the leading zeros that a spreadsheet drops, then by name. */
-export async function matchProducts(rows: ProductRow[], saved: Product[], pace: Pace) {
+export async function pairProducts(rows: ProductRow[], saved: Product[], pace: Pace) {
   const [byCode, byDigits, byName] = [filing<Product>(), filing<Product>(), filing<Product>()];
   const { pair, savedAs, open } = pairing<ProductRow, Product>(isPackRow);
   await inSlices(saved, stage(pace, 0, 0.25), (product) => {
@@ -68,8 +68,8 @@ export async function matchProducts(rows: ProductRow[], saved: Product[], pace: 
     byName.add(product, nameKeys(product.name, [mixOf(product.codes)]));
   });
   const ways = [
-    (row: ProductRow) => byCode.find(everyCode(row)),
-    (row: ProductRow) => byDigits.find(everyCode(row).map(codeKey)),
+    (row: ProductRow) => byCode.find(codesOf(row)),
+    (row: ProductRow) => byDigits.find(codesOf(row).map(codeKey)),
     ({ name = '', codes }: ProductRow) => {
       const own = mixOf(codes);
       return byName.find(
@@ -99,7 +99,7 @@ const accountKeys = ({ type, name }: Pick<Party, 'type' | 'name'>, phones: strin
   phones.map((phone) => `${type}\t${phone}\t${caseKey(name)}`);
 
 /** By name, on the same side of the ledger, unless both have phones and these differ. */
-export async function matchParties(rows: PartyRow[], saved: Party[], pace: Pace) {
+export async function pairParties(rows: PartyRow[], saved: Party[], pace: Pace) {
   const byName = filing<Party>();
   const { pair, savedAs } = pairing<PartyRow, Party>();
   await inSlices(saved, stage(pace, 0, 0.5), (party) =>

@@ -1,5 +1,5 @@
 // What each row does to the ledger.
-import type { Party } from '@/src/types/parties';
+import type { Party } from '../../types/parties';
 import type { Day } from '../../types/records';
 import { PLAIN_PARTY } from '../blanks';
 import { checked, ensure } from '../refusal';

@@ -1,6 +1,6 @@
 // What an import would do with each row.
-import type { Party } from '@/src/types/parties';
 import type { PartyDetails, ProductDraft } from '../../types/drafts';
+import type { Party } from '../../types/parties';
 import type { RowProblem } from './lines';
 
 /** What a row gives another value, and an import leaves as it is. */

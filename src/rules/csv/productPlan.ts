@@ -1,7 +1,7 @@
 // What each row does to the catalogue.
-import type { FamilyMember, Pack, Product } from '@/src/types/products';
 import type { ProductDraft } from '../../types/drafts';
 import type { Problem } from '../../types/problems';
+import type { FamilyMember, Pack, Product } from '../../types/products';
 import { PLAIN_PRODUCT } from '../blanks';
 import { memberName } from '../family';
 import { ONE, fitsUnit } from '../money';

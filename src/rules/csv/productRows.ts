@@ -1,6 +1,6 @@
 // Rows of cells as what they say about products. A row that cannot be read is refused.
-import type { FamilyMember, Pack } from '@/src/types/products';
 import type { ProductDraft } from '../../types/drafts';
+import type { FamilyMember, Pack } from '../../types/products';
 import type { Quantity } from '../../types/records';
 import { distinct, obtain } from '../collections';
 import { memberName } from '../family';
@@ -8,7 +8,7 @@ import { ONE } from '../money';
 import type { Mark } from '../numbers';
 import { checked, ensure } from '../refusal';
 import * as schemas from '../schemas';
-import { caseKey } from '../text';
+import { caseKey, codesOf } from '../text';
 import { splitWord } from './amounts';
 import { answerIn, codeIn, filledIn, numberIn, read, textIn, type Cells } from './cells';
 import { sizeAndColour } from './options';
@@ -74,9 +74,6 @@ export function productRow(line: number, cell: Cells, mark: Mark): ProductRow {
   };
 }
 
-export const everyCode = ({ codes, pack }: ProductRow): string[] =>
-  pack.code ? [...codes, pack.code] : codes;
-
 /** The stock codes that several sizes of one style share. Such a code is the style's, and no product's. */
 function styleCodes(rows: ProductRow[]): Set<string | undefined> {
   const firstRows = new Map<string, ProductRow>();
@@ -107,7 +104,7 @@ export function rowJoiner(rows: ProductRow[]) {
       : given;
     const holder = holders.get(row.sku);
     const first = holder && caseKey(holder.name ?? '') === caseKey(row.name ?? '') ? holder : undefined;
-    const codes = everyCode(row);
+    const codes = codesOf(row);
     const repeated = codes.filter((code) => holders.has(code));
     const clash =
       repeated.length === codes.length ? codes[0] : repeated.find((code) => holders.get(code) !== first);

@@ -1,8 +1,8 @@
 // The exported sales and returns.
-import moment from 'moment';
-import type { Language } from '@/src/types/settings';
 import { METHODS, type Line, type ShopRecord } from '../../types/records';
+import type { Language } from '../../types/settings';
 import { fromKeys } from '../collections';
+import { clockTime } from '../days';
 import { figuresOf, sumFigures } from '../figures';
 import { plainMoney, plainQuantity } from '../numbers';
 import { table, type CsvTable } from './tables';
@@ -49,7 +49,7 @@ function amountsOf({ record }: SaleEntry) {
 }
 
 /** "Tea: 2 kg", or in packs "Cola: 2 × 24 piece". An open line has only its label. */
-function goodsOf({ lines }: ShopRecord, language: Language): string {
+function goodsCell({ lines }: ShopRecord, language: Language): string {
   function wordsOf({ productId, name, qty, unit, packSize }: Line) {
     const size = packSize !== null && qty % packSize === 0 ? packSize : null;
     const amount = `${plainQuantity(size ?? qty, language)} ${wordFor(UNIT_WORDS, unit, language)}`;
@@ -63,14 +63,13 @@ export function salesTable(language: Language): CsvTable<SaleEntry> {
   type Summed = SaleEntry & ReturnType<typeof amountsOf>;
   const { header, lines } = table<keyof typeof SALE_TITLES, Summed>(SALE_TITLES, language, {
     day: ({ record }) => record.day,
-    // The hour is the one stored with the sale, so travel moves nothing.
-    time: ({ record }) => `${String(record.hour).padStart(2, '0')}:${moment(record.createdAt).format('mm')}`,
+    time: ({ record }) => clockTime(record),
     kind: ({ record: { kind, voidedAt } }) =>
       wordFor(SALE_KINDS, voidedAt ? 'voided' : kind === 'sale' ? 'sale' : 'return', language),
     number: ({ number }) => String(number ?? ''),
     customer: ({ customer }) => guarded(customer),
     ...fromKeys(AMOUNTS, (amount) => (entry: Summed) => plainMoney(entry[amount], language)),
-    goods: ({ record }) => guarded(goodsOf(record, language)),
+    goods: ({ record }) => guarded(goodsCell(record, language)),
   });
   return { header, lines: (entries) => lines(entries.map((entry) => ({ ...entry, ...amountsOf(entry) }))) };
 }

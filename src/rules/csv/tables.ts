@@ -1,7 +1,7 @@
 // The exported products and parties, in the titles and words that an import reads.
-import type { Party } from '@/src/types/parties';
-import type { Product } from '@/src/types/products';
-import type { Language } from '@/src/types/settings';
+import type { Party } from '../../types/parties';
+import type { Product } from '../../types/products';
+import type { Language } from '../../types/settings';
 import { plainMoney, plainQuantity } from '../numbers';
 import {
   ANSWER_WORDS,
@@ -35,10 +35,6 @@ export function table<Key extends string, Item>(
   };
 }
 
-const money = (amount: number | null, language: Language) =>
-  amount === null ? '' : plainMoney(amount, language);
-const qty = (quantity: number | null, language: Language) =>
-  quantity === null ? '' : plainQuantity(quantity, language);
 const answer = (yes: boolean, language: Language) => wordFor(ANSWER_WORDS, yes ? 'yes' : 'no', language);
 
 export const productsTable = (language: Language): CsvTable<Product> =>
@@ -48,17 +44,18 @@ export const productsTable = (language: Language): CsvTable<Product> =>
     colour: ({ family }) => guarded(family?.colour),
     barcode: ({ codes }) => guarded(codes[0]),
     unit: ({ unit }) => wordFor(UNIT_WORDS, unit, language),
-    price: ({ salePrice }) => money(salePrice, language),
-    cost: ({ costPrice }) => money(costPrice, language),
-    quantity: ({ tracked, counted, quantity }) => qty(tracked && counted ? quantity : null, language),
-    lowStock: ({ lowStock }) => qty(lowStock, language),
+    price: ({ salePrice }) => plainMoney(salePrice, language),
+    cost: ({ costPrice }) => plainMoney(costPrice, language),
+    quantity: ({ tracked, counted, quantity }) =>
+      plainQuantity(tracked && counted ? quantity : null, language),
+    lowStock: ({ lowStock }) => plainQuantity(lowStock, language),
     category: ({ category }) => guarded(category),
     tracked: ({ tracked }) => answer(tracked, language),
     warnLow: ({ warnLow }) => answer(warnLow, language),
     otherCodes: ({ codes }) => guarded(codes.slice(1).join('\n')),
-    wholesalePrice: ({ wholesalePrice }) => money(wholesalePrice, language),
-    packSize: ({ pack }) => qty(pack && pack.size, language),
-    packPrice: ({ pack }) => money(pack && pack.price, language),
+    wholesalePrice: ({ wholesalePrice }) => plainMoney(wholesalePrice, language),
+    packSize: ({ pack }) => plainQuantity(pack && pack.size, language),
+    packPrice: ({ pack }) => plainMoney(pack && pack.price, language),
     packCode: ({ pack }) => guarded(pack?.code),
     pinned: ({ pinned }) => answer(pinned, language),
   });
@@ -68,9 +65,9 @@ export const ledgerTable = (language: Language): CsvTable<Party> =>
     type: ({ type }) => wordFor(TYPE_WORDS, type, language),
     name: ({ name }) => guarded(name),
     phone: ({ phone }) => guarded(phone),
-    balance: ({ balance }) => money(balance, language),
+    balance: ({ balance }) => plainMoney(balance, language),
     since: ({ owedSince }) => owedSince ?? '',
-    creditLimit: ({ creditLimit }) => money(creditLimit, language),
+    creditLimit: ({ creditLimit }) => plainMoney(creditLimit, language),
     note: ({ note }) => guarded(note),
     termDays: ({ termDays }) => String(termDays ?? ''),
     wholesale: ({ wholesale }) => answer(wholesale, language),

@@ -1,6 +1,6 @@
 // The words of a CSV file. Each list starts with the English and the Turkish word that an export writes.
-import type { Language } from '@/src/types/settings';
 import type { PartyType, Unit } from '../../types/records';
+import type { Language } from '../../types/settings';
 import { LIMITS } from '../limits';
 import { fold } from '../text';
 
@@ -140,7 +140,7 @@ export function interpreter<Key extends string>(words: Vocabulary<Key>, spell = 
 }
 
 export const unitOf = interpreter(UNIT_WORDS);
-export const sideOf = interpreter(SIDE_WORDS, squeezed);
+export const debitOrCredit = interpreter(SIDE_WORDS, squeezed);
 export const monthOf = interpreter<string>(MONTH_WORDS, (word) => bare(word).slice(0, 3));
 
 /** "Total" and "Toplam" also start the names of firms and goods, so only certain words may follow them. */

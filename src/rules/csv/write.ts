@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import type { Language } from '@/src/types/settings';
+import type { Language } from '../../types/settings';
 
 /** Excel reads a file as UTF-8 only when it starts with this. */
 export const BYTE_ORDER_MARK = '\ufeff';

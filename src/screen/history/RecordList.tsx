@@ -3,7 +3,7 @@ import { ListRow } from '@/components/molecules/ListRow/ListRow';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
-import { space, themedStyles, type Tone } from '@/lib/theme';
+import { METHOD_TONES, space, themedStyles } from '@/lib/theme';
 import {
   dotted,
   goodsNamed,
@@ -16,9 +16,7 @@ import { rangeText } from '@/src/documents/reportWords';
 import { useNav } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
 import { oneDay } from '@/src/rules/days';
-import type { Method, Money, NamedRecord } from '@/src/types/records';
-
-const METHOD_TONES: Record<Method, Tone> = { cash: 'green', card: 'blue', transfer: 'teal', credit: 'amber' };
+import type { Money, NamedRecord } from '@/src/types/records';
 
 interface Props extends Omit<ComponentProps<typeof PagedList<NamedRecord>>, 'renderItem'> {
   /** The part of a record that the list is about. Left out, it is the total. */

@@ -2,10 +2,8 @@ import { Fab } from '@/components/atom/Fab/Fab';
 import { Empty } from '@/components/molecules/Empty/Empty';
 import { useTranslation } from '@/lib/i18n';
 import { useNav } from '@/src/hooks/navigation';
-import { kindsWhere } from '@/src/rules/kinds';
+import { TRADE_WITH } from '@/src/rules/kinds';
 import { HistoryPage } from '@/src/screen/history/HistoryPage';
-
-const WITH_SUPPLIERS = kindsWhere(({ party }) => party === 'supplier');
 
 export function Purchases() {
   const { t } = useTranslation();
@@ -13,7 +11,7 @@ export function Purchases() {
   return (
     <HistoryPage
       title={t('purchase.history')}
-      kinds={WITH_SUPPLIERS}
+      kinds={TRADE_WITH.supplier}
       searchLabel={t('purchase.searchHistory')}
       empty={<Empty icon="truck-outline" title={t('purchase.none')} hint={t('purchase.noneHint')} />}
     >

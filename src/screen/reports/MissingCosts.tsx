@@ -49,9 +49,7 @@ function CostForm({ rows, ...frame }: { rows: Uncosted[]; title: string; onBack:
   const { language } = useFormat();
   const write = useWrite('saveCosts', { saved: true });
   // A cost that a product got in format 1 has not reached its earlier sales, and is offered.
-  const known = rows.map(({ product }) =>
-    product.costPrice === null ? '' : plainMoney(product.costPrice, language),
-  );
+  const known = rows.map(({ product }) => plainMoney(product.costPrice, language));
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ costs: z.array(costField(language)) })),
     defaultValues: { costs: known },

@@ -6,7 +6,7 @@ import { useTranslation } from '@/lib/i18n';
 import { layout, radius, size, space, themedStyles } from '@/lib/theme';
 import { useRead } from '@/src/hooks/data';
 import type { Finder } from '@/src/hooks/useFinder';
-import { ONE } from '@/src/rules/money';
+import { NO_PRODUCT } from '@/src/rules/sale';
 import { FinderBox } from '@/src/screen/finder/FinderBox';
 import { FinderNotes } from '@/src/screen/finder/FinderNotes';
 import { useCartStore } from '@/src/store/cart';
@@ -16,18 +16,7 @@ import type { LooseLine } from '@/src/types/drafts';
 /** Up to this many products are all in sight, and have nothing to gain from a pin. */
 const SCREENFUL = 9;
 
-const OPEN_LINE: LooseLine = {
-  productId: null,
-  familyId: null,
-  name: '',
-  unit: 'piece',
-  qty: ONE,
-  packSize: null,
-  listPrice: null,
-  unitPrice: 0,
-  typed: true,
-  amount: null,
-};
+const OPEN_LINE: LooseLine = { ...NO_PRODUCT, familyId: null, name: '', typed: true, amount: null };
 
 export function ShelfHead({ finder, hasCategories }: { finder: Finder; hasCategories: boolean }) {
   const styles = useStyles();

@@ -1,12 +1,13 @@
 // Works quantities, balances and report totals out from the records alone, and notes what does not fit.
-import type { Account, Party } from '@/src/types/parties';
-import type { Product } from '@/src/types/products';
 import { EMPTY_ACCOUNT, balanceDelta } from '../../rules/balance';
 import { byId, distinct, obtain } from '../../rules/collections';
+import { twoDigits } from '../../rules/days';
 import { linesByProduct } from '../../rules/records';
 import { stockDelta } from '../../rules/stock';
 import { PARTY_SUMS, PRODUCT_SUMS, addInto, tallyOf } from '../../rules/tally';
 import { codesOf } from '../../rules/text';
+import type { Account, Party } from '../../types/parties';
+import type { Product } from '../../types/products';
 import type { ShopRecord } from '../../types/records';
 import type { Tables, Tally } from '../../types/storage';
 import { recordFaults } from './soundness';
@@ -103,7 +104,7 @@ export class Recount {
       const fields = Object.keys(figures);
       addInto(row(this.sums.month, day.slice(0, 7)), figures, fields);
       addInto(row(this.sums.day, day), figures, fields);
-      addInto(row(this.sums.hour, String(hour).padStart(2, '0')), figures, fields);
+      addInto(row(this.sums.hour, twoDigits(hour)), figures, fields);
     }
     for (const sums of products) addInto(row(this.sums.product, sums.productId), sums, PRODUCT_SUMS);
     for (const sums of parties) addInto(row(this.sums.party, sums.partyId), sums, PARTY_SUMS);

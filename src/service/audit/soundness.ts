@@ -1,6 +1,6 @@
 // What must hold within one record, and between a record and its parent.
 import { sumOf } from '../../rules/collections';
-import { isVoidable, kindOf } from '../../rules/kinds';
+import { isVoidable, kindOf, sideOf } from '../../rules/kinds';
 import { ONE, priceOfLine, share } from '../../rules/money';
 import { TURNS } from '../../rules/records';
 import { refundFor } from '../../rules/sale';
@@ -12,11 +12,11 @@ type Checks = Record<string, boolean>;
 function shapeChecks(record: ShopRecord, partyType: PartyType | null): Checks {
   const { method, lines, seq, due } = record;
   const { methods, reasons, party, total, goods } = kindOf(record);
-  const side = party === 'stated' ? record.side : party;
   return {
     'wrong method': methods.includes(method),
     'wrong reason': reasons === 'parentKind' || reasons.includes(record.reason),
-    'wrong party': partyType === null ? party !== 'stated' && method !== 'credit' : partyType === side,
+    'wrong party':
+      partyType === null ? party !== 'stated' && method !== 'credit' : partyType === sideOf(record),
     'wrong lines': goods === 'reversed' || lines.length > 0 === (goods !== null),
     'lines out of order': lines.every((line, index) => line.position === index),
     'line without a product':

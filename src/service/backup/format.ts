@@ -1,10 +1,10 @@
 // The backup file's parts, as docs/backup.md describes them, and how each version's items become today's.
 import { z } from 'zod';
-import type { Account, Party } from '@/src/types/parties';
-import type { Product } from '@/src/types/products';
 import { DEFAULT_SETTINGS, PLAIN_PARTY, PLAIN_PRODUCT } from '../../rules/blanks';
 import { BLANK_LINE, BLANK_RECORD } from '../../rules/records';
 import { Refusal } from '../../rules/refusal';
+import type { Account, Party } from '../../types/parties';
+import type { Product } from '../../types/products';
 import type { Line, ShopRecord } from '../../types/records';
 import * as format1 from './format1';
 import * as format2 from './format2';
@@ -89,7 +89,7 @@ export function formatOf(version: unknown): Format {
 }
 
 /** Picks a schema's fields in its order, so that one shop always gives the same text. Blank values are left out. */
-function entryFor<Schema extends z.ZodObject>({ shape }: Schema, blanks: Partial<z.output<Schema>> = {}) {
+function itemFor<Schema extends z.ZodObject>({ shape }: Schema, blanks: Partial<z.output<Schema>> = {}) {
   const keys = Object.keys(shape) as (keyof z.output<Schema>)[];
   // Its type holds today's items to the format, so a new kind or unit does not compile without a new version.
   return (item: z.output<Schema>) => {
@@ -99,14 +99,14 @@ function entryFor<Schema extends z.ZodObject>({ shape }: Schema, blanks: Partial
   };
 }
 
-export const productEntry = entryFor(format2.productSchema);
-export const partyEntry = entryFor(format2.partySchema);
-const lineEntry = entryFor(format2.lineSchema, BLANK_LINE);
-const headEntry = entryFor(format2.recordSchema, BLANK_RECORD);
+export const productItem = itemFor(format2.productSchema);
+export const partyItem = itemFor(format2.partySchema);
+const lineItem = itemFor(format2.lineSchema, BLANK_LINE);
+const headItem = itemFor(format2.recordSchema, BLANK_RECORD);
 
-export const recordEntry = (record: ShopRecord) => ({
-  ...headEntry(record),
+export const recordItem = (record: ShopRecord) => ({
+  ...headItem(record),
   place: record.place === record.seq ? undefined : record.place,
   turn: record.turn === record.seq ? undefined : record.turn,
-  lines: record.lines.length > 0 ? record.lines.map(lineEntry) : undefined,
+  lines: record.lines.length > 0 ? record.lines.map(lineItem) : undefined,
 });

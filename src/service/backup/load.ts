@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import type { Settings } from '@/src/types/settings';
 import { NO_SUM, withText } from '../../rules/checksum';
 import { byId } from '../../rules/collections';
 import type { BackupSummary } from '../../types/backup';
 import type { ShopRecord } from '../../types/records';
+import type { Settings } from '../../types/settings';
 import type { Tables } from '../../types/storage';
 import { settleAccounts } from '../accounts';
 import { faultsAgainst } from '../audit/audit';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { dayOf, daysBetween } from '../../rules/days';
 import type { BackupMark, BackupStatus } from '../../types/backup';
 import type { Context } from '../context';
-import { readState, writeState } from '../settings';
+import { readState, writeState } from '../state';
 
 const MARK = 'backupMark';
 const storedMark = z.object({ savedAt: z.iso.datetime() });

@@ -14,7 +14,7 @@ import { Recount } from '../audit/recount';
 import type { Context } from '../context';
 import { getSettings } from '../settings';
 import { everyParty, everyProduct, walkRecords } from '../walk';
-import { FORMAT, LISTS, VERSION, formatOf, isCarried, partyEntry, productEntry, recordEntry } from './format';
+import { FORMAT, LISTS, VERSION, formatOf, isCarried, partyItem, productItem, recordItem } from './format';
 import { stateSchema } from './format2';
 import { summaryOf } from './load';
 
@@ -64,13 +64,13 @@ async function writeShop(tables: Tables, savedAt: string, append: Append | null,
       writeItems(
         'products',
         format.product,
-        recount.addProducts(await everyProduct(tables)).map(productEntry),
+        recount.addProducts(await everyProduct(tables)).map(productItem),
       ),
     parties: async () =>
-      writeItems('parties', format.party, recount.addParties(await everyParty(tables)).map(partyEntry)),
+      writeItems('parties', format.party, recount.addParties(await everyParty(tables)).map(partyItem)),
     records: () =>
       walkRecords(tables, async (batch, lastSeq) => {
-        await writeItems('records', format.record, batch.map(recordEntry));
+        await writeItems('records', format.record, batch.map(recordItem));
         await recount.addRecords(tables, batch);
         progress?.(checking + lastSeq, checking + seq);
       }),

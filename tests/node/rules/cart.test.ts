@@ -8,7 +8,7 @@ import {
   lastLine,
   oneOf,
   quantityIn,
-  repriced,
+  atPresentPrices,
   shortages,
   withCustomer,
   withLine,
@@ -116,10 +116,10 @@ describe('prices', () => {
       oneOf(bread),
       oneOf(shirt),
     ];
-    const cart = repriced(cartOf(lines), today);
+    const cart = atPresentPrices(cartOf(lines), today);
     expect(cart.lines.map(({ unitPrice }) => unitPrice)).toEqual([13000, 100, 20000, 1250, 12000]);
     expect(cart.lines[1].listPrice).toBe(13000);
-    expect(repriced(cart, today)).toBe(cart);
+    expect(atPresentPrices(cart, today)).toBe(cart);
   });
 
   test('a price stays typed when more is added to its line', () => {
@@ -128,23 +128,23 @@ describe('prices', () => {
       [typed, oneOf(tea)],
       [oneOf(tea), typed],
     ])
-      expect(shown(repriced(cartOf(lines), today))).toEqual(['tea 2000 12000']);
+      expect(shown(atPresentPrices(cartOf(lines), today))).toEqual(['tea 2000 12000']);
   });
 
   test('a wholesale customer’s prices come and go with them', () => {
-    const cart = repriced(cartOf([oneOf(water), oneOf(water, { inPacks: true })]), today, {
+    const cart = atPresentPrices(cartOf([oneOf(water), oneOf(water, { inPacks: true })]), today, {
       wholesale: true,
     });
     expect(shown(cart)).toEqual(['water 1000 800', 'water 24000 19200']);
-    expect(shown(repriced(cart, today))).toEqual(['water 1000 1000', 'water 24000 20000']);
-    expect(repriced(emptyCart(''), today, { wholesale: true }).wholesale).toBe(true);
+    expect(shown(atPresentPrices(cart, today))).toEqual(['water 1000 1000', 'water 24000 20000']);
+    expect(atPresentPrices(emptyCart(''), today, { wholesale: true }).wholesale).toBe(true);
   });
 
   test('a case of another size, and a sale being corrected, are left as they were', () => {
     const cart = cartOf([some(water, 12_000, { packSize: 12_000 }), some(tea, 1000, { typed: true })], {
       corrects: 'sale',
     });
-    expect(repriced(cart, today)).toBe(cart);
+    expect(atPresentPrices(cart, today)).toBe(cart);
   });
 
   test('a percentage comes off a price rounded once', () => expect(lessPercent(3495, 10_00)).toBe(3145));

@@ -1,6 +1,6 @@
 // Generated stretches of shop life. Every step picks something that can be done, so a refusal fails the test.
 import fc from 'fast-check';
-import * as corrections from '@/src/rules/correction';
+import { purchaseCorrection, saleCorrection } from '@/src/rules/correction';
 import { addDays, dayOf } from '@/src/rules/days';
 import { isVoidable, kindOf } from '@/src/rules/kinds';
 import { standing } from '@/src/rules/records';
@@ -57,15 +57,23 @@ export function voidable(records) {
 
 export const correctable = (records) => voidable(records).filter((record) => kindOf(record).correctable);
 
+const amountCorrection = (record) => ({
+  ...record,
+  corrects: record.id,
+  amount: Math.abs(record.total),
+  category: record.reason,
+  refund: record.reason === 'refund',
+});
+
 const CORRECTIONS = {
-  sale: ['saveSale', corrections.saleCorrection],
-  purchase: ['savePurchase', corrections.purchaseCorrection],
-  sendBack: ['saveSendBack', corrections.purchaseCorrection],
-  payment: ['recordPayment', corrections.paymentCorrection],
-  entry: ['recordEntry', corrections.entryCorrection],
-  expense: ['recordExpense', corrections.expenseCorrection],
-  income: ['recordIncome', corrections.incomeCorrection],
-  ownCash: ['recordOwnCash', corrections.ownCashCorrection],
+  sale: ['saveSale', saleCorrection],
+  purchase: ['savePurchase', purchaseCorrection],
+  sendBack: ['saveSendBack', purchaseCorrection],
+  payment: ['recordPayment', amountCorrection],
+  entry: ['recordEntry', amountCorrection],
+  expense: ['recordExpense', amountCorrection],
+  income: ['recordIncome', amountCorrection],
+  ownCash: ['recordOwnCash', amountCorrection],
 };
 
 /** Corrects a record with nothing edited. */

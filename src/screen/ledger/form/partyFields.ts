@@ -49,7 +49,7 @@ export function firstValues(
     note: party?.note ?? '',
     wholesale: party?.wholesale ?? false,
     termDays: String(party?.termDays ?? ''),
-    creditLimit: party && party.creditLimit !== null ? plainMoney(party.creditLimit, language) : '',
+    creditLimit: plainMoney(party?.creditLimit ?? null, language),
     opening: opening ? plainMoney(Math.abs(opening.amount), language) : '',
     inCredit: (opening?.amount ?? 0) < 0,
     openingDay: opening && !facts.locked ? opening.day : today,

@@ -16,10 +16,11 @@ import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { peek, quantityField } from '@/src/rules/fields';
 import { amountsOf, suppliedLine, type GoodsKind, type LooseGoods } from '@/src/rules/goodsForm';
 import { isWeighed } from '@/src/rules/money';
+import { plainMoney } from '@/src/rules/numbers';
 import { purchaseAmounts, usualCost } from '@/src/rules/purchase';
 import { useStockWords } from '@/src/screen/stock/useStockWords';
 import type { Money } from '@/src/types/records';
-import { goodsFields, typedGoods, typedMoney } from './goodsFields';
+import { goodsFields, typedGoods } from './goodsFields';
 import type { GoodsEditing } from './useGoodsForm';
 
 interface Props {
@@ -71,7 +72,7 @@ export function GoodsLineSheet({ kind, first, editing }: Props) {
 
   function become(next: LooseGoods) {
     setLine(next);
-    setValue('cost', typedMoney(next.cost, language));
+    setValue('cost', plainMoney(next.cost, language));
   }
 
   /** The line comes to the same, whichever of the two is typed. */
@@ -86,7 +87,7 @@ export function GoodsLineSheet({ kind, first, editing }: Props) {
     if (rate === null) return;
     const typed = peek(quantityField(line, language), text);
     const total = typed && amountsOf({ ...line, qty: typed, costIs: 'unit', cost: rate }).total;
-    setValue('cost', typedMoney(total, language));
+    setValue('cost', plainMoney(total, language));
   }
 
   /** What was typed stays, since it was meant for the other measure. Any other cost becomes that measure's own. */

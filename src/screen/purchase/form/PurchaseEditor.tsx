@@ -9,7 +9,8 @@ import { SKIP, useFirstAnswer } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useUnfinished } from '@/src/hooks/useUnfinished';
-import { goodsForm, goodsTotal, productIdsOf, withProducts, type GoodsStart } from '@/src/rules/goodsForm';
+import { goodsForm, goodsTotal, withProducts, type GoodsStart } from '@/src/rules/goodsForm';
+import { productIdsOf } from '@/src/rules/records';
 import { GoodsEntry } from './GoodsEntry';
 
 /** A purchase, goods sent back, or the correction of either. */

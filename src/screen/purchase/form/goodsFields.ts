@@ -4,17 +4,13 @@ import type { LooseGoods } from '@/src/rules/goodsForm';
 import { plainMoney } from '@/src/rules/numbers';
 import { purchaseAmounts } from '@/src/rules/purchase';
 import * as schemas from '@/src/rules/schemas';
-import type { Money } from '@/src/types/records';
 import type { Language } from '@/src/types/settings';
-
-export const typedMoney = (amount: Money | null, language: Language): string =>
-  amount === null ? '' : plainMoney(amount, language);
 
 export const typedGoods = (line: LooseGoods, language: Language) => ({
   name: line.name,
   qty: typedQuantity(line, language),
-  cost: typedMoney(line.cost, language),
-  newSalePrice: typedMoney(line.newSalePrice, language),
+  cost: plainMoney(line.cost, language),
+  newSalePrice: plainMoney(line.newSalePrice, language),
 });
 
 export const goodsFields = (line: LooseGoods, language: Language) =>

@@ -66,7 +66,7 @@ export function PaymentPartSheet({ part, onClose }: { part: PaymentPart; onClose
     : optionalNumber('money', rule, language);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ typed: field })),
-    defaultValues: { typed: value === null ? '' : (inPercent ? plainPercent : plainMoney)(value, language) },
+    defaultValues: { typed: (inPercent ? plainPercent : plainMoney)(value, language) },
   });
 
   function apply(typed: Money | null) {

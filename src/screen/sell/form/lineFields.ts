@@ -35,6 +35,6 @@ export const typedLine = (line: LooseLine, blank: boolean, language: Language) =
   name: line.name,
   qty: blank ? '' : typedQuantity(line, language),
   unitPrice: typedPrice(line, language),
-  amount: line.amount === null ? '' : plainMoney(line.amount, language),
+  amount: plainMoney(line.amount, language),
   percentOff: '',
 });

@@ -103,7 +103,7 @@ export const BLANK_PRODUCT: TypedProduct = {
 
 export function typedProduct(product: Product, language: Language): TypedProduct {
   const { name, codes, unit, pack, family, lowStock, warnLow, tracked, pinned } = product;
-  const money = (amount: Money | null = null) => (amount === null ? '' : plainMoney(amount, language));
+  const money = (amount: Money | null = null) => plainMoney(amount, language);
   return {
     ...BLANK_PRODUCT,
     name,
@@ -115,7 +115,7 @@ export function typedProduct(product: Product, language: Language): TypedProduct
     salePrice: money(product.salePrice),
     costPrice: money(product.costPrice),
     wholesalePrice: money(product.wholesalePrice),
-    lowStock: lowStock === null ? '' : plainQuantity(lowStock, language),
+    lowStock: plainQuantity(lowStock, language),
     category: product.category ?? '',
     packed: pack !== null,
     packSize: pack ? plainQuantity(pack.size, language) : '',
