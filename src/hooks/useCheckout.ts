@@ -36,6 +36,7 @@ export function useCheckout() {
   const write = useWrite('saveSale', {
     hurry: true,
     patch(cached, { partyId }) {
+      cached.answer('categories', (unchanged) => unchanged);
       if (partyId !== null) cached.reread('getParties');
       if (!effect.current) return cached.reread('pickProducts', 'stockSummary');
       cached.rows('pickProducts', ({ text }) => !text, effect.current.row);

@@ -186,6 +186,13 @@ describe('an amount', () => {
   });
 });
 
+const rowWith = (length) => (
+  <ChipRow>
+    {Array.from({ length }, (_, at) => (
+      <Text key={at}>Chip {at}</Text>
+    ))}
+  </ChipRow>
+);
 const rowOf = (chip) => screen.getByText(chip).parent.parent;
 
 async function measure(chip, contentWidth) {
@@ -215,17 +222,18 @@ test.each([
   ],
   ['has room for more', () => measure('Chip 0', 300)],
 ])('a sideways row draws all of its chips once it %s', async (_, event) => {
-  await show(
-    <ChipRow>
-      {Array.from({ length: 40 }, (_, at) => (
-        <Text key={at}>Chip {at}</Text>
-      ))}
-    </ChipRow>,
-  );
+  await show(rowWith(40));
   await measure('Chip 0', 500);
   expect(screen.getAllByText(/^Chip/)).toHaveLength(6);
   await event();
   expect(screen.getAllByText(/^Chip/)).toHaveLength(40);
+});
+
+test('a chip that joins a row with room is drawn', async () => {
+  await show(rowWith(6));
+  await measure('Chip 0', 200);
+  await screen.rerender(rowWith(7));
+  expect(screen.getAllByText(/^Chip/)).toHaveLength(7);
 });
 
 test('a list outlives a row’s size that is reported after the row has gone', async () => {

@@ -32,14 +32,16 @@ export function ChipRow({ children, label, wrap }: Props) {
 function Sideways({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const chips = Children.toArray(children);
-  const measures = useRef({ room: Infinity, content: 0, offset: 0 });
-  const [more, setMore] = useState<'left' | 'right' | null>(null);
+  const many = chips.length > CHIPS_AT_ONCE;
+  const measures = useRef({ room: 0, content: 0, offset: 0 });
+  const [more, setMore] = useState<'left' | 'right' | null>(many ? 'right' : null);
   const [all, setAll] = useState(false);
 
   function measured(change: Partial<typeof measures.current>) {
     const { room, content, offset } = Object.assign(measures.current, change);
+    if (room === 0 || content === 0) return;
     const fits = content <= room + 1;
-    if (offset > 0 || (fits && content > 0 && room < Infinity)) setAll(chips.length > CHIPS_AT_ONCE);
+    if (fits || offset > 0) setAll(true);
     setMore(fits ? null : offset + room < content ? 'right' : 'left');
   }
 
