@@ -116,6 +116,12 @@ const en = {
   undoHint: 'It is voided, and its goods come back into the cart.',
   undoSale: 'Undo the sale',
   undone: 'Sale #{{number}} voided',
+  tools: 'More for this cart',
+  toolHints: {
+    name: 'It waits under a name, to be added to and paid later',
+    split: 'Some items are paid now, and the rest stays open',
+    day: 'For a sale that you forgot to enter',
+  },
   prices: { today: 'Today’s prices', last: 'Last time’s prices' },
   colour: {
     green: 'Green',
@@ -246,6 +252,12 @@ const tr: typeof en = {
   undoHint: 'Satış iptal edilir, ürünleri sepete döner.',
   undoSale: 'Satışı geri al',
   undone: 'Satış #{{number}} iptal edildi',
+  tools: 'Sepet işlemleri',
+  toolHints: {
+    name: 'Hesap bir isimle açık kalır, sonra ödenir',
+    split: 'Seçilen ürünler ödenir, kalanı bekler',
+    day: 'Girmeyi unuttuğunuz bir satış için',
+  },
   prices: { today: 'Bugünkü fiyatlar', last: 'Geçen seferki fiyatlar' },
   colour: {
     green: 'Yeşil',

@@ -43,6 +43,9 @@ export function Banknotes({ cart: { cardPart, tendered }, due }: { cart: Cart; d
 
   return (
     <View role="group" aria-label={t('sell.tendered')} style={styles.row}>
+      <Text variant="caption" style={styles.label}>
+        {t('sell.tendered')}
+      </Text>
       {notes.map((sum) =>
         note(money(sum), sum === tendered, () => update({ tendered: sum === tendered ? null : sum })),
       )}
@@ -55,6 +58,7 @@ export function Banknotes({ cart: { cardPart, tendered }, due }: { cart: Cart; d
 
 const useStyles = themedStyles(({ tones }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs },
+  label: { width: '100%', marginBottom: -2 },
   target: { flexGrow: 1, minWidth: size.touch, minHeight: size.touch, justifyContent: 'center' },
   note: {
     paddingVertical: 9,

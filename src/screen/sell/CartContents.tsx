@@ -8,7 +8,7 @@ import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
-import { cartSums, isPlain, itemCount } from '@/src/rules/cart';
+import { cartSums } from '@/src/rules/cart';
 import { groupBy } from '@/src/rules/collections';
 import { chargedLines } from '@/src/rules/exchange';
 import { plainPercent } from '@/src/rules/numbers';
@@ -17,7 +17,7 @@ import { useCartStore } from '@/src/store/cart';
 import { showSheet, type PaymentPart, type TillSheet } from '@/src/store/till';
 import type { Cart } from '@/src/types/drafts';
 import type { Money } from '@/src/types/records';
-import { CartPurpose } from './CartPurpose';
+import { CartPurpose, useCartPurpose } from './CartPurpose';
 import { CartRow } from './CartRow';
 import { Lockable } from './Lockable';
 import { useCartWords } from './useCartWords';
@@ -28,11 +28,12 @@ export function CartContents() {
   const { t } = useTranslation();
   const { charge } = useCartWords();
   const cart = useCartStore((state) => state.open);
+  const purpose = useCartPurpose();
   const lastPaid = useLastPaid();
   const parts = groupBy(chargedLines(cart), ({ key }) => key);
   return (
     <Lockable style={layout.stack}>
-      <CartPurpose />
+      {purpose && <CartPurpose {...purpose} />}
       {cart.lines.length === 0 ? (
         <Empty icon="cart-outline" title={t('sell.emptyCart')} hint={t('sell.emptyCartHint')} />
       ) : (
@@ -95,7 +96,7 @@ function Offers({ cart }: { cart: Cart }) {
   const { day } = useFormat();
   const { clear } = useCartActions();
   const terms = useCartWords().terms(cart);
-  const { method, partyId, name } = cart;
+  const { method, partyId } = cart;
   const offer = (icon: IconName, label: string, sheet: TillSheet, selected?: boolean) => (
     <Chip icon={icon} label={label} selected={selected} onPress={() => showSheet(sheet)} />
   );
@@ -103,21 +104,12 @@ function Offers({ cart }: { cart: Cart }) {
   return (
     <ChipRow wrap>
       {partyId === null && offer('account-outline', t('sell.customer'), { is: 'customer' })}
-      {method === 'cash' && cart.cardPart === null && part('cardPart')}
+      {method === 'cash' && cart.cardPart === null && cartSums(cart).due > 0 && part('cardPart')}
       {method === 'credit' && !cart.paidNow && part('paidNow')}
       {method === 'credit' &&
         partyId !== null &&
         offer('calendar-clock-outline', terms || t('sell.due'), { is: 'due' }, terms !== '')}
-      {isPlain(cart) &&
-        offer('table-chair', t(name === undefined ? 'sell.name' : 'sell.rename'), { is: 'name' })}
-      {isPlain(cart) && itemCount(cart) > 1 && offer('call-split', t('sell.split'), { is: 'split' })}
-      {!cart.exchange &&
-        offer(
-          'calendar-blank-outline',
-          cart.day ? day(cart.day) : t('sell.day'),
-          { is: 'day' },
-          cart.day !== undefined,
-        )}
+      {!cart.exchange && cart.day && offer('calendar-blank-outline', day(cart.day), { is: 'day' }, true)}
       <Chip icon="cart-remove" label={t('sell.clear')} onPress={clear} />
     </ChipRow>
   );

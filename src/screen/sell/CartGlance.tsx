@@ -7,13 +7,13 @@ import { useTranslation } from '@/lib/i18n';
 import { layout, size, space } from '@/lib/theme';
 import { dotted, lineName } from '@/src/documents/recordWords';
 import { useCartActions } from '@/src/hooks/useCartActions';
-import { cartSums, lastLine } from '@/src/rules/cart';
+import { lastLine } from '@/src/rules/cart';
 import { chargedLines } from '@/src/rules/exchange';
 import { useCartStore } from '@/src/store/cart';
 import { askAboutLine } from '@/src/store/till';
 import { CartCustomer, CustomerWarnings } from './CartCustomer';
-import { CartPurpose } from './CartPurpose';
-import { ChangeDue } from './ChangeDue';
+import { CartPurpose, useCartPurpose } from './CartPurpose';
+import { ChangeDue, changeToGive } from './ChangeDue';
 import { Lockable } from './Lockable';
 import { useCartWords } from './useCartWords';
 
@@ -25,20 +25,25 @@ export function CartGlance() {
   const partyId = useCartStore(({ open }) => open.partyId);
   const isTab = useCartStore(({ open }) => open.name !== undefined);
   const extras = useCartStore(({ open }) => words.extras(open));
-  const change = useCartStore(({ open }) => cartSums(open).change);
+  const change = useCartStore(({ open }) => changeToGive(open));
+  const purpose = useCartPurpose();
+  // A part is paid beside its table's chip, where a notice would cost a row of goods.
+  const part = purpose?.isPart ? purpose : null;
+  const notes = dotted(part?.text, extras);
   return (
     <Lockable>
-      <CartPurpose />
+      {purpose && !part && <CartPurpose {...purpose} />}
       <View style={styles.row}>
         <LastLine />
         {partyId !== null && <CartCustomer id={partyId} brief />}
         {isTab && partyId === null && (
           <Button kind="text" icon="pause" label={t('sell.park')} onPress={park} />
         )}
+        {part && partyId === null && <Button kind="text" {...part.wayOut} />}
       </View>
-      {extras !== '' && (
-        <Text variant="caption" tone="accent" style={styles.extras}>
-          {extras}
+      {notes !== '' && (
+        <Text variant="caption" tone="accent" style={styles.notes}>
+          {notes}
         </Text>
       )}
       {partyId !== null && <CustomerWarnings id={partyId} />}
@@ -84,5 +89,5 @@ const styles = StyleSheet.create({
   row: { ...layout.row, minHeight: size.touch },
   line: { ...layout.row, flex: 1, minHeight: size.touch },
   hint: { flex: 1, paddingLeft: space.sm / 2 },
-  extras: { paddingBottom: space.sm / 2 },
+  notes: { paddingBottom: space.sm / 2 },
 });

@@ -6,8 +6,14 @@ import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useCartStore } from '@/src/store/cart';
 
-/** Says so when the cart is a correction, an exchange or a part of another, and gives the way out. */
-export function CartPurpose() {
+interface Purpose {
+  text: string;
+  wayOut: { label: string; onPress: () => void };
+  isPart: boolean;
+}
+
+/** Null unless the cart is a correction, an exchange or a part of another. */
+export function useCartPurpose(): Purpose | null {
   const { t } = useTranslation();
   const { money } = useFormat();
   const actions = useCartActions();
@@ -18,10 +24,14 @@ export function CartPurpose() {
     return rest && t('sell.partOf', { name: rest.name ?? t('sell.cart') });
   });
   if (!text) return null;
-  const giveUp = () => (rest ? actions.open(rest) : actions.clear());
+  const onPress = () => (rest ? actions.open(rest) : actions.clear());
+  return { text, wayOut: { label: t('common.cancel'), onPress }, isPart: rest !== undefined };
+}
+
+export function CartPurpose({ text, wayOut }: Purpose) {
   return (
     <View style={{ paddingTop: space.xs }}>
-      <Notice tone="blue" text={text} action={{ label: t('common.cancel'), onPress: giveUp }} />
+      <Notice tone="blue" text={text} action={wayOut} />
     </View>
   );
 }

@@ -18,7 +18,7 @@ import { cartSums } from '@/src/rules/cart';
 import { RecordDetails } from '@/src/screen/history/RecordDetails';
 import { dismissReceipt, switchCart, type FinishedSale } from '@/src/store/cart';
 import { useCustomer } from './CartCustomer';
-import { ChangeDue } from './ChangeDue';
+import { ChangeDue, changeToGive } from './ChangeDue';
 
 /** It covers no product and blocks no tap, so the next sale starts without closing it. */
 export function SaleReceipt({ sale }: { sale: FinishedSale }) {
@@ -28,7 +28,8 @@ export function SaleReceipt({ sale }: { sale: FinishedSale }) {
   const { share, shareText } = useReceipt();
   const [sheet, setSheet] = useState<'details' | 'undo' | null>(null);
   const { cart, number } = sale;
-  const { due, change } = cartSums(cart);
+  const { due } = cartSums(cart);
+  const change = changeToGive(cart);
   const saved = t(cart.corrects ? 'sell.corrected' : cart.exchange ? 'sell.exchanged' : 'sell.saved');
   const view = useAttention(`${saved}, ${money(due)}`);
   const close = () => setSheet(null);

@@ -20,6 +20,9 @@ import type { CategoryColour } from '@/src/types/settings';
 
 export const TILE_GAP = space.xs;
 const NAME_SIZE = 13;
+const LINE = 16;
+/** Two lines of name and the price. */
+const LEAST_HEIGHT = 58;
 const STRIPE = 3;
 const CORNER = 24;
 /** The gap, the borders and the padding. */
@@ -82,6 +85,7 @@ export const Tile = memo(function Tile({ product, width, colour, wholesale, onCh
         onLongPress={edit}
         style={[
           styles.tile,
+          quantity !== null && styles.stocked,
           (onPin ? pinned : inCart > 0) && styles.chosen,
           colour && [styles.striped, { borderLeftColor: tones[colour].fill }],
         ]}
@@ -94,10 +98,12 @@ export const Tile = memo(function Tile({ product, width, colour, wholesale, onCh
             {halves[1]}
           </Text>
         )}
-        <Text variant="caption" tone={low || (quantity ?? 0) < 0 ? 'red' : 'muted'} style={styles.stock}>
-          {dotted(stock, low && t('sell.low'))}
-        </Text>
-        <Text variant="money" tone="accent" style={styles.price}>
+        {quantity !== null && (
+          <Text variant="caption" tone={low || quantity < 0 ? 'red' : 'muted'} style={styles.stock}>
+            {dotted(stock, low && t('sell.low'))}
+          </Text>
+        )}
+        <Text variant="money" tone="accent" style={[styles.price, quantity === null && styles.atFoot]}>
           {price}
         </Text>
       </Tap>
@@ -129,21 +135,23 @@ export const Tile = memo(function Tile({ product, width, colour, wholesale, onCh
 const useStyles = themedStyles(({ colors }) => ({
   tile: {
     flexGrow: 1,
-    minHeight: 80,
+    minHeight: LEAST_HEIGHT,
     margin: TILE_GAP / 2,
     paddingLeft: 6 + STRIPE - 1,
     paddingRight: 4,
-    paddingVertical: 4,
+    paddingVertical: 3,
     borderWidth: 1,
     borderColor: colors.tileLine,
     borderRadius: radius.tile,
     backgroundColor: colors.panel,
   },
+  stocked: { minHeight: LEAST_HEIGHT + LINE },
   striped: { borderLeftWidth: STRIPE, paddingLeft: 6 },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  name: { fontFamily: faces.medium, fontSize: NAME_SIZE, lineHeight: 17 },
-  stock: { marginTop: 'auto', lineHeight: 17 },
-  price: { fontSize: 14, lineHeight: 19 },
+  name: { fontFamily: faces.medium, fontSize: NAME_SIZE, lineHeight: LINE },
+  stock: { marginTop: 'auto', lineHeight: LINE },
+  atFoot: { marginTop: 'auto' },
+  price: { fontSize: 14, lineHeight: 18 },
   count: {
     position: 'absolute',
     top: 0,

@@ -66,7 +66,8 @@ async function keepTabs({ page, t, look, tap, open, type, sees, money, sheetsClo
   const table = t('sell.table', { n: 1 });
   await open('Çay,');
   await openCart(1);
-  await tap('sell.name');
+  await tap('sell.tools');
+  await open(t('sell.name'));
   await tap('sell.table', { n: 1 });
   await open('Çay,');
   await openCart(1);

@@ -23,7 +23,8 @@ test('counted taps: cash 2, undo 2, transfer 3, one size 3, a drink for a table 
   await sees('Sale #1 voided');
   await expect(tile('Bread')).toHaveAccessibleName(/100 pieces, 1 in the cart$/);
   await openCart();
-  await press('Table or name');
+  await press('More for this cart');
+  await press(/^Table or name/);
   await press('Table 2');
 
   expect(
@@ -85,7 +86,8 @@ test('a double tap does one thing, on every button that saves, voids or removes'
   await twice('Undo the sale');
   await asks('370.00');
   await openCart();
-  await press('Pay some items');
+  await press('More for this cart');
+  await press(/^Pay some items/);
   await press(/^Gum ₺5.00 0/);
   await twice('Pay for these ₺4.93');
   await twice('Confirm ₺4.93');
@@ -220,7 +222,8 @@ test('yesterday’s sale asks whether a count made since stands', async ({ page 
   const yesterday = Number(addDays(dayOf(new Date()), -1).slice(8));
   await add('Bread');
   await openCart();
-  await press('Date');
+  await press('More for this cart');
+  await press(/^Date/);
   if (new Date().getDate() === 1) await press(/^Previous/);
   await press(new RegExp(` ${yesterday} \\S+ \\d{4}$`));
   await press('Confirm ₺12.50');
@@ -229,4 +232,21 @@ test('yesterday’s sale asks whether a count made since stands', async ({ page 
   await sees('Sale saved');
   await page.reload();
   await expect(tile('Bread')).toHaveAccessibleName(/40 pieces$/);
+});
+
+test('a corrected sale does not ask for its change to be given again', async ({ page }) => {
+  const { add, press, openCart, confirm, asks, sees } = await openCounter(page);
+  const change = page.getByText('Change', { exact: true });
+  await add('Bread');
+  await openCart();
+  await press('₺100.00');
+  await confirm('12.50');
+  await expect(change).toBeVisible();
+  await openTab(page, 'More');
+  for (const name of ['Sales history', /^Sale #1/, 'Correct', 'One more Bread', 'Close']) await press(name);
+  await asks('25.00');
+  await expect(change).toHaveCount(0);
+  await confirm('25.00');
+  await sees('Sale corrected');
+  await expect(change).toHaveCount(0);
 });

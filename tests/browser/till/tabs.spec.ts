@@ -6,13 +6,22 @@ async function seatTables(page, ...numbers) {
   for (const number of numbers) {
     await hands.add('Water', 'Milk', 'Water');
     await hands.openCart();
-    await hands.press('Table or name');
+    if (number === numbers[0]) await hands.press('More for this cart');
+    await hands.press(/^Table or name/);
     await hands.press(`Table ${number}`);
   }
   const owes = (number, amount) =>
     expect(button(page, new RegExp(`^Table ${number} ₺${amount}`))).toBeVisible();
   return { ...hands, owes };
 }
+
+test('a shop with no table open sees nothing of tables in its cart', async ({ page }) => {
+  const { add, openCart } = await openCounter(page);
+  await add('Water', 'Milk');
+  await openCart();
+  await expect(button(page, 'Discount')).toBeVisible();
+  await expect(button(page, /^(Table or name|Pay some items|Date)/)).toHaveCount(0);
+});
 
 test('a drink that is tapped before its table stays in sight, and can join it', async ({ page }) => {
   const { add, press, openCart, owes } = await seatTables(page, 1, 2, 3, 4);
@@ -24,7 +33,8 @@ test('a drink that is tapped before its table stays in sight, and can join it', 
   await expect(button(page, /^Parked/)).toHaveCount(0);
 
   await openCart();
-  await press('Move or rename');
+  await press('More for this cart');
+  await press(/^Move or rename/);
   await press('Table 1');
   await owes(1, '119.80');
   await expect(button(page, /^Table 2/)).toHaveCount(0);

@@ -30,6 +30,7 @@ export function NameSheet() {
   const tables = Array.from({ length: FREE_TABLES + taken.length }, (_, at) =>
     t('sell.table', { n: at + 1 }),
   );
+  const free = tables.filter((table) => !taken.includes(table)).slice(0, FREE_TABLES);
 
   function park({ name }: { name: string }) {
     closeSheet();
@@ -45,7 +46,7 @@ export function NameSheet() {
       onClose={askingFirst(formState.isDirty, closeSheet)}
       footer={<Button label={t('sell.park')} onPress={submit} />}
     >
-      <ChipRow>{tables.filter((table) => !taken.includes(table)).map(chip)}</ChipRow>
+      <ChipRow wrap>{free.map(chip)}</ChipRow>
       <FormField
         control={control}
         name="name"
