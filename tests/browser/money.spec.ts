@@ -51,7 +51,7 @@ test('the drawer runs across a day that was not counted, and the owner says what
   await shows(page, 'No difference', '₺0.00');
   await field(page, 'Counted').fill('630');
   await shows(page, 'Short', '₺50.00');
-  await flip(page, /^I took it/);
+  await flip(page, /^I took the missing cash/);
   await field(page, 'Stays in the drawer').fill('200');
   await doubleTap(button(page, 'Save the count'));
   await closed(page);
@@ -91,16 +91,28 @@ test('cash that went home overnight is no shortage in the morning', async ({ pag
   await press(page, 'End of day', 'Enter what the day began with');
   await field(page, 'Counted').fill('200');
   await shows(page, 'Short', '₺480.00');
-  await flip(page, /^I took it/);
+  await flip(page, /^I took the missing cash/);
   await press(page, 'Save the count');
   await closed(page);
   await shows(page, 'Should be in the drawer', '₺200.00');
   await expect(page.getByText(/^Short\b/)).toHaveCount(0);
 });
 
+test('a mistyped count is voided from End of day, with the cash that it sent home', async ({ page }) => {
+  await openOn(page, at(8), countedOnFriday);
+  await count(page, '6800');
+  await field(page, 'Stays in the drawer').fill('200');
+  await press(page, 'Save the count');
+  await shows(page, 'Should be in the drawer', '₺200.00');
+  await press(page, 'Wrong count?', /^Void/, 'Void');
+  await closed(page);
+  await press(page, 'Back');
+  await shows(page, 'Should be in the drawer', '₺680.00');
+});
+
 test('End of day names each open tab', async ({ page }) => {
   await openOn(page, at(6));
-  await press(page, /^Tea, /, 'Cart · 1', 'Table or name', 'Table 2');
+  await press(page, /^Tea, /, 'Cart · 1', 'More for this cart', /^Table or name/, 'Table 2');
   await closed(page);
   await openTab(page, 'Reports');
   await press(page, 'End of day');
@@ -149,7 +161,7 @@ test('a transfer takes three taps, and other income stands beside the earnings',
 
 test('yesterday’s sale and delivery count on their day, and the first cost fills in', async ({ page }) => {
   await openOn(page, at(7), undefined, { costPrice: null, startingQuantity: null });
-  await press(page, /^Tea, /, 'Cart · 1', 'Date');
+  await press(page, /^Tea, /, 'Cart · 1', 'More for this cart', /^Date/);
   await pickDay(page, 6);
   await press(page, 'Confirm ₺120.00');
   await sees(page, 'Sale saved');
@@ -158,7 +170,7 @@ test('yesterday’s sale and delivery count on their day, and the first cost fil
   await pickDay(page, 6);
   await press(page, 'Done');
   await field(page, 'Search or scan a product').fill('tea');
-  await press(page, /^Tea In stock/);
+  await press(page, 'Tea Not counted');
   await field(page, 'Unit cost').fill('96');
   await press(page, 'Done', 'Save purchase · ₺96.00');
   await openTab(page, 'Reports');

@@ -35,7 +35,12 @@ export function DrawerPanel({ overview: { drawer, figures }, today }: { overview
         <ValueRow {...row} />
         {verdict && (
           <Text variant="caption" tone={verdict.tone}>
-            {dotted(t('reports.drawer.lastCount', { moment: format.time(last) }), verdict.label)}
+            {dotted(
+              last.reason === 'dayBegan'
+                ? t('reasons.dayBegan')
+                : t('reports.drawer.lastCount', { moment: format.time(last) }),
+              verdict.label,
+            )}
           </Text>
         )}
       </View>

@@ -16,7 +16,7 @@ import { useFormat } from '@/src/hooks/useFormat';
 import { useReportPdf } from '@/src/hooks/useReportPdf';
 import { useToday } from '@/src/hooks/useToday';
 import { ALL_TIME, oneDay } from '@/src/rules/days';
-import type { DrawerCount } from '@/src/rules/drawer';
+import { differenceOf, type DrawerCount } from '@/src/rules/drawer';
 import { BackupDue } from '@/src/screen/backup/BackupDue';
 import type { ShopRecord } from '@/src/types/records';
 import { FigureTables } from './FigureTables';
@@ -39,7 +39,11 @@ export function EndOfDay() {
   const frame = { title: t('reports.drawer.title'), onBack: nav.goBack };
   const drawer = query.data;
   if (!drawer) return <WaitingPage {...frame} query={query} />;
-  const tables = endOfDayTables(drawer, today, openTabs, { t, format });
+  const last = drawer.counts.at(-1);
+  const tablesWith = (shown: DrawerCount[]) =>
+    endOfDayTables({ ...drawer, counts: shown }, today, openTabs, { t, format });
+  // The morning's "No difference" on top would pass for tonight's. Every count is in the list below, and in the PDF.
+  const tables = tablesWith(last && (last.reason === 'counted' || differenceOf(last)) ? [last] : []);
 
   /** A count is always of the present moment, and the page starts again from the top, where it stands. */
   function showCount() {
@@ -47,10 +51,18 @@ export function EndOfDay() {
     setSaves(saves + 1);
   }
 
+  const openLast = last && (
+    <Button
+      kind="text"
+      label={t('reports.drawer.mistyped')}
+      style={layout.shrink}
+      onPress={() => nav.push('Record', { id: last.id })}
+    />
+  );
   const header = (
     <>
       <Text variant="name">{rangeText(oneDay(day), format)}</Text>
-      {day === today && drawer.counts.length === 0 && (
+      {day === today && !last && (
         <Button
           kind="secondary"
           label={t('reports.drawer.dayBegan')}
@@ -68,7 +80,7 @@ export function EndOfDay() {
         kind="secondary"
         label={t('reports.exportPdf')}
         busy={pdf.busy}
-        onPress={() => pdf.endOfDay(drawer, tables)}
+        onPress={() => pdf.endOfDay(drawer, tablesWith(drawer.counts))}
       />
       <Button
         grow
@@ -79,7 +91,7 @@ export function EndOfDay() {
   );
 
   return (
-    <Page {...frame} footer={footer} scroll={false}>
+    <Page {...frame} actions={openLast} footer={footer} scroll={false}>
       <PagedList
         key={saves}
         list={counts}

@@ -86,14 +86,6 @@ export function CountSheet({ reason, onSaved, onClose }: Props) {
       footer={footer}
     >
       <FormField {...money} name="counted" label={t('reports.drawer.counted')} hint={countHint()} />
-      {shortage > 0 && (
-        <SwitchRow
-          label={t('reports.drawer.took')}
-          hint={took ? t('reports.drawer.tookHint', { amount: format.money(shortage) }) : undefined}
-          value={took}
-          onChange={setTook}
-        />
-      )}
       {!dayBegan && (
         <FormField
           {...money}
@@ -101,6 +93,14 @@ export function CountSheet({ reason, onSaved, onClose }: Props) {
           label={t('reports.drawer.left')}
           placeholder={t('reports.drawer.leftAll')}
           hint={goesHome > 0 ? t('reports.drawer.leftHint', { amount: format.money(goesHome) }) : null}
+        />
+      )}
+      {shortage > 0 && (
+        <SwitchRow
+          label={t('reports.drawer.took')}
+          hint={took ? t('reports.drawer.tookHint', { amount: format.money(shortage) }) : undefined}
+          value={took}
+          onChange={setTook}
         />
       )}
     </Sheet>
