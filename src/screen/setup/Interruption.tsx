@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ToastSlot } from '@/components/molecules/ToastSlot/ToastSlot';
 import { KeyboardSpace } from '@/components/ui/KeyboardSpace/KeyboardSpace';
@@ -21,10 +21,12 @@ export function Interruption({ icon, title, body, children }: Props) {
     <KeyboardSpace style={styles.page}>
       <SafeAreaView style={layout.fill}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <Icon name={icon} size={44} tone="accent" />
-          <Text role="heading" aria-level={1} variant="title">
-            {title}
-          </Text>
+          <View style={layout.row}>
+            <Icon name={icon} size={44} tone="accent" />
+            <Text role="heading" aria-level={1} variant="title" style={layout.fill}>
+              {title}
+            </Text>
+          </View>
           {body ? <Text tone="muted">{body}</Text> : null}
           {children}
         </ScrollView>
