@@ -1,8 +1,8 @@
-import { idsOf, obtain } from '@/src/rules/collections';
+import { obtain } from '@/src/rules/collections';
 import { TURNS } from '@/src/rules/records';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
 import type { CostLine, CostStep, CostTables } from '@/src/types/storage';
-import { LIST, keyOf, list, updating, type Stored } from './sql';
+import { LIST, keyOf, list, selectIds, updating, type Stored } from './sql';
 
 /** As the index `lines_uncosted` has it. */
 const WAS_UNCOSTED = 'lines.product IS NOT NULL AND (unitCost IS NULL OR filledAt IS NOT NULL)';
@@ -64,16 +64,15 @@ export function costTables(db: SqlDriver): CostTables {
         at,
         at,
       ]),
-    async uncostedProducts(kinds, productIds) {
-      const rows = await db.all<{ id: string }>(
+    uncostedProducts: (kinds, productIds) =>
+      selectIds(
+        db,
         `SELECT id FROM products WHERE id IN ${LIST} AND EXISTS (
           SELECT 1 FROM lines INDEXED BY lines_uncosted CROSS JOIN records ON seq = record
           WHERE ${WAS_UNCOSTED} AND product = key AND filledAt IS NULL AND kind IN ${LIST}
         )`,
         [list(productIds), list(kinds)],
-      );
-      return idsOf(rows);
-    },
+      ),
     async lastPlaceBefore(productId, day, dayStart) {
       const [row] = await db.all<{ seq: number }>(
         `SELECT seq FROM movements CROSS JOIN records ON seq = record

@@ -1,10 +1,9 @@
-import { idsOf } from '@/src/rules/collections';
 import { LIMITS } from '@/src/rules/limits';
 import { WORD_BREAKS } from '@/src/rules/picking';
 import type { SqlDriver } from '@/src/types/platform';
 import type { MatchQuery } from '@/src/types/queries';
 import type { PickingTables } from '@/src/types/storage';
-import { LIST, allOf, keyOf, list, type Clause } from './sql';
+import { LIST, allOf, keyOf, list, selectIds, type Clause } from './sql';
 
 const BREAK = `[${WORD_BREAKS}]`;
 const plainInGlob = (text: string) => text.replace(/[*?[]/g, '[$&]');
@@ -49,13 +48,11 @@ function matchProducts(db: SqlDriver, query: MatchQuery) {
 
 export const pickingTables = (db: SqlDriver): PickingTables => ({
   matchProducts: (query) => matchProducts(db, query),
-  async pinnedProducts(language) {
-    const rows = await db.all<{ id: string }>(
+  pinnedProducts: (language) =>
+    selectIds(
+      db,
       `SELECT id FROM products INDEXED BY products_pinned WHERE pinned AND NOT archived ORDER BY sort_${language}, key`,
-      [],
-    );
-    return idsOf(rows);
-  },
+    ),
   pricesPaid: (partyId, sales) =>
     db.all(
       `SELECT id AS productId, packSize, unitPrice FROM (

@@ -1,4 +1,3 @@
-import { idsOf } from '@/src/rules/collections';
 import { LIMITS } from '@/src/rules/limits';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
 import type { HistoryQuery, RecordQuery } from '@/src/types/queries';
@@ -7,7 +6,7 @@ import type { RecordReads } from '@/src/types/storage';
 import { holdsSold } from './productTotals';
 import { LINE_FIELDS, RECORD_FIELDS } from './recordFields';
 import { matchingRecords } from './recordSearch';
-import { LIST, allOf, firstRow, keyOf, kindIn, list, movementsOf, type Stored } from './sql';
+import { LIST, allOf, firstRow, keyOf, kindIn, list, movementsOf, selectIds, type Stored } from './sql';
 
 const RECORD_COLUMNS = `${RECORD_FIELDS.join()}, coalesce(place, seq) AS place, coalesce(turn, seq) AS turn,
   (SELECT id FROM parties WHERE key = records.party) AS partyId,
@@ -119,16 +118,15 @@ export function recordReader(db: SqlDriver): RecordReads {
       );
     },
     productHistory,
-    async productsWith(kinds, ids) {
-      const rows = await db.all<{ id: string }>(
+    productsWith: (kinds, ids) =>
+      selectIds(
+        db,
         `SELECT id FROM products WHERE id IN ${LIST} AND EXISTS (
           SELECT 1 FROM ${movementsOf(kinds)} CROSS JOIN records ON seq = record
           WHERE product = key AND ${kindIn(kinds, 'movements')} AND voidedAt IS NULL
         )`,
         [list(ids)],
-      );
-      return idsOf(rows);
-    },
+      ),
     async lastCounts(ids) {
       const rows = await db.all<{ productId: string; day: Day; turn: number; baseline: number }>(
         `SELECT products.id AS productId, day, coalesce(turn, seq) AS turn, baseline

@@ -1,5 +1,6 @@
 // Small helpers over the driver. Values are always bound; only the code's own constants are spliced into SQL.
 // iOS and better-sqlite3 bind every number as REAL, so no statement does arithmetic on a bound value.
+import { idsOf } from '@/src/rules/collections';
 import type { SqlDriver, SqlValue } from '@/src/types/platform';
 import type { RecordKind } from '@/src/types/records';
 import { isSeal, sealOf, type Seal } from './seals';
@@ -106,6 +107,9 @@ export function upserting<Field extends string>(table: string, columns: readonly
      ON CONFLICT (id) DO UPDATE SET ${changes.join()}`,
   );
 }
+
+export const selectIds = async (db: SqlDriver, sql: string, params: SqlValue[] = []) =>
+  idsOf(await db.all<{ id: string }>(sql, params));
 
 export async function firstRow<Row>(db: SqlDriver, sql: string, params: SqlValue[] = []): Promise<Row> {
   const [row] = await db.all<Row>(sql, params);

@@ -56,8 +56,7 @@ export const byReason = <Stem extends Reason, Ending extends string>(
   ending: Ending,
 ) => named(reasons, ending, (reason) => (record) => (record.reason === reason ? record.total : 0));
 
-export const paysIn = ({ side, reason }: ShopRecord): boolean =>
-  (side === 'customer') !== (reason === 'refund');
+const paysIn = ({ side, reason }: ShopRecord): boolean => (side === 'customer') !== (reason === 'refund');
 
 export const paymentFlows = {
   ...paidAs('PaymentsIn', (payment) => (paysIn(payment) ? payment.total : 0)),

@@ -5,7 +5,7 @@ import type { Language } from '../types/settings';
 export type Mark = '.' | ',';
 export type NumberKind = 'money' | 'weight' | 'count';
 
-export const DECIMAL_MARK: Record<Language, Mark> = { en: '.', tr: ',' };
+const DECIMAL_MARK: Record<Language, Mark> = { en: '.', tr: ',' };
 export const otherMark = (mark: Mark): Mark => (mark === '.' ? ',' : '.');
 
 const NUMBER_WITH: Record<Mark, RegExp> = {

@@ -93,7 +93,7 @@ export const productDetails = z.object({
   category: shortText,
 });
 
-export const costDraft = z.object({ id, costPrice: price.nullable(), costSince: day.optional() });
+const costDraft = z.object({ id, costPrice: price.nullable(), costSince: day.optional() });
 
 export const productDraft = productDetails.extend({
   ...costDraft.partial({ costPrice: true }).shape,

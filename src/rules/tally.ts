@@ -6,7 +6,7 @@ import { lineCost, uncostedNet } from './figureParts';
 import { figuresOf } from './figures';
 import { kindOf, sideOf } from './kinds';
 
-export const NO_PRODUCT_SUMS: ProductSums = { qty: 0, revenue: 0, cost: 0, uncosted: 0, sales: 0 };
+const NO_PRODUCT_SUMS: ProductSums = { qty: 0, revenue: 0, cost: 0, uncosted: 0, sales: 0 };
 
 /** Adds each of `part`'s numbers to the same field of `sums`. */
 export function addInto<Field extends string>(

@@ -54,7 +54,7 @@ export function activeProduct(products: Map<string, Product>, id: string, name?:
   return product;
 }
 
-export async function one<Item>(found: Promise<Item[]>): Promise<Item> {
+export async function one<Item>(found: Item[] | Promise<Item[]>): Promise<Item> {
   const [item] = await found;
   ensure(item, 'notFound');
   return item;

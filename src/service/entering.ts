@@ -123,7 +123,7 @@ export async function enter(
   const offsets = await countOffsets(context, record, old, draft.keepCounts);
   const all = [voids, first, record, partPaid(context, record, paidNow), carried, offsets].flat();
   const saved = await post(tables, all, { amended, products });
-  if (!old) return one(Promise.resolve(saved.filter(({ id }) => id === record.id)));
+  if (!old) return one(saved.filter(({ id }) => id === record.id));
   const kept = linesByProduct(record.lines);
   await blankAgain(tables, { ...old, lines: old.lines.filter((line) => !kept.has(line.productId ?? '')) });
   // A correction's costs are settled only after it is in the history.

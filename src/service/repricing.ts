@@ -24,8 +24,6 @@ const keptChanges = async (tables: Tables) => (await readState(tables, CHANGES_K
 
 export const lastPriceChange = async ({ tables }: Context) => (await keptChanges(tables))[0] ?? null;
 
-const productsIn = (tables: Tables, rows: { id: string }[]) => productsById(tables, idsOf(rows));
-
 /** Saves the prices that differ, and gives those with what they were. */
 async function putPrices({ tables, stamp }: Context, wanted: { product: Product; after: Prices }[]) {
   const changed = wanted.filter(({ product, after }) => !samePrices(pricesOf(product), after));
@@ -47,7 +45,7 @@ export async function savePriceChange(context: Context, draft: PriceChangeDraft)
   const id = checked(schemas.id, draft.id);
   const earlier = await keptChanges(tables);
   if (earlier.some((change) => change.id === id)) return;
-  const products = await productsIn(tables, draft.products);
+  const products = await productsById(tables, idsOf(draft.products));
   const wanted = draft.products.map((row) => {
     const product = activeProduct(products, row.id);
     return { product, after: checked(prices, row.prices, product.name) };
@@ -69,7 +67,7 @@ export async function takeBackPriceChange(context: Context, id: string): Promise
   const [latest, ...earlier] = await keptChanges(tables);
   ensure(latest?.id === id, 'notFound');
   const rows = (await readState(tables, rowsKey(id), storedRows)) ?? [];
-  const products = await productsIn(tables, rows);
+  const products = await productsById(tables, idsOf(rows));
   const wanted = rows.flatMap((row) => {
     const product = products.get(row.id);
     return product ? { product, after: takenBack(pricesOf(product), row) } : [];

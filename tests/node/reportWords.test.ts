@@ -1,16 +1,15 @@
 import { expect, test } from '@jest/globals';
-import { createFormat } from '@/lib/format';
-import { i18n } from '@/lib/i18n';
 import { daysOfBar, drawnBars } from '@/src/documents/chart';
 import { endOfDayTables } from '@/src/documents/drawerTables';
 import { BREAKDOWNS } from '@/src/documents/figureTables';
 import { endOfDayHtml, reportHtml } from '@/src/documents/report';
 import { performanceRow } from '@/src/documents/reportWords';
 import { oneDay } from '@/src/rules/days';
+import { wording } from './support/documents';
 import { openShop, partyDraft, productDraft, purchaseDraft, saleDraft } from './support/shop';
 
 const TODAY = '2026-03-02';
-const wording = { t: i18n.getFixedT('en'), format: createFormat('en', '₺') };
+const english = wording();
 const read = (tables) =>
   Object.fromEntries(
     tables.map(({ heading, rows }) => [heading, rows.map((row) => `${row.label} ${row.value}`)]),
@@ -39,7 +38,7 @@ async function busyDay() {
 
 test('the result, the expenses and each method’s money add up line by line', async () => {
   const { figures } = await (await busyDay()).shop.overview(oneDay(TODAY));
-  expect(read(Object.values(BREAKDOWNS).flatMap((tables) => tables(figures, wording)))).toEqual({
+  expect(read(Object.values(BREAKDOWNS).flatMap((tables) => tables(figures, english)))).toEqual({
     'How your earnings add up': [
       'Sales ₺840.00',
       'Returns −₺120.00',
@@ -75,7 +74,7 @@ test('End of day keeps a count’s difference through a later sale, and its PDF 
   await shop.countDrawer({ id: 'night', counted: 60000, left: 20000 });
   await shop.saveSale(saleDraft('late', [['tea', 1000]]));
   const drawer = await shop.drawer(TODAY);
-  const tables = endOfDayTables(drawer, TODAY, [{ label: 'Table 4', value: '₺35.00' }], wording);
+  const tables = endOfDayTables(drawer, TODAY, [{ label: 'Table 4', value: '₺35.00' }], english);
   expect(read(tables)).toMatchObject({
     'Drawer count · 21:00': ['Expected ₺605.00', 'Counted ₺600.00', 'Short ₺5.00'],
     'The drawer': [
@@ -87,14 +86,14 @@ test('End of day keeps a count’s difference through a later sale, and its PDF 
     'Open tabs': ['Table 4 ₺35.00'],
     'Cash in and out': expect.arrayContaining(['Change in cash ₺625.00', 'Cash you took out −₺500.00']),
   });
-  const printed = endOfDayHtml('Shop', drawer, tables, wording).replace(/(<[^>]*>)+/g, ' ');
+  const printed = endOfDayHtml('Shop', drawer, tables, english).replace(/(<[^>]*>)+/g, ' ');
   for (const row of [...Object.values(read(tables)).flat(), 'Sales less returns ₺840.00'])
     expect(printed).toContain(row);
 });
 
 test('nine cakes without a cost and one with give that one’s margin, and a profit "at most"', async () => {
   const cakes = { productId: 'cake', name: 'Cake', unit: 'piece', qty: 10_000, revenue: 100000, sales: 2 };
-  const row = (sums) => performanceRow({ ...cakes, ...sums }, null, wording);
+  const row = (sums) => performanceRow({ ...cakes, ...sums }, null, english);
   expect(row({ cost: 8000, uncosted: 90000 })).toMatchObject({
     subtitle: '10 pieces · Profit ₺20.00',
     caption: '20% margin',
@@ -109,7 +108,7 @@ test('nine cakes without a cost and one with give that one’s margin, and a pro
   const { shop } = await openShop();
   await shop.saveProduct(productDraft('cake', { costPrice: null }));
   await shop.saveSale(saleDraft('s', [['cake', 1000]]));
-  const html = reportHtml('Shop', { ...(await shop.report(oneDay(TODAY))), groups: [] }, wording);
+  const html = reportHtml('Shop', { ...(await shop.report(oneDay(TODAY))), groups: [] }, english);
   expect(html).toMatch(/Gross profit, at most.*Net earnings, at most/s);
 });
 

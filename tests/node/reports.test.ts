@@ -1,8 +1,8 @@
 import { describe, expect, test } from '@jest/globals';
 import { a4Document } from '@/src/documents/html';
+import { oneDay } from '@/src/rules/days';
 import { STORAGES, openShop, partyDraft, productDraft, saleDraft } from './support/shop';
 
-const day = (text) => ({ from: text, to: text });
 const oneTea = (id, fields = {}) => saleDraft(id, [['tea', 1000]], fields);
 
 describe.each(Object.entries(STORAGES))('reports on %s', (_name, open) => {
@@ -18,11 +18,11 @@ describe.each(Object.entries(STORAGES))('reports on %s', (_name, open) => {
     clock.now = new Date(2026, 2, 2, 18);
     await shop.saveSale(oneTea('evening'));
     clock.now = new Date(2026, 2, 9, 12);
-    const report = await shop.report(day('2026-03-09'));
+    const report = await shop.report(oneDay('2026-03-09'));
     expect(report.before).toMatchObject({ sales: 12000, soFar: true });
     expect(report.slowMovers).toMatchObject([{ id: 'tea', lastSold: '2026-03-02' }]);
     clock.now = new Date(2026, 2, 10, 12);
-    expect((await shop.report(day('2026-03-09'))).before).toMatchObject({ sales: 24000, soFar: false });
+    expect((await shop.report(oneDay('2026-03-09'))).before).toMatchObject({ sales: 24000, soFar: false });
   });
 
   test('bars are hours, days, and months past 92 days', async () => {
@@ -75,9 +75,9 @@ describe.each(Object.entries(STORAGES))('reports on %s', (_name, open) => {
       await shop.saveSale(oneTea(`s${n}`, { partyId: `c${n}` }));
     }
     await shop.saveSale(oneTea('nobody'));
-    const { customers } = await shop.report(day('2026-03-02'));
+    const { customers } = await shop.report(oneDay('2026-03-02'));
     expect(customers).toMatchObject({ rows: { length: 10 }, others: 24000, unnamed: 12000 });
-    const { items } = await shop.partyVolumes(day('2026-03-02'), 'customer');
+    const { items } = await shop.partyVolumes(oneDay('2026-03-02'), 'customer');
     expect(items).toHaveLength(13);
     expect(items[0]).toMatchObject({ partyId: null, amount: 12000 });
   });
@@ -86,7 +86,7 @@ describe.each(Object.entries(STORAGES))('reports on %s', (_name, open) => {
     const { shop } = await teaShop();
     await shop.saveSale(oneTea('card', { method: 'card' }));
     for (let n = 0; n < 90; n++) await shop.saveSale(oneTea(`cash${n}`));
-    expect(await shop.recordsBehind('card', day('2026-03-02'))).toMatchObject({
+    expect(await shop.recordsBehind('card', oneDay('2026-03-02'))).toMatchObject({
       items: [{ id: 'card' }],
       next: null,
     });
