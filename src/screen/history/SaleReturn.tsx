@@ -2,15 +2,16 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { Panel } from '@/components/atom/Panel/Panel';
-import { Field } from '@/components/molecules/Field/Field';
 import { Notice } from '@/components/molecules/Notice/Notice';
+import { SearchBox } from '@/components/molecules/SearchBox/SearchBox';
 import { Segments } from '@/components/molecules/Segments/Segments';
+import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
 import { Page } from '@/components/templates/Page/Page';
 import { WaitingPage } from '@/components/templates/WaitingPage/WaitingPage';
 import { Text } from '@/components/ui/Text/Text';
-import { problemText, useTranslation } from '@/lib/i18n';
+import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
-import { dotted, lineName, methodName } from '@/src/documents/recordWords';
+import { methodName } from '@/src/documents/recordWords';
 import { SKIP, useFirstAnswer, useWrite } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useDevice } from '@/src/hooks/useDevice';
@@ -18,10 +19,17 @@ import { useFormat } from '@/src/hooks/useFormat';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
 import { useSaleLoader } from '@/src/hooks/useSaleLoader';
 import { distinct, sumOf } from '@/src/rules/collections';
-import { kindOfUnit, optionalNumber } from '@/src/rules/fields';
-import { leftToReturn, refundFor, usualRefund } from '@/src/rules/sale';
-import * as schemas from '@/src/rules/schemas';
-import { METHODS, type Line, type LinkedRecord, type Money, type Quantity } from '@/src/types/records';
+import { leftToReturn, usualRefund } from '@/src/rules/sale';
+import { NOTHING_TYPED, type TypedQuantity } from '@/src/rules/shelfCount';
+import { fold, searchWords } from '@/src/rules/text';
+import { useBalanceWords } from '@/src/screen/ledger/useBalanceWords';
+import { METHODS, type LinkedRecord, type Money } from '@/src/types/records';
+import { ReturnRow, readReturn } from './ReturnRow';
+
+/** So many are found by eye. */
+const FEW_LINES = 6;
+
+const isTyped = ({ packs, loose }: TypedQuantity) => packs + loose !== '';
 
 function ReturnForm({ linked, balance }: { linked: LinkedRecord; balance: Money }) {
   const { record: sale, children: earlier } = linked;
@@ -30,32 +38,26 @@ function ReturnForm({ linked, balance }: { linked: LinkedRecord; balance: Money 
   const nav = useNav();
   const { newId } = useDevice();
   const [id] = useState(newId);
-  const [typed, setTyped] = useState<Record<number, string>>({});
+  const [typed, setTyped] = useState<Record<number, TypedQuantity>>({});
+  const [search, setSearch] = useState('');
   const methods = METHODS.filter((method) => method !== 'credit' || sale.partyId !== null);
   const [method, setMethod] = useState(usualRefund(sale.method ?? 'cash', balance));
   const save = useWrite('saveReturn', { saved: t('history.returnSaved') });
   const till = useSaleLoader();
-  const release = useLeaveGuard(Object.values(typed).some(Boolean));
+  const release = useLeaveGuard(Object.values(typed).some(isTyped));
 
-  const rows = leftToReturn(sale, earlier).map(({ line, before, left }) => {
-    const rule = schemas.quantity.max(left, schemas.says('returnTooMuch'));
-    const read = optionalNumber(kindOfUnit(line.unit), rule, format.language).safeParse(
-      typed[line.position] ?? '',
-    );
-    const qty = read.data ?? 0;
-    const problem = read.error?.issues[0]?.message;
-    return {
-      line,
-      left,
-      qty,
-      problem,
-      refund: refundFor(line, before, qty),
-      worth: refundFor(line, before, left),
-    };
-  });
-  const lines = rows.flatMap(({ line, qty }) => (qty > 0 ? [{ position: line.position, qty }] : []));
-  const type = (position: number, text: string) => setTyped((all) => ({ ...all, [position]: text }));
-  const takeAll = ({ line, left }: { line: Line; left: Quantity }) => type(line.position, format.qty(left));
+  const rows = leftToReturn(sale, earlier).map((sold) =>
+    readReturn(sold, typed[sold.line.position] ?? NOTHING_TYPED, { t, format }),
+  );
+  const lines = rows.flatMap(({ position, qty }) => (qty > 0 ? [{ position, qty }] : []));
+  const refund = sumOf(rows, (row) => row.refund);
+  const after = useBalanceWords()('customer', balance - refund);
+  const type = (position: number, text: TypedQuantity) => setTyped((all) => ({ ...all, [position]: text }));
+  // A line that counts in the refund is never hidden by the search.
+  const words = searchWords(search);
+  const shown = rows.filter(
+    (row) => isTyped(row.typed) || words.every((word) => fold(row.name).includes(word)),
+  );
 
   async function submit() {
     if (!(await save.run({ id, saleId: sale.id, method, lines }))) return;
@@ -68,10 +70,13 @@ function ReturnForm({ linked, balance }: { linked: LinkedRecord; balance: Money 
     till.exchange({ saleId: sale.id, method, lines });
   }
 
-  const unready = lines.length === 0 || rows.some((row) => row.problem);
+  const unready = lines.length === 0 || rows.some((row) => row.error);
   const footer = (
     <>
       <Notice text={save.error} />
+      {method === 'credit' && refund > 0 && (
+        <ValueRow label={t('history.balanceAfter')} value={after.text} tone={after.tone} />
+      )}
       <Segments
         label={t('history.refundBy')}
         value={method}
@@ -82,11 +87,11 @@ function ReturnForm({ linked, balance }: { linked: LinkedRecord; balance: Money 
         }))}
       />
       <View style={layout.tiles}>
-        <Button large grow kind="tonal" label={t('history.exchange')} disabled={unready} onPress={exchange} />
+        <Button large kind="tonal" label={t('history.exchange')} disabled={unready} onPress={exchange} />
         <Button
           large
           grow
-          label={t('history.refund', { amount: format.money(sumOf(rows, (row) => row.refund)) })}
+          label={t('history.refund', { amount: format.money(refund) })}
           disabled={unready}
           busy={save.pending}
           onPress={submit}
@@ -99,23 +104,20 @@ function ReturnForm({ linked, balance }: { linked: LinkedRecord; balance: Money 
     <Page title={t('history.return')} onBack={nav.goBack} footer={footer}>
       <Panel>
         <Text variant="second">{t(rows.length > 0 ? 'history.returnHint' : 'history.allReturned')}</Text>
-        {rows.length > 1 && (
-          <Button kind="tonal" label={t('history.returnEverything')} onPress={() => rows.forEach(takeAll)} />
+        {rows.length > FEW_LINES && (
+          <SearchBox label={t('history.returnSearch')} value={search} onChangeText={setSearch} />
         )}
-        {rows.map(({ line, left, worth, problem }) => (
-          <Field
-            key={line.position}
-            numeric
-            label={lineName(line, t)}
-            hint={dotted(t('history.returnable', { qty: format.qty(left, line.unit) }), format.money(worth))}
-            value={typed[line.position] ?? ''}
-            onChangeText={(text) => type(line.position, text)}
-            error={problem && problemText(problem)}
-            after={
-              <Button kind="text" label={t('history.returnAll')} onPress={() => takeAll({ line, left })} />
-            }
+        {rows.length > 1 && words.length === 0 && (
+          <Button
+            kind="tonal"
+            label={t('history.returnEverything')}
+            onPress={() => rows.forEach((row) => type(row.position, row.all))}
           />
+        )}
+        {shown.map((row) => (
+          <ReturnRow key={row.position} row={row} onChange={(text) => type(row.position, text)} />
         ))}
+        {words.length > 0 && shown.length === 0 && <Text>{t('history.notInSale')}</Text>}
       </Panel>
     </Page>
   );

@@ -7,7 +7,7 @@ import type { TypedQuantity } from '@/src/rules/shelfCount';
 import type { Product } from '@/src/types/products';
 
 interface Props extends Pick<InputProps, 'label' | 'invalid' | 'autoFocus' | 'onScan' | 'onSubmitEditing'> {
-  product: Product;
+  product: Pick<Product, 'unit' | 'pack'>;
   typed: TypedQuantity;
   onChange: (typed: TypedQuantity) => void;
 }

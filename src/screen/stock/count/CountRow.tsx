@@ -8,10 +8,12 @@ import { layout, space, themedStyles, useRoom } from '@/lib/theme';
 import { useFormat } from '@/src/hooks/useFormat';
 import { Refusal } from '@/src/rules/refusal';
 import { NOTHING_TYPED, readQuantity, type CountEntry } from '@/src/rules/shelfCount';
+import type { Product } from '@/src/types/products';
 import { QuantityInputs } from '../QuantityInputs';
 import { useStockWords } from '../useStockWords';
 
 interface Props extends Omit<ComponentProps<typeof QuantityInputs>, 'label' | 'typed'> {
+  product: Product;
   entry: CountEntry | undefined;
   /** In a sheet, whose title names the product. */
   alone?: boolean;
