@@ -13,6 +13,7 @@ const en = {
   priceNow: 'Now {{price}} per {{unit}}',
   newPriceIs: 'New price {{price}}',
   belowCost: 'The sale price is below this cost.',
+  otherBelowCost: 'The wholesale or case price is below this cost. Change it on the product’s page.',
   needsCost: 'Enter the cost',
   paidNow: 'Paid now',
   onAccount: 'On account',
@@ -62,7 +63,7 @@ const en = {
 };
 
 const tr: typeof en = {
-  history: 'Alışlar',
+  history: 'Alış geçmişi',
   none: 'Henüz alış yok',
   noneHint: 'Aldığınız malı girin; stok ve alış fiyatı kendiliğinden güncellenir.',
   search: 'Ürün ara veya okut',
@@ -76,6 +77,7 @@ const tr: typeof en = {
   priceNow: 'Şu an {{price}} / {{unit}}',
   newPriceIs: 'Yeni fiyat {{price}}',
   belowCost: 'Satış fiyatı alış fiyatının altında.',
+  otherBelowCost: 'Toptan veya koli fiyatı alış fiyatının altında. Ürünün sayfasından değiştirin.',
   needsCost: 'Alış fiyatını girin',
   paidNow: 'Peşin',
   onAccount: 'Veresiye',

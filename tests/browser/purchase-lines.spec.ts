@@ -1,6 +1,6 @@
 import { partyDraft, purchaseDraft } from '../node/support/shop';
 import { choose, openStock, press, sees } from './goods';
-import { button, expect, field, test } from './shop';
+import { button, expect, field, openTab, test } from './shop';
 
 test.use({ viewport: { width: 360, height: 640 } });
 
@@ -87,4 +87,47 @@ test('goods that came by the case go back singly', async ({ page }) => {
   await field(page, 'Quantity (piece)').fill('3');
   await press(page, 'Done', 'Send back · ₺36.00');
   await sees(page, '2 cases + 7');
+});
+
+test('a size takes the cost and new price of the one before it, unless it is priced apart', async ({
+  page,
+}) => {
+  const size = (name, position, fields) => [
+    `Skirt · ${name}`,
+    { family: { id: 'skirt', name: 'Skirt', size: name, colour: null, position }, ...fields },
+  ];
+  const sizes = [
+    size('S', 0),
+    size('M', 1),
+    size('L', 2, { codes: ['8690000000011'] }),
+    size('XL', 3, { salePrice: 15000 }),
+  ];
+  await openStock(page, Object.fromEntries(sizes));
+  await startLine(page, 'Skirt');
+  await field(page, 'Unit cost').fill('100');
+  await field(page, 'New sale price (optional)').fill('135');
+  await press(page, 'Done', /^Skirt · M/, 'Done', /^Skirt · XL/, 'Done');
+  await expect(field(page, 'Search or scan a product')).toBeFocused();
+  await page.keyboard.type('8690000000011\n');
+  await expect(field(page, 'New sale price (optional)')).toHaveValue('135.00');
+  await press(page, 'Done', 'Save purchase · ₺390.00');
+  await sees(page, '₺135.00 – ₺150.00');
+});
+
+test('a supplier with a usual term is bought from on account, and a cost above the wholesale price warns', async ({
+  page,
+}) => {
+  await openStock(page, { Tea: { wholesalePrice: 10000 } }, (shop) =>
+    shop.saveParty(partyDraft('Mill', 'supplier', { termDays: 30 })),
+  );
+  await press(page, 'New purchase', 'Choose a supplier', /^Mill/);
+  await field(page, 'Search or scan a product').fill('tea');
+  await press(page, /^Tea In stock/);
+  await field(page, 'Unit cost').fill('105');
+  await sees(page, /^The wholesale or case price is below/);
+  await press(page, 'Done', 'Save purchase · ₺105.00');
+  await openTab(page, 'Ledger');
+  await page.getByRole('radio', { name: /^Suppliers/ }).click();
+  await press(page, /^Mill/, 'New purchase', /^Tea In stock/, 'Done', 'Save purchase · ₺105.00');
+  await sees(page, 'Balance ₺210.00');
 });

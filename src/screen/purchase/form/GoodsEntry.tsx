@@ -97,7 +97,7 @@ export function GoodsEntry({ start, keep }: Props) {
         visible={sheet === 'supplier'}
         onClose={closeSheet}
         onPick={(party) => {
-          editing.chooseSupplier(party?.id ?? null);
+          editing.chooseSupplier(party);
           closeSheet();
         }}
       />

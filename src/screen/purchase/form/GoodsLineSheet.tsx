@@ -18,7 +18,9 @@ import { amountsOf, suppliedLine, type GoodsKind, type LooseGoods } from '@/src/
 import { isWeighed } from '@/src/rules/money';
 import { plainMoney } from '@/src/rules/numbers';
 import { purchaseAmounts, usualCost } from '@/src/rules/purchase';
+import { isBelowCost, pricesOf } from '@/src/rules/repricing';
 import { useStockWords } from '@/src/screen/stock/useStockWords';
+import type { Product } from '@/src/types/products';
 import type { Money } from '@/src/types/records';
 import { goodsFields, typedGoods } from './goodsFields';
 import type { GoodsEditing } from './useGoodsForm';
@@ -27,6 +29,18 @@ interface Props {
   kind: GoodsKind;
   first: LooseGoods;
   editing: GoodsEditing;
+}
+
+function LossWarning({ product, cost }: { product: Product; cost: Money }) {
+  const { t } = useTranslation();
+  if (!isBelowCost({ ...product, costPrice: cost }, pricesOf(product))) return null;
+  return (
+    <Notice
+      quiet
+      tone="amber"
+      text={t(product.salePrice < cost ? 'purchase.belowCost' : 'purchase.otherBelowCost')}
+    />
+  );
 }
 
 /** Quantity and cost of a product's line, or the amount and label of an open one. */
@@ -187,8 +201,11 @@ export function GoodsLineSheet({ kind, first, editing }: Props) {
             suffix={currency}
             hint={t('purchase.priceNow', { price: money(product.salePrice), unit: t(`units.${unit}`) })}
           />
-          {amounts && amounts.unitCost > (read.newSalePrice ?? product.salePrice) && (
-            <Notice quiet tone="amber" text={t('purchase.belowCost')} />
+          {amounts && (
+            <LossWarning
+              product={{ ...product, salePrice: read.newSalePrice ?? product.salePrice }}
+              cost={amounts.unitCost}
+            />
           )}
         </>
       )}

@@ -9,9 +9,11 @@ import { SKIP, useFirstAnswer } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useUnfinished } from '@/src/hooks/useUnfinished';
+import { distinct } from '@/src/rules/collections';
 import { goodsForm, goodsTotal, withProducts, type GoodsStart } from '@/src/rules/goodsForm';
 import { productIdsOf } from '@/src/rules/records';
 import { GoodsEntry } from './GoodsEntry';
+import { onUsualTerms } from './likely';
 
 /** A purchase, goods sent back, or the correction of either. */
 export function PurchaseEditor() {
@@ -19,12 +21,17 @@ export function PurchaseEditor() {
   const nav = useNav();
   const request = useParams('PurchaseEditor') ?? {};
   const query = useFirstAnswer('startGoodsForm', request);
+  const suppliers = useFirstAnswer('getParties', query.data ? distinct([query.data.form.partyId]) : SKIP);
   const title = t(`purchase.${request.sendBack ? 'sendBack' : 'purchase'}.title`);
-  if (!query.data) return <WaitingPage title={title} onBack={nav.goBack} query={query} />;
+  if (!query.data || !suppliers.data)
+    return <WaitingPage title={title} onBack={nav.goBack} query={query.data ? suppliers : query} />;
   return request.corrects ? (
     <GoodsEntry start={query.data} />
   ) : (
-    <NewOrUnfinished title={title} start={query.data} />
+    <NewOrUnfinished
+      title={title}
+      start={{ ...query.data, form: onUsualTerms(query.data.form, suppliers.data[0]) }}
+    />
   );
 }
 

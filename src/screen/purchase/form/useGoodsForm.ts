@@ -10,13 +10,15 @@ import { productIdsOf } from '@/src/rules/records';
 import { Refusal, ensure } from '@/src/rules/refusal';
 import type { Picked } from '@/src/rules/scan';
 import { toast } from '@/src/store/toast';
+import type { Party } from '@/src/types/parties';
+import { likeOtherSizes, onUsualTerms } from './likely';
 
 /** `count` rises with each line that is asked about, so that its sheet starts afresh. */
 type Asked = { line: LooseGoods; count: number } | null;
 
 /** The form being entered, and the line whose sheet is open. Changes run in turn, as fast as a scanner makes them. */
 export function useGoodsForm({ kind, form: first }: GoodsStart, keep: (form: GoodsForm) => void) {
-  const { supplyOf } = useRepository();
+  const { supplyOf, familyMembers } = useRepository();
   const [store] = useState(() => createStore(() => first));
   const [inTurn] = useState(createQueue);
   const [asked, setAsked] = useState<Asked>(null);
@@ -39,10 +41,12 @@ export function useGoodsForm({ kind, form: first }: GoodsStart, keep: (form: Goo
     const [supply] = await supplyOf([product.id], present().partyId);
     ensure(supply?.product.tracked, 'productUntracked', product.name);
     setFamilyId(product.family?.id);
+    const family = kind === 'purchase' && product.family ? await familyMembers(product.family.id) : [];
+    const likely = (line: LooseGoods) => likeOtherSizes(line, present(), family);
     // Goods that come by the case mostly go back singly.
     const byTheCase = kind === 'purchase' && Boolean(supply.last?.packSize);
-    if (!scanned && !stated) return ask(suppliedLine(supply, byTheCase));
-    const more = suppliedLine(supply, inPacks, qty);
+    if (!scanned && !stated) return ask(likely(suppliedLine(supply, byTheCase)));
+    const more = likely(suppliedLine(supply, inPacks, qty));
     if (!scanned || qty === null) return ask(more);
     const same = lineLike(present(), more);
     update(withGoods(present(), same ? { ...same, qty: same.qty + qty } : more));
@@ -60,10 +64,13 @@ export function useGoodsForm({ kind, form: first }: GoodsStart, keep: (form: Goo
     closeLine: () => setAsked(null),
     putLine: (line: LooseGoods) => run(() => update(withGoods(present(), line))),
     removeLine: (key: number) => update({ lines: present().lines.filter((line) => line.key !== key) }),
-    chooseSupplier: (partyId: string | null) =>
+    chooseSupplier: (supplier: Party | null) =>
       run(async () => {
+        const partyId = supplier?.id ?? null;
         const supplies = await supplyOf(productIdsOf(present()), partyId);
-        update(withSupplier(present(), partyId, supplies));
+        const form = withSupplier(present(), partyId, supplies);
+        // Once there are lines, the way of paying is in view and is the owner's choice.
+        update(form.lines.length === 0 ? onUsualTerms(form, supplier) : form);
       }),
   };
 }
