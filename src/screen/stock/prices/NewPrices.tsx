@@ -10,6 +10,7 @@ import { dotted } from '@/src/documents/recordWords';
 import { useWrite } from '@/src/hooks/data';
 import { useDevice } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
+import { groupBy } from '@/src/rules/collections';
 import { isBelowCost, pricesOf, repriced, type Prices } from '@/src/rules/repricing';
 import type { Product } from '@/src/types/products';
 import { RuleInputs, readRule, type TypedRule } from './RuleInputs';
@@ -27,8 +28,24 @@ interface Preview {
   prices: Prices;
 }
 
+interface Row extends Preview {
+  /** How many sizes it stands for. */
+  members?: number;
+}
+
 const changes = ({ product, prices }: Preview) => prices.sale !== product.salePrice;
 const belowCost = ({ product, prices }: Preview) => isBelowCost(product, prices);
+
+/** A style takes one row if all of its sizes would read the same. */
+function byStyle(items: Preview[]): Row[] {
+  const reading = (item: Preview) => JSON.stringify([item.product.salePrice, item.prices, belowCost(item)]);
+  const styles = groupBy(items, ({ product }) => (product.family ?? product).id);
+  return [...styles.values()].flatMap((sizes) =>
+    sizes.length === 1 || groupBy(sizes, reading).size > 1
+      ? sizes
+      : sizes.slice(0, 1).map((first) => ({ ...first, members: sizes.length })),
+  );
+}
 
 export function NewPrices({ products, initial, onClose, onSaved }: Props) {
   const { t } = useTranslation();
@@ -91,7 +108,7 @@ export function NewPrices({ products, initial, onClose, onSaved }: Props) {
       footer={footer}
     >
       <PagedList
-        list={{ items }}
+        list={{ items: byStyle(items) }}
         keyOf={({ product }) => product.id}
         header={header}
         renderItem={(item) => <PreviewRow {...item} needsCost={rule?.by === 'margin'} />}
@@ -100,15 +117,16 @@ export function NewPrices({ products, initial, onClose, onSaved }: Props) {
   );
 }
 
-function PreviewRow({ needsCost, ...preview }: Preview & { needsCost: boolean }) {
+function PreviewRow({ needsCost, members = 1, ...preview }: Row & { needsCost: boolean }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const { product, prices } = preview;
   const stays = t(needsCost && !product.costPrice ? 'stock.prices.needsCost' : 'stock.prices.stays');
   return (
     <ListRow
-      title={product.name}
+      title={((members > 1 && product.family) || product).name}
       subtitle={dotted(
+        members > 1 && t('stock.family.members', { total: members }),
         prices.wholesale !== null && `${t('stock.editor.wholesalePrice')} ${money(prices.wholesale)}`,
         prices.pack !== null && `${t('stock.editor.packPrice')} ${money(prices.pack)}`,
       )}
