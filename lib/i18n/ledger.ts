@@ -105,7 +105,7 @@ const tr: typeof en = {
   importHint: 'Adları ve bakiyeleri tablodan getirin',
   exportCsv: 'CSV olarak dışa aktar',
   exportHint: 'Bütün bakiyeler, Excel’e hazır',
-  settled: 'hesap kapalı',
+  settled: 'borç yok',
   inCredit: 'fazla ödeme',
   overLimit: 'Limit aşıldı',
   addNamed: '“{{name}}” ekle',

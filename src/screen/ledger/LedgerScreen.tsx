@@ -51,10 +51,11 @@ export function LedgerScreen() {
     );
   }
 
+  const hasViews = side !== undefined && viewsOf(side).length > 1;
   const header = (
-    <View style={styles.header}>
+    <View style={hasViews && styles.header}>
       <SideSwitch sides={summary.data} value={type} onChange={setType} />
-      {side && side.count > 0 && (
+      {hasViews && (
         <ViewChips side={side} value={view} onChange={(next) => choose({ view: next, band: null })} />
       )}
       {(view === 'due' || view === 'age') && (

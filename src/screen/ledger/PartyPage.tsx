@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
@@ -14,6 +14,7 @@ import { useList, useRead, useWrite } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useSaleLoader } from '@/src/hooks/useSaleLoader';
 import { recentOrders } from '@/src/rules/ledger';
+import { dismissToast, useToast } from '@/src/store/toast';
 import type { Party } from '@/src/types/parties';
 import { AccountPanel } from './AccountPanel';
 import { PartyMenu } from './PartyMenu';
@@ -39,6 +40,11 @@ function PartyAccount({ party }: { party: Party }) {
   const orders = recentOrders(timeline.items.map((row) => row.record));
   const [buys, supplies] = [!archived && type === 'customer', !archived && type === 'supplier'];
   const purchase = (sendBack?: object) => nav.navigate('PurchaseEditor', { partyId, sendBack });
+
+  // The last customer's receipt is not to be offered on the next one's page.
+  useEffect(() => {
+    if (useToast.getState().shown?.action) dismissToast();
+  }, []);
 
   const header = (
     <>

@@ -45,6 +45,8 @@ function Shelf({ product }: Props) {
   const { id, name, quantity, unit, pack, tracked, counted, archived } = product;
   const archiving = useWrite('setProductArchived', { saved: t('stock.removal.restored', { name }) });
   const [adjusting, setAdjusting] = useState(false);
+  const bought = useRead('productSuppliers', id).data ?? [];
+  const suppliers = useRead('ledgerSummary').data?.supplier.count ?? 0;
 
   return (
     <Panel>
@@ -81,12 +83,14 @@ function Shelf({ product }: Props) {
                 nav.navigate('PurchaseEditor', { lines: [{ productId: id, qty: pack?.size ?? ONE }] })
               }
             />
-            <Button
-              kind="secondary"
-              label={t('stock.page.sendBack')}
-              style={styles.growing}
-              onPress={() => nav.navigate('PurchaseEditor', { sendBack: { productId: id } })}
-            />
+            {(bought.length > 0 || suppliers > 0) && (
+              <Button
+                kind="secondary"
+                label={t('stock.page.sendBack')}
+                style={styles.growing}
+                onPress={() => nav.navigate('PurchaseEditor', { sendBack: { productId: id } })}
+              />
+            )}
           </View>
         </>
       )}
