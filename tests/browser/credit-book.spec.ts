@@ -2,6 +2,7 @@ import { PLAIN_PARTY, PLAIN_PRODUCT } from '@/src/rules/blanks';
 import { saleByAmount } from '@/src/rules/ledger';
 import { saleDraft } from '../node/support/shop';
 import { faultsOn } from './days/inspect';
+import { confirmTwice, press, pressTwice } from './goods';
 import { openSampleShop, openSeededShop } from './seeded';
 import { button, countTaps, doubleTap, expect, field, openTab, test } from './shop';
 
@@ -93,6 +94,15 @@ test('a receipt is offered until the next payment, and later gives the present b
   expect(await printed(page)).toMatch(/Payment receipt.*₺800.00.*Balance now \(12 Mar 2026\).*₺750.00/);
 });
 
+test('a receipt is not offered on the next customer’s page', async ({ page }) => {
+  await openBook(page);
+  await press(page, /^Sample Cafe/, 'Take payment', 'Overdue: ₺300.00', 'Save payment');
+  await expect(button(page, 'Share receipt')).toBeVisible();
+  await press(page, 'Back', /^Sample Barber/);
+  await expect(row(page, /^Opening balance/)).toBeVisible();
+  expect(await button(page, 'Share receipt').count()).toBe(0);
+});
+
 test('two quick touches write one debt, with the instalments that were previewed', async ({ page }) => {
   await openBook(page, 'Sample Mill');
   await button(page, 'Enter a bill').click();
@@ -118,7 +128,7 @@ test('“Due” is the collection round, and a side without due dates has no suc
   await row(page, /^Sample Cafe/).click();
   await button(page, 'Take payment').click();
   await button(page, 'Overdue: ₺300.00').click();
-  await button(page, 'Save payment').click();
+  await pressTwice(page, 'Save payment');
   await button(page, 'Back').click();
   await expect(button(page, /^Overdue/)).toContainText('₺0.00');
   await expect(row(page, /^Sample Cafe/)).toContainText('9 Apr');
@@ -208,11 +218,14 @@ test('a note typed before Archive is kept, and search finds the archived by it',
   );
   await button(page, 'Edit customer').click();
   await field(page, 'Note (optional)').fill('Monday route');
-  await button(page, 'Archive').click();
-  await button(sheet(page), 'Archive').click();
+  await confirmTwice(page, 'Archive');
   await expect(page.getByTestId('tab-Ledger')).toBeVisible();
   await field(page, 'Search by name or phone').fill('monday');
   await expect(row(page, /^Sample/)).toHaveText([/^Sample BarberMonday route.*Archived$/]);
+  await row(page, /^Sample/).click();
+  await pressTwice(page, 'Restore');
+  await expect(button(page, 'Take payment')).toBeVisible();
+  await expect(sheet(page)).toHaveCount(0);
 });
 
 test('a namesake, a refund of more than is held and a deleted opening debt each get a warning', async ({
@@ -221,9 +234,9 @@ test('a namesake, a refund of more than is held and a deleted opening debt each 
   await openBook(page);
   await button(page, 'Add customer').click();
   await field(page, 'Name').fill('sample cafe');
-  await button(page, 'Save').click();
+  await pressTwice(page, 'Save');
   await expect(sheet(page)).toContainText(/“Sample Cafe” is in the ledger already.*0555 000 11 22₺900.00/);
-  await button(page, 'Save as someone else').click();
+  await pressTwice(page, 'Save as someone else');
   await expect(button(page, 'All · 3')).toBeVisible();
 
   await row(page, /^Sample Barber/).click();
@@ -232,15 +245,33 @@ test('a namesake, a refund of more than is held and a deleted opening debt each 
   await field(page, 'Amount').fill('500');
   await expect(sheet(page)).toContainText('You hold only ₺50.00. Sample Barber will owe you ₺450.00.');
   await button(page, 'All of it: ₺50.00').click();
-  await button(page, 'Save').click();
+  await pressTwice(page, 'Save');
   await expect(balance(page)).toHaveText('₺0.00settled');
   await button(page, 'Back').click();
 
   await page.getByRole('radio', { name: 'Suppliers' }).click();
   await row(page, /^Sample Mill/).click();
   await button(page, 'Edit supplier').click();
-  await button(page, 'Delete').click();
+  await pressTwice(page, 'Delete');
   await expect(sheet(page)).toContainText('The opening balance of ₺5,000.00 (you owe) is deleted too.');
+  await pressTwice(sheet(page), 'Delete');
+  await expect(page.getByRole('radio', { name: 'Suppliers ₺0.00' })).toBeChecked();
+});
+
+test('two quick touches write one of each entry', async ({ page }) => {
+  await openBook(page, 'Sample Cafe');
+  for (const [way, amount, save, left] of [
+    [['Sell on credit'], '60', 'Write it in the book', '960'],
+    [['More actions', /^Add a charge/], '30', 'Save', '990'],
+    [['More actions', /^Write off/], '200', 'Save', '790'],
+    [['More actions', /^Take off a mistake/], '5', 'Save', '785'],
+  ]) {
+    await press(page, ...way);
+    await field(page, 'Amount').fill(amount);
+    await pressTwice(page, save);
+    await expect(balance(page)).toHaveText(`₺${left}.00owes you`);
+    await expect(sheet(page)).toHaveCount(0);
+  }
 });
 
 test('a usual term dates new debts, and a wholesale customer gets the wholesale price', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { workbook } from '../node/support/workbook';
-import { button, expect, openShop, openTab, test } from './shop';
+import { button, doubleTap, expect, openShop, openTab, test } from './shop';
 
 async function choose(page: Page, content: string | Uint8Array) {
   const chooser = page.waitForEvent('filechooser');
@@ -31,7 +31,7 @@ test('a Turkish Excel file becomes products that sell and export', async ({ page
   await page.getByText('Etiket').click();
   await page.getByText('12,50, with a comma').click();
   await expect(page.getByText('Line 3 · Tuz')).toBeVisible();
-  await button(page, 'Import (1)').click();
+  await doubleTap(button(page, 'Import (1)'));
   await expect(page.getByText('Imported: 1 new, 0 updated')).toBeVisible();
 
   await openTab(page, 'Sell');

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addProduct, button, expect, field, openShop, openTab, test } from './shop';
+import { addProduct, button, doubleTap, expect, field, openShop, openTab, test } from './shop';
 
 const balance = (page: Page) => page.getByRole('group', { name: 'Balance now' });
 const row = (page: Page, name: RegExp) => button(page, name).filter({ visible: true });
@@ -9,7 +9,7 @@ async function addCustomer(page: Page, name: string, opening = '') {
   await button(page, 'Add customer').click();
   await field(page, 'Name').fill(name);
   await field(page, 'Opening balance (optional)').fill(opening);
-  await button(page, 'Save').click();
+  await doubleTap(button(page, 'Save'));
   await expect(page.getByTestId('tab-Ledger')).toBeVisible();
 }
 
@@ -23,6 +23,7 @@ test('a credit sale is receivable, and a dated payment lowers it', async ({ page
   await openShop(page);
   await addProduct(page, { name: 'Coffee beans', price: '250', qty: '10' });
   await addCustomer(page, 'Sample Cafe');
+  await expect(row(page, /^(Sample Cafe|All)/)).toHaveText([/^Sample Cafe/]);
   await row(page, /^Sample Cafe/).click();
   await button(page, 'New sale').click();
   await row(page, /^Coffee beans/).click();

@@ -1,5 +1,5 @@
 import { partyDraft, purchaseDraft } from '../node/support/shop';
-import { choose, openStock, press, sees } from './goods';
+import { choose, confirmTwice, openStock, press, pressTwice, sees } from './goods';
 import {
   addProduct,
   button,
@@ -40,14 +40,15 @@ test('a purchase on account raises stock, averages the cost and is owed to the s
   await press(page, /^Tea 1kg In stock/);
   await field(page, 'Quantity (piece)').fill('10');
   await field(page, 'Unit cost').fill('100');
-  await press(page, 'Done');
+  await pressTwice(page, 'Done');
   await choose(page, 'On account');
   await press(page, 'Save purchase · ₺1,000.00');
   await sees(page, 'Pick a supplier to buy on account');
 
   await press(page, /^Choose a supplier/);
   await page.getByRole('dialog').getByRole('textbox').fill('Rize Tea');
-  await press(page, /^Add .*Rize Tea/, /^Invoice, date and due date/);
+  await pressTwice(page, /^Add .*Rize Tea/);
+  await press(page, /^Invoice, date and due date/);
   await field(page, 'Invoice number or note').fill('FTR-41');
   await press(page, 'Due date or instalments', '1 week', 'Done');
   await doubleTap(button(page, /^Save purchase/));
@@ -128,7 +129,7 @@ test('a product goes back from its own page, and from its purchase', async ({ pa
   await withBread(page);
   await press(page, /^Bread/, 'Send back', 'Done');
   await choose(page, 'Money back now');
-  await press(page, 'Send back · ₺12.00');
+  await pressTwice(page, 'Send back · ₺12.00');
   await sees(page, '19 pieces');
   await press(page, 'Back');
   await openSupplier(page, 'Bakery');
@@ -144,7 +145,7 @@ test('a purchase is corrected in place, and its void offers the old sale price b
   await press(page, /^Purchase/, 'Correct', /^Bread 10 pieces/);
   await field(page, 'Quantity (piece)').fill('20');
   await field(page, 'New sale price (optional)').fill('17.5');
-  await press(page, 'Done', 'Save purchase · ₺240.00');
+  await pressTwice(page, 'Done', 'Save purchase · ₺240.00');
   await expect(page.getByRole('heading', { name: 'Correct: Purchase' })).toHaveCount(0);
   await sees(page, '20 pieces × ₺12.00');
   await press(page, 'Void');
@@ -164,4 +165,24 @@ test('an unfinished purchase is not lost to one from the reorder list', async ({
   await press(page, 'Back', 'Reorder list', 'Enter purchase', 'Go on with it', 'Save purchase · ₺12.00');
   await press(page, 'Enter purchase');
   await sees(page, 'Save purchase · ₺900.00');
+});
+
+test('two quick touches remove one line, and skip no question on the way back to a supplier', async ({
+  page,
+}) => {
+  await withBread(page, { Salt: { startingQuantity: 0 }, Tea: { startingQuantity: 0 } });
+  await press(page, 'Reorder list', 'Enter purchase', /^Tea 10 pieces/);
+  await pressTwice(page, 'Remove');
+  await sees(page, 'Save purchase · ₺900.00');
+  await press(page, 'Back', 'Enter purchase');
+  await pressTwice(page, 'Discard it and start afresh');
+  await sees(page, 'Save purchase · ₺1,800.00');
+  await confirmTwice(page, 'Discard');
+  await expect(button(page, 'Enter purchase')).toBeVisible();
+
+  await press(page, 'Back', /^Bread/, 'Send back');
+  await field(page, 'Quantity (piece)').fill('21');
+  await press(page, 'Done');
+  await confirmTwice(page, 'Send back · ₺252.00', 'Send back anyway');
+  await sees(page, 'In stock−1 piece');
 });

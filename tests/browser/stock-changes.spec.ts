@@ -1,6 +1,6 @@
-import { openStock, press, sees } from './goods';
+import { choose, confirmTwice, openStock, press, sees } from './goods';
 import { openSampleShop } from './seeded';
-import { button, doubleTap, expect, field, openTab, test } from './shop';
+import { button, doubleTap, expect, field, listed, openTab, test } from './shop';
 
 test.use({ viewport: { width: 360, height: 640 } });
 
@@ -72,7 +72,9 @@ test('an unreadable count is named, and a discarded one changes nothing', async 
   await press(page, 'Review count (1)');
   await sees(page, 'The quantity of Tea cannot be read');
   await expect(button(page, 'Save count')).toBeDisabled();
-  await press(page, 'Close', 'Discard the count', 'Discard the count', 'Stock count');
+  await press(page, 'Close');
+  await confirmTwice(page, 'Discard the count');
+  await press(page, 'Stock count');
   await expect(field(page, 'Counted: Tea')).toHaveValue('');
   await sees(page, 'Expected 10 pieces');
 });
@@ -91,4 +93,32 @@ test('three products that are searched for and ticked in turn all change, once',
   await doubleTap(button(page, 'Apply (3)'));
   await expect(button(page, /₺122\.50/)).toHaveCount(3);
   await expect(button(page, /^Oil ₺120\.00/)).toBeVisible();
+});
+
+test('a sale shows each style once, and two quick touches take back one of two changes', async ({ page }) => {
+  await openStock(page, { Belt: {} }, (shop) =>
+    shop.saveFamily({
+      id: 'coat',
+      name: 'Coat',
+      sizes: ['S', 'M', 'L'],
+      colours: [],
+      changes: { salePrice: 200000 },
+      cells: [],
+    }),
+  );
+  for (const [belt, coat] of [
+    [/^Belt.*₺108/, /^Coat.*₺1,800/],
+    [/^Belt.*₺97/, /^Coat.*₺1,620/],
+  ]) {
+    await press(page, 'Stock tools', /^Change prices/, 'Select all', 'Set new prices (4)');
+    await choose(page, 'Lower');
+    await field(page, 'Percentage').fill('10');
+    await listed(page.getByRole('dialog').getByText(/^Was /i).locator('../..'), [belt, coat]);
+    await press(page, 'Apply (4)');
+  }
+  await press(page, 'Stock tools', /^Change prices/);
+  await confirmTwice(page, 'Take back');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await press(page, 'Back');
+  await expect(button(page, /^Coat ₺1,800/)).toBeVisible();
 });

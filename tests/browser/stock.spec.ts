@@ -1,3 +1,4 @@
+import { confirmTwice, pressTwice } from './goods';
 import { addProduct, button, expect, field, openShop, openTab, test } from './shop';
 
 const TEA = { name: 'Tea 1kg', price: '120.00', cost: '90.00', qty: '10', threshold: '3' };
@@ -11,9 +12,10 @@ test('a new product is listed with its quantity, and can be deleted while it has
   page,
 }) => {
   await button(page, /^Tea 1kg.*10 pieces$/).click();
+  await expect(page.getByText('10 left')).toBeVisible();
+  await expect(button(page, 'Send back')).toHaveCount(0);
   await button(page, 'Edit').click();
-  await button(page, 'Delete').click();
-  await button(page.getByRole('dialog'), 'Delete').click();
+  await confirmTwice(page, 'Delete');
   await expect(page.getByText('No products yet')).toBeVisible();
 });
 
@@ -28,12 +30,14 @@ test('a product that was sold can only be archived, and keeps its history', asyn
   await button(page, 'Edit').click();
   await expect(button(page, 'Archive')).toBeVisible();
   await expect(button(page, 'Delete')).toHaveCount(0);
-  await button(page, 'Archive').click();
-  await button(page.getByRole('dialog'), 'Archive').click();
+  await confirmTwice(page, 'Archive');
 
   await button(page, 'Archived · 1').click();
   await button(page, /^Tea 1kg.*Archived$/).click();
   await expect(button(page, /^Sale #1.*9 left$/)).toBeVisible();
+  await pressTwice(page, 'Bring back');
+  await expect(button(page, 'Adjust stock')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('a loss, a count and a price change all reach the list', async ({ page }) => {
