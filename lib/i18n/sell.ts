@@ -119,6 +119,7 @@ const en = {
   tools: 'More for this cart',
   toolHints: {
     name: 'It waits under a name, to be added to and paid later',
+    rename: 'To another table, or onto another open tab',
     split: 'Some items are paid now, and the rest stays open',
     day: 'For a sale that you forgot to enter',
   },
@@ -255,6 +256,7 @@ const tr: typeof en = {
   tools: 'Sepet işlemleri',
   toolHints: {
     name: 'Hesap bir isimle açık kalır, sonra ödenir',
+    rename: 'Başka masaya ya da açık bir hesaba',
     split: 'Seçilen ürünler ödenir, kalanı bekler',
     day: 'Girmeyi unuttuğunuz bir satış için',
   },

@@ -29,7 +29,8 @@ export function CartTools({ cart }: { cart: Cart }) {
   const applies = { name: isPlain(cart), split: isPlain(cart) && itemCount(cart) > 1, day: !cart.exchange };
   const tools = (['name', 'split', 'day'] as const).filter((tool) => applies[tool]);
   const next = tools.find((tool) => (isTab ? tool === 'split' : otherTabs && tool === 'name'));
-  const titleOf = (tool: Tool) => t(tool === 'name' && isTab ? 'sell.rename' : `sell.${tool}`);
+  const wordFor = (tool: Tool) => (tool === 'name' && isTab ? 'rename' : tool);
+  const titleOf = (tool: Tool) => t(`sell.${wordFor(tool)}`);
 
   return (
     <View style={styles.row}>
@@ -48,7 +49,7 @@ export function CartTools({ cart }: { cart: Cart }) {
           tools={tools.map((is) => [
             ICONS[is],
             titleOf(is),
-            t(`sell.toolHints.${is}`),
+            t(`sell.toolHints.${wordFor(is)}`),
             () => showSheet({ is }),
           ])}
         />
