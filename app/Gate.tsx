@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { SheetHost } from '@/components/organisms/Sheet/SheetHost';
 import { createFormat } from '@/lib/format';
-import { useTranslation } from '@/lib/i18n';
+import { languageOf, useTranslation } from '@/lib/i18n';
 import { useRead } from '@/src/hooks/data';
 import { FormatContext } from '@/src/hooks/useFormat';
 import { BEFORE_FIRST_RUN, SettingsContext } from '@/src/hooks/useSettings';
@@ -37,7 +37,7 @@ export function Gate() {
   const shop = settings ?? BEFORE_FIRST_RUN;
   return (
     <SettingsContext value={shop}>
-      <FormatContext value={createFormat(i18n.language === 'tr' ? 'tr' : 'en', shop.currency)}>
+      <FormatContext value={createFormat(languageOf(i18n), shop.currency)}>
         <LockCover>
           <ToastHost>
             {settings && (!trouble || browsing) ? (

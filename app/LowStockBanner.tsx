@@ -4,7 +4,7 @@ import { BannerContext } from '@/components/molecules/ToastSlot/ToastSlot';
 import { useTranslation } from '@/lib/i18n';
 import { useRead } from '@/src/hooks/data';
 import { useNav } from '@/src/hooks/navigation';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 
 /**
  * Shown at launch in the toast's place, until it is closed, the tab is left or a sale needs the room. Products that
@@ -16,7 +16,7 @@ export function LowStockBanner({ children }: { children: ReactNode }) {
   useEffect(() => navigation.addListener('blur', () => setOpen(false)), [navigation]);
   useEffect(() => {
     if (!open) return;
-    return useCartStore.subscribe(({ open: cart }, { open: before }) => {
+    return useCarts.subscribe(({ open: cart }, { open: before }) => {
       if (cart.id === before.id && cart.lines !== before.lines) setOpen(false);
     });
   }, [open]);

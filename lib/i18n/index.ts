@@ -64,14 +64,19 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
+export const languageOf = ({ language }: typeof i18n): Language => (language === 'tr' ? 'tr' : 'en');
+
 export const TranslationContext = createContext({ t: i18n.t, i18n });
 
 export const useTranslation = () => use(TranslationContext);
 
-/** Words a refusal or a schema's problem code. Any other error is a failed save. */
-export function problemText(error: unknown): string {
+/** Words a refusal or a schema's problem code. Any other error gets the words of what failed. */
+export function problemText(
+  error: unknown,
+  failed: 'common.saveFailed' | 'common.shareFailed' | 'kit.loadFailed' = 'common.saveFailed',
+): string {
   if (typeof error === 'string') return i18n.t(`problems.${asProblem(error)}`);
-  if (!(error instanceof Refusal)) return i18n.t('common.saveFailed');
+  if (!(error instanceof Refusal)) return i18n.t(failed);
   const text = i18n.t(`problems.${error.problem}`);
   return error.subject ? `${text} (${error.subject})` : text;
 }

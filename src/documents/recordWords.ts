@@ -69,9 +69,15 @@ export function lineDetail(
     : `${quantity} × ${price}`;
 }
 
-/** "Bread, 2 × Milk". */
-export const goodsNamed = (lines: Pick<Line, 'name' | 'qty'>[], { t, format }: Wording): string =>
+/** "Bread, 2 × Milk, 3 cases × Water". */
+export const goodsNamed = (
+  lines: Pick<Line, 'name' | 'qty' | 'packSize' | 'unit'>[],
+  { t, format }: Wording,
+): string =>
   lines
     .slice(0, LINES_NAMED)
-    .map((line) => (line.qty === ONE ? '' : `${format.qty(line.qty)} × `) + lineName(line, t))
+    .map(({ qty, packSize, unit, name }) => {
+      const count = packSize ? format.packs(qty, packSize, unit) : format.qty(qty);
+      return (qty === ONE ? '' : `${count} × `) + lineName({ name }, t);
+    })
     .join(', ');

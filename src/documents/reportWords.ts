@@ -55,7 +55,10 @@ export function performanceRow(
       costed && t('reports.profitOf', { amount: format.money(costed.profit) }),
     ),
     value: format.money(row.revenue),
-    caption: percent === null ? undefined : t('reports.marginOf', { percent }),
+    caption:
+      percent === null
+        ? undefined
+        : t(percent < 0 ? 'reports.lossOf' : 'reports.marginOf', { percent: Math.abs(percent) }),
     badge:
       row.uncosted > 0
         ? { label: t(costed ? 'reports.someNoCost' : 'reports.noCost'), tone: 'amber' }

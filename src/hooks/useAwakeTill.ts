@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { keepAwake } from '@/apis/platform/awake';
 import { useFocused } from '@/lib/useFocused';
-import { openCart, useCartStore } from '@/src/store/cart';
+import { openCart, useCarts } from '@/src/store/cart';
 
 /** The screen stays on while Sell is in front with goods in its cart. */
 export function useAwakeTill(): void {
@@ -16,7 +16,7 @@ export function useAwakeTill(): void {
       release = wanted ? keepAwake() : null;
     }
     follow();
-    const stop = useCartStore.subscribe(follow);
+    const stop = useCarts.subscribe(follow);
     return () => {
       stop();
       release?.();

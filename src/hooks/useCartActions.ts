@@ -7,7 +7,7 @@ import { isWeighed } from '@/src/rules/money';
 import { Refusal, attempt } from '@/src/rules/refusal';
 import type { Picked } from '@/src/rules/scan';
 import { handedBack, splitCart, type Tab } from '@/src/rules/tabs';
-import { changeCart, nameCart, openCart, setCarts, switchCart, useCartStore } from '@/src/store/cart';
+import { changeCart, nameCart, openCart, setCarts, switchCart, useCarts } from '@/src/store/cart';
 import { askAboutLine, closeSheet, foldCart, useTill } from '@/src/store/till';
 import { toast } from '@/src/store/toast';
 import type { Cart, CartLine, LooseLine } from '@/src/types/drafts';
@@ -27,19 +27,19 @@ function orSayWhyNot(action: () => void) {
 const unlessSaving =
   <Args extends unknown[]>(action: (...args: Args) => void) =>
   (...args: Args) => {
-    if (!useCartStore.getState().saving) orSayWhyNot(() => action(...args));
+    if (!useCarts.getState().saving) orSayWhyNot(() => action(...args));
   };
 
 /** The offer lapses at the next change, so that nothing of this cart lands in someone else's sale. */
 function offer(text: string, label: string, onPress: () => void) {
   const shown = openCart();
-  const holds = () => openCart() === shown && !useCartStore.getState().saving;
-  toast(text, { label, onPress: () => orSayWhyNot(onPress), onlyWhile: { store: useCartStore, holds } });
+  const holds = () => openCart() === shown && !useCarts.getState().saving;
+  toast(text, { label, onPress: () => orSayWhyNot(onPress), onlyWhile: { store: useCarts, holds } });
 }
 
 /** With `undoable`, a toast says that and offers Undo. */
 function edit(change: (cart: Cart) => Cart, undoable?: string) {
-  const before = useCartStore.getState();
+  const before = useCarts.getState();
   const next = change(before.open);
   const back = handedBack(before, next);
   if (next.lines.length === 0 && before.open.lines.length > 0) foldCart();

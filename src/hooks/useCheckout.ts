@@ -7,7 +7,7 @@ import { cartSums, followsSale, saleOf, shortages } from '@/src/rules/cart';
 import { productIdsOf } from '@/src/rules/records';
 import { ensure } from '@/src/rules/refusal';
 import { pricedSale } from '@/src/rules/sale';
-import { finishSale, inTurn, openCart, useCartStore } from '@/src/store/cart';
+import { finishSale, inTurn, openCart, useCarts } from '@/src/store/cart';
 import { toast } from '@/src/store/toast';
 import type { Cart } from '@/src/types/drafts';
 import type { Product } from '@/src/types/products';
@@ -31,7 +31,7 @@ export function useCheckout() {
   const repository = useRepository();
   const { defaultLowStock } = useSettings();
   const [lastTry, setLastTry] = useState<Try | null>(null);
-  const tried = useCartStore(({ open }) => (open === lastTry?.cart ? lastTry : null));
+  const tried = useCarts(({ open }) => (open === lastTry?.cart ? lastTry : null));
   const effect = useRef<ReturnType<typeof afterSale>>(null);
   const write = useWrite('saveSale', {
     hurry: true,
@@ -66,16 +66,16 @@ export function useCheckout() {
   }
 
   function confirm(answers: Answers) {
-    const { open, saving } = useCartStore.getState();
+    const { open, saving } = useCarts.getState();
     if (saving || open.lines.length === 0) return;
-    useCartStore.setState({ saving: true });
+    useCarts.setState({ saving: true });
     setLastTry(null);
     void inTurn(async () => {
       const sale = await sell(open, answers).catch(refused);
-      if (!sale) return useCartStore.setState({ saving: false });
+      if (!sale) return useCarts.setState({ saving: false });
       // What was tapped or scanned meanwhile starts the next sale, and takes the receipt's place.
       void inTurn(async () => {
-        if (!useCartStore.getState().finished) toast(i18n.t('sell.savedAndNext', { number: sale.number }));
+        if (!useCarts.getState().finished) toast(i18n.t('sell.savedAndNext', { number: sale.number }));
       });
     });
   }

@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import { i18n } from '@/lib/i18n';
 import type { Keeper } from '@/src/service/safety/keeper';
 import { NO_EXPORT, useExport } from '@/src/store/backup';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 import { useShopState } from '@/src/store/shop';
 import { keys } from './data/keys';
 
@@ -21,7 +21,7 @@ export async function showOpenShop(keeper: Keeper, client: QueryClient) {
   if (settings) await i18n.changeLanguage(settings.language);
   client.clear();
   client.setQueryData(keys.read('getSettings'), settings);
-  useCartStore.setState({ restored: false, finished: null });
+  useCarts.setState({ restored: false, finished: null });
   useExport.setState(NO_EXPORT);
   useShopState.setState(({ turn }) => ({ turn: turn + 1, trouble: keeper.trouble(), browsing: false }));
   return settings;

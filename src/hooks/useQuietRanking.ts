@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { openCart, useCartStore } from '@/src/store/cart';
+import { openCart, useCarts } from '@/src/store/cart';
 import { useRepository } from './data';
 import { keys } from './data/keys';
 import { useNav } from './navigation';
@@ -34,7 +34,7 @@ export function useQuietRanking(): void {
     wait();
     const stops = [
       navigation.addListener('blur', () => outdated && rank()),
-      useCartStore.subscribe(({ finished }, before) => {
+      useCarts.subscribe(({ finished }, before) => {
         if (finished && finished !== before.finished) outdated = true;
         wait();
       }),

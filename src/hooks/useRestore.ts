@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { i18n, problemText } from '@/lib/i18n';
 import { percentOf } from '@/src/rules/money';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 import { toast } from '@/src/store/toast';
 import type { PreparedRestore, Watch } from '@/src/types/safety';
 import { useRepository } from './data';
@@ -29,7 +29,7 @@ export function useRestore() {
 
   const swap = useMutation({
     async mutationFn({ confirm, summary }: PreparedRestore) {
-      const { restored, open, parked } = useCartStore.getState();
+      const { restored, open, parked } = useCarts.getState();
       const interrupted = restored && keeper.trouble() !== null;
       await confirm();
       // The customer whose sale met the damage is still at the counter.

@@ -5,7 +5,7 @@ import { byId, distinct } from '@/src/rules/collections';
 import { correctedDates } from '@/src/rules/correction';
 import { dayOf } from '@/src/rules/days';
 import { isKind, productIdsOf } from '@/src/rules/records';
-import { Refusal, ensure } from '@/src/rules/refusal';
+import { ensure } from '@/src/rules/refusal';
 import {
   correctionCart,
   exchangeCart,
@@ -14,7 +14,7 @@ import {
   type SavedSale,
 } from '@/src/rules/saleCarts';
 import type { Repository } from '@/src/service/repository';
-import { inTurn, switchCart, useCartStore } from '@/src/store/cart';
+import { inTurn, switchCart, useCarts } from '@/src/store/cart';
 import { resetTill, showSheet, useTill } from '@/src/store/till';
 import { toast } from '@/src/store/toast';
 import type { Cart, ReturnDraft } from '@/src/types/drafts';
@@ -46,9 +46,7 @@ export function useSaleLoader() {
       await prepare();
       navigation.navigate('Tabs', { screen: 'Sell' }, { pop: true });
     };
-    alone(() => inTurn(loading)).catch((cause: unknown) =>
-      toast(cause instanceof Refusal ? problemText(cause) : i18n.t('kit.loadFailed')),
-    );
+    alone(() => inTurn(loading)).catch((cause: unknown) => toast(problemText(cause, 'kit.loadFailed')));
   }
 
   return {
@@ -64,7 +62,7 @@ export function useSaleLoader() {
       load(async () => {
         const saved = await savedSale(repository, saleId);
         const fresh = { ...correctionCart(saved, newId()), ...correctedDates(saved.sale, dayOf(new Date())) };
-        const { open, parked } = useCartStore.getState();
+        const { open, parked } = useCarts.getState();
         const cart = [open, ...parked].find(({ corrects }) => corrects === saleId) ?? fresh;
         switchCart(cart);
         useTill.setState({ unfolded: cart.id });

@@ -2,7 +2,6 @@ import { shareFile } from '@/apis/platform/files';
 import { sharePdf } from '@/apis/platform/print';
 import { shareText } from '@/apis/platform/share';
 import { i18n, problemText } from '@/lib/i18n';
-import { Refusal } from '@/src/rules/refusal';
 import { toast } from '@/src/store/toast';
 import type { OutgoingFile } from '@/src/types/platform';
 import { logError } from './errorLog';
@@ -16,7 +15,7 @@ const made = async <Thing extends string | object>(thing: Made<Thing>) =>
 
 function failed(cause: unknown) {
   logError('share', cause);
-  toast(cause instanceof Refusal ? problemText(cause) : i18n.t('common.shareFailed'));
+  toast(problemText(cause, 'common.shareFailed'));
   return false;
 }
 

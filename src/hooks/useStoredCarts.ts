@@ -3,7 +3,7 @@ import { newId } from '@/apis/platform/crypto';
 import { i18n } from '@/lib/i18n';
 import { emptyCart } from '@/src/rules/cart';
 import type { Repository } from '@/src/service/repository';
-import { inTurn, restoreCarts, useCartStore } from '@/src/store/cart';
+import { inTurn, restoreCarts, useCarts } from '@/src/store/cart';
 import { resetTill } from '@/src/store/till';
 import { toast } from '@/src/store/toast';
 import { useRepository } from './data';
@@ -17,13 +17,13 @@ function storeOnChange(repository: Repository) {
     writing = true;
     while (outdated) {
       outdated = false;
-      const { open, parked } = useCartStore.getState();
+      const { open, parked } = useCarts.getState();
       await repository.saveCarts({ open, parked }).catch(() => toast(i18n.t('sell.notKept')));
     }
     writing = false;
   }
 
-  return useCartStore.subscribe((now, before) => {
+  return useCarts.subscribe((now, before) => {
     // The stored cart has its sale's id, so `loadCarts` drops it once that sale is saved.
     const sold = now.finished?.cart.id === before.open.id;
     if ((sold || now.open === before.open) && now.parked === before.parked) return;
@@ -56,5 +56,5 @@ export function useStoredCarts(): boolean {
     };
   }, [repository]);
 
-  return useCartStore((state) => state.restored);
+  return useCarts((state) => state.restored);
 }

@@ -8,6 +8,10 @@ import { standing } from './records';
 /** The caller gives it a new id. */
 type Correction<Draft> = Omit<Draft, 'id'>;
 
+/** A chosen day as a draft holds it. Today moves on at midnight, but a correction without a day would keep its old one. */
+export const draftDay = (chosen: Day, today: Day, corrects: string | undefined): Day | undefined =>
+  chosen === today && !corrects ? undefined : chosen;
+
 /** The dates that a correction starts from. What a wrong clock dated ahead is offered today, with the same term. */
 export function correctedDates({ day, due }: ShopRecord, today: Day) {
   const shift = Math.min(daysBetween(day, today), 0);

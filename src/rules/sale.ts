@@ -101,9 +101,10 @@ export function pricedSale(draft: SaleDraft) {
 const BANKNOTES = [200, 100, 50, 20, 10, 5].map((note) => note * 100);
 const NOTE_BUTTONS = 4;
 
-/** The round sums that a customer is likely to hand over. Those of the largest notes are always among them. */
+/** The round sums that a customer is likely to hand over. Notes that make up the exact sum need no change. */
 export function likelyNotes(due: Money): Money[] {
-  const sums = new Set(BANKNOTES.map((note) => (Math.floor(due / note) + 1) * note));
+  const sums = new Set(BANKNOTES.map((note) => Math.ceil(due / note) * note));
+  sums.delete(due);
   return [...sums].slice(0, NOTE_BUTTONS).sort((a, b) => a - b);
 }
 

@@ -10,7 +10,7 @@ export interface FinishedSale {
   number: number | null;
 }
 
-interface CartState extends Carts {
+interface TillCarts extends Carts {
   /** False until the stored carts have been read. */
   restored: boolean;
   /** From the press of Confirm until its answer, the cart cannot be changed. */
@@ -19,7 +19,7 @@ interface CartState extends Carts {
   finished: FinishedSale | null;
 }
 
-export const useCartStore = create<CartState>(() => ({
+export const useCarts = create<TillCarts>(() => ({
   open: emptyCart(''),
   parked: [],
   restored: false,
@@ -27,7 +27,7 @@ export const useCartStore = create<CartState>(() => ({
   finished: null,
 }));
 
-const { getState, setState } = useCartStore;
+const { getState, setState } = useCarts;
 const now = () => new Date().toISOString();
 
 /** Taps, scans and Confirm take turns, so an item added during a save goes into the next sale. */

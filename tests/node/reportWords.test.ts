@@ -103,6 +103,7 @@ test('nine cakes without a cost and one with give that one’s margin, and a pro
     caption: undefined,
     badge: { label: 'No cost' },
   });
+  expect(row({ revenue: 10000, cost: 10500, uncosted: 0 }).caption).toBe('5% loss');
   expect(row({ cost: 0, uncosted: 0 })).toMatchObject({ caption: '100% margin', badge: undefined });
 
   const { shop } = await openShop();

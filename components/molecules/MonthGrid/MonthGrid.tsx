@@ -1,5 +1,5 @@
 import { Calendar, LocaleConfig } from 'react-native-calendars';
-import { useTranslation } from '@/lib/i18n';
+import { languageOf, useTranslation } from '@/lib/i18n';
 import { kit } from '@/lib/i18n/kit';
 import { space } from '@/lib/theme';
 import { DayCell, DayChoiceContext, type DayChoice } from './DayCell';
@@ -29,7 +29,7 @@ export function MonthGrid(choice: DayChoice) {
   return (
     <DayChoiceContext value={choice}>
       <Calendar
-        key={speak(i18n.language === 'tr' ? 'tr' : 'en')}
+        key={speak(languageOf(i18n))}
         current={marked.to > max ? max : marked.to}
         firstDay={1}
         hideExtraDays

@@ -13,16 +13,14 @@ interface Props {
   caption?: string | null;
   tone?: TextTone;
   captionTone?: TextTone;
-  /** For the one figure that leads a screen. */
-  large?: boolean;
   onPress?: () => void;
 }
 
 /** Shares a row of `layout.tiles` equally with its neighbours. */
-export function StatTile({ label, value, caption, tone, captionTone, large, onPress }: Props) {
+export function StatTile({ label, value, caption, tone, captionTone, onPress }: Props) {
   const styles = useStyles();
-  const { enlarged, forAmount, forWords } = useRoom();
-  const variant = large && !enlarged ? 'amount' : value.length > LONG_VALUE ? 'money' : 'figure';
+  const { forAmount, forWords } = useRoom();
+  const variant = value.length > LONG_VALUE ? 'money' : 'figure';
   const style = [
     styles.tile,
     { minWidth: Math.max(forAmount(value, variant) + 2 * space.md, forWords.minWidth) },

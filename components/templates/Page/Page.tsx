@@ -21,20 +21,16 @@ interface Props {
   footer?: ReactNode;
   /** False leaves the content unpadded and unscrolled, for a PagedList. */
   scroll?: boolean;
-  /** Uses a tablet's whole width. */
-  wide?: boolean;
-  /** The content has buttons at its foot, and puts a `ToastSlot` above them so that they never move. */
-  placesToast?: boolean;
   children?: ReactNode;
 }
 
 export function Page(props: Props) {
-  const { title, onBack, actions, controls, footer, scroll = true, wide, placesToast, children } = props;
+  const { title, onBack, actions, controls, footer, scroll = true, children } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
-  const column = !wide && layout.column;
+  const { column } = layout;
   return (
     <KeyboardSpace style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View style={[styles.header, column, !onBack && styles.indented]}>
@@ -58,7 +54,7 @@ export function Page(props: Props) {
       ) : (
         <View style={[layout.fill, column]}>{children}</View>
       )}
-      {!placesToast && <ToastSlot />}
+      <ToastSlot />
       <View style={[footer ? styles.bar : null, { paddingBottom: aboveTabs ? 0 : bottom }]}>
         {footer ? <View style={[styles.footer, column]}>{footer}</View> : null}
       </View>

@@ -19,7 +19,8 @@ const idOf = (item: unknown, index: number) => String((item as { id?: string }).
 /** Rows in one white panel, under a header that scrolls with them. The end stays clear of a Fab. */
 export function PagedList<Item>({ list, renderItem, keyOf, controls, header, empty }: Props<Item>) {
   const styles = useStyles();
-  const { items } = list;
+  // Not by index: FlashList does not draw a row again for a change of that alone.
+  const [first, last] = [list.items[0], list.items.at(-1)];
   return (
     <>
       {controls ? <View style={layout.controls}>{controls}</View> : null}
@@ -28,7 +29,7 @@ export function PagedList<Item>({ list, renderItem, keyOf, controls, header, emp
         empty={empty}
         keyExtractor={keyOf ?? idOf}
         renderItem={({ item, index }) => (
-          <View style={[styles.row, index === 0 && styles.first, index === items.length - 1 && styles.last]}>
+          <View style={[styles.row, item === first && styles.first, item === last && styles.last]}>
             {renderItem(item, index)}
           </View>
         )}

@@ -24,7 +24,7 @@ interface Props {
   children?: ReactNode;
 }
 
-const signedTotal = (record: ShopRecord) => (goesBack(record) ? -record.total : record.total);
+const totalWithSign = (record: ShopRecord) => (goesBack(record) ? -record.total : record.total);
 
 /** Goods that changed hands and those that came back, to search and to narrow by date. */
 export function HistoryPage({ kinds, searchLabel, methods = [], empty, children, ...page }: Props) {
@@ -58,7 +58,7 @@ export function HistoryPage({ kinds, searchLabel, methods = [], empty, children,
       <RecordList
         key={[range?.from, range?.to, method].join()}
         list={list}
-        amountOf={(record) => (method && record.kind === 'sale' ? saleSplit[method] : signedTotal)(record)}
+        amountOf={(record) => (method && record.kind === 'sale' ? saleSplit[method] : totalWithSign)(record)}
         empty={narrowed ? <Empty title={t('history.noMatch')} hint={t('history.noMatchHint')} /> : empty}
       />
       {children}

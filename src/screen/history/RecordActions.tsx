@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Shortcuts } from '@/components/molecules/Shortcuts/Shortcuts';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
+import { voidBadge } from '@/src/documents/recordWords';
 import { useNav } from '@/src/hooks/navigation';
 import { useReceipt } from '@/src/hooks/useReceipt';
 import { useSaleLoader } from '@/src/hooks/useSaleLoader';
@@ -25,6 +26,8 @@ export function RecordActions({ linked }: { linked: LinkedRecord }) {
 
   const stands = record.voidedAt === null;
   const hasReceipt = record.method !== null && sideOf(record) !== null;
+  if (!stands && !hasReceipt) return <Text variant="caption">{voidBadge(record, t)?.label}</Text>;
+
   const sold = stands && isKind(record, 'sale');
   const returnable = sold && leftToReturn(record, children).length > 0;
   const bought = stands && isKind(record, 'purchase');

@@ -14,7 +14,7 @@ import { layout } from '@/lib/theme';
 import { methodName } from '@/src/documents/recordWords';
 import { SKIP, useFirstAnswer, useWrite } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
-import { useDevice } from '@/src/hooks/useDevice';
+import { useNewId } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useLeaveGuard } from '@/src/hooks/useLeaveGuard';
 import { useSaleLoader } from '@/src/hooks/useSaleLoader';
@@ -36,8 +36,7 @@ function ReturnForm({ linked, balance }: { linked: LinkedRecord; balance: Money 
   const { t } = useTranslation();
   const format = useFormat();
   const nav = useNav();
-  const { newId } = useDevice();
-  const [id] = useState(newId);
+  const id = useNewId();
   const [typed, setTyped] = useState<Record<number, TypedQuantity>>({});
   const [search, setSearch] = useState('');
   const methods = METHODS.filter((method) => method !== 'credit' || sale.partyId !== null);

@@ -38,6 +38,8 @@ export function LedgerScreen() {
   const searching = text.trim() !== '';
   const { view, band } = !searching && side && viewsOf(side).includes(chosen.view) ? chosen : EVERYONE;
   const list = useList('listParties', searching ? { text, sort } : { type, sort, view, band });
+  const hasParties =
+    !summary.data || Object.values(summary.data).some(({ count, archived }) => count + archived > 0);
   const add = () => nav.navigate('PartyEditor', { type });
 
   function rowOf(party: Party) {
@@ -89,9 +91,13 @@ export function LedgerScreen() {
       title={t('ledger.title')}
       scroll={false}
       actions={
-        <LedgerTools type={type} sort={view === 'due' || view === 'age' ? null : sort} onSort={setSort} />
+        <LedgerTools
+          type={type}
+          sort={!hasParties || view === 'due' || view === 'age' ? null : sort}
+          onSort={setSort}
+        />
       }
-      controls={<SearchBox label={t('ledger.search')} value={text} onChangeText={setText} />}
+      controls={hasParties && <SearchBox label={t('ledger.search')} value={text} onChangeText={setText} />}
     >
       {/* The list measures its header, so it waits for both answers and is laid out once. */}
       {!summary.isPending && !list.isPending && (

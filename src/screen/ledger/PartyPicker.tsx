@@ -9,7 +9,7 @@ import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { SKIP, useList, useRead, useWrite } from '@/src/hooks/data';
-import { useDevice } from '@/src/hooks/useDevice';
+import { useNewId } from '@/src/hooks/useDevice';
 import { useToday } from '@/src/hooks/useToday';
 import { byId } from '@/src/rules/collections';
 import { fold } from '@/src/rules/text';
@@ -33,8 +33,7 @@ export function PartyPicker({ visible, ...rest }: Props) {
 
 function OpenPicker({ type, onPick, onClose }: Omit<Props, 'visible'>) {
   const { t } = useTranslation();
-  const { newId } = useDevice();
-  const [id] = useState(() => newId());
+  const id = useNewId();
   const [text, setText] = useState('');
   const list = useList('listParties', { type, text, sort: 'recent' });
   const save = useWrite('saveParty');

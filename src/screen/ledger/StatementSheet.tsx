@@ -16,7 +16,6 @@ import { useSettings } from '@/src/hooks/useSettings';
 import { useShare } from '@/src/hooks/useShare';
 import { useToday } from '@/src/hooks/useToday';
 import { ALL_TIME, sameRange, spanOf, steppedRange } from '@/src/rules/days';
-import { Refusal } from '@/src/rules/refusal';
 import type { Party } from '@/src/types/parties';
 import { useBalanceWords } from './useBalanceWords';
 
@@ -46,7 +45,7 @@ export function StatementSheet({ party, start, onClose }: Props) {
   const period = PERIODS.find((each) => sameRange(ranges[each], range));
   const { data: statement, error } = useRead('statement', party.id, range);
   const sharing = useShare();
-  const unread = error && (error instanceof Refusal ? problemText(error) : t('kit.loadFailed'));
+  const unread = error && problemText(error, 'kit.loadFailed');
 
   async function share() {
     if (!statement) return;

@@ -13,7 +13,7 @@ import { groupBy } from '@/src/rules/collections';
 import { chargedLines } from '@/src/rules/exchange';
 import { plainPercent } from '@/src/rules/numbers';
 import { cashDue } from '@/src/rules/sale';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 import { showSheet, type PaymentPart, type TillSheet } from '@/src/store/till';
 import type { Cart } from '@/src/types/drafts';
 import type { Money } from '@/src/types/records';
@@ -27,7 +27,7 @@ import { useLastPaid } from './useLastPaid';
 export function CartContents() {
   const { t } = useTranslation();
   const { charge } = useCartWords();
-  const cart = useCartStore((state) => state.open);
+  const cart = useCarts((state) => state.open);
   const purpose = useCartPurpose();
   const lastPaid = useLastPaid();
   const parts = groupBy(chargedLines(cart), ({ key }) => key);

@@ -13,11 +13,11 @@ import { useToday } from '@/src/hooks/useToday';
 import { passesLimit } from '@/src/rules/balance';
 import { cartSums, withCustomer } from '@/src/rules/cart';
 import { nextDueOf, overdueOf } from '@/src/rules/dues';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 import { showSheet } from '@/src/store/till';
 
 /** A customer, and what they owe in words. */
-export function useCustomer(id: string) {
+export function useCartCustomer(id: string) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const customer = useRead('getParties', [id]).data?.[0];
@@ -30,7 +30,7 @@ export function useCustomer(id: string) {
 export function CartCustomer({ id, brief }: { id: string; brief?: boolean }) {
   const { t } = useTranslation();
   const { change } = useCartActions();
-  const { customer, owing } = useCustomer(id);
+  const { customer, owing } = useCartCustomer(id);
   const align = brief ? 'right' : undefined;
   return (
     <View style={[layout.row, brief && styles.half]}>
@@ -62,8 +62,8 @@ export function CustomerWarnings({ id }: { id: string }) {
   const { t } = useTranslation();
   const { money, day } = useFormat();
   const today = useToday();
-  const { customer } = useCustomer(id);
-  const onAccount = useCartStore(({ open }) => cartSums(open).onAccount);
+  const { customer } = useCartCustomer(id);
+  const onAccount = useCarts(({ open }) => cartSums(open).onAccount);
   const after = (customer?.balance ?? 0) + onAccount;
   const overdue = customer ? overdueOf(customer, today) : 0;
   const warnings = [

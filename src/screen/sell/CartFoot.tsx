@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { space } from '@/lib/theme';
 import { cartSums } from '@/src/rules/cart';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 import { Banknotes } from './Banknotes';
 import { CartCustomer, CustomerWarnings } from './CartCustomer';
 import { CartTools } from './CartTools';
@@ -10,7 +10,7 @@ import { Lockable } from './Lockable';
 
 /** What stays in view under the open cart, however long that is. */
 export function CartFoot() {
-  const cart = useCartStore((state) => state.open);
+  const cart = useCarts((state) => state.open);
   const { partyId, method } = cart;
   const { due, change } = cartSums(cart);
   const filled = cart.lines.length > 0;

@@ -9,7 +9,7 @@ import { dotted, lineName } from '@/src/documents/recordWords';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { lastLine } from '@/src/rules/cart';
 import { chargedLines } from '@/src/rules/exchange';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 import { askAboutLine } from '@/src/store/till';
 import { CartCustomer, CustomerWarnings } from './CartCustomer';
 import { CartPurpose, useCartPurpose } from './CartPurpose';
@@ -22,10 +22,10 @@ export function CartGlance() {
   const { t } = useTranslation();
   const words = useCartWords();
   const { park } = useCartActions();
-  const partyId = useCartStore(({ open }) => open.partyId);
-  const isTab = useCartStore(({ open }) => open.name !== undefined);
-  const extras = useCartStore(({ open }) => words.extras(open));
-  const change = useCartStore(({ open }) => changeToGive(open));
+  const partyId = useCarts(({ open }) => open.partyId);
+  const isTab = useCarts(({ open }) => open.name !== undefined);
+  const extras = useCarts(({ open }) => words.extras(open));
+  const change = useCarts(({ open }) => changeToGive(open));
   const purpose = useCartPurpose();
   // A part is paid beside its table's chip, where a notice would cost a row of goods.
   const part = purpose?.isPart ? purpose : null;
@@ -55,7 +55,7 @@ export function CartGlance() {
 function LastLine() {
   const { t } = useTranslation();
   const { charge } = useCartWords();
-  const cart = useCartStore((state) => state.open);
+  const cart = useCarts((state) => state.open);
   const line = lastLine(cart);
   const name = line && lineName(line, t);
   const { detail, total } = charge(chargedLines(cart).filter(({ key }) => key === line?.key));

@@ -4,7 +4,7 @@ import { useTranslation } from '@/lib/i18n';
 import { space } from '@/lib/theme';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 
 interface Purpose {
   text: string;
@@ -17,8 +17,8 @@ export function useCartPurpose(): Purpose | null {
   const { t } = useTranslation();
   const { money } = useFormat();
   const actions = useCartActions();
-  const rest = useCartStore(({ open, parked }) => parked.find(({ id }) => id === open.partOf));
-  const text = useCartStore(({ open: { corrects, exchange, saleNumber: number } }) => {
+  const rest = useCarts(({ open, parked }) => parked.find(({ id }) => id === open.partOf));
+  const text = useCarts(({ open: { corrects, exchange, saleNumber: number } }) => {
     if (corrects) return t('sell.correcting', { number });
     if (exchange) return t('sell.exchanging', { number, amount: money(exchange.refund) });
     return rest && t('sell.partOf', { name: rest.name ?? t('sell.cart') });

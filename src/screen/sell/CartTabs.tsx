@@ -16,7 +16,7 @@ import { useFormat } from '@/src/hooks/useFormat';
 import { cartSums, itemCount } from '@/src/rules/cart';
 import { distinct } from '@/src/rules/collections';
 import { tabsIn } from '@/src/rules/tabs';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 import { closeSheet, showSheet } from '@/src/store/till';
 import type { Cart } from '@/src/types/drafts';
 import { Lockable } from './Lockable';
@@ -44,7 +44,7 @@ function useAge() {
 
 /** Each named cart is a chip. The others wait behind one. */
 export function CartTabs() {
-  const any = useCartStore(({ open, parked }) => parked.length > 0 || open.name !== undefined);
+  const any = useCarts(({ open, parked }) => parked.length > 0 || open.name !== undefined);
   return any ? <Chips /> : null;
 }
 
@@ -53,8 +53,8 @@ function Chips() {
   const { money } = useFormat();
   const actions = useCartActions();
   const age = useAge();
-  const parked = useCartStore((state) => state.parked);
-  const openTab = useCartStore(({ open }) => (open.name === undefined ? null : open));
+  const parked = useCarts((state) => state.parked);
+  const openTab = useCarts(({ open }) => (open.name === undefined ? null : open));
   const nameless = parked.filter(isNameless).length;
   const tabs = tabsIn(distinct([...parked, openTab]));
 
@@ -111,7 +111,7 @@ export function ParkedSheet() {
   const format = useFormat();
   const actions = useCartActions();
   const age = useAge();
-  const parked = useCartStore((state) => state.parked).filter(isNameless);
+  const parked = useCarts((state) => state.parked).filter(isNameless);
   const customers = useRead('getParties', distinct(parked.map((cart) => cart.partyId))).data;
   const titleOf = (cart: Cart) =>
     customers?.find(({ id }) => id === cart.partyId)?.name ?? t('sell.cartCount', { n: itemCount(cart) });

@@ -7,7 +7,7 @@ import { layout, space } from '@/lib/theme';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
 import { cartSums, isPlain, itemCount } from '@/src/rules/cart';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 import { showSheet } from '@/src/store/till';
 import type { Cart } from '@/src/types/drafts';
 
@@ -25,7 +25,7 @@ export function CartTools({ cart }: { cart: Cart }) {
   const { money } = useFormat();
   const { park } = useCartActions();
   const isTab = cart.name !== undefined;
-  const otherTabs = useCartStore(({ parked }) => parked.some(({ name }) => name !== undefined));
+  const otherTabs = useCarts(({ parked }) => parked.some(({ name }) => name !== undefined));
   const applies = { name: isPlain(cart), split: isPlain(cart) && itemCount(cart) > 1, day: !cart.exchange };
   const tools = (['name', 'split', 'day'] as const).filter((tool) => applies[tool]);
   const next = tools.find((tool) => (isTab ? tool === 'split' : otherTabs && tool === 'name'));

@@ -7,7 +7,7 @@ import { layout, space } from '@/lib/theme';
 import { useCartActions } from '@/src/hooks/useCartActions';
 import { useFormat } from '@/src/hooks/useFormat';
 import { cartSums, itemCount } from '@/src/rules/cart';
-import { openCart, useCartStore } from '@/src/store/cart';
+import { openCart, useCarts } from '@/src/store/cart';
 import { showSheet, useTill } from '@/src/store/till';
 import { METHODS, type Method } from '@/src/types/records';
 import { Lockable } from './Lockable';
@@ -27,9 +27,9 @@ const unfold = () => useTill.setState({ unfolded: openCart().id });
 export function PayBar({ error, onConfirm, folded, brief }: Props) {
   const { t } = useTranslation();
   const { setMethod } = useCartActions();
-  const method = useCartStore(({ open }) => open.method);
-  const nameless = useCartStore(({ open }) => open.partyId === null);
-  const misfit = useCartStore(({ open }) => cartSums(open).misfit);
+  const method = useCarts(({ open }) => open.method);
+  const nameless = useCarts(({ open }) => open.partyId === null);
+  const misfit = useCarts(({ open }) => cartSums(open).misfit);
   const warning = error ?? (misfit && problemText(misfit));
 
   function choose(next: Method) {
@@ -66,7 +66,7 @@ export function PayBar({ error, onConfirm, folded, brief }: Props) {
 
 function CartButton() {
   const { t } = useTranslation();
-  const n = useCartStore(({ open }) => itemCount(open));
+  const n = useCarts(({ open }) => itemCount(open));
   return (
     <Button
       large
@@ -82,8 +82,8 @@ function CartButton() {
 function ConfirmButton({ onPress }: { onPress: () => void }) {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const saving = useCartStore((state) => state.saving);
-  const due = useCartStore(({ open }) => (open.lines.length > 0 ? cartSums(open).due : null));
+  const saving = useCarts((state) => state.saving);
+  const due = useCarts(({ open }) => (open.lines.length > 0 ? cartSums(open).due : null));
   const words = due !== null && due < 0 ? 'sell.giveBack' : 'sell.confirm';
   const label = saving ? t('sell.saving') : t(words, { amount: money(Math.abs(due ?? 0)) });
   return <Button large grow label={label} disabled={due === null} busy={saving} onPress={onPress} />;

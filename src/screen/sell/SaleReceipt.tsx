@@ -17,7 +17,7 @@ import { useReceipt } from '@/src/hooks/useReceipt';
 import { cartSums } from '@/src/rules/cart';
 import { RecordDetails } from '@/src/screen/history/RecordDetails';
 import { dismissReceipt, switchCart, type FinishedSale } from '@/src/store/cart';
-import { useCustomer } from './CartCustomer';
+import { useCartCustomer } from './CartCustomer';
 import { ChangeDue, changeToGive } from './ChangeDue';
 
 /** It covers no product and blocks no tap, so the next sale starts without closing it. */
@@ -87,7 +87,7 @@ export function SaleReceipt({ sale }: { sale: FinishedSale }) {
 }
 
 function NewBalance({ id }: { id: string }) {
-  const { customer, owing } = useCustomer(id);
+  const { customer, owing } = useCartCustomer(id);
   return (
     <Text variant="name" style={{ paddingHorizontal: space.sm / 2 }}>
       {dotted(customer?.name, owing)}

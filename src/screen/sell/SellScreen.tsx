@@ -10,7 +10,7 @@ import { useFinder } from '@/src/hooks/useFinder';
 import { usePresentPrices } from '@/src/hooks/usePresentPrices';
 import { useQuietRanking } from '@/src/hooks/useQuietRanking';
 import { useStoredCarts } from '@/src/hooks/useStoredCarts';
-import { inTurn, openCart, useCartStore } from '@/src/store/cart';
+import { inTurn, openCart, useCarts } from '@/src/store/cart';
 import { EMPTY_BOX } from '@/src/store/finder';
 import { useTill } from '@/src/store/till';
 import { CartTabs } from './CartTabs';
@@ -38,7 +38,7 @@ export function SellScreen() {
   useAwakeTill();
   useEffect(
     () =>
-      useCartStore.subscribe(({ saving }, before) => {
+      useCarts.subscribe(({ saving }, before) => {
         if (saving && !before.saving) store.setState({ ...EMPTY_BOX, keyboard: false });
       }),
     [store],

@@ -10,7 +10,7 @@ import { useList, useWrite } from '@/src/hooks/data';
 import { useNav } from '@/src/hooks/navigation';
 import type { Finder } from '@/src/hooks/useFinder';
 import { caseKey } from '@/src/rules/text';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 import { useTill } from '@/src/store/till';
 import type { ListedProduct } from '@/src/types/products';
 import { ShelfChips } from './ShelfChips';
@@ -37,7 +37,7 @@ export function Shelf({ finder, width, cramped }: Props) {
   const chosen = tapped !== null && names.includes(tapped) ? tapped : null;
   const category = search === '' ? chosen : null;
   const list = useList('pickProducts', { text: search, category, byFamily: true });
-  const wholesale = useCartStore((state) => state.open.wholesale);
+  const wholesale = useCarts((state) => state.open.wholesale);
   const arranging = useTill((state) => state.arranging);
   const pinning = useWrite('setPinned');
   const pin = arranging ? ({ id, pinned }: ListedProduct) => void pinning.run(id, !pinned) : undefined;

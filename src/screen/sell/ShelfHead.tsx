@@ -9,7 +9,7 @@ import type { Finder } from '@/src/hooks/useFinder';
 import { NO_PRODUCT } from '@/src/rules/sale';
 import { FinderBox } from '@/src/screen/finder/FinderBox';
 import { FinderNotes } from '@/src/screen/finder/FinderNotes';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 import { askAboutLine, useTill } from '@/src/store/till';
 import type { LooseLine } from '@/src/types/drafts';
 
@@ -21,7 +21,7 @@ const OPEN_LINE: LooseLine = { ...NO_PRODUCT, familyId: null, name: '', typed: t
 export function ShelfHead({ finder, hasCategories }: { finder: Finder; hasCategories: boolean }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const restored = useCartStore((state) => state.restored);
+  const restored = useCarts((state) => state.restored);
   return (
     <>
       <View style={styles.row}>
@@ -41,7 +41,7 @@ export function ShelfHead({ finder, hasCategories }: { finder: Finder; hasCatego
 }
 
 function CartNotes({ finder }: { finder: Finder }) {
-  return <FinderNotes finder={finder} ownerId={useCartStore((state) => state.open.id)} />;
+  return <FinderNotes finder={finder} ownerId={useCarts((state) => state.open.id)} />;
 }
 
 function ArrangeButton({ hasCategories }: { hasCategories: boolean }) {

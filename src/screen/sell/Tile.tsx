@@ -13,7 +13,7 @@ import { isWeighed } from '@/src/rules/money';
 import { listPriceOf } from '@/src/rules/prices';
 import { hasRealStock, isLow } from '@/src/rules/stock';
 import { nameInTwo, withWholeSizes } from '@/src/rules/tiles';
-import { openCart, useCartStore } from '@/src/store/cart';
+import { openCart, useCarts } from '@/src/store/cart';
 import { askAboutLine, showSheet } from '@/src/store/till';
 import type { ListedProduct, Product } from '@/src/types/products';
 import type { CategoryColour } from '@/src/types/settings';
@@ -47,7 +47,7 @@ export const Tile = memo(function Tile({ product, width, colour, wholesale, onCh
   const { tones } = useTheme();
   const { defaultLowStock } = useSettings();
   const { group, unit, pinned, pack } = product;
-  const inCart = useCartStore((state) => quantityIn(state.open, group?.id ?? product.id));
+  const inCart = useCarts((state) => quantityIn(state.open, group?.id ?? product.id));
   const name = (group && product.family?.name) || product.name;
   const shown = withWholeSizes(name);
   const halves = nameInTwo(shown, (width - BESIDE_NAME) / NAME_SIZE);

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { layout, radius, space, themedStyles } from '@/lib/theme';
 import { useCheckout } from '@/src/hooks/useCheckout';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 import { foldCart, useTill } from '@/src/store/till';
 import { ArrangeBar } from './ArrangeBar';
 import { CartContents } from './CartContents';
@@ -34,9 +34,9 @@ export function Till({ wide, brief }: Props) {
   const { confirm, error, short, sellAnyway, keepCart, write, answerCounts } = useCheckout();
   const unfoldedId = useTill((state) => state.unfolded);
   const arranging = useTill((state) => state.arranging);
-  const unfolded = useCartStore((state) => !wide && state.open.id === unfoldedId);
-  const title = useCartStore((state) => state.open.name) ?? t('sell.cart');
-  const finished = useCartStore((state) => state.finished);
+  const unfolded = useCarts((state) => !wide && state.open.id === unfoldedId);
+  const title = useCarts((state) => state.open.name) ?? t('sell.cart');
+  const finished = useCarts((state) => state.finished);
 
   const foot = (
     <View>

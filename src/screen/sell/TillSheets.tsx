@@ -11,7 +11,7 @@ import { listPriceOf } from '@/src/rules/prices';
 import type { RepeatPrices } from '@/src/rules/saleCarts';
 import { PartyPicker } from '@/src/screen/ledger/PartyPicker';
 import { FamilyGrid } from '@/src/screen/stock/FamilyGrid';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 import { closeSheet, useTill } from '@/src/store/till';
 import type { Cart } from '@/src/types/drafts';
 import type { Product } from '@/src/types/products';
@@ -32,7 +32,7 @@ export function TillSheets({ onChoose }: Props) {
   const { change } = useCartActions();
   const sheet = useTill((state) => state.sheet);
   const next = useTill((state) => state.questions[0]);
-  const question = useCartStore(({ saving }) => (saving ? undefined : next));
+  const question = useCarts(({ saving }) => (saving ? undefined : next));
   return (
     <>
       {sheet?.is === 'part' && <PaymentPartSheet part={sheet.part} onClose={closeSheet} />}
@@ -60,7 +60,7 @@ export function TillSheets({ onChoose }: Props) {
 
 function FamilySheet({ id, name, onChoose }: Props & { id: string; name: string }) {
   const { data: members, error, refetch } = useRead('familyMembers', id);
-  const cart = useCartStore((state) => state.open);
+  const cart = useCarts((state) => state.open);
   return (
     <Sheet visible={Boolean(members ?? error)} title={name} onClose={closeSheet}>
       {members ? (

@@ -29,7 +29,7 @@ export function ProductOverview({ product }: Props) {
   const { t } = useTranslation();
   return (
     <>
-      <Shelf product={product} />
+      <OnShelf product={product} />
       <Particulars product={product} />
       <BoughtFrom product={product} />
       <Heading>{t('stock.page.movements')}</Heading>
@@ -37,7 +37,7 @@ export function ProductOverview({ product }: Props) {
   );
 }
 
-function Shelf({ product }: Props) {
+function OnShelf({ product }: Props) {
   const { t } = useTranslation();
   const nav = useNav();
   const { qty, packs } = useFormat();

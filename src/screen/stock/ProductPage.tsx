@@ -5,7 +5,7 @@ import { Loaded } from '@/components/templates/Loaded/Loaded';
 import { Page } from '@/components/templates/Page/Page';
 import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { useTranslation } from '@/lib/i18n';
-import { dotted, recordMoment, recordTitle } from '@/src/documents/recordWords';
+import { dotted, recordMoment, recordTitle, voidBadge } from '@/src/documents/recordWords';
 import { useList, useRead } from '@/src/hooks/data';
 import { useNav, useParams } from '@/src/hooks/navigation';
 import { useFormat } from '@/src/hooks/useFormat';
@@ -94,7 +94,7 @@ function MovementRow({ record, delta, after, product: { unit, counted } }: Movem
       title={recordTitle(record, t)}
       subtitle={dotted(recordMoment(record, format), partyName)}
       struck={voidedAt !== null || record.replaced}
-      badge={voidedAt === null ? null : { label: t('history.voided') }}
+      badge={voidBadge(record, t)}
       onPress={opens ? () => nav.push('Record', { id: opens }) : undefined}
     />
   );

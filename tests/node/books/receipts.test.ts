@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
 import { receiptHtml, receiptText } from '@/src/documents/receipt';
+import { goodsNamed } from '@/src/documents/recordWords';
 import { workedCases } from '../support/books';
 import { rowsIn, wording } from '../support/documents';
 import { saleDraft } from '../support/shop';
@@ -149,4 +150,10 @@ workedCases((inShop) => {
       expect([15, 30, 50, 90].map((count) => pages[count].length)).toEqual([1, 1, 2, 3]);
     }),
   );
+});
+
+test('goods are named as they were sold', () => {
+  const line = (name, qty, packSize = null) => ({ name, qty, packSize, unit: 'piece' });
+  const lines = [line('Bread', 1000), line('Milk', 2000), line('Water', 72000, 24000)];
+  expect(goodsNamed(lines, wording())).toBe('Bread, 2 × Milk, 3 cases × Water');
 });

@@ -88,3 +88,8 @@ test('a correction brings a record that was dated ahead to today, with its term'
   expect(dates('2026-02-01', '2026-04-01')).toEqual({ day: '2026-02-01', due: '2026-04-01' });
   expect(dates('2027-03-01', null)).toEqual({ day: '2026-03-02', due: null });
 });
+
+test('a time of day keeps the hour that was stored with it', () => {
+  const createdAt = new Date(2026, 2, 2, 9, 5).toISOString();
+  expect([days.clockTime({ createdAt }), days.clockTime({ createdAt, hour: 0 })]).toEqual(['09:05', '00:05']);
+});

@@ -11,7 +11,7 @@ import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
 import { DayField } from '@/components/organisms/DayField/DayField';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
-import { useDevice } from '@/src/hooks/useDevice';
+import { useDevice, useNewId } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { useToday } from '@/src/hooks/useToday';
@@ -60,8 +60,8 @@ export function MoneySheet(props: Props) {
   const format = useFormat();
   const describe = useBalanceWords();
   const today = useToday();
-  const { newId, tick } = useDevice();
-  const [id] = useState(() => newId());
+  const { tick } = useDevice();
+  const id = useNewId();
   // The saved balance arrives before the sheet closes, and must not be counted twice in the preview.
   const [party] = useState(() =>
     corrects

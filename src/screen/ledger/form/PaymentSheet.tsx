@@ -1,10 +1,10 @@
 import { useState } from 'react';
+import { MethodChoice } from '@/components/organisms/MethodChoice/MethodChoice';
 import { useTranslation } from '@/lib/i18n';
 import { recordTitle } from '@/src/documents/recordWords';
 import { useWrite } from '@/src/hooks/data';
 import { useReceipt } from '@/src/hooks/useReceipt';
 import { otherWay } from '@/src/rules/balance';
-import { MethodChoice } from '@/src/screen/reports/form/MethodChoice';
 import { toast } from '@/src/store/toast';
 import type { PayMethod, RecordOf } from '@/src/types/records';
 import { MoneySheet, type LedgerSheetProps } from './MoneySheet';

@@ -1,15 +1,16 @@
 import { Button } from '@/components/atom/Button/Button';
 import { Field } from '@/components/molecules/Field/Field';
 import { DayField } from '@/components/organisms/DayField/DayField';
+import { MethodChoice } from '@/components/organisms/MethodChoice/MethodChoice';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { problemText, useTranslation } from '@/lib/i18n';
 import { useFormat } from '@/src/hooks/useFormat';
 import { useToday } from '@/src/hooks/useToday';
+import { draftDay } from '@/src/rules/correction';
 import { goodsTotal, isDebt, partPaidOf, type GoodsKind } from '@/src/rules/goodsForm';
 import { Refusal, attempt } from '@/src/rules/refusal';
 import * as schemas from '@/src/rules/schemas';
 import { DueFields } from '@/src/screen/ledger/form/DueFields';
-import { MethodChoice } from '@/src/screen/reports/form/MethodChoice';
 import type { Party } from '@/src/types/parties';
 import type { GoodsEditing } from './useGoodsForm';
 
@@ -65,7 +66,7 @@ export function DetailsSheet({ kind, editing: { form, update }, supplier, onClos
         value={day}
         today={today}
         formatDay={format.day}
-        onChange={(chosen) => update({ day: chosen === today && !corrects ? undefined : chosen })}
+        onChange={(chosen) => update({ day: draftDay(chosen, today, corrects) })}
       />
       {owed && supplier && (
         <DueFields

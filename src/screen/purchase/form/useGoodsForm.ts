@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { createStore, useStore } from 'zustand';
-import { i18n, problemText } from '@/lib/i18n';
+import { problemText } from '@/lib/i18n';
 import { useRepository } from '@/src/hooks/data';
 import { useFinder } from '@/src/hooks/useFinder';
 import { lineLike, suppliedLine, withGoods, withSupplier } from '@/src/rules/goodsForm';
 import type { GoodsForm, GoodsStart, LooseGoods } from '@/src/rules/goodsForm';
 import { createQueue } from '@/src/rules/queue';
 import { productIdsOf } from '@/src/rules/records';
-import { Refusal, ensure } from '@/src/rules/refusal';
+import { ensure } from '@/src/rules/refusal';
 import type { Picked } from '@/src/rules/scan';
 import { toast } from '@/src/store/toast';
 import type { Party } from '@/src/types/parties';
@@ -32,9 +32,7 @@ export function useGoodsForm({ kind, form: first }: GoodsStart, keep: (form: Goo
   }
 
   const run = (job: () => unknown) =>
-    void inTurn(async () => job()).catch((cause: unknown) =>
-      toast(cause instanceof Refusal ? problemText(cause) : i18n.t('kit.loadFailed')),
-    );
+    void inTurn(async () => job()).catch((cause: unknown) => toast(problemText(cause, 'kit.loadFailed')));
 
   /** A scan counts at once, so that the next one can follow without a tap. */
   async function take({ product, inPacks, qty, stated, scanned }: Picked) {

@@ -8,7 +8,7 @@ import { Notice } from '@/components/molecules/Notice/Notice';
 import { DayField } from '@/components/organisms/DayField/DayField';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
-import { useDevice } from '@/src/hooks/useDevice';
+import { useNewId } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { useToday } from '@/src/hooks/useToday';
@@ -40,8 +40,7 @@ export function AmountSheet({ title, children, corrects, write, save, onSaved, o
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { newId } = useDevice();
-  const [id] = useState(() => newId());
+  const id = useNewId();
   const [day, setDay] = useState(corrects ? correctedDates(corrects, today).day : null);
   const fields = z.object({
     amount: requiredNumber('money', schemas.amount, format.language),

@@ -11,7 +11,7 @@ import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
 import { differenceRow } from '@/src/documents/drawerTables';
 import { useFirstAnswer, useWrite } from '@/src/hooks/data';
-import { useDevice } from '@/src/hooks/useDevice';
+import { useNewId } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { useToday } from '@/src/hooks/useToday';
@@ -31,8 +31,7 @@ export function CountSheet({ reason, onSaved, onClose }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { newId } = useDevice();
-  const [id] = useState(() => newId());
+  const id = useNewId();
   const [took, setTook] = useState(false);
   const dayBegan = reason === 'dayBegan';
   const drawer = useFirstAnswer('drawer', dayBegan ? addDays(today, -1) : today).data;

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Chip } from '@/components/atom/Chip/Chip';
 import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
+import { MethodChoice } from '@/components/organisms/MethodChoice/MethodChoice';
 import { useTranslation } from '@/lib/i18n';
 import { useWrite } from '@/src/hooks/data';
 import { EXPENSE_CATEGORIES } from '@/src/types/records';
 import { AmountSheet, type RecordSheetProps } from './AmountSheet';
-import { MethodChoice } from './MethodChoice';
 
 export function ExpenseSheet(props: RecordSheetProps<'expense'>) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { MethodChoice } from '@/components/organisms/MethodChoice/MethodChoice';
 import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { useWrite } from '@/src/hooks/data';
 import { AmountSheet, type RecordSheetProps } from './AmountSheet';
-import { MethodChoice } from './MethodChoice';
 
 export function IncomeSheet(props: RecordSheetProps<'income'>) {
   const { t } = useTranslation();

@@ -7,9 +7,10 @@ import { useCartActions } from '@/src/hooks/useCartActions';
 import { useToday } from '@/src/hooks/useToday';
 import { cartSums } from '@/src/rules/cart';
 import { distinct } from '@/src/rules/collections';
+import { draftDay } from '@/src/rules/correction';
 import { oneDay } from '@/src/rules/days';
 import { DueFields } from '@/src/screen/ledger/form/DueFields';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 import { closeSheet } from '@/src/store/till';
 
 /** The day of a sale that was forgotten. */
@@ -17,15 +18,14 @@ export function DaySheet() {
   const { t } = useTranslation();
   const today = useToday();
   const { update } = useCartActions();
-  const { day = today, corrects } = useCartStore((state) => state.open);
+  const { day = today, corrects } = useCarts((state) => state.open);
   return (
     <Sheet visible title={t('sell.dayTitle')} onClose={closeSheet}>
       <MonthGrid
         marked={oneDay(day)}
         max={today}
         onPick={(chosen) => {
-          // Today moves on at midnight, but a correction without a day would keep its old one.
-          update({ day: chosen === today && !corrects ? undefined : chosen });
+          update({ day: draftDay(chosen, today, corrects) });
           closeSheet();
         }}
       />
@@ -38,7 +38,7 @@ export function DueSheet() {
   const { t } = useTranslation();
   const today = useToday();
   const { update } = useCartActions();
-  const cart = useCartStore((state) => state.open);
+  const cart = useCarts((state) => state.open);
   const [customer] = useRead('getParties', distinct([cart.partyId])).data ?? [];
   return (
     <Sheet

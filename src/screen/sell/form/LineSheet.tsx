@@ -28,7 +28,7 @@ import { lineFields, percentField, typedLine, typedPrice } from './lineFields';
 
 type Measure = 'units' | 'packs' | 'amount';
 
-const measureOf = ({ productId, amount, packSize }: LooseLine): Measure =>
+const measuredBy = ({ productId, amount, packSize }: LooseLine): Measure =>
   productId === null || amount !== null ? 'amount' : packSize === null ? 'units' : 'packs';
 
 /** Quantity and price of a product's line, or the amount and label of an open one. */
@@ -37,7 +37,7 @@ export function LineSheet({ question }: { question: LineQuestion }) {
   const { language, currency, money, qty } = useFormat();
   const { putLine, removeLine, refuseScan } = useCartActions();
   const [line, setLine] = useState(question.line);
-  const [measure, setMeasure] = useState(measureOf(line));
+  const [measure, setMeasure] = useState(measuredBy(line));
   const { key, productId, unit, listPrice } = line;
   const product = useRead('getProducts', productId === null ? SKIP : [productId]).data?.[0];
   const lastPaid = useLastPaid()(line);

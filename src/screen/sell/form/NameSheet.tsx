@@ -11,7 +11,7 @@ import { useCartActions } from '@/src/hooks/useCartActions';
 import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import * as schemas from '@/src/rules/schemas';
 import { tabsIn } from '@/src/rules/tabs';
-import { openCart, useCartStore } from '@/src/store/cart';
+import { openCart, useCarts } from '@/src/store/cart';
 import { closeSheet } from '@/src/store/till';
 
 const FREE_TABLES = 12;
@@ -21,7 +21,7 @@ const fields = z.object({ name: schemas.name });
 export function NameSheet() {
   const { t } = useTranslation();
   const { parkAs } = useCartActions();
-  const parked = useCartStore((state) => state.parked);
+  const parked = useCarts((state) => state.parked);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(fields),
     defaultValues: { name: openCart().name ?? '' },

@@ -6,6 +6,7 @@ import { Button } from '@/components/atom/Button/Button';
 import { FormField } from '@/components/molecules/FormField/FormField';
 import { Segments } from '@/components/molecules/Segments/Segments';
 import { ValueRow } from '@/components/molecules/ValueRow/ValueRow';
+import { MethodChoice } from '@/components/organisms/MethodChoice/MethodChoice';
 import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { useTranslation } from '@/lib/i18n';
 import { useCartActions } from '@/src/hooks/useCartActions';
@@ -16,10 +17,10 @@ import { optionalNumber } from '@/src/rules/fields';
 import { plainMoney, plainPercent } from '@/src/rules/numbers';
 import { cashDue } from '@/src/rules/sale';
 import * as schemas from '@/src/rules/schemas';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 import type { PaymentPart } from '@/src/store/till';
 import type { Cart, Discount } from '@/src/types/drafts';
-import { PAY_METHODS, type Money, type PayMethod } from '@/src/types/records';
+import { type Money, type PayMethod } from '@/src/types/records';
 
 /** Each part's present value, the sum that it is set against, and its rule. */
 function partOf(cart: Cart, part: PaymentPart) {
@@ -56,7 +57,7 @@ export function PaymentPartSheet({ part, onClose }: { part: PaymentPart; onClose
   const { t } = useTranslation();
   const { language, currency, money } = useFormat();
   const { update, refuseScan } = useCartActions();
-  const cart = useCartStore((state) => state.open);
+  const cart = useCarts((state) => state.open);
   const [kind, setKind] = useState<Discount['kind']>(cart.discount?.kind ?? 'amount');
   const [method, setMethod] = useState<PayMethod>(cart.paidNow?.method ?? 'cash');
   const { value, against, rule } = partOf(cart, part);
@@ -105,13 +106,7 @@ export function PaymentPartSheet({ part, onClose }: { part: PaymentPart; onClose
         onScan={refuseScan}
         onSubmitEditing={() => void submit()}
       />
-      {part === 'paidNow' && (
-        <Segments
-          value={method}
-          onChange={setMethod}
-          options={PAY_METHODS.map((each) => ({ value: each, label: t(`methods.${each}`) }))}
-        />
-      )}
+      {part === 'paidNow' && <MethodChoice value={method} onChange={setMethod} />}
       {value !== null && <Button kind="text" label={t('sell.remove')} onPress={() => apply(null)} />}
     </Sheet>
   );

@@ -12,7 +12,7 @@ import { useFormat } from '@/src/hooks/useFormat';
 import { cartSums, isCountable, stepOf } from '@/src/rules/cart';
 import { lineTotal } from '@/src/rules/sale';
 import { splitCart } from '@/src/rules/tabs';
-import { useCartStore } from '@/src/store/cart';
+import { useCarts } from '@/src/store/cart';
 import { closeSheet } from '@/src/store/till';
 import type { CartLine } from '@/src/types/drafts';
 import type { Quantity } from '@/src/types/records';
@@ -24,7 +24,7 @@ export function SplitSheet() {
   const { t } = useTranslation();
   const { money } = useFormat();
   const { split } = useCartActions();
-  const cart = useCartStore((state) => state.open);
+  const cart = useCarts((state) => state.open);
   const [chosen, setChosen] = useState<Record<number, Quantity>>({});
   const { part } = splitCart(cart, chosen, '');
 

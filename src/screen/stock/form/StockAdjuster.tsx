@@ -8,7 +8,7 @@ import { Sheet } from '@/components/organisms/Sheet/Sheet';
 import { Text } from '@/components/ui/Text/Text';
 import { problemText, useTranslation } from '@/lib/i18n';
 import { useWrite } from '@/src/hooks/data';
-import { useDevice } from '@/src/hooks/useDevice';
+import { useNewId } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { askingFirst } from '@/src/hooks/useLeaveGuard';
 import { worth } from '@/src/rules/money';
@@ -25,7 +25,7 @@ export function StockAdjuster({ product, onClose }: { product: Product; onClose:
   const { money, packs, language } = useFormat();
   const words = useStockWords();
   const saving = useWrite('adjustStock');
-  const [id] = useState(useDevice().newId);
+  const id = useNewId();
   const [{ id: productId, quantity: before, unit, pack, costPrice, counted }] = useState(product);
   const [reason, setReason] = useState<AdjustReason>('count');
   const [typed, setTyped] = useState(NOTHING_TYPED);

@@ -8,7 +8,7 @@ import { PagedList } from '@/components/templates/PagedList/PagedList';
 import { useTranslation } from '@/lib/i18n';
 import { dotted } from '@/src/documents/recordWords';
 import { useWrite } from '@/src/hooks/data';
-import { useDevice } from '@/src/hooks/useDevice';
+import { useNewId } from '@/src/hooks/useDevice';
 import { useFormat } from '@/src/hooks/useFormat';
 import { groupBy } from '@/src/rules/collections';
 import { isBelowCost, pricesOf, repriced, type Prices } from '@/src/rules/repricing';
@@ -50,7 +50,7 @@ function byStyle(items: Preview[]): Row[] {
 export function NewPrices({ products, initial, onClose, onSaved }: Props) {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const [id] = useState(useDevice().newId);
+  const id = useNewId();
   const [typed, setTyped] = useState(initial);
   const change = (part: Partial<TypedRule>) => setTyped((old) => ({ ...old, ...part }));
 
