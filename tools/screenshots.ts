@@ -24,7 +24,6 @@ async function main() {
   await openTab('Stock');
   await shoot('stock');
   await openTab('Sell');
-  await press(/^Close/);
   for (const place of [0, 0, 1, 4]) await page.getByTestId('shelf').getByLabel(/, ₺/).nth(place).click();
   await shoot('sell');
   await openTab('Reports');

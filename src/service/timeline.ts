@@ -1,12 +1,13 @@
 // A party's history. Running balances are walked back from the cached balance, so a page costs the same at any age.
 import { balanceDelta } from '../rules/balance';
 import { ascending, groupBy, sumOf } from '../rules/collections';
-import { ALL_TIME, inOrder } from '../rules/days';
+import { ALL_TIME, inOrder, oneDay } from '../rules/days';
 import { LIMITS } from '../rules/limits';
 import { ensure } from '../rules/refusal';
 import type { Day, DayRange, Money, ShopRecord } from '../types/records';
 import { one, type Context } from './context';
 import { PAGE_SIZE, placeAfter } from './paging';
+import { EVERY_ROW } from './walk';
 
 /** Within a day, the opening balance comes first, and a correction stands where the record that it replaced did. */
 const placeInDay = (record: ShopRecord) => (record.kind === 'opening' ? 0 : record.place);
@@ -29,9 +30,12 @@ export async function timeline(
 ) {
   const closing = cursor?.balance ?? (await tables.getParties([id]))[0]?.balance ?? 0;
   const records = await tables.findRecords({ partyId: id, before: cursor, limit: PAGE_SIZE });
-  const { rows, before } = walkBack(records, closing);
-  const place = placeAfter(records);
-  return { items: rows, next: place && { ...place, balance: before } };
+  const cut = placeAfter(records);
+  // A page takes the rest of its last day, since a day is put in order as a whole.
+  const rest =
+    cut && (await tables.findRecords({ partyId: id, range: oneDay(cut.day), before: cut, ...EVERY_ROW }));
+  const { rows, before } = walkBack(records.concat(rest ?? []), closing);
+  return { items: rows, next: cut && { day: cut.day, seq: 0, balance: before } };
 }
 
 /** Oldest first, without what corrections replaced. A range left open at an end is closed on the records. */

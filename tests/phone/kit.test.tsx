@@ -66,6 +66,17 @@ describe('a second touch', () => {
     expect(onPress).toHaveBeenCalledTimes(presses);
   });
 
+  test('does not count on a button whose save has ended meanwhile', async () => {
+    const save = (busy) => <Button label="Save" busy={busy} onPress={onPress} />;
+    await show(save(false));
+    await touch();
+    await screen.rerender(save(true));
+    await screen.rerender(save(false));
+    await wait(200);
+    await touch();
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+
   test('by TalkBack or VoiceOver always counts', async () => {
     await show(control('Void'));
     await touch();

@@ -1,8 +1,8 @@
-import { createContext, use, useId } from 'react';
+import { createContext, use, useEffect, useId } from 'react';
 // eslint-disable-next-line no-restricted-imports
 import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { layout } from '@/lib/theme';
-import { admit } from './guard';
+import { admit, spend } from './guard';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -36,12 +36,14 @@ export function Tap({ style, onPress, meaning, dims = true, ...rest }: Props) {
   const id = useId();
   const row = use(RowKeyContext);
   const { disabled, 'aria-label': label } = rest;
+  const control = [id, row, meaning ?? label].join();
+  useEffect(() => void (disabled && spend(control)), [disabled, control]);
   return (
     <Pressable
       role="button"
       {...keepsFocus}
       {...rest}
-      onPress={(event) => admit([id, row, meaning ?? label].join(), event) && onPress()}
+      onPress={(event) => admit(control, event) && onPress()}
       // Without this, VoiceOver presses with a made-up touch.
       onAccessibilityTap={disabled ? undefined : () => onPress()}
       style={({ pressed }) => [style, dims && (pressed || disabled) && layout.pressed]}

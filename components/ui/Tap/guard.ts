@@ -22,6 +22,11 @@ export function followFinger(event?: GestureResponderEvent): void {
   if (lift && last && repeats(lift, last)) last = { ...last, ...lift };
 }
 
+/** The control has been disabled, so the rest of a double tap does not count, however soon it is back. */
+export function spend(control: string): void {
+  if (last?.control === control) last = { ...last, control: '' };
+}
+
 /** Notes a press, and says whether it counts. */
 export function admit(control: string, event?: GestureResponderEvent): boolean {
   const lift = liftOf(event);

@@ -156,6 +156,20 @@ workedCases((inShop) => {
   );
 
   test(
+    'a correction keeps its place on a day that is longer than a page',
+    inShop(async ({ shop, at, sell, pay }) => {
+      await sell('old', [['tea', 1000]], credit);
+      at(3);
+      await sell('wrong', [['tea', 3000]], credit);
+      for (let count = 0; count < 45; count++) await pay(`p${count}`, 'cafe', 800);
+      await sell('right', [['tea', 2000]], { ...credit, corrects: 'wrong' });
+      const { items, next } = await shop.timeline('cafe');
+      expect(Math.min(...items.map((row) => row.balance))).toBe(0);
+      expect(await shop.timeline('cafe', next)).toMatchObject({ items: [{ balance: 12000 }], next: null });
+    }),
+  );
+
+  test(
     'a sale made with the clock a year ahead is in the statement of everything',
     inShop(async ({ shop, at, sell }) => {
       at(2 + 365);
