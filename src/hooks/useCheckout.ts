@@ -44,6 +44,9 @@ export function useCheckout() {
     },
   });
 
+  // By itself, so that the buttons are not drawn again each time that the write starts or ends.
+  const { run: save } = write;
+
   async function sell(shown: Cart, { sellShort, keepCounts }: Answers) {
     const cart = openCart();
     // A scan that was still being looked up has joined it.
@@ -54,7 +57,7 @@ export function useCheckout() {
     const short = sellShort ? [] : shortages(cart, products);
     if (short.length > 0) return void setLastTry({ cart, short });
     effect.current = followsSale(cart) || keepCounts ? null : afterSale(cart, products, defaultLowStock);
-    const saved = await write.run(sale);
+    const saved = await save(sale);
     if (saved) finishSale({ cart, number: saved.value.number }, newId());
     else setLastTry({ cart });
     return saved?.value;
