@@ -1,5 +1,12 @@
 import { expect, test } from '@jest/globals';
-import { EMPTY_ACCOUNT, balanceDelta, bandRanges, passesLimit, unsettled } from '@/src/rules/balance';
+import {
+  EMPTY_ACCOUNT,
+  balanceDelta,
+  bandRanges,
+  otherWay,
+  passesLimit,
+  unsettled,
+} from '@/src/rules/balance';
 import { dueTerms, instalmentsOf, lastDueOf, nextDueOf, overdueOf, unsettledDues } from '@/src/rules/dues';
 import { record, refuses } from '../support/records';
 
@@ -119,4 +126,8 @@ test('what is due today is not overdue', () => {
     0, 100, 120,
   ]);
   expect([nextDueOf(account), nextDueOf(EMPTY_ACCOUNT)]).toEqual(['2026-01-31', null]);
+});
+
+test('money handed to a customer is a refund only if some of theirs was held', () => {
+  expect([-1, 0, 1].map(otherWay)).toEqual(['refund', 'loan', 'loan']);
 });

@@ -1,6 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
 import { afterSale } from '@/src/rules/afterSale';
 import {
+  atPresentPrices,
   cartSums,
   emptyCart,
   isPlain,
@@ -8,8 +9,8 @@ import {
   lastLine,
   oneOf,
   quantityIn,
-  atPresentPrices,
   shortages,
+  takenBy,
   withCustomer,
   withLine,
   withMethod,
@@ -266,4 +267,18 @@ describe('tabs', () => {
     );
     expect([open.name, shown(open), parked]).toEqual(['Table 4', ['bread 3000 1250', 'tea 2000 12000'], []]);
   });
+});
+
+test('only a wholesale customer’s line starts at the wholesale price', () => {
+  expect([oneOf(water).unitPrice, oneOf(water, { wholesale: true }).unitPrice]).toEqual([1000, 800]);
+});
+
+test('a credit sale with nothing paid now goes on the account whole', () => {
+  expect(cartSums(cartOf([oneOf(tea)], { method: 'credit' })).onAccount).toBe(12000);
+});
+
+test('an exchange takes from the shelf only what does not come back', () => {
+  const goods = (qty) => [{ productId: 'tea', qty }];
+  expect([...takenBy({ lines: goods(3000), back: goods(1000) })]).toEqual([['tea', 2000]]);
+  expect([...takenBy({ lines: goods(3000) })]).toEqual([['tea', 3000]]);
 });
