@@ -176,7 +176,7 @@ export const productTables = (db: SqlDriver): ProductTables => ({
   putStock: (stock) =>
     writeStock(
       db,
-      stock.map((item) => ({ ...item, stockValue: stockValue(item) })),
+      stock.map((item) => ({ stockValue: stockValue(item), ...item })),
     ),
   deleteProduct: (id) => db.run('DELETE FROM products WHERE id = ?', [id]),
   stockSummary: (defaultLowStock) =>

@@ -21,12 +21,12 @@ const RECORD_COLUMNS = [
 const LINE_COLUMNS = [...LINE_FIELDS, 'lineSeal', 'costSeal'] as const;
 
 const recordRow = (record: ShopRecord) => ({
-  ...record,
-  place: record.place === record.seq ? null : record.place,
-  turn: record.turn === record.seq ? null : record.turn,
   balanceDelta: balanceDelta(record),
   lastDue: lastDueOf(record),
   search: recordSearchKey(record),
+  ...record,
+  place: record.place === record.seq ? null : record.place,
+  turn: record.turn === record.seq ? null : record.turn,
 });
 
 const writeRecords = forRows(
@@ -68,7 +68,7 @@ export function recordWriter(db: SqlDriver): RecordWrites {
     );
     await writeLines(
       db,
-      records.flatMap(({ seq, lines }) => lines.map((line) => ({ ...line, seq }))),
+      records.flatMap(({ seq, lines }) => lines.map((line) => ({ seq, ...line }))),
     );
   }
 

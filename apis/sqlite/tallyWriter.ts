@@ -37,7 +37,7 @@ function byPeriod<Field extends string, Row extends Record<Field, number>>(
       const key = `${period} ${subjectOf(row)}`;
       const earlier = merged.get(key);
       if (earlier) addInto<Field>(earlier, row, sums);
-      else merged.set(key, { ...row, period });
+      else merged.set(key, { period, ...row });
     }
   }
   return [...merged.values()];

@@ -26,7 +26,7 @@ export function newRecord<Kind extends RecordKind>(
 ): RecordOf<Kind>;
 export function newRecord({ stamp, newId }: Context, kind: RecordKind, fields: { id?: string }): unknown {
   const unplaced = { seq: 0, place: LAST, turn: LAST };
-  return { ...unplaced, kind, lines: [], ...BLANK_RECORD, ...stamp, ...fields, id: fields.id ?? newId() };
+  return { kind, lines: [], ...unplaced, ...BLANK_RECORD, ...stamp, ...fields, id: fields.id ?? newId() };
 }
 
 export function chosenDay({ stamp }: Context, day: Day = stamp.day): Day {

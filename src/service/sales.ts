@@ -64,9 +64,9 @@ export async function saveSale(context: Context, input: SaleDraft): Promise<Shop
       const amounts = { qty, total: line.total, net: line.net };
       if (productId === null) return openLine(position, { name, ...amounts });
       const { product } = from.product(products, productId, name);
-      ensureWhole({ ...product, qty, packSize });
+      ensureWhole({ qty, packSize, name: product.name, unit: product.unit });
       const listPrice = line.listPrice !== null && unitPrice < line.listPrice ? line.listPrice : null;
-      return lineFor(product, position, { ...amounts, packSize, unitPrice, listPrice });
+      return lineFor(product, position, { packSize, unitPrice, listPrice, ...amounts });
     });
     const returned = await exchangeReturn(context, draft, from);
     const first = returned?.id === from.old?.parentId ? undefined : returned;
