@@ -9,6 +9,7 @@ import { useLock } from '@/src/store/lock';
 const onWeb = Platform.OS === 'web';
 /** The focus passes from one field to the next within this time. */
 const HANDOVER_MS = 50;
+const LONGEST_SCAN_MS = 3000;
 
 function focusIsFree(): boolean {
   if (!onWeb) return !TextInput.State.currentlyFocusedInput();
@@ -30,17 +31,26 @@ function onFocusLost(listener: () => void): () => void {
 /** On a phone the box keeps the focus under a sheet. A browser takes it away, so the keys are gathered here. */
 function onStrayScan(listener: (code: string) => void): () => void {
   let keys = '';
+  let closed = false;
+  const stop = () => document.removeEventListener('keydown', hear, true);
   function hear(event: KeyboardEvent) {
     if (document.activeElement?.matches('[role=dialog] :is(input, textarea)')) return;
     if (event.key.length === 1) keys = (keys + event.key).trimStart();
     if (event.key !== 'Enter' || keys === '') return;
     event.preventDefault();
     event.stopPropagation();
-    listener(keys);
+    const code = keys;
     keys = '';
+    if (closed) stop();
+    listener(code);
   }
   document.addEventListener('keydown', hear, true);
-  return () => document.removeEventListener('keydown', hear, true);
+  return () => {
+    closed = true;
+    // A scan that began as the sheet was closing is heard to its end.
+    if (/^\d+$/.test(keys)) setTimeout(stop, LONGEST_SCAN_MS);
+    else stop();
+  };
 }
 
 /**

@@ -154,3 +154,16 @@ test('a weighed result ends the search, and a scan never becomes a line’s labe
   await page.keyboard.press('Enter');
   await asks('105.00');
 });
+
+test('a scan that begins as a sheet closes keeps its first digits', async ({ page }) => {
+  const { add, openCart, scan, asks, box } = await openCounter(page);
+  await add('Bread');
+  await openCart();
+  await expect(page.locator('[inert]')).not.toHaveCount(0);
+  await expect(box).not.toBeFocused();
+  await page.keyboard.type(CODES.milk.slice(0, 3));
+  await page.keyboard.press('Escape');
+  await scan(CODES.milk.slice(3));
+  await asks('47.40');
+  await expect(box).toHaveValue('');
+});
