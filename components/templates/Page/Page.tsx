@@ -30,10 +30,9 @@ export function Page(props: Props) {
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
-  const { column } = layout;
   return (
     <KeyboardSpace style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <View style={[styles.header, column, !onBack && styles.indented]}>
+      <View style={[styles.header, layout.column, !onBack && styles.indented]}>
         {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
         <Text
           role="heading"
@@ -46,17 +45,17 @@ export function Page(props: Props) {
         </Text>
         {actions}
       </View>
-      {controls ? <View style={[layout.controls, column]}>{controls}</View> : null}
+      {controls ? <View style={[layout.controls, layout.column]}>{controls}</View> : null}
       {scroll ? (
-        <ScrollArea style={layout.fill} contentContainerStyle={[styles.content, column]}>
+        <ScrollArea style={layout.fill} contentContainerStyle={[styles.content, layout.column]}>
           {children}
         </ScrollArea>
       ) : (
-        <View style={[layout.fill, column]}>{children}</View>
+        <View style={[layout.fill, layout.column]}>{children}</View>
       )}
       <ToastSlot />
       <View style={[footer ? styles.bar : null, { paddingBottom: aboveTabs ? 0 : bottom }]}>
-        {footer ? <View style={[styles.footer, column]}>{footer}</View> : null}
+        {footer ? <View style={[styles.footer, layout.column]}>{footer}</View> : null}
       </View>
     </KeyboardSpace>
   );

@@ -55,7 +55,7 @@ export function Shelf({ finder, width, cramped }: Props) {
         {arranging && <Notice text={pinning.error} />}
         {names.length > 0 && (
           <View style={(cramped || search !== '') && styles.gone}>
-            <ShelfChips chosen={chosen} onChoose={setTapped} />
+            <ShelfChips names={names} colours={colours} chosen={chosen} onChoose={setTapped} />
           </View>
         )}
       </View>

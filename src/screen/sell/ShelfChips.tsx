@@ -2,16 +2,15 @@ import { Chip } from '@/components/atom/Chip/Chip';
 import { ChipRow } from '@/components/molecules/ChipRow/ChipRow';
 import { useTranslation } from '@/lib/i18n';
 import { caseKey } from '@/src/rules/text';
-import { useCategories } from './useCategories';
+import type { useCategories } from './useCategories';
 
-interface Props {
+interface Props extends ReturnType<typeof useCategories> {
   chosen: string | null;
   onChoose: (category: string | null) => void;
 }
 
-export function ShelfChips({ chosen, onChoose }: Props) {
+export function ShelfChips({ names, colours, chosen, onChoose }: Props) {
   const { t } = useTranslation();
-  const { names, colours } = useCategories();
   return (
     <ChipRow>
       <Chip label={t('sell.all')} selected={chosen === null} onPress={() => onChoose(null)} />
