@@ -5,19 +5,14 @@ import { useUnderSheet } from '@/components/organisms/Sheet/SheetHost';
 import { useFocused } from '@/lib/useFocused';
 import type { Finder } from '@/src/hooks/useFinder';
 import { useLock } from '@/src/store/lock';
+import { catchStrayKeys, focusIsOn } from './strayKeys';
 
 const onWeb = Platform.OS === 'web';
 /** The focus passes from one field to the next within this time. */
 const HANDOVER_MS = 50;
-const LONGEST_SCAN_MS = 3000;
 
-function focusIsFree(): boolean {
-  if (!onWeb) return !TextInput.State.currentlyFocusedInput();
-  const holder = document.activeElement;
-  return (
-    !holder?.matches('input, textarea, :focus-visible') || getComputedStyle(holder).visibility === 'hidden'
-  );
-}
+const focusIsFree = () =>
+  onWeb ? !focusIsOn('input, textarea, :focus-visible') : !TextInput.State.currentlyFocusedInput();
 
 function onFocusLost(listener: () => void): () => void {
   if (onWeb) {
@@ -26,31 +21,6 @@ function onFocusLost(listener: () => void): () => void {
   }
   const subscription = Keyboard.addListener('keyboardDidHide', listener);
   return () => subscription.remove();
-}
-
-/** On a phone the box keeps the focus under a sheet. A browser takes it away, so the keys are gathered here. */
-function onStrayScan(listener: (code: string) => void): () => void {
-  let keys = '';
-  let closed = false;
-  const stop = () => document.removeEventListener('keydown', hear, true);
-  function hear(event: KeyboardEvent) {
-    if (document.activeElement?.matches('[role=dialog] :is(input, textarea)')) return;
-    if (event.key.length === 1) keys = (keys + event.key).trimStart();
-    if (event.key !== 'Enter' || keys === '') return;
-    event.preventDefault();
-    event.stopPropagation();
-    const code = keys;
-    keys = '';
-    if (closed) stop();
-    listener(code);
-  }
-  document.addEventListener('keydown', hear, true);
-  return () => {
-    closed = true;
-    // A scan that began as the sheet was closing is heard to its end.
-    if (/^\d+$/.test(keys)) setTimeout(stop, LONGEST_SCAN_MS);
-    else stop();
-  };
 }
 
 /**
@@ -85,12 +55,20 @@ export function useScannerFocus({ store, enter }: Pick<Finder, 'store' | 'enter'
   useEffect(() => {
     if (covered || !inFront) store.setState({ keyboard: false });
     if (!inFront) return ref.current?.blur();
-    const stops = [onFocusLost(() => lost()), onWeb && covered && onStrayScan((code) => strayed(code))];
+    const stop = onFocusLost(() => lost());
     return () => {
       clearTimeout(timer.current);
-      stops.forEach((stop) => stop && stop());
+      stop();
     };
   }, [covered, inFront, store]);
+
+  useEffect(() => {
+    if (!onWeb || !inFront) return;
+    return catchStrayKeys(
+      () => ref.current?.focus(),
+      (code) => strayed(code),
+    );
+  }, [inFront]);
 
   // A focused field takes up a change of keyboard only when it is focused anew, except that iOS raises one itself.
   useEffect(() => {

@@ -167,3 +167,28 @@ test('a scan that begins as a sheet closes keeps its first digits', async ({ pag
   await asks('47.40');
   await expect(box).toHaveValue('');
 });
+
+test('a scan is whole while a button has the focus, or nothing has it yet, and presses nothing', async ({
+  page,
+}) => {
+  await page.clock.install();
+  const { scan, asks, box } = await openCounter(page);
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Open amount')).toBeFocused();
+  await scan(CODES.milk);
+  await asks('34.90');
+
+  // With the timers held, the box cannot take the focus back by itself.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await box.blur();
+  await page.keyboard.type(CODES.gum.slice(0, 1));
+  await page.clock.resume();
+  await expect(box).toBeFocused();
+  await scan(CODES.gum.slice(1));
+  await asks('39.90');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await page.keyboard.press('Tab');
+  await page.keyboard.press('Space');
+  await expect(field(page, 'Amount')).toBeFocused();
+});
