@@ -21,8 +21,10 @@ export function useRecovery(trouble: Trouble) {
   const kind = troubleKind(trouble);
   const [percent, setPercent] = useState<number | null>(null);
   const check = useMutation({
-    mutationFn: () =>
-      keeper.checkAgain((done, total) => setPercent(percentOf(done, total))).then(showOpenShop),
+    mutationFn: ({ signal }: AbortController) =>
+      keeper
+        .checkAgain({ signal, progress: (done, total) => setPercent(percentOf(done, total)) })
+        .then(showOpenShop),
     onSettled: () => setPercent(null),
   });
   const emptying = useMutation({ mutationFn: () => keeper.startEmpty().then(showOpenShop) });
@@ -30,9 +32,13 @@ export function useRecovery(trouble: Trouble) {
     kind,
     percent,
     checking: check.isPending,
-    checkError: check.error && i18n.t('backup.noChange'),
+    checkError: check.error && !check.variables.signal.aborted ? i18n.t('backup.noChange') : null,
+    cancel: () => check.variables?.abort(),
     // The browser's SQLite worker does not recover from a failed start.
-    retry: () => (Platform.OS === 'web' && kind !== 'damaged' ? window.location.reload() : check.mutate()),
+    retry: () =>
+      Platform.OS === 'web' && kind !== 'damaged'
+        ? window.location.reload()
+        : check.mutate(new AbortController()),
     emptying: emptying.isPending,
     emptyError: emptying.error && problemText(emptying.error),
     startEmpty: () => emptying.mutate(),

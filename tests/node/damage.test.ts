@@ -110,6 +110,13 @@ test('damage that was found is remembered, leaves the shop readable, and is let 
 
   changeFile(shopFile(path), (bytes) => (bytes[bytes.indexOf('1555 000')] ^= 1));
   const third = await launch(path);
+  const control = new AbortController();
+  const cancelled = third.keeper.checkAgain({
+    signal: control.signal,
+    progress: () => control.abort('enough'),
+  });
+  await expect(cancelled).rejects.toBe('enough');
+  await refused(sell(third.shop, 'next'), 'damagedDatabase');
   await third.keeper.checkAgain();
   expect((await sell(third.shop, 'next')).number).toBe(7);
 });

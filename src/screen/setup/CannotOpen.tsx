@@ -29,7 +29,11 @@ export function CannotOpen({ trouble }: { trouble: Trouble }) {
         busy={recovery.checking}
         onPress={recovery.retry}
       />
-      <WorkProgress label={t('backup.checking')} percent={recovery.percent} />
+      <WorkProgress
+        label={t('backup.checking')}
+        percent={recovery.percent}
+        onCancel={damaged ? recovery.cancel : undefined}
+      />
       <Notice text={recovery.checkError} />
     </>
   );

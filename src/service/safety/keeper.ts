@@ -89,11 +89,11 @@ export function createKeeper({ databases, now, newId, onTrouble, onError, eraseE
     uses: () => uses,
     checkpoint: async () => (live.trouble() ? undefined : live.onDatabase((open) => open.checkpoint())),
     /** Goes through a shop that was found damaged, and lets it save again if nothing is wrong with it. */
-    checkAgain: (progress?: Progress) =>
+    checkAgain: ({ progress, signal }: Watch = {}) =>
       chores.alone(async () => {
         await open(progress);
         if (!live.isDamaged()) return;
-        await live.view((tables) => checkShop(tables, progress));
+        await live.view((tables) => checkShop(tables, progress), signal);
         await live.reopen(() => databases.remove(DAMAGE_FOUND));
       }),
     erase: () =>
