@@ -5,14 +5,15 @@ import { useCarts } from '@/src/store/cart';
 import { Banknotes } from './Banknotes';
 import { CartCustomer, CustomerWarnings } from './CartCustomer';
 import { CartTools } from './CartTools';
-import { ChangeDue } from './ChangeDue';
+import { ChangeDue, changeToGive } from './ChangeDue';
 import { Lockable } from './Lockable';
 
 /** What stays in view under the open cart, however long that is. */
 export function CartFoot() {
   const cart = useCarts((state) => state.open);
   const { partyId, method } = cart;
-  const { due, change } = cartSums(cart);
+  const { due } = cartSums(cart);
+  const change = changeToGive(cart);
   const filled = cart.lines.length > 0;
 
   return (

@@ -243,7 +243,10 @@ test('a corrected sale does not ask for its change to be given again', async ({ 
   await confirm('12.50');
   await expect(change).toBeVisible();
   await openTab(page, 'More');
-  for (const name of ['Sales history', /^Sale #1/, 'Correct', 'One more Bread', 'Close']) await press(name);
+  for (const name of ['Sales history', /^Sale #1/, 'Correct', 'One more Bread']) await press(name);
+  await asks('25.00');
+  await expect(change).toHaveCount(0);
+  await press('Close');
   await asks('25.00');
   await expect(change).toHaveCount(0);
   await confirm('25.00');
