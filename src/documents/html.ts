@@ -2,6 +2,7 @@
 // Scripts and remote addresses in the HTML would run on iOS, so all text is escaped.
 import { light } from '@/lib/theme/palettes';
 import { sumOf } from '@/src/rules/collections';
+import { widthOf } from '@/src/rules/textWidth';
 import type { Language } from '@/src/types/settings';
 import type { FigureRow } from './figureTables';
 
@@ -104,17 +105,7 @@ svg { display: block; width: 100%; }
 .detail { margin-top: -1px; padding-top: 0; background: ${light.colors.panel}; color: ${light.colors.muted}; }
 .struck { text-decoration: line-through; }`;
 
-/** In em: a little more than most letters take, so that an estimate errs towards an early break. */
-const LETTER_WIDTH = 0.6;
-const WIDER_BY: [letters: RegExp, em: number][] = [
-  [/[ .,:;'fiıIİjl]/g, -0.27],
-  [/[A-ZÇĞÖŞÜ]/g, 0.12],
-  [/[mw]/gi, 0.24],
-];
-
-export const textWidth = (text: string, { size } = BODY): number =>
-  size *
-  (text.length * LETTER_WIDTH + sumOf(WIDER_BY, ([letters, em]) => (text.match(letters)?.length ?? 0) * em));
+export const textWidth = (text: string, { size } = BODY): number => size * widthOf(text);
 
 /** A word that does not fit goes to the next line, and is cut only if it is longer than that too. */
 function linesOf(text: string, width: number, type: Type): number {

@@ -2,6 +2,7 @@
 import { CATEGORY_COLOURS, type CategoryColour, type Settings } from '../types/settings';
 import { sumOf } from './collections';
 import { caseKey } from './text';
+import { widthOf } from './textWidth';
 
 /** Each category's colour, by its `caseKey`. One that was not chosen follows from the name, and avoids those in use. */
 export function categoryColours(names: string[], chosen: Settings['categoryColours']) {
@@ -23,16 +24,6 @@ export function categoryColours(names: string[], chosen: Settings['categoryColou
 
 /** A line does not break inside "1 L" or "500 ml". */
 export const withWholeSizes = (name: string) => name.replace(/(\d) (?=\S{1,2}( |$))/g, '$1\u00a0');
-
-const letterWidth = (letter: string) => {
-  if (/[\siıIİl.,'’·:!j]/.test(letter)) return 0.29;
-  if (/[frt1()/-]/.test(letter)) return 0.42;
-  if (/[mwMW%]/.test(letter)) return 0.94;
-  return letter === letter.toLowerCase() ? 0.61 : 0.71;
-};
-
-/** About how wide a text is, in font sizes. */
-const widthOf = (text: string) => sumOf([...text], letterWidth);
 
 /**
  * Names differ most at the end ("… 500 ml", "… 1 L"), so one that is too long for two lines of this width keeps
