@@ -13,6 +13,10 @@ const NOTE_TOUCHES = `
   if (!window.touches) {
     window.touches = { count: 0 };
     addEventListener('pointerup', ({ x, y }) => (window.touches = { count: touches.count + 1, x, y }), true);
+    // Playwright's clock would give an event the time at which it is handled, in place of the time that it carries.
+    const carried = Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp');
+    for (const type of ['pointerdown', 'keydown', 'input'])
+      addEventListener(type, () => Object.defineProperty(Event.prototype, 'timeStamp', carried), true);
   }`;
 const SPARE_MS = 20;
 const SPARE_REACH = 8;

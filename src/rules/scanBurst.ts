@@ -41,6 +41,9 @@ export function scanIn(edits: readonly TextEdit[], enterAt: number): { before: s
   return null;
 }
 
+export const couldBeBarcode = (text: string): boolean =>
+  text.split(/\D/).some((digits) => digits.length >= SHORTEST_CODE);
+
 const isDigits = (text: string) => /^\d+$/.test(text);
 
 function sharedEnd(one: string, other: string): number {

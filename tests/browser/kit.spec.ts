@@ -1,6 +1,17 @@
 import { faultsOn } from './days/inspect';
 import { openSampleShop } from './seeded';
-import { addProduct, button, countTaps, doubleTap, expect, field, openShop, openTab, test } from './shop';
+import {
+  addProduct,
+  button,
+  countTaps,
+  doubleTap,
+  expect,
+  field,
+  openShop,
+  openTab,
+  scan,
+  test,
+} from './shop';
 
 test.use({ viewport: { width: 360, height: 640 } });
 
@@ -110,10 +121,16 @@ test('a scan never becomes the amount that a sheet asks for', async ({ page }) =
   await page.waitForTimeout(400);
   // The second scan finds the 8 selected, and starts with an 8.
   for (const code of ['86900017', '86900017', '8690000000012']) {
-    await page.keyboard.type(`${code}\n`);
+    await scan(page, code);
     await expect(amount).toHaveValue('8');
     await expect(sheet(page).getByRole('alert')).toContainText('That was a barcode');
   }
+  await scan(page, '86900017', { heldUpMs: 350 });
+  await expect(amount).toHaveValue('8');
+  // At a thumb's pace it stays in the field, and Enter does not save it.
+  await page.keyboard.type('86900017\n', { delay: 150 });
+  await expect(amount).toHaveValue('86900017');
+  await amount.fill('');
   await page.keyboard.type('25\n');
   await expect(button(page, 'Confirm ₺25.00')).toBeVisible();
 });

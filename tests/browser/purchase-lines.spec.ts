@@ -1,6 +1,6 @@
 import { partyDraft, purchaseDraft } from '../node/support/shop';
 import { choose, openStock, press, sees } from './goods';
-import { button, expect, field, openTab, test } from './shop';
+import { button, expect, field, openTab, scan, test } from './shop';
 
 test.use({ viewport: { width: 360, height: 640 } });
 
@@ -51,9 +51,9 @@ test('a scan is not lost to the line before it, which has no cost yet', async ({
   });
   await press(page, 'New purchase');
   await sees(page, /^Search or scan to add/);
-  await page.keyboard.type('8690000000011\n');
+  await scan(page, '8690000000011');
   await expect(field(page, 'Quantity (piece)')).toBeFocused();
-  await page.keyboard.type('8690000000028\n');
+  await scan(page, '8690000000028');
   await expect(field(page, 'Unit cost')).toHaveValue('90.00');
   await press(page, 'Done', 'Save purchase · ₺90.00');
   await field(page, 'Unit cost').fill('5');
@@ -108,7 +108,7 @@ test('a size takes the cost and new price of the one before it, unless it is pri
   await field(page, 'New sale price (optional)').fill('135');
   await press(page, 'Done', /^Skirt · M/, 'Done', /^Skirt · XL/, 'Done');
   await expect(field(page, 'Search or scan a product')).toBeFocused();
-  await page.keyboard.type('8690000000011\n');
+  await scan(page, '8690000000011');
   await expect(field(page, 'New sale price (optional)')).toHaveValue('135.00');
   await press(page, 'Done', 'Save purchase · ₺390.00');
   await sees(page, '₺135.00 – ₺150.00');

@@ -10,6 +10,7 @@ import {
   listed,
   openShop,
   openTab,
+  scan,
   test,
 } from './shop';
 
@@ -70,7 +71,7 @@ test('cases are scanned in, and the purchase outlasts a restart', async ({ page 
   await press(page, 'New purchase');
   await sees(page, /^Search or scan to add/);
   for (const cases of ['1', '2', '3']) {
-    await page.keyboard.type(`${pack.code}\n`);
+    await scan(page, pack.code);
     await expect(field(page, 'Quantity (case)')).toHaveValue(cases);
   }
   await press(page, 'Done');

@@ -3,6 +3,7 @@ import { clickLikeAFinger } from '@/tools/finger';
 
 export { scrollDown } from '@/tools/browser';
 export { countTaps, doubleTap } from '@/tools/finger';
+export { scan } from './scanner';
 export { expect };
 
 /** Clicks are as deliberate as a finger's. Every test also fails if the app asks another origin for anything. */

@@ -1,6 +1,6 @@
 import { choose, confirmTwice, openStock, press, sees } from './goods';
 import { openSampleShop } from './seeded';
-import { button, doubleTap, expect, field, listed, openTab, test } from './shop';
+import { button, doubleTap, expect, field, listed, openTab, scan, test } from './shop';
 
 test.use({ viewport: { width: 360, height: 640 } });
 
@@ -48,12 +48,12 @@ test('a count takes scans and cases, and Enter on a name shows its matches', asy
   await openStock(page, { Water: WATER, 'Tea black': { codes: ['8690000000028'] }, 'Tea green': {} });
   await press(page, 'Stock count');
   await expect(field(page, 'Search or scan a code')).toBeFocused();
-  await page.keyboard.type('8690000000011\n');
+  await scan(page, '8690000000011');
   const sheet = page.getByRole('dialog');
   await field(sheet, 'Counted: Water (cases)').fill('2');
   await field(sheet, 'Counted: Water').fill('5');
   await page.waitForTimeout(500);
-  await page.keyboard.type('8690000000028\n');
+  await scan(page, '8690000000028');
   await expect(field(sheet, 'Counted: Tea black')).toBeFocused();
   await page.keyboard.type('12\n', { delay: 150 });
   await expect(field(page, 'Search or scan a code')).toBeFocused();

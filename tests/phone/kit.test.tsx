@@ -146,7 +146,7 @@ describe('an amount', () => {
     expect(focused()).toEqual([]);
   });
 
-  test('keeps its number and the focus through a scan, and takes the same digits from a thumb', async () => {
+  test('keeps its number and the focus through a scan, however late its keys are handled', async () => {
     TextInput.prototype.setSelection = jest.fn();
     const [onScan, onSubmit] = [jest.fn(), jest.fn()];
     function Amount() {
@@ -165,11 +165,13 @@ describe('an amount', () => {
     await show(<Amount />);
     const input = screen.getByLabelText('Amount');
     async function enter(keys, gap) {
+      const timed = (count) => ({ timeStamp: count * gap, nativeEvent: { text: keys.slice(0, count) } });
       for (let count = 1; count <= keys.length; count += 1) {
+        await fireEvent(input, 'change', timed(count));
         await fireEvent.changeText(input, keys.slice(0, count));
-        await wait(gap);
+        await wait(400);
       }
-      await fireEvent(input, 'submitEditing');
+      await fireEvent(input, 'submitEditing', timed(keys.length + 1));
     }
 
     await enter('86900017', 5);
@@ -181,6 +183,8 @@ describe('an amount', () => {
 
     await enter('86900017', 200);
     expect(input).toHaveDisplayValue('86900017');
+    expect(onSubmit).not.toHaveBeenCalled();
+    await enter('8690001', 200);
     expect(onSubmit).toHaveBeenCalledTimes(1);
     expect(onScan.mock.calls).toEqual([['86900017']]);
   });

@@ -14,6 +14,7 @@ import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { ErrorLine } from '@/components/atom/ErrorLine/ErrorLine';
 import { i18n } from '@/lib/i18n';
 import { MAX_TEXT_SCALE, family, radius, size, space, themedStyles, typography, useTheme } from '@/lib/theme';
+import { couldBeBarcode } from '@/src/rules/scanBurst';
 import { FirstFocusContext } from './FirstFocus';
 import { useScanGuard } from './useScanGuard';
 
@@ -54,7 +55,7 @@ export function Input({
   const input = useRef<NativeInput>(null);
   const [focused, setFocused] = useState(false);
   const claimFocus = use(FirstFocusContext);
-  const { refused, noteText, noteKey, tookScan } = useScanGuard(rest, onScan);
+  const { refused, noteChange, noteKey, tookScan } = useScanGuard(rest, onScan);
   const decimal = rest.inputMode === 'decimal';
 
   const offerFocus = useEffectEvent(() => {
@@ -72,12 +73,13 @@ export function Input({
     enterKeyHint: rest.enterKeyHint ?? 'done',
     // A scanner's Enter must leave the focus here.
     blurOnSubmit: false,
-    onChangeText: noteText,
+    onChange: noteChange,
     onKeyPress: noteKey,
     onSubmitEditing(event) {
-      if (tookScan()) return;
+      if (tookScan(event)) return;
       if (rest.blurOnSubmit !== false) input.current?.blur();
-      rest.onSubmitEditing?.(event);
+      // A scanner that is set to type slowly looks like a thumb, so a number this long waits for the button.
+      if (!decimal || !couldBeBarcode(event.nativeEvent.text)) rest.onSubmitEditing?.(event);
     },
   };
 

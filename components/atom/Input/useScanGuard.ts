@@ -1,30 +1,33 @@
-import { useRef, useState } from 'react';
-import { Platform, type TextInputKeyPressEvent, type TextInputProps } from 'react-native';
-import { scanIn, withEdit, type TextEdit } from '@/src/rules/scanBurst';
+import { useState } from 'react';
+import {
+  Platform,
+  type TextInputChangeEvent,
+  type TextInputKeyPressEvent,
+  type TextInputProps,
+  type TextInputSubmitEditingEvent,
+} from 'react-native';
+import { useScanPace } from './useScanPace';
 
 /** Keeps a scanned code out of a number. `refused` counts the scans since a key was last typed. */
 export function useScanGuard({ value = '', onChangeText }: TextInputProps, onScan?: (code: string) => void) {
-  const edits = useRef<TextEdit[]>([]);
+  const { pressed, changed, entered } = useScanPace();
   const [refused, setRefused] = useState(0);
-  const note = (to: string) =>
-    (edits.current = withEdit(edits.current, { from: value, to, at: performance.now() }));
   return {
     refused,
-    noteText(text: string) {
-      note(text);
+    noteChange(event: TextInputChangeEvent) {
+      changed(value, event.nativeEvent.text, event);
       setRefused(0);
-      onChangeText?.(text);
     },
-    /** A browser reports no change when a key replaces the same character. */
-    noteKey({ nativeEvent, target }: TextInputKeyPressEvent) {
-      if (Platform.OS !== 'web' || nativeEvent.key !== value) return;
-      const { selectionStart, selectionEnd } = target as unknown as HTMLInputElement;
-      if (selectionStart !== selectionEnd) note(value);
+    noteKey(event: TextInputKeyPressEvent) {
+      pressed(event);
+      // A browser reports no change when a key replaces the same character.
+      if (Platform.OS !== 'web' || event.nativeEvent.key !== value) return;
+      const { selectionStart, selectionEnd } = event.target as unknown as HTMLInputElement;
+      if (selectionStart !== selectionEnd) changed(value, value, event);
     },
     /** At Enter. If it ends a scan, the field gets its text back. */
-    tookScan(): boolean {
-      const scan = scanIn(edits.current, performance.now());
-      edits.current = [];
+    tookScan(event: TextInputSubmitEditingEvent): boolean {
+      const scan = entered(event);
       if (!scan) return false;
       onChangeText?.(scan.before);
       setRefused(refused + 1);

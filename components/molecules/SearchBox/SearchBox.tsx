@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useLayoutEffect, useRef, useState, type ComponentRef } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput, type TextInputSubmitEditingEvent } from 'react-native';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
 import { Input, type InputProps } from '@/components/atom/Input/Input';
 import { Icon } from '@/components/ui/Icon/Icon';
@@ -11,7 +11,7 @@ interface Props extends Partial<InputProps> {
   value: string;
   onChangeText: (text: string) => void;
   /** Enter or a scan. The box empties itself, keeps focus and hands over what it held. */
-  onSubmit?: (text: string) => void;
+  onSubmit?: (text: string, event: TextInputSubmitEditingEvent) => void;
 }
 
 /** Uncontrolled, because a keyboard scanner types faster than a controlled input renders. */
@@ -54,10 +54,10 @@ export function SearchBox({ value, onChangeText, label, placeholder, onSubmit, r
       enterKeyHint="search"
       blurOnSubmit={!onSubmit}
       onChangeText={report}
-      onSubmitEditing={({ nativeEvent }) => {
-        const text = nativeEvent.text.trim();
+      onSubmitEditing={(event) => {
+        const text = event.nativeEvent.text.trim();
         if (!onSubmit || text === '') return;
-        onSubmit(text);
+        onSubmit(text, event);
         empty();
       }}
       before={

@@ -20,7 +20,7 @@ async function hangNewStyle({ page, t, look, tap, press, open, type, sees, tab, 
   await look('grid');
   await tap('stock.family.codes');
   await field(page, t('stock.family.codeOf', { name: 'S · Siyah' })).focus();
-  await page.keyboard.type('8690000000011\n8690000000028\n');
+  for (const code of ['8690000000011', '8690000000028']) await scan(page, code);
   await look('grid-codes');
   await tap('common.save');
   await sees(t('stock.family.members', { total: 8 }));

@@ -36,7 +36,7 @@ async function stockShelves({ t, look, tap, open, choose, type, sees, tab, back 
 async function serve({ page, t, look, press, tap, open, choose, type, sees, tab, money }) {
   await tab('Sell');
   await open('Ekmek,');
-  await page.keyboard.type('8690001\n');
+  await scan(page, '8690001');
   await press('Süt ürünleri');
   await expect(page.getByText('Kepekli Ekmek').filter({ visible: true })).toHaveCount(0);
   await tap('sell.weigh', { name: 'Beyaz Peynir' });

@@ -1,7 +1,7 @@
 // A small shop with one of everything that the till sells, and the hands that work it.
 import { partyDraft, productDraft } from '../../node/support/shop';
 import { openSeededShop } from '../seeded';
-import { button, expect, field } from '../shop';
+import { button, expect, field, scan } from '../shop';
 
 export const CODES = {
   milk: '8690000000012',
@@ -56,8 +56,7 @@ export async function openCounter(page, live = async (_shop, _clock) => {}) {
     async add(...names) {
       for (const name of names) await tile(name).click();
     },
-    /** Keys go wherever the focus is, as a scanner's do. */
-    scan: (code) => page.keyboard.type(`${code}\n`),
+    scan: (code) => scan(page, code),
     method: (name) => page.getByRole('radio', { name, exact: true }).click(),
     openCart: () => press(/^Cart · /),
     async answer(label, text) {

@@ -1,7 +1,7 @@
 // The till of a realistic shop on a small phone, in Turkish. With SHOTS set to a folder, its pictures are saved there.
 import { faultsOn } from '../days/inspect';
 import { openSampleShop } from '../seeded';
-import { button, expect, field, test } from '../shop';
+import { button, expect, field, scan, test } from '../shop';
 import { barcodeOf } from '@/tools/bench/seed';
 
 const SMALL = { width: 360, height: 640 };
@@ -20,7 +20,6 @@ for (const colorScheme of ['light', 'dark']) {
   test(`the goods have the room, ${colorScheme}`, async ({ page }) => {
     const faults = [];
     const press = (name) => button(page, name).last().click();
-    const scan = (code) => page.keyboard.type(`${code}\n`);
     let count = 10;
     async function look(name) {
       faults.push(...(await faultsOn(page)).map((fault) => `${name}: ${fault}`));
@@ -34,9 +33,9 @@ for (const colorScheme of ['light', 'dark']) {
     await expect(page.getByText(/geri yüklendi$/)).toHaveCount(0);
     await look('launch');
 
-    await scan(`2*${barcodeOf(10)}`);
-    await scan('8699999999991');
-    await scan('8699999999992');
+    await scan(page, `2*${barcodeOf(10)}`);
+    await scan(page, '8699999999991');
+    await scan(page, '8699999999992');
     await look('missed');
     expect.soft(await wholeTiles(page)).toBeGreaterThanOrEqual(9);
     await press('Ekle');
@@ -47,7 +46,7 @@ for (const colorScheme of ['light', 'dark']) {
     await press(/^Masa veya isim/);
     await look('name');
     await press('Masa 1');
-    await scan(barcodeOf(11));
+    await scan(page, barcodeOf(11));
     await page.getByRole('radio', { name: 'Veresiye' }).click();
     await page.getByRole('textbox').fill('Köşe Kafe');
     await press(/^Köşe Kafe/);
@@ -64,7 +63,7 @@ for (const colorScheme of ['light', 'dark']) {
     expect.soft(await wholeTiles(page)).toBeGreaterThanOrEqual(9);
     for (const name of ['Vazgeç', 'Beklet']) await press(name);
 
-    await scan(barcodeOf(12));
+    await scan(page, barcodeOf(12));
     await look('under-way');
     expect.soft(await wholeTiles(page)).toBeGreaterThanOrEqual(9);
     await field(page, 'Ürün ara veya barkod okut').click();
@@ -82,7 +81,8 @@ for (const colorScheme of ['light', 'dark']) {
     await press('Sepete ekle');
     await page.setViewportSize(SMALL);
 
-    for (let index = 122; index < 150; index += 1) await scan(barcodeOf(index < 125 ? index - 80 : index));
+    for (let index = 122; index < 150; index += 1)
+      await scan(page, barcodeOf(index < 125 ? index - 80 : index));
     await press('Sepet · 30');
     await page.getByRole('group', { name: 'Alınan nakit' }).getByRole('button').first().click();
     await look('long-cart');
