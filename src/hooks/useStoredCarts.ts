@@ -44,7 +44,6 @@ export function useStoredCarts(): boolean {
       .catch(() => ({ open: null, parked: [] }))
       .then(({ open, parked }) => {
         if (!mounted) return;
-        resetTill();
         restoreCarts({ open: open ?? emptyCart(newId()), parked });
         stop = storeOnChange(repository);
       });
@@ -53,6 +52,8 @@ export function useStoredCarts(): boolean {
     return () => {
       mounted = false;
       stop?.();
+      resetTill();
+      useCarts.setState({ restored: false });
     };
   }, [repository]);
 

@@ -108,6 +108,23 @@ test('the focus comes back from a sheet’s amount', async () => {
   expect(focusing()).toEqual([expect.stringMatching(/focus$/), false]);
 });
 
+test('an amount that is asked for before the stored cart is back waits for it, and joins it', async () => {
+  const { shop } = await openTill();
+  await press(/^Tea, /);
+  await screen.unmount();
+  const stored = await shop.loadCarts();
+  let arrive;
+  const loadCarts = () => new Promise((resolve) => (arrive = resolve));
+  await render(<Gate />, { wrapper: providersOf({ ...shop, loadCarts }) });
+  await screen.findByText('Tea');
+  await press('Open amount');
+  expect(screen.queryByLabelText('Amount')).toBeNull();
+  await act(async () => arrive(stored));
+  await fireEvent.changeText(screen.getByLabelText('Amount'), '5');
+  await press('Add to cart');
+  shows('Confirm ₺125.00');
+});
+
 test('a scan runs no search, and an unknown one buzzes', async () => {
   const { db } = await openTill();
   const read = jest.spyOn(db, 'all');

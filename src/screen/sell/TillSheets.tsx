@@ -27,12 +27,12 @@ interface Props {
   onChoose: (product: Product) => void;
 }
 
-/** Whatever the till is asking. A line's question waits for a save to end, and then belongs to the next sale. */
+/** Whatever the till is asking. A line's question waits for its cart: the stored one, or the next after a save. */
 export function TillSheets({ onChoose }: Props) {
   const { change } = useCartActions();
   const sheet = useTill((state) => state.sheet);
   const next = useTill((state) => state.questions[0]);
-  const question = useCarts(({ saving }) => (saving ? undefined : next));
+  const question = useCarts(({ restored, saving }) => (restored && !saving ? next : undefined));
   return (
     <>
       {sheet?.is === 'part' && <PaymentPartSheet part={sheet.part} onClose={closeSheet} />}
