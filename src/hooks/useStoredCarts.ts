@@ -39,6 +39,8 @@ export function useStoredCarts(): boolean {
   useEffect(() => {
     let mounted = true;
     let stop: (() => void) | undefined;
+    resetTill();
+    useCarts.setState({ restored: false });
     const restoring = repository
       .loadCarts()
       .catch(() => ({ open: null, parked: [] }))
@@ -52,8 +54,6 @@ export function useStoredCarts(): boolean {
     return () => {
       mounted = false;
       stop?.();
-      resetTill();
-      useCarts.setState({ restored: false });
     };
   }, [repository]);
 
