@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { openSqliteStorage } from '@/apis/sqlite/storage';
 import { nodeDriver } from '@/tools/nodeDriver';
+import { confirmTwice, pressTwice } from './goods';
 import { addProduct, button, expect, field, openShop, openTab, test } from './shop';
 
 async function chooseFile(page: Page, buffer: Buffer) {
@@ -128,10 +129,17 @@ test('damage that is met while selling leads to the daily copy, and the cart is 
   await button(page, /^Confirm/).click();
 
   await expect(page.getByText(/The latest safety copy is from/)).toBeVisible();
-  await button(page, 'Bring back the copy').click();
+  await pressTwice(page, 'Bring back the copy');
   await confirmRestore(page);
   await button(page, /^Confirm/).click();
   await expect(page.getByText('Sale saved')).toBeVisible();
+});
+
+test('a damaged shop with no copy starts empty only after the question', async ({ page }) => {
+  await openShop(page);
+  await overwriteShop(page, 0, Array(2048).fill(0));
+  await confirmTwice(page, 'Start an empty shop', 'Yes, start empty');
+  await expect(field(page, 'Shop name')).toHaveValue('');
 });
 
 test('a shop of format 1 is copied and upgraded at launch', async ({ page }) => {

@@ -2,7 +2,7 @@
 import { productDraft, saleDraft } from '../node/support/shop';
 import { confirmTwice, openStock, press, pressTwice, sees } from './goods';
 import { openSeededShop } from './seeded';
-import { button, expect, field, listed, openTab, test } from './shop';
+import { button, doubleTap, expect, field, listed, openTab, test } from './shop';
 import { CODES, openCounter } from './till/counter';
 
 test.use({ viewport: { width: 360, height: 640 } });
@@ -125,4 +125,39 @@ test('a shop is opened, set up, backed up, erased and restored', async ({ page }
   await pressTwice(page, 'Replace all data');
   await sees(page, 'Corner Kiosk is restored');
   await onTab(page, 'Sell');
+});
+
+test('a product is pinned once, wherever it stands, and a category takes one colour', async ({ page }) => {
+  await openStock(page, { Bread: { category: 'Bakery' }, Milk: {}, Tea: {} });
+  await openTab(page, 'Sell');
+  await press(page, /^Pin products/);
+  await pressTwice(page, /^Bread, /);
+  await listed(button(page, /, Pinned$/), [/^Bread/]);
+  await pressTwice(page, /^Tea, /);
+  await listed(button(page, /, Pinned$/), [/^(Bread|Tea)/, /^(Bread|Tea)/]);
+  await pressTwice(page, 'Category colours');
+  const other = sheet(page).getByRole('radio', { checked: false }).first();
+  const name = await other.getAttribute('aria-label');
+  await doubleTap(other);
+  await expect(sheet(page).getByRole('radio', { checked: true })).toHaveAccessibleName(name);
+});
+
+test('a style is archived only after the question, and comes back once', async ({ page }) => {
+  const { add, confirm } = await openCounter(page);
+  await add('Shirt', 'Shirt · M');
+  await confirm('1,099.00');
+  await openTab(page, 'Stock');
+  await field(page, 'Search by name or code').fill('shirt');
+  await listed(button(page, /₺/), [/^Shirt/]);
+  await press(page, /^Shirt/, 'Edit');
+  await confirmTwice(page, 'Archive');
+  await press(page, 'Archived · 3', /^Shirt/);
+  await pressTwice(page, 'Bring back');
+  await press(page, 'Back', 'All · 8');
+  await field(page, 'Search by name or code').fill('shirt');
+  await listed(button(page, /₺/), [/^Shirt/]);
+  await press(page, /^Shirt/);
+  await pressTwice(page, /^Bring back/);
+  await press(page, 'Back');
+  await expect(button(page, 'Archived · 1')).toBeVisible();
 });

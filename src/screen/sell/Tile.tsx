@@ -78,7 +78,7 @@ export const Tile = memo(function Tile({ product, width, colour, wholesale, onCh
         aria-label={[...spoken, inCart > 0 && t('sell.inCart', { qty: qty(inCart) })]
           .filter(Boolean)
           .join(', ')}
-        meaning={product.id}
+        meaning={onPin ? undefined : product.id}
         accessibilityActions={[{ name: 'longpress', label: t('sell.editLine') }]}
         onAccessibilityAction={edit}
         onPress={press}
