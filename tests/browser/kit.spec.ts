@@ -125,12 +125,12 @@ test('a scan never becomes the amount that a sheet asks for', async ({ page }) =
     await expect(amount).toHaveValue('8');
     await expect(sheet(page).getByRole('alert')).toContainText('That was a barcode');
   }
-  await scan(page, '86900017', { heldUpMs: 350 });
+  await scan(page, '86900017', () => page.waitForTimeout(350));
   await expect(amount).toHaveValue('8');
   // At a thumb's pace it stays in the field, and Enter does not save it.
   await page.keyboard.type('86900017\n', { delay: 150 });
   await expect(amount).toHaveValue('86900017');
-  await amount.fill('');
+  await expect(sheet(page).getByRole('alert')).toContainText('This looks like a barcode');
   await page.keyboard.type('25\n');
   await expect(button(page, 'Confirm ₺25.00')).toBeVisible();
 });

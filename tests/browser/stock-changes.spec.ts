@@ -122,3 +122,16 @@ test('a sale shows each style once, and two quick touches take back one of two c
   await press(page, 'Back');
   await expect(button(page, /^Coat ₺1,800/)).toBeVisible();
 });
+
+test('a scan that runs from one count into the next changes neither', async ({ page }) => {
+  await openStock(page, { Rice: {}, Salt: {}, Tea: { codes: ['8690000000028'] } });
+  await press(page, 'Stock count');
+  const [rice, salt] = [field(page, 'Counted: Rice'), field(page, 'Counted: Salt')];
+  await salt.fill('7');
+  await rice.fill('4');
+  await page.waitForTimeout(400);
+  await scan(page, '8690000000028', (count) => count === 11 && salt.focus());
+  await expect(field(page.getByRole('dialog'), 'Counted: Tea')).toBeFocused();
+  await expect(rice).toHaveValue('4');
+  await expect(salt).toHaveValue('7');
+});

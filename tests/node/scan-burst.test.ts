@@ -14,7 +14,8 @@ function typeInto(field, ...runs) {
       from = head + tail;
     }
   }
-  return scanIn(edits, at + 5);
+  const scan = scanIn([{ edits }], at + 5);
+  return scan && { before: scan.parts[0].before, code: scan.code };
 }
 
 const scanOf = (code, pause = 1000) => [
@@ -68,4 +69,36 @@ test.each([
   ['a suggested word', [['çikolata'], 0]],
 ])('%s is no scan', (_who, run) => {
   expect(typeInto('[]', run)).toBeNull();
+});
+
+/** Each run of [keys, ms before the first, ms before each other] goes into an empty field of its own. */
+function typeAcross(...fields) {
+  let at = 0;
+  const runs = fields.map(([keys, pause, gap = 5]) => {
+    let [edits, text] = [[], ''];
+    for (const key of keys) {
+      at += text === '' ? pause : gap;
+      edits = withEdit(edits, { from: text, to: (text += key), at });
+    }
+    return { edits };
+  });
+  const scan = scanIn(runs, at + 5);
+  return scan && [scan.code, scan.parts.length];
+}
+
+test.each([
+  ['anywhere in it', ['8690000000018', 2], ['8', 0], ['690000000018', 5]],
+  ['twice', ['8690000000018', 3], ['869000', 0], ['0', 5], ['000018', 5]],
+  ['slowly, just before its end', ['8690000000018', 2], ['86900000000', 0], ['18', 250]],
+  ['just before it', ['8690000000018', 1], ['12', 0], ['8690000000018', 200]],
+])('a scan is whole when the focus moves %s', (_when, scan, ...fields) => {
+  expect(typeAcross(...fields)).toEqual(scan);
+});
+
+test.each([
+  ['typed', ['1250', 0, 110], ['9900', 200, 110]],
+  ['pasted', [['1250'], 0], [['9900'], 20]],
+  ['a pause apart', ['1250', 0], ['9900', 400]],
+])('two numbers that are %s are no scan', (_how, ...fields) => {
+  expect(typeAcross(...fields)).toBeNull();
 });

@@ -14,7 +14,6 @@ import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { ErrorLine } from '@/components/atom/ErrorLine/ErrorLine';
 import { i18n } from '@/lib/i18n';
 import { MAX_TEXT_SCALE, family, radius, size, space, themedStyles, typography, useTheme } from '@/lib/theme';
-import { couldBeBarcode } from '@/src/rules/scanBurst';
 import { FirstFocusContext } from './FirstFocus';
 import { useScanGuard } from './useScanGuard';
 
@@ -55,7 +54,7 @@ export function Input({
   const input = useRef<NativeInput>(null);
   const [focused, setFocused] = useState(false);
   const claimFocus = use(FirstFocusContext);
-  const { refused, noteChange, noteKey, tookScan } = useScanGuard(rest, onScan);
+  const { refusal, noteChange, noteKey, holdsBack } = useScanGuard(rest, onScan);
   const decimal = rest.inputMode === 'decimal';
 
   const offerFocus = useEffectEvent(() => {
@@ -66,7 +65,7 @@ export function Input({
   useImperativeHandle(ref, () => input.current as NativeInput, []);
   useLayoutEffect(() => void (rest.autoFocus && claimFocus()), [rest.autoFocus, claimFocus]);
   useEffect(() => offerFocus(), []);
-  useEffect(() => void (refused > 0 && reselect()), [refused]);
+  useEffect(() => void (refusal && reselect()), [refusal]);
 
   const guarded: TextInputProps = {
     // iOS's decimal pad has no Return key without it.
@@ -76,10 +75,9 @@ export function Input({
     onChange: noteChange,
     onKeyPress: noteKey,
     onSubmitEditing(event) {
-      if (tookScan(event)) return;
+      if (holdsBack(event)) return;
       if (rest.blurOnSubmit !== false) input.current?.blur();
-      // A scanner that is set to type slowly looks like a thumb, so a number this long waits for the button.
-      if (!decimal || !couldBeBarcode(event.nativeEvent.text)) rest.onSubmitEditing?.(event);
+      rest.onSubmitEditing?.(event);
     },
   };
 
@@ -119,7 +117,7 @@ export function Input({
         />
         {after}
       </View>
-      {refused > 0 && <ErrorLine text={i18n.t('kit.scanRefused')} />}
+      {refusal && <ErrorLine text={i18n.t(`kit.${refusal.why}`)} />}
     </>
   );
 }

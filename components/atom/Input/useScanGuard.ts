@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import {
   Platform,
   type TextInputChangeEvent,
@@ -6,32 +6,35 @@ import {
   type TextInputProps,
   type TextInputSubmitEditingEvent,
 } from 'react-native';
-import { useScanPace } from './useScanPace';
+import { couldBeBarcode } from '@/src/rules/scanBurst';
+import { noteEdit, notePress, takeScan } from './keyStream';
 
-/** Keeps a scanned code out of a number. `refused` counts the scans since a key was last typed. */
-export function useScanGuard({ value = '', onChangeText }: TextInputProps, onScan?: (code: string) => void) {
-  const { pressed, changed, entered } = useScanPace();
-  const [refused, setRefused] = useState(0);
+/** Keeps a scanned code out of a number. `refusal` is new for each Enter that was held back, until a key is typed. */
+export function useScanGuard(props: TextInputProps, onScan?: (code: string) => void) {
+  const { value = '', inputMode, onChangeText } = props;
+  const field = { id: useId(), restore: (text: string) => onChangeText?.(text) };
+  const [refusal, setRefusal] = useState<{ why: 'scanRefused' | 'looksScanned' } | null>(null);
   return {
-    refused,
+    refusal,
     noteChange(event: TextInputChangeEvent) {
-      changed(value, event.nativeEvent.text, event);
-      setRefused(0);
+      noteEdit(field, value, event.nativeEvent.text, event);
+      setRefusal(null);
     },
     noteKey(event: TextInputKeyPressEvent) {
-      pressed(event);
+      notePress(event);
       // A browser reports no change when a key replaces the same character.
       if (Platform.OS !== 'web' || event.nativeEvent.key !== value) return;
       const { selectionStart, selectionEnd } = event.target as unknown as HTMLInputElement;
-      if (selectionStart !== selectionEnd) changed(value, value, event);
+      if (selectionStart !== selectionEnd) noteEdit(field, value, value, event);
     },
     /** At Enter. If it ends a scan, the field gets its text back. */
-    tookScan(event: TextInputSubmitEditingEvent): boolean {
-      const scan = entered(event);
-      if (!scan) return false;
-      onChangeText?.(scan.before);
-      setRefused(refused + 1);
-      onScan?.(scan.code);
+    holdsBack(event: TextInputSubmitEditingEvent): boolean {
+      const scan = takeScan(event);
+      // A scanner that is set to type slowly looks like a thumb, so a number as long as a code waits for its button.
+      if (!scan && !(inputMode === 'decimal' && couldBeBarcode(event.nativeEvent.text))) return false;
+      setRefusal({ why: scan ? 'scanRefused' : 'looksScanned' });
+      scan?.undo();
+      if (scan) onScan?.(scan.code);
       return true;
     },
   };

@@ -55,9 +55,8 @@ export function SearchBox({ value, onChangeText, label, placeholder, onSubmit, r
       blurOnSubmit={!onSubmit}
       onChangeText={report}
       onSubmitEditing={(event) => {
-        const text = event.nativeEvent.text.trim();
-        if (!onSubmit || text === '') return;
-        onSubmit(text, event);
+        if (!onSubmit) return;
+        onSubmit(event.nativeEvent.text.trim(), event);
         empty();
       }}
       before={

@@ -1,6 +1,6 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useId, useRef } from 'react';
 import { useStore } from 'zustand';
-import { useScanPace } from '@/components/atom/Input/useScanPace';
+import { noteEdit, notePress, takeScan, type TakenScan } from '@/components/atom/Input/keyStream';
 import { SearchBox } from '@/components/molecules/SearchBox/SearchBox';
 import { useTranslation } from '@/lib/i18n';
 import type { Finder } from '@/src/hooks/useFinder';
@@ -20,8 +20,6 @@ interface Props {
 export function FinderBox({ finder: { store, enter }, label, placeholder }: Props) {
   const { t } = useTranslation();
   const typed = useStore(store, (state) => state.typed);
-  const focus = useScannerFocus({ store, enter });
-  const { pressed, changed, entered } = useScanPace();
   const pause = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(pause.current), []);
 
@@ -32,6 +30,16 @@ export function FinderBox({ finder: { store, enter }, label, placeholder }: Prop
     pause.current = setTimeout(() => store.setState((state) => ({ search: state.typed })), pauseAfter(text));
   }
 
+  function submit(text: string, scan: TakenScan | null) {
+    // Its start may have gone to a sheet that has closed since.
+    const whole = scan && !text.includes(scan.code) ? scan.code : text;
+    if (whole !== '') enter(whole, scan?.code ?? null);
+    scan?.undo();
+  }
+
+  const field = { id: useId(), restore: () => change('') };
+  const focus = useScannerFocus(store, submit);
+
   return (
     <SearchBox
       {...focus}
@@ -39,9 +47,9 @@ export function FinderBox({ finder: { store, enter }, label, placeholder }: Prop
       placeholder={placeholder}
       value={typed}
       onChangeText={change}
-      onKeyPress={pressed}
-      onChange={(event) => changed(store.getState().typed, event.nativeEvent.text, event)}
-      onSubmit={(text, event) => enter(text, entered(event)?.code ?? null)}
+      onKeyPress={notePress}
+      onChange={(event) => noteEdit(field, store.getState().typed, event.nativeEvent.text, event)}
+      onSubmit={(text, event) => submit(text, takeScan(event))}
     />
   );
 }

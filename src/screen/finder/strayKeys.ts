@@ -1,6 +1,6 @@
 // A phone leaves the focus in the box. A browser takes it away for a sheet, a Tab or a touch on the bare page.
-
-const LONGEST_PAUSE_MS = 3000;
+import { noteEdit, notePress, takeScan, type TakenScan } from '@/components/atom/Input/keyStream';
+import { STALL_MS } from '@/src/rules/scanBurst';
 
 /** Whether the focus is on something of this kind. A screen that was left may still hold it, unseen. */
 export function focusIsOn(selector: string): boolean {
@@ -8,30 +8,40 @@ export function focusIsOn(selector: string): boolean {
   return Boolean(holder?.matches(selector) && getComputedStyle(holder).visibility !== 'hidden');
 }
 
+const inField = () => focusIsOn(':is(input, textarea):not([inert] *)');
 const isText = ({ key, ctrlKey, metaKey }: KeyboardEvent) => key.length === 1 && !ctrlKey && !metaKey;
 
 /**
- * Sends a key that no field would get to the box. Under a sheet the box cannot take it, so a code that begins there is
- * gathered up to its Enter, even if the sheet closes first. Returns what stops listening.
+ * Sends a key that no field would get to the box. Under a sheet the box cannot take it, so it is gathered here up to a
+ * scanner's Enter. Returns what stops listening.
  */
-export function catchStrayKeys(focusBox: () => void, onCode: (code: string) => void): () => void {
-  const inField = () => focusIsOn(':is(input, textarea):not([inert] *)');
-  let keys = '';
-  let heardAt = 0;
+export function catchStrayKeys(
+  focusBox: () => void,
+  onEnter: (text: string, scan: TakenScan | null) => void,
+) {
+  let text = '';
+  let typedAt = -Infinity;
+  const field = { id: Symbol(), restore: () => (text = '') };
 
   function hear(event: KeyboardEvent) {
-    if (event.timeStamp - heardAt > LONGEST_PAUSE_MS) keys = '';
-    heardAt = event.timeStamp;
+    if (inField()) return;
+    // The box gets the letter, but does not hear the key.
+    notePress(event);
     // Space presses a button.
-    if (isText(event) && event.key !== ' ' && !inField()) focusBox();
-    if (inField() && (!/^\d+$/.test(keys) || focusIsOn('[role=dialog] *'))) keys = '';
-    else if (isText(event)) keys = (keys + event.key).trimStart();
-    if (event.key !== 'Enter' || keys === '') return;
+    if (isText(event) && event.key !== ' ') focusBox();
+    if (inField()) return;
+    if (isText(event)) {
+      noteEdit(field, text, text + event.key, event);
+      text += event.key;
+      typedAt = event.timeStamp;
+    }
+    if (event.key !== 'Enter') return;
+    const [typed, scan] = [text.trim(), takeScan(event)];
+    text = '';
+    if (!scan && (typed === '' || event.timeStamp - typedAt > STALL_MS)) return;
     event.preventDefault();
     event.stopPropagation();
-    const code = keys;
-    keys = '';
-    onCode(code);
+    onEnter(typed, scan);
   }
 
   document.addEventListener('keydown', hear, true);

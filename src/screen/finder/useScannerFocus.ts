@@ -27,7 +27,7 @@ function onFocusLost(listener: () => void): () => void {
  * A scanner's keys reach only a focused field, so the box takes the focus whenever no other field has it. The soft
  * keyboard stays down until the box is touched. Gives the box's props.
  */
-export function useScannerFocus({ store, enter }: Pick<Finder, 'store' | 'enter'>) {
+export function useScannerFocus(store: Finder['store'], submit: Parameters<typeof catchStrayKeys>[1]) {
   const ref = useRef<ComponentRef<typeof TextInput>>(null);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const keyboard = useStore(store, (state) => state.keyboard);
@@ -50,7 +50,7 @@ export function useScannerFocus({ store, enter }: Pick<Finder, 'store' | 'enter'
     if (!onWeb) store.setState({ keyboard: false });
     regainSoon();
   });
-  const strayed = useEffectEvent((code: string) => enter(code, null));
+  const strayed = useEffectEvent(submit);
 
   useEffect(() => {
     if (covered || !inFront) store.setState({ keyboard: false });
@@ -62,13 +62,14 @@ export function useScannerFocus({ store, enter }: Pick<Finder, 'store' | 'enter'
     };
   }, [covered, inFront, store]);
 
+  // What was typed under a sheet goes with it.
   useEffect(() => {
     if (!onWeb || !inFront) return;
     return catchStrayKeys(
       () => ref.current?.focus(),
-      (code) => strayed(code),
+      (text, scan) => strayed(text, scan),
     );
-  }, [inFront]);
+  }, [covered, inFront]);
 
   // A focused field takes up a change of keyboard only when it is focused anew, except that iOS raises one itself.
   useEffect(() => {

@@ -56,7 +56,7 @@ export async function openCounter(page, live = async (_shop, _clock) => {}) {
     async add(...names) {
       for (const name of names) await tile(name).click();
     },
-    scan: (code) => scan(page, code),
+    scan: (code, meanwhile) => scan(page, code, meanwhile),
     method: (name) => page.getByRole('radio', { name, exact: true }).click(),
     openCart: () => press(/^Cart · /),
     async answer(label, text) {

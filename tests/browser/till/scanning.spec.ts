@@ -155,24 +155,56 @@ test('a weighed result ends the search, and a scan never becomes a line’s labe
   await asks('105.00');
 });
 
-test('a scan that begins as a sheet closes keeps its first digits', async ({ page }) => {
+test('a scan that a sheet opens or closes in the middle of stays whole, and is no amount', async ({
+  page,
+}) => {
+  const { add, openCart, scan, asks, box, press, sees } = await openCounter(page);
+  const amount = field(page, 'Amount');
+  const scanMilk = (cut, step) => scan(CODES.milk, (count) => count === cut && step());
+  const ask = () => press('Open amount').then(() => expect(amount).toBeFocused());
+  const close = () => page.keyboard.press('Escape').then(() => expect(box).toBeFocused());
+  await add('Bread');
+  for (const [cut, total] of [
+    [3, '47.40'],
+    [11, '82.30'],
+    [13, '117.20'],
+  ]) {
+    await scanMilk(cut, ask);
+    await sees('That was a barcode');
+    await expect(amount).toHaveValue('');
+    await close();
+    await expect(box).toHaveValue('');
+
+    await openCart();
+    await expect(box).not.toBeFocused();
+    await scanMilk(cut, close);
+    await asks(total);
+    await expect(box).toHaveValue('');
+  }
+});
+
+test('under the open cart a count waits for its scan, and a stray key spoils nothing', async ({ page }) => {
   const { add, openCart, scan, asks, box } = await openCounter(page);
+  const type = (keys) => page.keyboard.type(keys).then(() => page.waitForTimeout(400));
   await add('Bread');
   await openCart();
-  await expect(page.locator('[inert]')).not.toHaveCount(0);
   await expect(box).not.toBeFocused();
-  await page.keyboard.type(CODES.milk.slice(0, 3));
-  await page.keyboard.press('Escape');
-  await scan(CODES.milk.slice(3));
-  await asks('47.40');
-  await expect(box).toHaveValue('');
+  await type('3*');
+  await scan(CODES.gum);
+  await asks('27.50');
+  await type('5');
+  await scan(CODES.gum);
+  await asks('32.50');
+  await type('x');
+  await button(page, 'Close').press('Enter');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('a scan is whole while a button has the focus, or nothing has it yet, and presses nothing', async ({
   page,
 }) => {
   await page.clock.install();
-  const { scan, asks, box } = await openCounter(page);
+  const { scan, asks, box, openCart } = await openCounter(page);
   await page.keyboard.press('Tab');
   await expect(button(page, 'Open amount')).toBeFocused();
   await scan(CODES.milk);
@@ -186,6 +218,17 @@ test('a scan is whole while a button has the focus, or nothing has it yet, and p
   await expect(box).toBeFocused();
   await scan(CODES.gum.slice(1));
   await asks('39.90');
+
+  await openCart();
+  await expect(box).not.toBeFocused();
+  await scan(CODES.gum, async (count) => {
+    if (count !== 2) return;
+    await page.keyboard.press('Escape');
+    await expect(box).toBeFocused();
+    await button(page, 'Open amount').press('Shift');
+    await page.waitForTimeout(500);
+  });
+  await asks('44.90');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
   await page.keyboard.press('Tab');

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Button } from '@/components/atom/Button/Button';
 import { Chip } from '@/components/atom/Chip/Chip';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
@@ -58,6 +58,8 @@ function Counting({ kept, keep }: { kept: ShelfCount | null; keep: (count: Shelf
   const nav = useNav();
   const { newId } = useDevice();
   const [count, setCount] = useState(() => kept ?? { id: newId(), entries: [] });
+  // A scan that ran over two fields is taken out of both before the next render.
+  const latest = useRef(count);
   const [asking, setAsking] = useState<Product | 'review' | 'discard' | null>(null);
   const finder = useFinder({ stockFollows: true, onPick: ({ product }) => setAsking(product) });
   const shelf = useShelf(finder.search);
@@ -70,9 +72,9 @@ function Counting({ kept, keep }: { kept: ShelfCount | null; keep: (count: Shelf
     entry: entries.get(product.id),
     onScan: (code: string) => finder.enter(code, code),
     onChange(typed: TypedQuantity) {
-      const next = withTyped(count, product, typed);
-      setCount(next);
-      keep(next);
+      latest.current = withTyped(latest.current, product, typed);
+      setCount(latest.current);
+      keep(latest.current);
     },
   });
 
