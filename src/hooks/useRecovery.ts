@@ -25,6 +25,7 @@ export function useRecovery(trouble: Trouble) {
       keeper
         .checkAgain({ signal, progress: (done, total) => setPercent(percentOf(done, total)) })
         .then(showOpenShop),
+    onMutate: () => setPercent(0),
     onSettled: () => setPercent(null),
   });
   const emptying = useMutation({ mutationFn: () => keeper.startEmpty().then(showOpenShop) });

@@ -8,6 +8,7 @@ import { AppState, Platform } from 'react-native';
 import { keeper } from '@/app/openShop';
 import { Root } from '@/app/Root';
 import { savePin } from '@/src/hooks/pin';
+import { DAMAGE_FOUND } from '@/src/service/safety/layout';
 import { filesIn, pathOf, phone, pickedUri, removePhone, resetPhone } from './platform/standIns/fileSystem';
 import { wait } from './providers';
 
@@ -130,6 +131,29 @@ test('a damaged database with no copy is put aside only when asked', async () =>
   expect(screen.getByText('Open my shop')).toBeTruthy();
   const kept = filesIn(folder).find((name) => name.startsWith('damaged-'));
   expect(fs.readFileSync(join(folder, kept), 'utf8')).toBe(damaged);
+});
+
+test('checking a damaged shop again can be cancelled, which leaves it as it was', async () => {
+  await launch();
+  await launch(() => fs.writeFileSync(join(folder, DAMAGE_FOUND), ''));
+  let release;
+  void keeper.storage.read(() => new Promise((resolve) => (release = resolve)));
+  await press('Check again', 'Cancel');
+  release();
+  await wait(1000);
+  expect(screen.queryByText(/Cancel|still there/)).toBeNull();
+  await press('Check again');
+  expect(await screen.findByTestId('tab-Sell')).toBeTruthy();
+});
+
+test('the till goes on when the old screens end after the new ones have started', async () => {
+  const old = await render(<Root />);
+  await wait(1000);
+  const fresh = await render(<Root />);
+  await wait(1000);
+  await old.unmount();
+  await wait(1000);
+  expect(fresh.getByText(/^Confirm/)).toBeTruthy();
 });
 
 test('a shared backup brings the shop back after erasing, which takes the copies too', async () => {
