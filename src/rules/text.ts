@@ -17,6 +17,9 @@ export const fold = (text: string): string =>
 export const wholeLetters = (text: string) =>
   text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g, '$1');
 
+export const shortened = (text: string, most: number) =>
+  text.length > most ? `${wholeLetters(text.slice(0, most - 1))}…` : text;
+
 const MOST_WORDS = 20;
 
 export const searchWords = (text: string): string[] =>

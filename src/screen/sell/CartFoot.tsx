@@ -5,15 +5,14 @@ import { useCarts } from '@/src/store/cart';
 import { Banknotes } from './Banknotes';
 import { CartCustomer, CustomerWarnings } from './CartCustomer';
 import { CartTools } from './CartTools';
-import { ChangeDue, changeToGive } from './ChangeDue';
+import { ChangeDue } from './ChangeDue';
 import { Lockable } from './Lockable';
 
 /** What stays in view under the open cart, however long that is. */
 export function CartFoot() {
   const cart = useCarts((state) => state.open);
   const { partyId, method } = cart;
-  const { due } = cartSums(cart);
-  const change = changeToGive(cart);
+  const { due, change } = cartSums(cart);
   const filled = cart.lines.length > 0;
 
   return (
@@ -21,7 +20,7 @@ export function CartFoot() {
       {filled && <CartTools cart={cart} />}
       {partyId !== null && <CartCustomer id={partyId} />}
       {partyId !== null && <CustomerWarnings id={partyId} />}
-      {filled && method === 'cash' && (due > 0 || cart.tendered !== null) && (
+      {filled && method === 'cash' && !cart.corrects && (due > 0 || cart.tendered !== null) && (
         <Banknotes cart={cart} due={due} />
       )}
       {change !== null && <ChangeDue amount={change} />}

@@ -7,15 +7,18 @@ import { useTranslation } from '@/lib/i18n';
 import { layout, size, space } from '@/lib/theme';
 import { dotted, lineName } from '@/src/documents/recordWords';
 import { useCartActions } from '@/src/hooks/useCartActions';
-import { lastLine } from '@/src/rules/cart';
+import { cartSums, lastLine } from '@/src/rules/cart';
 import { chargedLines } from '@/src/rules/exchange';
+import { shortened } from '@/src/rules/text';
 import { useCarts } from '@/src/store/cart';
 import { askAboutLine } from '@/src/store/till';
 import { CartCustomer, CustomerWarnings } from './CartCustomer';
 import { CartPurpose, useCartPurpose } from './CartPurpose';
-import { ChangeDue, changeToGive } from './ChangeDue';
+import { ChangeDue } from './ChangeDue';
 import { Lockable } from './Lockable';
 import { useCartWords } from './useCartWords';
+
+const TAB_LETTERS = 12;
 
 /** The folded cart: the last line added, which a tap edits, and whatever else Confirm would save. */
 export function CartGlance() {
@@ -25,7 +28,7 @@ export function CartGlance() {
   const partyId = useCarts(({ open }) => open.partyId);
   const isTab = useCarts(({ open }) => open.name !== undefined);
   const extras = useCarts(({ open }) => words.extras(open));
-  const change = useCarts(({ open }) => changeToGive(open));
+  const change = useCarts(({ open }) => cartSums(open).change);
   const purpose = useCartPurpose();
   // A part is paid beside its table's chip, where a notice would cost a row of goods.
   const part = purpose?.isPart ? purpose : null;
@@ -67,7 +70,10 @@ function LastLine() {
     );
   }
   // A tab's own chip may be out of sight.
-  const second = dotted(cart.name, line.productId === null ? total : detail);
+  const second = dotted(
+    cart.name && shortened(cart.name, TAB_LETTERS),
+    line.productId === null ? total : detail,
+  );
   return (
     <Tap
       aria-label={`${t('sell.editLine')}: ${name}, ${second}`}

@@ -3,12 +3,7 @@ import { Text } from '@/components/ui/Text/Text';
 import { useTranslation } from '@/lib/i18n';
 import { layout } from '@/lib/theme';
 import { useFormat } from '@/src/hooks/useFormat';
-import { cartSums } from '@/src/rules/cart';
-import type { Cart } from '@/src/types/drafts';
 import type { Money } from '@/src/types/records';
-
-/** A correction has none: the customer got their change at the time. */
-export const changeToGive = (cart: Cart) => (cart.corrects ? null : cartSums(cart).change);
 
 export function ChangeDue({ amount }: { amount: Money }) {
   const { t } = useTranslation();

@@ -18,7 +18,7 @@ import { cartSums } from '@/src/rules/cart';
 import { RecordDetails } from '@/src/screen/history/RecordDetails';
 import { dismissReceipt, switchCart, type FinishedSale } from '@/src/store/cart';
 import { useCartCustomer } from './CartCustomer';
-import { ChangeDue, changeToGive } from './ChangeDue';
+import { ChangeDue } from './ChangeDue';
 
 /** It covers no product and blocks no tap, so the next sale starts without closing it. */
 export function SaleReceipt({ sale }: { sale: FinishedSale }) {
@@ -28,8 +28,7 @@ export function SaleReceipt({ sale }: { sale: FinishedSale }) {
   const { share, shareText } = useReceipt();
   const [sheet, setSheet] = useState<'details' | 'undo' | null>(null);
   const { cart, number } = sale;
-  const { due } = cartSums(cart);
-  const change = changeToGive(cart);
+  const { due, change } = cartSums(cart);
   const saved = t(cart.corrects ? 'sell.corrected' : cart.exchange ? 'sell.exchanged' : 'sell.saved');
   const view = useAttention(`${saved}, ${money(due)}`);
   const close = () => setSheet(null);
