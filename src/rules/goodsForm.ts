@@ -117,6 +117,12 @@ export function withGoods(form: GoodsForm, { key, ...goods }: LooseGoods): Goods
   return { ...form, lines: [...lines, { ...goods, key: (lines.at(-1)?.key ?? 0) + 1 }] };
 }
 
+/** The owner's answer about a line. What was scanned into it since it was shown still counts. */
+export function withAnswer(form: GoodsForm, shown: LooseGoods, answer: LooseGoods): GoodsForm {
+  const present = form.lines.find(({ key, packSize }) => key === answer.key && packSize === answer.packSize);
+  return withGoods(form, { ...answer, qty: answer.qty + (present ?? shown).qty - shown.qty });
+}
+
 /** The costs that were not typed become those of this supplier. */
 export function withSupplier(form: GoodsForm, partyId: string | null, supplies: Supply[]): GoodsForm {
   const known = new Map(supplies.map((supply) => [supply.product.id, supply]));

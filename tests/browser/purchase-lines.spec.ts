@@ -44,6 +44,16 @@ test('a confirmed cost stays when the supplier is chosen last', async ({ page })
   await sees(page, 'Purchase saved');
 });
 
+test('fifteen scans of one product with no pause are fifteen', async ({ page }) => {
+  await openStock(page, { Tea: { codes: ['8690000000028'] } });
+  await press(page, 'New purchase');
+  await sees(page, /^Search or scan to add/);
+  for (let count = 0; count < 15; count++) await scan(page, '8690000000028');
+  await expect(field(page, 'Quantity (piece)')).toHaveValue('15');
+  await press(page, 'Done');
+  await sees(page, 'Save purchase · ₺1,350.00');
+});
+
 test('a scan is not lost to the line before it, which has no cost yet', async ({ page }) => {
   await openStock(page, {
     Salt: { costPrice: null, codes: ['8690000000011'] },

@@ -136,6 +136,29 @@ test('a scan runs no search, and an unknown one buzzes', async () => {
   expect(read.mock.calls.map(([, params]) => params)).toEqual([[CODE], ['8690000000029']]);
 });
 
+test('in a purchase, a scan that is still being looked up is not lost to the Done of the one before', async () => {
+  const { storage } = await openTill();
+  await fireEvent.press(screen.getByTestId('tab-Stock'));
+  await wait(100);
+  await press('New purchase');
+  await wait(100);
+  const goods = screen.getByLabelText('Search or scan a product');
+  const scanIn = () => fireEvent(goods, 'submitEditing', { nativeEvent: { text: CODE } });
+  await scanIn();
+  await wait(100);
+  // The second is found, and then the database is busy.
+  let release;
+  await act(async () => {
+    goods.props.onSubmitEditing({ nativeEvent: { text: CODE } });
+    void storage.read(() => new Promise((resolve) => (release = resolve)));
+  });
+  await press('Done');
+  await act(async () => release());
+  await wait(100);
+  await press('Close');
+  shows('Save purchase · ₺180.00');
+});
+
 test('while the database is busy, Confirm locks the cart and says so, and a later item joins the next sale', async () => {
   const { shop, storage } = await openTill();
   await press(/^Tea, /);

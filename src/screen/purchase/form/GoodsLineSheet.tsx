@@ -66,7 +66,7 @@ export function GoodsLineSheet({ kind, first, editing }: Props) {
 
   function put(result: LooseGoods, next?: () => void) {
     closeLine();
-    putLine(result);
+    putLine(first, result);
     next?.();
   }
 

@@ -3,7 +3,7 @@ import { createStore, useStore } from 'zustand';
 import { problemText } from '@/lib/i18n';
 import { useRepository } from '@/src/hooks/data';
 import { useFinder } from '@/src/hooks/useFinder';
-import { lineLike, suppliedLine, withGoods, withSupplier } from '@/src/rules/goodsForm';
+import { lineLike, suppliedLine, withAnswer, withGoods, withSupplier } from '@/src/rules/goodsForm';
 import type { GoodsForm, GoodsStart, LooseGoods } from '@/src/rules/goodsForm';
 import { createQueue } from '@/src/rules/queue';
 import { productIdsOf } from '@/src/rules/records';
@@ -60,7 +60,8 @@ export function useGoodsForm({ kind, form: first }: GoodsStart, keep: (form: Goo
     ask,
     update,
     closeLine: () => setAsked(null),
-    putLine: (line: LooseGoods) => run(() => update(withGoods(present(), line))),
+    putLine: (shown: LooseGoods, answer: LooseGoods) =>
+      run(() => update(withAnswer(present(), shown, answer))),
     removeLine: (key: number) => update({ lines: present().lines.filter((line) => line.key !== key) }),
     chooseSupplier: (supplier: Party | null) =>
       run(async () => {
