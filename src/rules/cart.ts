@@ -116,15 +116,9 @@ export function atPresentPrices(
 }
 
 /** The cart as it is to be saved. */
-export function saleOf(cart: Cart): Cart {
-  const sale = { ...cart, lines: chargedLines(cart) };
-  if (!cart.corrects) return sale;
-  // Its customer has gone, so cash that no longer covers a corrected sale is forgotten and not asked about.
-  const change = changeDue(amountDue(saleTotals(sale.lines, cart.discount).total, cart), cart) ?? 0;
-  return change < 0 ? { ...sale, tendered: null } : sale;
-}
+export const saleOf = (cart: Cart): Cart => ({ ...cart, lines: chargedLines(cart) });
 
-/** What the till shows of a cart. A correction gives no change, nor does a payment that does not fit the total. */
+/** What the till shows of a cart. There is no change while a part of the payment does not fit the total. */
 export function cartSums(cart: Cart) {
   const sale = saleOf(cart);
   const totals = saleTotals(sale.lines, cart.discount);
@@ -134,7 +128,7 @@ export function cartSums(cart: Cart) {
   // A missing customer is asked for at Confirm.
   const outcome = hasParts ? attempt(() => pricedSale({ ...sale, partyId: '' })) : null;
   const misfit = outcome instanceof Refusal ? outcome.problem : null;
-  const change: Money | null = hasParts && !misfit && !cart.corrects ? changeDue(due, cart) : null;
+  const change: Money | null = hasParts && !misfit ? changeDue(due, cart) : null;
   const onAccount = cart.method === 'credit' ? due - (cart.paidNow?.amount ?? 0) : 0;
   return { ...totals, due, change, onAccount, misfit };
 }

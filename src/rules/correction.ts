@@ -38,8 +38,8 @@ export const saleCorrection = (sale: RecordOf<'sale'>, children: ShopRecord[]): 
   lines: sale.lines.map(saleLineDraft),
   discount: sale.discount === 0 ? null : { kind: 'amount', value: sale.discount },
   cardPart: sale.cardPart === 0 ? null : sale.cardPart,
-  // In an exchange, the cash was handed over for the difference alone.
-  tendered: sale.parentId === null ? sale.tendered : null,
+  // The change was given for the sale as it stood, and stays on that one's receipt.
+  tendered: null,
 });
 
 export function purchaseLineDraft(line: Line): PurchaseLineDraft {

@@ -64,9 +64,7 @@ export function correctionCart(saved: SavedSale, id: string): Cart {
   // The cart has the sale's discount, which must not come off twice.
   const undiscounted = sale.lines.map((line) => ({ ...line, net: line.total }));
   const cart = { ...takingBack(saved, undiscounted, id), ...saleCorrection(sale, children), lines };
-  return parent && isKind(parent, 'return')
-    ? { ...cart, exchange: exchangeOf(parent), tendered: sale.tendered }
-    : cart;
+  return parent && isKind(parent, 'return') ? { ...cart, exchange: exchangeOf(parent) } : cart;
 }
 
 export function exchangeCart(saved: SavedSale, lines: ReturnDraft['lines'], newId: () => string): Cart {

@@ -17,8 +17,9 @@ export const fold = (text: string): string =>
 export const wholeLetters = (text: string) =>
   text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g, '$1');
 
+/** Cut in the middle, since names such as "Garden table 12" differ at the end. */
 export const shortened = (text: string, most: number) =>
-  text.length > most ? `${wholeLetters(text.slice(0, most - 1))}…` : text;
+  text.length > most + 1 ? wholeLetters(`${text.slice(0, most / 2)}…${text.slice(-most / 2)}`) : text;
 
 const MOST_WORDS = 20;
 

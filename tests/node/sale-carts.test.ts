@@ -109,7 +109,7 @@ describe('correcting an exchange of jeans bought for 989.10, with a belt for 120
   test('with nothing edited it asks for the difference, and changes no figure', async () => {
     const before = await figures();
     const cart = await correction();
-    expect(cartSums(cart)).toMatchObject({ due: 12000, change: 8000 });
+    expect(cartSums(cart)).toMatchObject({ due: 12000, change: null });
     await shop.saveSale(saleOf(cart));
     expect(await figures()).toEqual(before);
   });

@@ -20,7 +20,7 @@ export function CartFoot() {
       {filled && <CartTools cart={cart} />}
       {partyId !== null && <CartCustomer id={partyId} />}
       {partyId !== null && <CustomerWarnings id={partyId} />}
-      {filled && method === 'cash' && !cart.corrects && (due > 0 || cart.tendered !== null) && (
+      {filled && method === 'cash' && (due > 0 || cart.tendered !== null) && (
         <Banknotes cart={cart} due={due} />
       )}
       {change !== null && <ChangeDue amount={change} />}

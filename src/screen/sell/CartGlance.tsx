@@ -69,14 +69,12 @@ function LastLine() {
       </Text>
     );
   }
+  const figures = line.productId === null ? total : detail;
   // A tab's own chip may be out of sight.
-  const second = dotted(
-    cart.name && shortened(cart.name, TAB_LETTERS),
-    line.productId === null ? total : detail,
-  );
+  const second = dotted(cart.name && shortened(cart.name, TAB_LETTERS), figures);
   return (
     <Tap
-      aria-label={`${t('sell.editLine')}: ${name}, ${second}`}
+      aria-label={`${t('sell.editLine')}: ${name}, ${dotted(cart.name, figures)}`}
       onPress={() => askAboutLine(line)}
       style={styles.line}
     >
