@@ -12,11 +12,11 @@ const KEY_GAP_MS = 50;
 /** A busy phone can hold a scanner's next key back this long. Nobody types and then scans any sooner. */
 export const STALL_MS = 300;
 /** No thumb keeps this pace up for eight keys. */
-const MEAN_GAP_MS = 80;
+export const MEAN_GAP_MS = 80;
 const EDITS_KEPT = 128;
 
 /** The edits that may still turn out to be a scan. Start with none, and again after each Enter. */
-export function withEdit(edits: readonly TextEdit[], edit: TextEdit): TextEdit[] {
+export function withEdit<Edit extends TextEdit>(edits: readonly Edit[], edit: Edit): Edit[] {
   const last = edits.at(-1);
   if (!last) return [edit];
   const gap = edit.at - last.at;
@@ -25,7 +25,7 @@ export function withEdit(edits: readonly TextEdit[], edit: TextEdit): TextEdit[]
 }
 
 /** The keys at the end of one field's edits that came at a scanner's pace. */
-function burstIn(edits: readonly TextEdit[]) {
+function burstIn<Edit extends TextEdit>(edits: readonly Edit[]) {
   const last = edits.at(-1);
   if (!last) return null;
   for (const [index, first] of edits.entries()) {
@@ -42,24 +42,26 @@ function burstIn(edits: readonly TextEdit[]) {
 }
 
 /**
- * The code that an Enter at this time ends. Null if a person typed. Each run is one field's, in the order of the focus,
- * and `parts` are those that got some of the code, with the text that they held before it.
+ * The code that an Enter at this time ends, and its first edit in each field that got some of it. Null if a person
+ * typed. Each run is one field's, in the order of the focus.
  */
-export function scanIn<Run extends { edits: readonly TextEdit[] }>(runs: readonly Run[], enterAt: number) {
-  const parts: (Run & { before: string })[] = [];
+export function scanIn<Edit extends TextEdit>(runs: readonly Edit[][], enterAt: number) {
+  const starts: Edit[] = [];
   let code = '';
-  let nextAt = enterAt;
+  let stalled = false;
   for (const run of [...runs].reverse()) {
-    const burst = burstIn(run.edits);
-    // An end that could pass for a number looks further back for its start.
-    const reach = code.length < SHORTEST_CODE ? STALL_MS : KEY_GAP_MS;
-    if (!burst || nextAt - burst.last.at > reach || (burst.atOnce && code !== '')) break;
-    parts.push({ ...run, before: burst.first.from });
+    const burst = burstIn(run);
+    if (!burst) break;
+    const gap = (starts.at(-1)?.at ?? enterAt) - burst.last.at;
+    // An end that could pass for a number looks further back for its start. A hand pauses at every field.
+    const reach = code.length >= SHORTEST_CODE ? KEY_GAP_MS : stalled ? MEAN_GAP_MS : STALL_MS;
+    if (gap > reach || (burst.atOnce && code !== '')) break;
+    stalled ||= code !== '' && gap > MEAN_GAP_MS;
+    starts.push(burst.first);
     code = burst.keys + code;
-    nextAt = burst.first.at;
-    if (burst.atOnce || burst.first !== run.edits[0]) break;
+    if (burst.atOnce || burst.first !== run[0]) break;
   }
-  return code.length >= SHORTEST_CODE ? { code, parts } : null;
+  return code.length >= SHORTEST_CODE ? { code, starts } : null;
 }
 
 export const couldBeBarcode = (text: string): boolean =>

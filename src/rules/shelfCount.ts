@@ -43,12 +43,16 @@ export const withoutProducts = (count: ShelfCount, ids: ReadonlySet<string>): Sh
   entries: count.entries.filter(({ productId }) => !ids.has(productId)),
 });
 
+/** Without an entry, the product leaves the count. */
+export function withEntry(count: ShelfCount, productId: string, entry: CountEntry | undefined): ShelfCount {
+  const rest = withoutProducts(count, new Set([productId]));
+  return entry ? { ...rest, entries: [...rest.entries, entry] } : rest;
+}
+
 /** Blanking a product takes it out of the count. */
-export function withTyped(count: ShelfCount, product: Product, typed: TypedQuantity): ShelfCount {
-  const rest = withoutProducts(count, new Set([product.id]));
-  if ((typed.packs + typed.loose).trim() === '') return rest;
-  const entry = { ...typed, productId: product.id, seen: product.quantity };
-  return { ...rest, entries: [...rest.entries, entry] };
+export function withTyped(count: ShelfCount, { id, quantity }: Product, typed: TypedQuantity): ShelfCount {
+  const blank = (typed.packs + typed.loose).trim() === '';
+  return withEntry(count, id, blank ? undefined : { ...typed, productId: id, seen: quantity });
 }
 
 /**

@@ -21,7 +21,7 @@ test('six whole rows show, and search, Reorder and count stay in reach', async (
     await expect(control).toBeInViewport({ ratio: 1 });
 });
 
-test('count, sell two, restart, save: the stock is the count less two', async ({ page }) => {
+test('count, sell two, restart, scan past it, save: the stock is the count less two', async ({ page }) => {
   await openStock(page, { Tea: {} });
   await press(page, 'Stock count');
   await field(page, 'Counted: Tea').fill('9');
@@ -35,6 +35,10 @@ test('count, sell two, restart, save: the stock is the count less two', async ({
   await openTab(page, 'Stock');
   await press(page, 'Stock count');
   await expect(field(page, 'Counted: Tea')).toHaveValue('9');
+  await field(page, 'Counted: Tea').focus();
+  await scan(page, '22222222');
+  await sees(page, 'Unknown code');
+  await press(page, /^Leave out/);
   await sees(page, 'Since you counted: −2 pieces');
   await press(page, 'Review count (1)');
   await sees(page, 'Short, at cost₺90.00');

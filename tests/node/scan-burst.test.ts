@@ -14,8 +14,8 @@ function typeInto(field, ...runs) {
       from = head + tail;
     }
   }
-  const scan = scanIn([{ edits }], at + 5);
-  return scan && { before: scan.parts[0].before, code: scan.code };
+  const scan = scanIn([edits], at + 5);
+  return scan && { before: scan.starts[0].from, code: scan.code };
 }
 
 const scanOf = (code, pause = 1000) => [
@@ -80,10 +80,10 @@ function typeAcross(...fields) {
       at += text === '' ? pause : gap;
       edits = withEdit(edits, { from: text, to: (text += key), at });
     }
-    return { edits };
+    return edits;
   });
   const scan = scanIn(runs, at + 5);
-  return scan && [scan.code, scan.parts.length];
+  return scan && [scan.code, scan.starts.length];
 }
 
 test.each([
@@ -98,7 +98,9 @@ test.each([
 test.each([
   ['typed', ['1250', 0, 110], ['9900', 200, 110]],
   ['pasted', [['1250'], 0], [['9900'], 20]],
+  ['typed in a row of cells', ...[...'23312201'].map((digit) => [digit, 130])],
+  ['typed in quick pairs', ...['12', '10', '24', '12'].map((pair) => [pair, 130, 65])],
   ['a pause apart', ['1250', 0], ['9900', 400]],
-])('two numbers that are %s are no scan', (_how, ...fields) => {
+])('numbers that are %s are no scan', (_how, ...fields) => {
   expect(typeAcross(...fields)).toBeNull();
 });

@@ -15,17 +15,15 @@ import { ErrorLine } from '@/components/atom/ErrorLine/ErrorLine';
 import { i18n } from '@/lib/i18n';
 import { MAX_TEXT_SCALE, family, radius, size, space, themedStyles, typography, useTheme } from '@/lib/theme';
 import { FirstFocusContext } from './FirstFocus';
-import { useScanGuard } from './useScanGuard';
+import { useScanGuard, type ScanProps } from './useScanGuard';
 
 type NativeInput = ComponentRef<typeof TextInput>;
 
-export interface InputProps extends TextInputProps {
+export interface InputProps extends TextInputProps, ScanProps {
   label: string;
   invalid?: boolean;
   before?: ReactNode;
   after?: ReactNode;
-  /** Gets a scanned code in place of the field. A decimal field never takes one anyway. */
-  onScan?: (code: string) => void;
   ref?: Ref<NativeInput>;
 }
 
@@ -44,6 +42,7 @@ export function Input({
   before,
   after,
   onScan,
+  onUndo,
   selectTextOnFocus,
   style,
   ref,
@@ -54,7 +53,7 @@ export function Input({
   const input = useRef<NativeInput>(null);
   const [focused, setFocused] = useState(false);
   const claimFocus = use(FirstFocusContext);
-  const { refusal, noteChange, noteKey, holdsBack } = useScanGuard(rest, onScan);
+  const { refusal, noteChange, noteKey, holdsBack } = useScanGuard(rest, { onScan, onUndo });
   const decimal = rest.inputMode === 'decimal';
 
   const offerFocus = useEffectEvent(() => {

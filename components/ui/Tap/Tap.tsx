@@ -1,6 +1,7 @@
-import { createContext, use, useEffect, useId } from 'react';
+import { createContext, use, useEffect, useEffectEvent, useId, useState } from 'react';
 // eslint-disable-next-line no-restricted-imports
 import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { afterKeys, isAmidKeys } from '@/lib/keyStream';
 import { layout } from '@/lib/theme';
 import { admit, spend } from './guard';
 
@@ -30,23 +31,40 @@ export const RowKeyContext = createContext('');
 
 /**
  * Everything that is pressed. It dims while pressed or disabled, and ignores the second touch of a double tap that
- * began on another control.
+ * began on another control. A press in the middle of a scan waits for its end, or it would save the code's first digits.
  */
 export function Tap({ style, onPress, meaning, dims = true, ...rest }: Props) {
   const id = useId();
   const row = use(RowKeyContext);
   const { disabled, 'aria-label': label } = rest;
+  const [waiting, setWaiting] = useState(false);
   const control = [id, row, meaning ?? label].join();
   useEffect(() => void (disabled && spend(control)), [disabled, control]);
   return (
-    <Pressable
-      role="button"
-      {...keepsFocus}
-      {...rest}
-      onPress={(event) => admit(control, event) && onPress()}
-      // Without this, VoiceOver presses with a made-up touch.
-      onAccessibilityTap={disabled ? undefined : () => onPress()}
-      style={({ pressed }) => [style, dims && (pressed || disabled) && layout.pressed]}
-    />
+    <>
+      <Pressable
+        role="button"
+        {...keepsFocus}
+        {...rest}
+        onPress={(event) => admit(control, event) && (isAmidKeys(event) ? setWaiting(true) : onPress())}
+        // Without this, VoiceOver presses with a made-up touch.
+        onAccessibilityTap={disabled ? undefined : () => onPress()}
+        style={({ pressed }) => [style, dims && (pressed || disabled) && layout.pressed]}
+      />
+      {waiting && (
+        <AfterKeys
+          onEnd={() => {
+            setWaiting(false);
+            if (!disabled) onPress();
+          }}
+        />
+      )}
+    </>
   );
+}
+
+function AfterKeys({ onEnd }: { onEnd: () => void }) {
+  const ended = useEffectEvent(onEnd);
+  useEffect(() => afterKeys(() => ended()), []);
+  return null;
 }

@@ -1,8 +1,8 @@
 import { useEffect, useId, useRef } from 'react';
 import { useStore } from 'zustand';
-import { noteEdit, notePress, takeScan, type TakenScan } from '@/components/atom/Input/keyStream';
 import { SearchBox } from '@/components/molecules/SearchBox/SearchBox';
 import { useTranslation } from '@/lib/i18n';
+import { noteEdit, notePress, takeScan, type TakenScan } from '@/lib/keyStream';
 import type { Finder } from '@/src/hooks/useFinder';
 import { EMPTY_BOX } from '@/src/store/finder';
 import { useScannerFocus } from './useScannerFocus';
@@ -37,7 +37,7 @@ export function FinderBox({ finder: { store, enter }, label, placeholder }: Prop
     scan?.undo();
   }
 
-  const field = { id: useId(), restore: () => change('') };
+  const box = { field: useId(), undo: () => change('') };
   const focus = useScannerFocus(store, submit);
 
   return (
@@ -47,8 +47,10 @@ export function FinderBox({ finder: { store, enter }, label, placeholder }: Prop
       placeholder={placeholder}
       value={typed}
       onChangeText={change}
-      onKeyPress={notePress}
-      onChange={(event) => noteEdit(field, store.getState().typed, event.nativeEvent.text, event)}
+      onKeyPress={(event) => notePress(event.nativeEvent.key, event)}
+      onChange={(event) =>
+        noteEdit({ ...box, from: store.getState().typed, to: event.nativeEvent.text }, event)
+      }
       onSubmit={(text, event) => submit(text, takeScan(event))}
     />
   );

@@ -1,5 +1,5 @@
 // A phone leaves the focus in the box. A browser takes it away for a sheet, a Tab or a touch on the bare page.
-import { noteEdit, notePress, takeScan, type TakenScan } from '@/components/atom/Input/keyStream';
+import { noteEdit, notePress, takeScan, type TakenScan } from '@/lib/keyStream';
 import { STALL_MS } from '@/src/rules/scanBurst';
 
 /** Whether the focus is on something of this kind. A screen that was left may still hold it, unseen. */
@@ -21,17 +21,17 @@ export function catchStrayKeys(
 ) {
   let text = '';
   let typedAt = -Infinity;
-  const field = { id: Symbol(), restore: () => (text = '') };
+  const stray = { field: Symbol(), undo: () => (text = '') };
 
   function hear(event: KeyboardEvent) {
     if (inField()) return;
     // The box gets the letter, but does not hear the key.
-    notePress(event);
+    notePress(event.key, event);
     // Space presses a button.
     if (isText(event) && event.key !== ' ') focusBox();
     if (inField()) return;
     if (isText(event)) {
-      noteEdit(field, text, text + event.key, event);
+      noteEdit({ ...stray, from: text, to: text + event.key }, event);
       text += event.key;
       typedAt = event.timeStamp;
     }

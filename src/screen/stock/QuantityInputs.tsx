@@ -6,7 +6,10 @@ import { layout, space } from '@/lib/theme';
 import type { TypedQuantity } from '@/src/rules/shelfCount';
 import type { Product } from '@/src/types/products';
 
-interface Props extends Pick<InputProps, 'label' | 'invalid' | 'autoFocus' | 'onScan' | 'onSubmitEditing'> {
+interface Props extends Pick<
+  InputProps,
+  'label' | 'invalid' | 'autoFocus' | 'onScan' | 'onUndo' | 'onSubmitEditing'
+> {
   product: Pick<Product, 'unit' | 'pack'>;
   typed: TypedQuantity;
   onChange: (typed: TypedQuantity) => void;

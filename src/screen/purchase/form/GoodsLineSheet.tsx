@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '@/components/atom/Button/Button';
@@ -64,9 +64,11 @@ export function GoodsLineSheet({ kind, first, editing }: Props) {
   const read = schema.safeParse(useWatch({ control })).data;
   const amounts = read && purchaseAmounts(read);
 
+  const answered = useRef(false);
   function put(result: LooseGoods, next?: () => void) {
     closeLine();
-    putLine(first, result);
+    if (!answered.current) putLine(first, result);
+    answered.current = true;
     next?.();
   }
 

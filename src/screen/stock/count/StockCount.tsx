@@ -15,7 +15,13 @@ import { useNav, useParams } from '@/src/hooks/navigation';
 import { useDevice } from '@/src/hooks/useDevice';
 import { useFinder } from '@/src/hooks/useFinder';
 import { useUnfinished } from '@/src/hooks/useUnfinished';
-import { shelfCount, withTyped, type ShelfCount, type TypedQuantity } from '@/src/rules/shelfCount';
+import {
+  shelfCount,
+  withEntry,
+  withTyped,
+  type ShelfCount,
+  type TypedQuantity,
+} from '@/src/rules/shelfCount';
 import { FinderBox } from '@/src/screen/finder/FinderBox';
 import { FinderNotes } from '@/src/screen/finder/FinderNotes';
 import type { Product } from '@/src/types/products';
@@ -67,15 +73,19 @@ function Counting({ kept, keep }: { kept: ShelfCount | null; keep: (count: Shelf
   const total = entries.size;
   const close = () => setAsking(null);
 
+  function change(next: (present: ShelfCount) => ShelfCount) {
+    latest.current = next(latest.current);
+    setCount(latest.current);
+    keep(latest.current);
+  }
+
   const rowProps = (product: Product) => ({
     product,
     entry: entries.get(product.id),
     onScan: (code: string) => finder.enter(code, code),
-    onChange(typed: TypedQuantity) {
-      latest.current = withTyped(latest.current, product, typed);
-      setCount(latest.current);
-      keep(latest.current);
-    },
+    onChange: (typed: TypedQuantity) => change((present) => withTyped(present, product, typed)),
+    // Typing it again would count it anew, and undo the sales made since.
+    onUndo: () => change((present) => withEntry(present, product.id, entries.get(product.id))),
   });
 
   function finish() {
