@@ -43,6 +43,9 @@ const unguarded = {
   message: 'Use Tap, which guards against double taps.',
 };
 
+const testGlobals =
+  'jest describe test expect beforeAll beforeEach afterAll afterEach Buffer __dirname'.split(' ');
+
 module.exports = defineConfig([
   { ignores: ['dist', 'dist-native', '.expo', '.bench', '.stryker-tmp', 'android', 'ios', 'test-results'] },
   expo,
@@ -63,5 +66,11 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.ts', '**/*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  // Tests are not type-checked, so nothing else would notice a missing import.
+  {
+    files: ['tests/**/*.{ts,tsx}'],
+    languageOptions: { globals: Object.fromEntries(testGlobals.map((name) => [name, 'readonly'])) },
+    rules: { 'no-undef': 'error' },
+  },
   { files: ['*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

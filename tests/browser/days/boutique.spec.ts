@@ -1,4 +1,4 @@
-import { countTaps, expect, field } from '../shop';
+import { countTaps, expect, field, scan } from '../shop';
 import { shopDay } from './day';
 
 const SHIRT = 'Keten Gömlek';

@@ -1,4 +1,4 @@
-import { expect, field } from '../shop';
+import { expect, field, scan } from '../shop';
 import { shopDay } from './day';
 
 async function stockShelves({ t, look, tap, open, choose, type, sees, tab, back }) {
