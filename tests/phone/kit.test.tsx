@@ -201,6 +201,27 @@ describe('an amount', () => {
   });
 });
 
+test('a press that waited for the keys to end does not land on the item that has taken its row', async () => {
+  const chosen = jest.fn();
+  const page = (item) => (
+    <>
+      <Field numeric label="Amount" value="" onChangeText={() => {}} />
+      <RowKeyContext value={item}>
+        <Button label="Choose" onPress={() => chosen(item)} />
+      </RowKeyContext>
+    </>
+  );
+  await show(page('tea'));
+  for (const next of ['tea', 'milk']) {
+    const timeStamp = 9000;
+    await fireEvent(screen.getByLabelText('Amount'), 'change', { timeStamp, nativeEvent: { text: '8' } });
+    await fireEvent.press(screen.getByText('Choose'), { timeStamp });
+    await screen.rerender(page(next));
+    await wait(500);
+  }
+  expect(chosen.mock.calls).toEqual([['tea']]);
+});
+
 const rowWith = (length) => (
   <ChipRow>
     {Array.from({ length }, (_, at) => (

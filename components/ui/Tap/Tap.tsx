@@ -37,7 +37,7 @@ export function Tap({ style, onPress, meaning, dims = true, ...rest }: Props) {
   const id = useId();
   const row = use(RowKeyContext);
   const { disabled, 'aria-label': label } = rest;
-  const [waiting, setWaiting] = useState(false);
+  const [waitingRow, setWaitingRow] = useState<string | null>(null);
   const control = [id, row, meaning ?? label].join();
   useEffect(() => void (disabled && spend(control)), [disabled, control]);
   return (
@@ -46,16 +46,16 @@ export function Tap({ style, onPress, meaning, dims = true, ...rest }: Props) {
         role="button"
         {...keepsFocus}
         {...rest}
-        onPress={(event) => admit(control, event) && (isAmidKeys(event) ? setWaiting(true) : onPress())}
+        onPress={(event) => admit(control, event) && (isAmidKeys(event) ? setWaitingRow(row) : onPress())}
         // Without this, VoiceOver presses with a made-up touch.
         onAccessibilityTap={disabled ? undefined : () => onPress()}
         style={({ pressed }) => [style, dims && (pressed || disabled) && layout.pressed]}
       />
-      {waiting && (
+      {waitingRow !== null && (
         <AfterKeys
           onEnd={() => {
-            setWaiting(false);
-            if (!disabled) onPress();
+            setWaitingRow(null);
+            if (!disabled && waitingRow === row) onPress();
           }}
         />
       )}
