@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { createStore, useStore } from 'zustand';
 import { Button } from '@/components/atom/Button/Button';
 import { Chip } from '@/components/atom/Chip/Chip';
 import { IconButton } from '@/components/atom/IconButton/IconButton';
@@ -63,9 +64,8 @@ function Counting({ kept, keep }: { kept: ShelfCount | null; keep: (count: Shelf
   const { t } = useTranslation();
   const nav = useNav();
   const { newId } = useDevice();
-  const [count, setCount] = useState(() => kept ?? { id: newId(), entries: [] });
-  // A scan that ran over two fields is taken out of both before the next render.
-  const latest = useRef(count);
+  const [store] = useState(() => createStore<ShelfCount>(() => kept ?? { id: newId(), entries: [] }));
+  const count = useStore(store);
   const [asking, setAsking] = useState<Product | 'review' | 'discard' | null>(null);
   const finder = useFinder({ stockFollows: true, onPick: ({ product }) => setAsking(product) });
   const shelf = useShelf(finder.search);
@@ -74,9 +74,8 @@ function Counting({ kept, keep }: { kept: ShelfCount | null; keep: (count: Shelf
   const close = () => setAsking(null);
 
   function change(next: (present: ShelfCount) => ShelfCount) {
-    latest.current = next(latest.current);
-    setCount(latest.current);
-    keep(latest.current);
+    store.setState(next);
+    keep(store.getState());
   }
 
   const rowProps = (product: Product) => ({
